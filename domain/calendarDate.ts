@@ -1,0 +1,64 @@
+import { format, parseISO } from "date-fns";
+import { z } from "zod";
+
+/** A date without a time or a zone, as `YYYY-MM-DD`. String order is chronological order. */
+export type CalendarDate = string;
+
+/** Both ends are inclusive. */
+export type DateRange = { from: CalendarDate; to: CalendarDate };
+
+export const MS_PER_DAY = 86_400_000;
+
+export const SUPPORTED_DATES: DateRange = { from: "1970-01-01", to: "2199-12-31" };
+
+export const calendarDateSchema = z.iso
+  .date("Enter a real date as YYYY-MM-DD")
+  .refine((date) => isDateInRange(date, SUPPORTED_DATES), "Choose a date from 1970 to 2199");
+
+export function isDateInRange(date: CalendarDate, range: DateRange): boolean {
+  return date >= range.from && date <= range.to;
+}
+
+export function toEpochDay(date: CalendarDate): number {
+  return Date.parse(date) / MS_PER_DAY;
+}
+
+export function fromEpochDay(epochDay: number): CalendarDate {
+  return new Date(epochDay * MS_PER_DAY).toISOString().slice(0, 10);
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return fromEpochDay(toEpochDay(date) + dayCount);
+}
+
+/** Positive when `to` is after `from`. */
+export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
+  return toEpochDay(to) - toEpochDay(from);
+}
+
+export function listDates({ from, to }: DateRange): CalendarDate[] {
+  const dayCount = countDaysBetween(from, to) + 1;
+  return Array.from({ length: dayCount }, (_, index) => addCalendarDays(from, index));
+}
+
+export function getYear(date: CalendarDate): number {
+  return Number(date.slice(0, 4));
+}
+
+/** `pattern` uses date-fns format tokens. */
+export function formatCalendarDate(date: CalendarDate, pattern: string): string {
+  return format(parseISO(date), pattern);
+}
+
+/** "Thursday, 7 January", with the year when it is not the year of `today`. */
+export function formatDayHeading(date: CalendarDate, today: CalendarDate): string {
+  const pattern = getYear(date) === getYear(today) ? "EEEE, d MMMM" : "EEE, d MMMM yyyy";
+  return formatCalendarDate(date, pattern);
+}
+
+/** "Today", "Yesterday" or "Tue 5 Jan". */
+export function formatRelativeDay(date: CalendarDate, today: CalendarDate): string {
+  if (date === today) return "Today";
+  if (date === addCalendarDays(today, -1)) return "Yesterday";
+  return formatCalendarDate(date, getYear(date) === getYear(today) ? "EEE d MMM" : "d MMM yyyy");
+}

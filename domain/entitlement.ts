@@ -1,0 +1,25 @@
+import { z } from "zod";
+import { MS_PER_DAY } from "./calendarDate";
+
+export const entitlementSchema = z.object({
+  tier: z.enum(["free", "paid"]),
+  tierSource: z.enum(["none", "monthly", "yearly", "lifetime"]),
+  /** Epoch milliseconds at which the paid period ends; `null` for free and lifetime. */
+  expiresAt: z.int().nullable(),
+});
+
+export type Entitlement = z.infer<typeof entitlementSchema>;
+export type Tier = Entitlement["tier"];
+
+/** The server's last answer, and the epoch milliseconds at which the device received it. */
+export type CachedEntitlement = { entitlement: Entitlement; checkedAt: number };
+
+export const FREE_ENTITLEMENT: Entitlement = { tier: "free", tierSource: "none", expiresAt: null };
+
+const OFFLINE_CACHE_MS = 7 * MS_PER_DAY;
+
+/** A cached answer holds for 7 days, also past `expiresAt`: a renewal cannot be seen offline. */
+export function resolveEntitlement(cached: CachedEntitlement | null, nowMs: number): Entitlement {
+  if (!cached || nowMs - cached.checkedAt > OFFLINE_CACHE_MS) return FREE_ENTITLEMENT;
+  return cached.entitlement;
+}

@@ -1,0 +1,27 @@
+import {
+  addCalendarDays,
+  SUPPORTED_DATES,
+  type CalendarDate,
+  type DateRange,
+} from "./calendarDate";
+import type { Tier } from "./entitlement";
+
+export const FREE_HISTORY_DAYS = 30;
+export const FREE_RECORD_LIMITS = { food: 10, savedMeal: 5 } as const;
+
+export type LimitedRecordKind = keyof typeof FREE_RECORD_LIMITS;
+
+/** The limit or locked feature that opened the Paywall. */
+export type PaywallReason =
+  LimitedRecordKind | "history" | "progress" | "reports" | "adaptiveGoals" | "export";
+
+/** `liveCount` is the number of records of `kind` that are not deleted. */
+export function canCreateRecord(kind: LimitedRecordKind, liveCount: number, tier: Tier): boolean {
+  return tier === "paid" || liveCount < FREE_RECORD_LIMITS[kind];
+}
+
+/** The days that `tier` can see and log into. */
+export function getVisibleDates(tier: Tier, today: CalendarDate): DateRange {
+  const from = tier === "paid" ? SUPPORTED_DATES.from : addCalendarDays(today, -FREE_HISTORY_DAYS);
+  return { from, to: today };
+}

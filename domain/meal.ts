@@ -1,0 +1,23 @@
+import { z } from "zod";
+
+export const MEALS = ["breakfast", "lunch", "dinner", "snack"] as const;
+export const mealSchema = z.enum(MEALS);
+export type Meal = z.infer<typeof mealSchema>;
+
+export const MEAL_LABELS: Record<Meal, string> = {
+  breakfast: "Breakfast",
+  lunch: "Lunch",
+  dinner: "Dinner",
+  snack: "Snacks",
+};
+
+const MEAL_TIMES: { meal: Meal; from: string; until: string }[] = [
+  { meal: "breakfast", from: "04:00", until: "11:00" },
+  { meal: "lunch", from: "11:00", until: "15:00" },
+  { meal: "dinner", from: "17:00", until: "22:00" },
+];
+
+/** The meal that a shortcut logs into at wall-clock `time` (`HH:mm`). */
+export function getMealAtTime(time: string): Meal {
+  return MEAL_TIMES.find(({ from, until }) => time >= from && time < until)?.meal ?? "snack";
+}

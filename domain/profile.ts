@@ -1,0 +1,30 @@
+import { z } from "zod";
+import { SUPPORTED_DATES } from "./calendarDate";
+import { createRangeSchema, type NumberRange } from "./numbers";
+import { clockTimeSchema, timeZoneSchema } from "./timeZone";
+import { unitSystemSchema } from "./units";
+import { bodyWeightSchema } from "./weighIn";
+
+export const HEIGHT_RANGE: NumberRange = { min: 100, max: 250, unit: "cm" };
+export const MIN_BIRTH_YEAR = 1900;
+export const MIN_AGE_YEARS = 16;
+export const DEFAULT_REMINDER_TIME = "18:00";
+
+export const sexSchema = z.enum(["m", "f", "other"], "Choose one");
+
+/** Goals are dated records of their own, and the tier belongs to the server. */
+export const profileSchema = z.object({
+  sex: sexSchema,
+  birthYear: z.int().min(MIN_BIRTH_YEAR).max(2199),
+  heightCm: createRangeSchema(HEIGHT_RANGE),
+  targetWeightKg: bodyWeightSchema,
+  adaptiveGoals: z.boolean(),
+  reminderOn: z.boolean(),
+  reminderTime: clockTimeSchema,
+  timezone: timeZoneSchema,
+  units: unitSystemSchema,
+  /** Epoch milliseconds at which onboarding ended, with consent to storing health data. */
+  createdAt: z.int().min(0).max(Date.parse(SUPPORTED_DATES.to)),
+});
+
+export type Profile = z.infer<typeof profileSchema>;

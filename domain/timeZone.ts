@@ -1,0 +1,60 @@
+import { tzOffset } from "@date-fns/tz";
+import { z } from "zod";
+import { addCalendarDays, MS_PER_DAY, type CalendarDate } from "./calendarDate";
+
+const MS_PER_MINUTE = 60_000;
+const TIME_ZONE_MESSAGE = "Choose a time zone such as Europe/Berlin";
+
+export const timeZoneSchema = z
+  .string()
+  .max(64, { error: TIME_ZONE_MESSAGE, abort: true })
+  .refine(isKnownTimeZone, TIME_ZONE_MESSAGE);
+
+/** A wall-clock time as `HH:mm`. */
+export const clockTimeSchema = z.iso.time({ precision: -1, error: "Enter a time as HH:mm" });
+
+function isKnownTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat("en", { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function getOffsetMs(instantMs: number, timeZone: string): number {
+  return tzOffset(timeZone, new Date(instantMs)) * MS_PER_MINUTE;
+}
+
+function formatWallClock(instantMs: number, timeZone: string): string {
+  return new Date(instantMs + getOffsetMs(instantMs, timeZone)).toISOString();
+}
+
+export function getDateInZone(instantMs: number, timeZone: string): CalendarDate {
+  return formatWallClock(instantMs, timeZone).slice(0, 10);
+}
+
+/** The wall-clock time at `instantMs`, as `HH:mm`. */
+export function getTimeInZone(instantMs: number, timeZone: string): string {
+  return formatWallClock(instantMs, timeZone).slice(11, 16);
+}
+
+/**
+ * The instant at which the clock in `timeZone` shows `time` on `date`. A time that DST repeats
+ * resolves to its first occurrence, and a time that DST skips moves forward by the gap.
+ */
+export function getInstantInZone(date: CalendarDate, time: string, timeZone: string): number {
+  const wallClockMs = Date.parse(`${date}T${time}:00Z`);
+  const withEarlierOffset = wallClockMs - getOffsetMs(wallClockMs - MS_PER_DAY, timeZone);
+  const withLaterOffset = wallClockMs - getOffsetMs(wallClockMs + MS_PER_DAY, timeZone);
+  const exactInstant = [withEarlierOffset, withLaterOffset].find(
+    (instantMs) => instantMs + getOffsetMs(instantMs, timeZone) === wallClockMs,
+  );
+  return exactInstant ?? withEarlierOffset;
+}
+
+/** The instant at which the day containing `instantMs` ends in `timeZone`. */
+export function getNextMidnight(instantMs: number, timeZone: string): number {
+  const tomorrow = addCalendarDays(getDateInZone(instantMs, timeZone), 1);
+  return getInstantInZone(tomorrow, "00:00", timeZone);
+}
