@@ -1,0 +1,29 @@
+import pluralize from "pluralize";
+import { STOP_WORDS, SYNONYMS } from "./lexicon";
+
+const NON_ASCII = /[^ -~]/;
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const APOSTROPHES = /['’]/g;
+const PERCENT_SIGN = /\s*(%|percent\b)/g;
+// The ranges cover the letters of other scripts and skip the punctuation and symbol blocks.
+const WORD = /\d+(?:\.\d+)?%?|[a-z\u00df-\u1fff\u3040-\uffff]+/g;
+
+/** Splits `text` into lower-case words without accents or stop words. "5 %" gives "5%". */
+export function splitWords(text: string): string[] {
+  let plainText = text.toLowerCase().replace(APOSTROPHES, "").replace(PERCENT_SIGN, "%");
+  if (NON_ASCII.test(plainText)) {
+    plainText = plainText.normalize("NFKD").replace(COMBINING_MARKS, "").replaceAll("œ", "oe");
+  }
+  const words: string[] = plainText.match(WORD) ?? [];
+  const contentWords = words.filter((word) => !STOP_WORDS.has(word));
+  // A lone stop word is the start of a food: "on" for onion, "or" for orange.
+  return contentWords.length > 0 ? contentWords : words;
+}
+
+/** The form under which `word` is indexed, shared by its plural and its synonyms. */
+export function convertToTerm(word: string): string {
+  const singular = word.length > 2 && word.endsWith("s") ? pluralize.singular(word) : word;
+  // pluralize gives "browny" for "brownies" and "quich" for "quiches", so singulars end alike.
+  const stem = singular.length > 4 ? singular.replace(/ie$/, "y").replace(/che$/, "ch") : singular;
+  return SYNONYMS.get(stem) ?? stem;
+}
