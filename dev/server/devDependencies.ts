@@ -1,0 +1,47 @@
+import type { Dependencies } from "@/server/dependencies";
+import type { HttpServer } from "@/server/http/httpServer";
+import { DEFAULT_RATE_LIMIT_RULES, type RateLimitRules } from "@/server/rateLimits/rateLimitRules";
+import { openDevStores } from "./devStores";
+import { startIdentityServer } from "./identityServer";
+import { createMailbox } from "./mailbox";
+
+const RATE_LIMIT_MULTIPLIER = 1000;
+
+type DevDependencyOptions = {
+  databaseUrl: string | null;
+  printMail: boolean;
+  getNowMs: () => number;
+};
+
+function createRelaxedRateLimitRules(): RateLimitRules {
+  const rules = structuredClone(DEFAULT_RATE_LIMIT_RULES);
+  for (const rule of Object.values(rules)) rule.limit *= RATE_LIMIT_MULTIPLIER;
+  return rules;
+}
+
+/** The stores and stand-ins behind the dev server and the API tests. They close with `server`. */
+export async function createDevDependencies(
+  server: HttpServer,
+  { databaseUrl, printMail, getNowMs }: DevDependencyOptions,
+) {
+  const stores = await openDevStores(server, databaseUrl);
+  const mailbox = createMailbox({ printMail });
+  const identityServer = await startIdentityServer(getNowMs);
+  server.addHook("onClose", () => identityServer.close());
+
+  const dependencies: Dependencies = {
+    stores,
+    mailer: mailbox,
+    identityProviders: identityServer.identityProviders,
+    appleTokenClient: identityServer.appleTokenClient,
+    rateLimitRules: createRelaxedRateLimitRules(),
+    operator: {
+      name: "Wheypoint development server",
+      postalAddress: "this computer",
+      email: "operator@wheypoint.test",
+    },
+    secret: "wheypoint-development-secret",
+    getNowMs,
+  };
+  return { dependencies, mailbox, identityServer };
+}

@@ -1,0 +1,31 @@
+import Papa from "papaparse";
+import type { Entry } from "./entry";
+import { MEALS } from "./meal";
+
+const LINE_BREAK = "\r\n";
+
+/** The byte order mark makes Excel read the file as UTF-8. */
+export const CSV_HEADER = `\uFEFFdate,meal,name,grams,kcal,protein,carbs,fat${LINE_BREAK}`;
+
+function compareEntries(left: Entry, right: Entry): number {
+  if (left.date !== right.date) return left.date < right.date ? -1 : 1;
+  return MEALS.indexOf(left.meal) - MEALS.indexOf(right.meal) || left.createdAt - right.createdAt;
+}
+
+function toCsvRow(entry: Entry) {
+  const { date, meal, nameSnapshot, kcal, proteinG, carbG, fatG } = entry;
+  const grams = entry.type === "weighed" ? entry.grams : null;
+  return [date, meal, nameSnapshot, grams, kcal, proteinG, carbG, fatG];
+}
+
+/** One line per entry, in diary order. A name that looks like a formula gets a leading `'`. */
+export function formatCsvRows(entries: Entry[]): string {
+  if (entries.length === 0) return "";
+  const rows = [...entries].sort(compareEntries).map(toCsvRow);
+  return Papa.unparse(rows, { escapeFormulae: true, newline: LINE_BREAK }) + LINE_BREAK;
+}
+
+/** The whole export file. */
+export function formatEntriesCsv(entries: Entry[]): string {
+  return CSV_HEADER + formatCsvRows(entries);
+}

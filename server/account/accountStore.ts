@@ -1,0 +1,21 @@
+import type { Account } from "@/domain/account";
+
+export type StoredAccount = { id: string; email: string | null; passwordHash: string | null };
+
+export type AccountStore = {
+  findById(accountId: string): Promise<StoredAccount | undefined>;
+  findByEmail(email: string): Promise<StoredAccount | undefined>;
+  /** `email` must be verified. An existing account takes `passwordHash` only if it has none. */
+  findOrCreate(email: string, passwordHash: string | null): Promise<StoredAccount>;
+  /** Atomically also deletes the account's challenges and every session but `keptTokenHash`. */
+  setPassword(accountId: string, passwordHash: string, keptTokenHash?: string): Promise<void>;
+  /**
+   * Atomically deletes the account, its rows, its challenges and the rate limit counters of
+   * `subjectHashes`, and queues its Apple refresh tokens for revocation. Returns those tokens.
+   */
+  deleteAccount(accountId: string, subjectHashes: string[]): Promise<string[]>;
+};
+
+export function toPublicAccount({ id, email, passwordHash }: StoredAccount): Account {
+  return { id, email, hasPassword: passwordHash !== null };
+}

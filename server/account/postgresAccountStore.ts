@@ -1,0 +1,85 @@
+import { and, eq, inArray, ne, sql, type SQL } from "drizzle-orm";
+import type { Database } from "../database/connection";
+import { getOnlyRow } from "../database/rows";
+import {
+  accounts,
+  challenges,
+  identities,
+  pendingRevocations,
+  rateLimits,
+  sessions,
+} from "../database/schema";
+import type { AccountStore, StoredAccount } from "./accountStore";
+
+export const accountColumns = {
+  id: accounts.id,
+  email: accounts.email,
+  passwordHash: accounts.passwordHash,
+};
+
+/** Locks the row of the account with `email`, or creates one. A `null` email always creates. */
+export async function upsertAccount(
+  executor: Pick<Database, "insert">,
+  email: string | null,
+  passwordHash: string | null,
+): Promise<StoredAccount> {
+  const rows = await executor
+    .insert(accounts)
+    .values({ email, passwordHash })
+    .onConflictDoUpdate({
+      target: accounts.email,
+      set: { passwordHash: sql`coalesce(${accounts.passwordHash}, excluded.password_hash)` },
+    })
+    .returning(accountColumns);
+  return getOnlyRow(rows);
+}
+
+export function createPostgresAccountStore(database: Database): AccountStore {
+  async function findAccount(condition: SQL) {
+    const [account] = await database.select(accountColumns).from(accounts).where(condition);
+    return account;
+  }
+
+  function matchChallengesOf(accountId: string) {
+    return inArray(
+      challenges.email,
+      database.select({ email: accounts.email }).from(accounts).where(eq(accounts.id, accountId)),
+    );
+  }
+
+  return {
+    findById: (accountId) => findAccount(eq(accounts.id, accountId)),
+    findByEmail: (email) => findAccount(eq(accounts.email, email)),
+    findOrCreate: (email, passwordHash) => upsertAccount(database, email, passwordHash),
+
+    setPassword: (accountId, passwordHash, keptTokenHash) =>
+      database.transaction(async (transaction) => {
+        await transaction.update(accounts).set({ passwordHash }).where(eq(accounts.id, accountId));
+        await transaction.delete(challenges).where(matchChallengesOf(accountId));
+        const isOtherSession = keptTokenHash ? ne(sessions.tokenHash, keptTokenHash) : undefined;
+        await transaction
+          .delete(sessions)
+          .where(and(eq(sessions.accountId, accountId), isOtherSession));
+      }),
+
+    deleteAccount: (accountId, subjectHashes) =>
+      database.transaction(async (transaction) => {
+        await transaction.select().from(accounts).where(eq(accounts.id, accountId)).for("update");
+        const deletedIdentities = await transaction
+          .delete(identities)
+          .where(eq(identities.accountId, accountId))
+          .returning();
+        const refreshTokens = deletedIdentities.flatMap((identity) => identity.refreshToken ?? []);
+        for (const refreshToken of refreshTokens) {
+          await transaction
+            .insert(pendingRevocations)
+            .values({ refreshToken })
+            .onConflictDoNothing();
+        }
+        await transaction.delete(challenges).where(matchChallengesOf(accountId));
+        await transaction.delete(rateLimits).where(inArray(rateLimits.subjectHash, subjectHashes));
+        await transaction.delete(accounts).where(eq(accounts.id, accountId));
+        return refreshTokens;
+      }),
+  };
+}

@@ -1,0 +1,86 @@
+import {
+  codeRequestSchema,
+  confirmCodeRequestSchema,
+  resetPasswordRequestSchema,
+  signInRequestSchema,
+  signUpRequestSchema,
+} from "@/domain/account";
+import type { Dependencies } from "../dependencies";
+import { ApiError } from "../http/apiError";
+import type { HttpServer } from "../http/httpServer";
+import { enforceRateLimit } from "../rateLimits/rateLimits";
+import { PUBLIC_ROUTE } from "../sessions/authentication";
+import { startSession } from "../sessions/sessions";
+import { issueChallenge, redeemChallenge } from "./challenges";
+import { assertUncommonPassword, hashPassword, verifyPassword } from "./passwords";
+
+const CODE_REQUEST_ROUTES = [
+  { url: "/v1/auth/code", purpose: "signIn" },
+  { url: "/v1/auth/password-reset", purpose: "passwordReset" },
+] as const;
+
+export function registerAuthRoutes(server: HttpServer, dependencies: Dependencies): void {
+  const { accounts } = dependencies.stores;
+
+  server.post(
+    "/v1/auth/sign-up",
+    { config: PUBLIC_ROUTE, schema: { body: signUpRequestSchema } },
+    async ({ body, log }, reply) => {
+      assertUncommonPassword(body.password);
+      const challenge = await issueChallenge(dependencies, { ...body, purpose: "signUp" }, log);
+      return reply.code(202).send(challenge);
+    },
+  );
+
+  for (const { url, purpose } of CODE_REQUEST_ROUTES) {
+    server.post(
+      url,
+      { config: PUBLIC_ROUTE, schema: { body: codeRequestSchema } },
+      async ({ body, log }, reply) => {
+        const challenge = await issueChallenge(dependencies, { ...body, purpose }, log);
+        return reply.code(202).send(challenge);
+      },
+    );
+  }
+
+  server.post(
+    "/v1/auth/confirm",
+    { config: PUBLIC_ROUTE, schema: { body: confirmCodeRequestSchema } },
+    async ({ body }) => {
+      const challenge = await redeemChallenge(dependencies, body, ["signUp", "signIn"]);
+      const account =
+        challenge.purpose === "signUp"
+          ? await accounts.findOrCreate(challenge.email, challenge.passwordHash)
+          : await accounts.findByEmail(challenge.email);
+      if (!account) throw new ApiError("invalid_code");
+      return startSession(dependencies, account);
+    },
+  );
+
+  server.post(
+    "/v1/auth/sign-in",
+    { config: PUBLIC_ROUTE, schema: { body: signInRequestSchema } },
+    async ({ body }) => {
+      await enforceRateLimit(dependencies, "passwordAttempts", body.email);
+      const account = await accounts.findByEmail(body.email);
+      const isCorrect = await verifyPassword(account?.passwordHash ?? null, body.password);
+      if (!account || !isCorrect) throw new ApiError("invalid_credentials");
+      return startSession(dependencies, account);
+    },
+  );
+
+  server.post(
+    "/v1/auth/password-reset/confirm",
+    { config: PUBLIC_ROUTE, schema: { body: resetPasswordRequestSchema } },
+    async ({ body }) => {
+      // Checked first, so that a refused password does not consume the code.
+      assertUncommonPassword(body.password);
+      const { email } = await redeemChallenge(dependencies, body, ["passwordReset"]);
+      const account = await accounts.findByEmail(email);
+      if (!account) throw new ApiError("invalid_code");
+      const passwordHash = await hashPassword(body.password);
+      await accounts.setPassword(account.id, passwordHash);
+      return startSession(dependencies, { ...account, passwordHash });
+    },
+  );
+}

@@ -1,0 +1,22 @@
+export type ChallengePurpose = "signUp" | "signIn" | "passwordReset";
+
+/** One mailed code, bound to the request that caused it. */
+export type Challenge = {
+  id: string;
+  purpose: ChallengePurpose;
+  email: string;
+  /** The password of a sign-up. It reaches an account only when this challenge is confirmed. */
+  passwordHash: string | null;
+  codeHash: string;
+  attemptCount: number;
+  /** Epoch milliseconds. */
+  expiresAt: number;
+};
+
+export type ChallengeStore = {
+  createChallenge(challenge: Challenge): Promise<void>;
+  /** Atomically increments `attemptCount`, and returns the updated challenge. */
+  countAttempt(challengeId: string): Promise<Challenge | undefined>;
+  /** Returns `true` to exactly one of any concurrent callers. */
+  deleteChallenge(challengeId: string): Promise<boolean>;
+};

@@ -1,0 +1,40 @@
+import type { AccountStore } from "./account/accountStore";
+import type { ChallengeStore } from "./auth/challengeStore";
+import type { PurchaseStore } from "./billing/purchaseStore";
+import type { Operator } from "./legal/legalPages";
+import type { Mailer } from "./mail/mailer";
+import type { AppleTokenClient } from "./platformSignIn/appleTokenClient";
+import type { IdentityStore } from "./platformSignIn/identityStore";
+import type { IdentityProviders } from "./platformSignIn/identityTokens";
+import type { RateLimitRules } from "./rateLimits/rateLimitRules";
+import type { RateLimitStore } from "./rateLimits/rateLimitStore";
+import type { SessionStore } from "./sessions/sessionStore";
+import type { RecordStore } from "./sync/recordStore";
+
+export type Stores = {
+  accounts: AccountStore;
+  challenges: ChallengeStore;
+  identities: IdentityStore;
+  purchases: PurchaseStore;
+  rateLimits: RateLimitStore;
+  records: RecordStore;
+  sessions: SessionStore;
+  /** Rejects if the storage is unreachable. */
+  checkConnection(): Promise<void>;
+  /** Deletes the sessions, challenges, nonces and rate limit counters that have expired. */
+  deleteExpiredRows(nowMs: number): Promise<void>;
+};
+
+/** Everything that an entry point hands to the routes. */
+export type Dependencies = {
+  stores: Stores;
+  mailer: Mailer;
+  identityProviders: IdentityProviders;
+  /** `null` when Sign in with Apple is not configured. */
+  appleTokenClient: AppleTokenClient | null;
+  rateLimitRules: RateLimitRules;
+  operator: Operator;
+  /** The HMAC key for mailed codes and rate limit subjects. */
+  secret: string;
+  getNowMs(): number;
+};

@@ -1,0 +1,53 @@
+import { minutesToMilliseconds } from "date-fns";
+import { platformSignInRequestSchema } from "@/domain/account";
+import type { Dependencies } from "../dependencies";
+import { ApiError } from "../http/apiError";
+import type { HttpServer } from "../http/httpServer";
+import { PUBLIC_ROUTE } from "../sessions/authentication";
+import { startSession } from "../sessions/sessions";
+import { generateToken, hashToken } from "../tokens";
+
+const NONCE_LIFETIME_MS = minutesToMilliseconds(10);
+
+export function registerPlatformSignInRoutes(server: HttpServer, dependencies: Dependencies): void {
+  const { stores, identityProviders, appleTokenClient, getNowMs } = dependencies;
+
+  /** A failed exchange does not block the sign-in, which the identity token has already proved. */
+  async function fetchAppleRefreshToken(authorizationCode: string, subject: string) {
+    try {
+      return (await appleTokenClient?.exchangeCode(authorizationCode, subject)) ?? null;
+    } catch (error) {
+      server.log.warn({ err: error }, "Exchanging an Apple authorization code failed");
+      return null;
+    }
+  }
+
+  server.post("/v1/auth/nonce", { config: PUBLIC_ROUTE }, async () => {
+    const nonce = generateToken();
+    await stores.identities.createNonce(hashToken(nonce), getNowMs() + NONCE_LIFETIME_MS);
+    return { nonce };
+  });
+
+  server.post(
+    "/v1/auth/platform",
+    { config: PUBLIC_ROUTE, schema: { body: platformSignInRequestSchema } },
+    async ({ body: { provider, identityToken, nonce, authorizationCode } }) => {
+      const identityProvider = identityProviders[provider];
+      if (!identityProvider) throw new ApiError("provider_unavailable");
+
+      const claims = await identityProvider.verifyToken(identityToken, getNowMs());
+      const isNonceValid =
+        claims.nonce === nonce &&
+        (await stores.identities.consumeNonce(hashToken(nonce), getNowMs()));
+      if (!isNonceValid) throw new ApiError("invalid_identity");
+
+      const refreshToken =
+        provider === "apple" && authorizationCode
+          ? await fetchAppleRefreshToken(authorizationCode, claims.subject)
+          : null;
+      const identity = { provider, subject: claims.subject, refreshToken };
+      const account = await stores.identities.linkIdentity(identity, claims.verifiedEmail);
+      return startSession(dependencies, account);
+    },
+  );
+}

@@ -1,0 +1,35 @@
+import { NIL as LOWEST_UUID } from "uuid";
+import { z } from "zod";
+import { calendarDateSchema, type DateRange } from "@/domain/calendarDate";
+import { idSchema } from "@/domain/ids";
+import type { RecordKind } from "@/domain/sync/record";
+import type { ListPosition, RecordJson, RecordStore } from "../sync/recordStore";
+
+const PAGE_SIZE = 500;
+// One saved meal holds up to 50 foods.
+const SAVED_MEAL_PAGE_SIZE = 50;
+
+export const pageTokenSchema = z
+  .string()
+  .transform((token) => token.split("_"))
+  .pipe(z.tuple([calendarDateSchema, idSchema]))
+  .transform(([sortDate, id]): ListPosition => ({ sortDate, id }));
+
+export function formatPageToken({ sortDate, id }: ListPosition): string {
+  return `${sortDate}_${id}`;
+}
+
+type PageRequest = { kind: RecordKind; range: DateRange; start?: ListPosition };
+type RecordPage = { records: RecordJson[]; nextStart: ListPosition | undefined };
+
+/** One page of the live records in `range`, ordered by date and then id. */
+export async function readRecordPage(
+  store: RecordStore,
+  accountId: string,
+  { kind, range, start = { sortDate: range.from, id: LOWEST_UUID } }: PageRequest,
+): Promise<RecordPage> {
+  const pageSize = kind === "savedMeal" ? SAVED_MEAL_PAGE_SIZE : PAGE_SIZE;
+  const query = { kind, start, lastDate: range.to, limit: pageSize + 1 };
+  const rows = await store.listLiveRecords(accountId, query);
+  return { records: rows.slice(0, pageSize).map((row) => row.json), nextStart: rows[pageSize] };
+}

@@ -1,0 +1,92 @@
+// The sync hot path. Each statement is named, so PostgreSQL parses it once per connection.
+
+export const FIND_RECORDS = {
+  name: "find_records",
+  text: `
+    select stored.* from unnest($2::text[], $3::uuid[]) as requested (kind, id)
+    cross join lateral (
+      select record, accepted_writes as "acceptedWrites", revision from records
+      where account_id = $1 and kind = requested.kind and id = requested.id
+      limit 1 -- Forces one primary key lookup per record, whatever the table's statistics.
+    ) as stored`,
+};
+
+/**
+ * Updating the counter locks the account's row until commit. Commit numbers therefore become
+ * visible in ascending order, and a push that waited for an account deletion inserts nothing.
+ */
+export const COMPARE_AND_SET = {
+  name: "compare_and_set_records",
+  text: `
+    with counter as (
+      update accounts set last_commit_number = last_commit_number + $2 where id = $1
+      returning last_commit_number - $2 as previous_number
+    ), written as (
+      insert into records (account_id, kind, id, commit_number, revision, sort_date, is_deleted,
+        byte_count, record, accepted_writes)
+      select $1, kind, id, previous_number + ordinal, revision, "sortDate", "isDeleted",
+        octet_length(record::text), record, "acceptedWrites"
+      from counter, json_to_recordset($3) as writes (ordinal integer, kind text, id uuid,
+        revision integer, "sortDate" date, "isDeleted" boolean, record json, "acceptedWrites" json)
+      on conflict (account_id, kind, id) do update set
+        commit_number = excluded.commit_number, revision = excluded.revision,
+        sort_date = excluded.sort_date, is_deleted = excluded.is_deleted,
+        byte_count = excluded.byte_count, record = excluded.record,
+        accepted_writes = excluded.accepted_writes
+      where records.revision = excluded.revision - 1
+      returning kind, id
+    )
+    select (select coalesce(json_agg(written), '[]') from written) as keys from counter`,
+};
+
+/**
+ * Each input detects one kind of restore: into another cluster, as a copy of the database, from a
+ * dump, to a point in time (the WAL timeline), declared by the operator, and seen in a cursor.
+ */
+const EPOCH = `
+  md5(concat_ws(':',
+    (select system_identifier from pg_control_system()),
+    (select oid from pg_database where datname = current_database()),
+    accounts.tableoid,
+    left(pg_walfile_name(pg_current_wal_lsn()), 8),
+    (select extract(epoch from max(restored_at)) from restores),
+    accounts.sync_epoch
+  ))`;
+
+/** Returns one row per record, or a single row without a record if there are no changes. */
+export const LIST_CHANGES = {
+  name: "list_changes",
+  text: `
+    with account as materialized (
+      select ${EPOCH} as epoch,
+        (select coalesce(max(commit_number), 0) from records where account_id = $1) as latest_number
+      from accounts where id = $1
+    ), changes as (
+      select commit_number, record,
+        sum(byte_count) over (order by commit_number rows unbounded preceding) - byte_count
+          as byte_offset
+      from records where account_id = $1 and commit_number > $2
+      order by commit_number limit $3
+    )
+    select epoch, latest_number::float8 as "latestCommitNumber",
+      commit_number::float8 as "commitNumber", record::text as json
+    from account left join changes on byte_offset < $4
+    order by commit_number`,
+};
+
+export const LIST_LIVE_RECORDS = {
+  name: "list_live_records",
+  text: `
+    select sort_date::text as "sortDate", id, record::text as json from records
+    where account_id = $1 and kind = $2 and not is_deleted
+      and sort_date between $3 and $5 and (sort_date, id) >= ($3, $4)
+    order by sort_date, id limit $6`,
+};
+
+export const LIST_LATEST_RECORDS = {
+  name: "list_latest_records",
+  text: `
+    select record::text as json from records
+    where account_id = $1 and kind = $2 and not is_deleted
+    order by sort_date desc, id desc limit $3`,
+};

@@ -1,0 +1,68 @@
+import { SUPPORTED_DATES, type CalendarDate } from "@/domain/calendarDate";
+import type { ServerRecord } from "@/domain/sync/conflict";
+import {
+  getRecordDate,
+  type RecordKey,
+  type RecordKind,
+  type SyncRecord,
+} from "@/domain/sync/record";
+
+/** A `SyncRecord` as JSON text. Replies concatenate these without parsing them. */
+export type RecordJson = string;
+
+/** `revision` is 1 for a new record and increases by 1 with each write. */
+export type StoredRecord = ServerRecord & { revision: number };
+
+export type ChangeQuery = { afterCommitNumber: number; maxRecords: number; maxBytes: number };
+
+/** Read from one snapshot of the account. */
+export type ChangePage = {
+  /** 32 hexadecimal digits. Commit numbers are comparable only within one epoch. */
+  epoch: string;
+  /** The highest commit number among the account's records, or 0. */
+  latestCommitNumber: number;
+  /** The commit number of the last of `records`, or `null` if there are none. */
+  pageCommitNumber: number | null;
+  records: RecordJson[];
+};
+
+/** A position in the order of live records: by `sortDate`, then `id`. */
+export type ListPosition = { sortDate: CalendarDate; id: string };
+
+/** `start` and `lastDate` are inclusive. */
+export type ListQuery = {
+  kind: RecordKind;
+  start: ListPosition;
+  lastDate: CalendarDate;
+  limit: number;
+};
+export type ListedRecord = ListPosition & { json: RecordJson };
+
+export type RecordStore = {
+  /** Includes deletion markers. */
+  findRecords(accountId: string, keys: RecordKey[]): Promise<StoredRecord[]>;
+  /**
+   * Stores each write whose `revision` directly follows the stored one, under the account's next
+   * commit numbers. Keys must be distinct. Returns the keys that were stored, or `null` if the
+   * account does not exist.
+   */
+  compareAndSet(accountId: string, writes: StoredRecord[]): Promise<RecordKey[] | null>;
+  /**
+   * Records in commit order, up to and including the one that reaches `maxBytes`. Returns `null`
+   * if the account does not exist.
+   */
+  listChanges(accountId: string, query: ChangeQuery): Promise<ChangePage | null>;
+  rotateEpoch(accountId: string): Promise<void>;
+  listLiveRecords(accountId: string, query: ListQuery): Promise<ListedRecord[]>;
+  /** The live records with the latest dates, latest first. */
+  listLatestRecords(accountId: string, kind: RecordKind, limit: number): Promise<RecordJson[]>;
+};
+
+/** Records without a date sort under the first supported date. */
+export function getSortDate(record: SyncRecord): CalendarDate {
+  return getRecordDate(record) ?? SUPPORTED_DATES.from;
+}
+
+export function formatRecordKey({ kind, id }: RecordKey): string {
+  return `${kind}:${id}`;
+}
