@@ -11,7 +11,6 @@ export function listRespacings(words: string[], vocabulary: Vocabulary): string[
     if (nextWord && nextWord.length >= MIN_PART_LENGTH && vocabulary.hasWord(word + nextWord)) {
       respacings.push([...precedingWords, word + nextWord, ...words.slice(index + 2)]);
     }
-    if (vocabulary.hasWord(word)) return;
     for (let offset = MIN_PART_LENGTH; offset <= word.length - MIN_PART_LENGTH; offset++) {
       const parts = [word.slice(0, offset), word.slice(offset)];
       if (parts.every(vocabulary.hasWord)) {

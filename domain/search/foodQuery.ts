@@ -1,8 +1,9 @@
+import pluralize from "pluralize";
 import { findUnit } from "./amountUnits";
 import { readQuantity } from "./quantity";
 import { tokenizeQuery } from "./queryTokens";
 
-export type QueryAmount =
+type TypedAmount =
   /** "180 g", "2 slices". */
   | { kind: "measure"; quantity: number; unit: string }
   /** "x2". */
@@ -10,10 +11,13 @@ export type QueryAmount =
   /** "2 eggs", "chicken 180": a count or grams, depending on the food. */
   | { kind: "number"; quantity: number; precedesPlural: boolean };
 
+/** `nouns` are what a count may refer to, likeliest first: slice, then pizza in "2 pizza slices". */
+export type QueryAmount = TypedAmount & { nouns: string[] };
+
 /** `terms` is the query without its amount. `amount` is `null` whenever `amountError` is set. */
 export type FoodQuery = { terms: string; amount: QueryAmount | null; amountError: string | null };
 
-type AmountPhrase = { tokenCount: number; amount?: QueryAmount; error?: string };
+type AmountPhrase = { tokenCount: number; amount?: TypedAmount; error?: string };
 type PhraseReader = (tokens: string[], isQueryStart: boolean) => AmountPhrase | null;
 
 const ARTICLES = new Set(["a", "an"]);
@@ -63,7 +67,7 @@ const readBareNumber: PhraseReader = (tokens, isQueryStart) => {
   const quantity = readQuantity(tokens);
   if (!quantity || quantity.error !== undefined) return quantity;
   const precedesPlural = isQueryStart && tokens.some((token) => /[^su]s$/.test(token));
-  const amount: QueryAmount = { kind: "number", quantity: quantity.value, precedesPlural };
+  const amount: TypedAmount = { kind: "number", quantity: quantity.value, precedesPlural };
   return { tokenCount: quantity.tokenCount, amount };
 };
 
@@ -87,6 +91,11 @@ function extractPhrases(tokens: string[], readPhrase: PhraseReader) {
   return { phrases, otherTokens };
 }
 
+function listNouns(terms: string): string[] {
+  const words = terms.toLowerCase().split(" ");
+  return [...words.flatMap((word) => findUnit(word) ?? []), ...words.map(pluralize.singular)];
+}
+
 /**
  * Separates the amount in `query` from the food's name. A number without a unit stays in the terms
  * when `isFoodName` accepts them with it, as for "7 up" or "half and half".
@@ -99,5 +108,7 @@ export function parseFoodQuery(query: string, isFoodName?: (text: string) => boo
   const terms = (isNumberInName ? explicit : bare).otherTokens.join(" ");
 
   if (phrases.length > 1) return { terms, amount: null, amountError: MULTIPLE_AMOUNTS_MESSAGE };
-  return { terms, amount: phrases[0]?.amount ?? null, amountError: phrases[0]?.error ?? null };
+  const [phrase] = phrases;
+  const amount = phrase?.amount ? { ...phrase.amount, nouns: listNouns(terms) } : null;
+  return { terms, amount, amountError: phrase?.error ?? null };
 }

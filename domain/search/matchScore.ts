@@ -17,8 +17,9 @@ export type MatchScore = {
 const WORD_COSTS = {
   exact: { penalty: 0, errorLevel: 0 },
   prefix: { penalty: 1, errorLevel: 0 },
-  related: { penalty: 1.2, errorLevel: 0 },
-  omitted: { penalty: 1.6, errorLevel: 0 },
+  related: { penalty: 0.8, errorLevel: 0 },
+  omitted: { penalty: 2.3, errorLevel: 0 },
+  wordPrefix: { penalty: 3, errorLevel: 0 },
   typo: { penalty: 3, errorLevel: 1 },
   distantTypo: { penalty: 4, errorLevel: 1 },
   absent: { penalty: 7, errorLevel: 2 },
@@ -26,7 +27,10 @@ const WORD_COSTS = {
 const HEAD_COVERAGE_WEIGHT = 3;
 const COMPLETE_HEAD_BONUS = 1;
 const SUBJECT_BONUS = 1;
-const QUERY_COVERAGE_WEIGHT = 2;
+/** For several words typed in a label's own order: "chocolate milk" is not "Milk chocolate". */
+const WHOLE_PHRASE_BONUS = 0.5;
+/** For a word that only another of the food's labels has. */
+const OTHER_LABEL_PENALTY = 1;
 
 function getWordCost({ kindsByTerm, isOptional }: QueryWord, labels: Label[]) {
   let cost = isOptional ? WORD_COSTS.omitted : WORD_COSTS.absent;
@@ -39,44 +43,58 @@ function getWordCost({ kindsByTerm, isOptional }: QueryWord, labels: Label[]) {
   return cost;
 }
 
-function countMatchingWords(words: QueryWord[], terms: string[]): number {
-  return words.filter((word) => terms.some((term) => word.kindsByTerm.has(term))).length;
+function isTermMatched(words: QueryWord[], term: string): boolean {
+  return words.some(
+    ({ kindsByTerm }) => kindsByTerm.has(term) && kindsByTerm.get(term) !== "related",
+  );
 }
 
-function scoreLabel(words: QueryWord[], { terms, headTerms }: Label) {
-  const isMatched = (term: string) =>
-    words.some(({ kindsByTerm }) => kindsByTerm.has(term) && kindsByTerm.get(term) !== "related");
-  // One typed word covers one term, even when it is a prefix of several.
-  const coveredCount = Math.min(
-    headTerms.filter(isMatched).length,
-    countMatchingWords(words, headTerms),
+/** The share of `terms` that is matched. A word covers one term even if it prefixes several. */
+function getCoverage(words: QueryWord[], terms: string[]): number {
+  const matchedTerms = terms.filter((term) => isTermMatched(words, term));
+  const matchingWords = words.filter((word) =>
+    matchedTerms.some((term) => word.kindsByTerm.has(term)),
   );
-  const subjectIndex = Math.max(
-    0,
-    headTerms.findLastIndex((term) => !FORM_TERMS.has(term)),
+  return Math.min(matchedTerms.length, matchingWords.length) / Math.max(1, terms.length);
+}
+
+function isSubjectMatched(words: QueryWord[], { headTerms }: Label): boolean {
+  const subjectIndex = headTerms.findLastIndex((term) => !FORM_TERMS.has(term));
+  return headTerms.some((term, index) => index >= subjectIndex && isTermMatched(words, term));
+}
+
+function isWholePhrase(words: QueryWord[], { terms }: Label): boolean {
+  return (
+    words.length > 1 &&
+    terms.length === words.length &&
+    terms.every((term, index) => isTermMatched(words.slice(index, index + 1), term))
   );
-  const matchesSubject = headTerms.slice(subjectIndex).some(isMatched);
-  const headCoverage = coveredCount / Math.max(1, headTerms.length);
-  const score =
+}
+
+function scoreLabel(words: QueryWord[], label: Label): number {
+  const headCoverage = getCoverage(words, label.headTerms);
+  if (headCoverage === 0) return 0;
+  return (
     HEAD_COVERAGE_WEIGHT * headCoverage +
     (headCoverage === 1 ? COMPLETE_HEAD_BONUS : 0) +
-    (matchesSubject ? SUBJECT_BONUS : 0) +
-    (QUERY_COVERAGE_WEIGHT * countMatchingWords(words, terms)) / words.length;
-  return { score, matchesSubject };
+    (isSubjectMatched(words, label) ? SUBJECT_BONUS : 0) +
+    (isWholePhrase(words, label) ? WHOLE_PHRASE_BONUS : 0)
+  );
 }
 
 /** Scores a food by its best label, less a penalty for each word that is not an exact match. */
 export function scoreMatch(words: QueryWord[], labels: Label[]): MatchScore {
-  const match = { textScore: 0, errorLevel: 0, matchesSubject: false };
-  for (const label of labels) {
-    const { score, matchesSubject } = scoreLabel(words, label);
-    match.textScore = Math.max(match.textScore, score);
-    match.matchesSubject ||= matchesSubject;
-  }
-  for (const word of words) {
-    const { penalty, errorLevel } = getWordCost(word, labels);
-    match.textScore -= penalty;
-    match.errorLevel += errorLevel;
-  }
-  return match;
+  const lowestCosts = words.map((word) => ({ word, cost: getWordCost(word, labels) }));
+  const labelScores = labels.map((label) =>
+    lowestCosts.reduce(
+      (score, { word, cost }) =>
+        score - Math.min(getWordCost(word, [label]).penalty, cost.penalty + OTHER_LABEL_PENALTY),
+      scoreLabel(words, label),
+    ),
+  );
+  return {
+    textScore: Math.max(...labelScores),
+    errorLevel: lowestCosts.reduce((total, { cost }) => total + cost.errorLevel, 0),
+    matchesSubject: labels.some((label) => isSubjectMatched(words, label)),
+  };
 }

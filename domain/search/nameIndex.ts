@@ -13,7 +13,10 @@ export type Match<Item> = MatchScore & { item: Item; score: number };
 export type NameIndex<Item> = {
   /** Best first, ties in input order. No match has a higher `errorLevel` than the first. */
   findMatches(text: string): Match<Item>[];
-  /** Whether the words of `text` occur consecutively in a name. */
+  /**
+   * Whether `text` occurs in the head of a name. Text that starts with a digit must also end the
+   * head, so that a food called "2 eggs on toast" does not claim the query "2 eggs".
+   */
   hasPhrase(text: string): boolean;
 };
 
@@ -34,10 +37,13 @@ export function createNameIndex<Item>(namedItems: NamedItem<Item>[]): NameIndex<
   }
 
   function createLabel(name: string): Label {
-    const terms = splitWords(name).map(registerWord);
     const headEnd = name.search(/, | \(/);
-    const headLength = headEnd < 0 ? terms.length : splitWords(name.slice(0, headEnd)).length;
-    return { terms, headTerms: terms.slice(0, headLength) };
+    const headTerms = splitWords(headEnd < 0 ? name : name.slice(0, headEnd)).map(registerWord);
+    if (headEnd < 0) return { terms: headTerms, headTerms };
+    return {
+      terms: headTerms.concat(splitWords(name.slice(headEnd)).map(registerWord)),
+      headTerms,
+    };
   }
 
   namedItems.forEach(({ item, names, boost }, position) => {
@@ -86,7 +92,10 @@ export function createNameIndex<Item>(namedItems: NamedItem<Item>[]): NameIndex<
     const terms = splitWords(text).map(convertToTerm);
     const phrase = ` ${terms.join(" ")} `;
     return (itemsByTerm.get(terms[0] ?? "") ?? []).some(({ labels }) =>
-      labels.some((label) => ` ${label.terms.join(" ")} `.includes(phrase)),
+      labels.some(({ headTerms }) => {
+        const head = ` ${headTerms.join(" ")} `;
+        return /^\d/.test(text) ? head.endsWith(phrase) : head.includes(phrase);
+      }),
     );
   }
 

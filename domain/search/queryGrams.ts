@@ -77,10 +77,12 @@ function convertToGrams(amount: QueryAmount, food: Food, measures: Measures): Nu
       ? { value: amount.quantity * unitGrams }
       : { error: `“${food.name}” has no ${amount.unit} size. Type its weight, such as 50 g` };
   }
-  switch (amount.kind === "count" ? "count" : classifyNumber(amount, weights)) {
+  const pieceG =
+    amount.nouns.map((noun) => weights.gramsByUnit.get(noun)).find(Boolean) ?? weights.pieceG;
+  switch (amount.kind === "count" ? "count" : classifyNumber(amount, { ...weights, pieceG })) {
     case "count":
       return {
-        value: amount.quantity * (weights.pieceG ?? food.serving?.grams ?? weights.portionG),
+        value: amount.quantity * (pieceG ?? food.serving?.grams ?? weights.portionG),
       };
     case "grams":
       return { value: amount.quantity };

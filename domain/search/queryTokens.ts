@@ -14,7 +14,7 @@ export function tokenizeQuery(query: string): string[] {
     .replace(/(\d)\s*(%|percent\b)/gi, "$1%")
     .replace(/(^|[\s\d])fl(?:uid|\.)?\s*(?:oz|ounces?)\b/gi, "$1floz")
     .replace(/[()]|,(?!\d)/g, " ")
-    .replace(/([a-z]),/gi, "$1 ")
+    .replace(/([a-z])(?:[,:]|-(?=[\d.,]+[a-z]))/gi, "$1 ")
     .replace(/[×*]/g, " x ")
     .replace(/(^|[\s\d])x(?=[\s\d]|$)/gi, "$1 x ")
     .replace(/([a-z]+)(?=\d)/gi, (word) =>

@@ -1,19 +1,25 @@
 import pluralize from "pluralize";
 import { STOP_WORDS, SYNONYMS } from "./lexicon";
 
-const NON_ASCII = /[^ -~]/;
+const NEEDS_FOLDING = /[^ -~]|'| %/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const APOSTROPHES = /['’]/g;
-const PERCENT_SIGN = /\s*(%|percent\b)/g;
 // The ranges cover the letters of other scripts and skip the punctuation and symbol blocks.
-const WORD = /\d+(?:\.\d+)?%?|[a-z\u00df-\u1fff\u3040-\uffff]+/g;
+const WORD = /\d+(?:[.,]\d+)?%?|[a-z\u00df-\u1fff\u3040-\uffff]+/g;
 
-/** Splits `text` into lower-case words without accents or stop words. "5 %" gives "5%". */
+function foldCharacters(text: string): string {
+  return text
+    .normalize("NFKD")
+    .replace(COMBINING_MARKS, "")
+    .replace(APOSTROPHES, "")
+    .replaceAll("œ", "oe")
+    .replaceAll(" %", "%");
+}
+
+/** Splits `text` into lower-case words without accents or stop words. */
 export function splitWords(text: string): string[] {
-  let plainText = text.toLowerCase().replace(APOSTROPHES, "").replace(PERCENT_SIGN, "%");
-  if (NON_ASCII.test(plainText)) {
-    plainText = plainText.normalize("NFKD").replace(COMBINING_MARKS, "").replaceAll("œ", "oe");
-  }
+  const lowerCaseText = text.toLowerCase();
+  const plainText = NEEDS_FOLDING.test(text) ? foldCharacters(lowerCaseText) : lowerCaseText;
   const words: string[] = plainText.match(WORD) ?? [];
   const contentWords = words.filter((word) => !STOP_WORDS.has(word));
   // A lone stop word is the start of a food: "on" for onion, "or" for orange.

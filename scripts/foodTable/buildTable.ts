@@ -5,7 +5,7 @@ import {
   type Popularity,
 } from "@/domain/search/foodTable";
 import type { CommonFood } from "./commonFoods";
-import { correctName, shortenName } from "./displayName";
+import { correctName, listAlternativeNames, shortenName } from "./displayName";
 import { findPortionRule, type PortionRule } from "./portionRules";
 import { packNutrients, type SourceFood } from "./sourceFood";
 
@@ -60,7 +60,11 @@ export function buildTable(
     const { portion_g, measures } = findPortionRule(food, portionRules);
     const popularity = getGroupPopularity(food.groupCode);
     const nutrients = packNutrients(food.nutrients);
-    return [food.source, food.code, name, nutrients, portion_g, measures, popularity, []];
+    // In a dish, a one-word alternative is an ingredient: "Fish or seafood au gratin".
+    const aliases = listAlternativeNames(name).filter(
+      (alias) => popularity === POPULARITY.plain || alias.includes(" "),
+    );
+    return [food.source, food.code, name, nutrients, portion_g, measures, popularity, aliases];
   }
 
   const commonRows = commonFoods.map(buildCommonRow);

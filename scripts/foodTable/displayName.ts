@@ -14,6 +14,7 @@ const SPELLING_FIXES: Rewrite[] = [
   [/\b(wih|whith|w)\b/g, "with"],
   [/\bwo\b/, "without"],
   [/\baw\b/, "raw"],
+  [/\beg\./, "e.g."],
   [/végétables/, "vegetables"],
   [/moringaleaves/, "moringa leaves"],
   [/Vicoria ananas/, "Victoria pineapple"],
@@ -88,4 +89,11 @@ export function correctName(publishedName: string): string {
 /** The corrected name in shorter, everyday words. Two foods can shorten to the same name. */
 export function shortenName(publishedName: string): string {
   return applyRewrites(correctName(publishedName), EVERYDAY_WORDING);
+}
+
+/** The alternatives that start a name: "Lard" and "pork fat" for "Lard or pork fat". */
+export function listAlternativeNames(name: string): string[] {
+  const [head = ""] = name.split(/, | \(/);
+  const alternatives = head.split(" or ");
+  return alternatives.length > 1 ? alternatives : [];
 }

@@ -16,6 +16,8 @@ export function readQuerySet(filePath: string): LabelledQuery[] {
 
 /** The 1-based position of the first accepted food in `result`, or `Infinity`. */
 export function getAcceptedRank({ accept }: LabelledQuery, result: FoodSearchResult): number {
-  const index = [...result.own, ...result.table].findIndex(({ food }) => accept.includes(food.externalId ?? ""));
+  const index = [...result.own, ...result.table].findIndex(({ food }) =>
+    accept.includes(food.externalId ?? ""),
+  );
   return index < 0 ? Infinity : index + 1;
 }
