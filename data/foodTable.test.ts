@@ -3,6 +3,7 @@ import { describe, expect, it } from "vitest";
 import { foodSchema } from "@/domain/food";
 import { deriveFoodId } from "@/domain/ids";
 import { calculateNutrients } from "@/domain/nutrients";
+import { buildWordPostings } from "@/domain/search/wordPostings";
 import { loadFoodTable } from "./foodTable";
 
 const table = loadFoodTable();
@@ -23,6 +24,11 @@ describe("the bundled food table", () => {
 
   it("has only foods that pass foodSchema", () => {
     expect(foods.filter((food) => !foodSchema.safeParse(food).success)).toEqual([]);
+  });
+
+  it("has word postings that match its names", () => {
+    const names = table.entries.map(({ name, aliases }) => [name, ...aliases]);
+    expect(table.wordPostings).toEqual(buildWordPostings(names));
   });
 
   it("gives no two foods the same name", () => {

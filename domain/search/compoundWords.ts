@@ -12,9 +12,12 @@ export function listRespacings(words: string[], vocabulary: Vocabulary): string[
       respacings.push([...precedingWords, word + nextWord, ...words.slice(index + 2)]);
     }
     for (let offset = MIN_PART_LENGTH; offset <= word.length - MIN_PART_LENGTH; offset++) {
-      const parts = [word.slice(0, offset), word.slice(offset)];
-      if (parts.every(vocabulary.hasWord)) {
-        respacings.push([...precedingWords, ...parts, ...words.slice(index + 1)]);
+      const firstPart = word.slice(0, offset);
+      if (!vocabulary.hasWord(firstPart)) continue;
+      // The second alternative skips a letter that was typed in place of the space.
+      const secondPart = [word.slice(offset), word.slice(offset + 1)].find(vocabulary.hasWord);
+      if (secondPart) {
+        respacings.push([...precedingWords, firstPart, secondPart, ...words.slice(index + 1)]);
       }
     }
   });

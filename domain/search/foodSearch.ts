@@ -19,6 +19,8 @@ export type FoodSearch = {
 };
 
 const MAX_TABLE_RESULTS = 20;
+// Bounds the work for a one-letter query, which matches most of the table.
+const MAX_TABLE_CANDIDATES = 500;
 
 const POPULARITY_BOOSTS: Record<Popularity, number> = {
   [POPULARITY.rare]: -1.5,
@@ -29,13 +31,13 @@ const POPULARITY_BOOSTS: Record<Popularity, number> = {
 };
 
 export function createFoodSearch(table: FoodTable): FoodSearch {
-  const tableIndex = createNameIndex(
-    table.entries.map((entry) => ({
-      item: entry,
-      names: [entry.name, ...entry.aliases],
-      boost: POPULARITY_BOOSTS[entry.popularity],
-    })),
-  );
+  const tableIndex = createNameIndex({
+    items: table.entries,
+    wordPostings: table.wordPostings,
+    getNames: (entry) => [entry.name, ...entry.aliases],
+    getBoost: (entry) => POPULARITY_BOOSTS[entry.popularity],
+    maxCandidates: MAX_TABLE_CANDIDATES,
+  });
   let personalIndex = createPersonalIndex([], table);
 
   function isFoodName(text: string): boolean {

@@ -1,5 +1,6 @@
 import type { Food } from "../food";
 import { deriveFoodId } from "../ids";
+import type { WordPostings } from "./wordPostings";
 
 export type TableSource = "ciqual" | "usda";
 
@@ -23,7 +24,12 @@ export type FoodRow = [
 ];
 
 /** `rows` are ordered by preference: the earlier of two equal search matches ranks first. */
-export type FoodTableData = { rows: FoodRow[]; proteinStaples: [TableSource, string][] };
+export type FoodTableData = {
+  rows: FoodRow[];
+  /** Of the names and aliases in `rows`. Built with the table, to spare the device the work. */
+  wordPostings: WordPostings;
+  proteinStaples: [TableSource, string][];
+};
 
 export type TableEntry = {
   name: string;
@@ -36,6 +42,7 @@ export type TableEntry = {
 
 export type FoodTable = {
   entries: TableEntry[];
+  wordPostings: WordPostings;
   /** The entry that `food` came from; `undefined` for custom foods and products. */
   findEntry(food: Pick<Food, "source" | "externalId">): TableEntry | undefined;
   findFood(source: TableSource, code: string): Food | undefined;
@@ -68,7 +75,7 @@ function createEntry(row: FoodRow): TableEntry {
   return { name, aliases, popularity, measures, getFood: () => (food ??= createFood(row)) };
 }
 
-export function createFoodTable({ rows, proteinStaples }: FoodTableData): FoodTable {
+export function createFoodTable({ rows, wordPostings, proteinStaples }: FoodTableData): FoodTable {
   const entriesByKey = new Map(rows.map((row) => [`${row[0]}:${row[1]}`, createEntry(row)]));
   const findEntry: FoodTable["findEntry"] = ({ source, externalId }) =>
     entriesByKey.get(`${source}:${externalId}`);
@@ -77,6 +84,7 @@ export function createFoodTable({ rows, proteinStaples }: FoodTableData): FoodTa
 
   return {
     entries: [...entriesByKey.values()],
+    wordPostings,
     findEntry,
     findFood,
     listProteinStaples: () =>

@@ -63,12 +63,11 @@ function isSubjectMatched(words: QueryWord[], { headTerms }: Label): boolean {
   return headTerms.some((term, index) => index >= subjectIndex && isTermMatched(words, term));
 }
 
-function isWholePhrase(words: QueryWord[], { terms }: Label): boolean {
-  return (
-    words.length > 1 &&
+function isWholePhrase(words: QueryWord[], label: Label): boolean {
+  const isTypedInOrder = (terms: string[]) =>
     terms.length === words.length &&
-    terms.every((term, index) => isTermMatched(words.slice(index, index + 1), term))
-  );
+    terms.every((term, index) => isTermMatched(words.slice(index, index + 1), term));
+  return words.length > 1 && (isTypedInOrder(label.headTerms) || isTypedInOrder(label.terms));
 }
 
 function scoreLabel(words: QueryWord[], label: Label): number {

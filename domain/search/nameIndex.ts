@@ -1,11 +1,21 @@
 import { listRespacings } from "./compoundWords";
 import { DESCRIPTIVE_TERMS } from "./lexicon";
-import { scoreMatch, type Label, type MatchScore } from "./matchScore";
-import { convertToTerm, splitWords } from "./terms";
+import { scoreMatch, type Label, type MatchScore, type QueryWord } from "./matchScore";
+import { convertToTerm, getHead, splitWords } from "./terms";
 import { createVocabulary } from "./vocabulary";
+import type { WordPostings } from "./wordPostings";
 
-/** `boost` is added to the score of every match of `item`. */
-export type NamedItem<Item> = { item: Item; names: string[]; boost: number };
+export type NameIndexSource<Item> = {
+  /** In order of preference. */
+  items: Item[];
+  /** `buildWordPostings` of the items' names. */
+  wordPostings: WordPostings;
+  getNames(item: Item): string[];
+  /** Added to the score of every match of `item`. */
+  getBoost?(item: Item): number;
+  /** Scores only this many items: those that match the most words, then the most preferred. */
+  maxCandidates?: number;
+};
 
 /** `score` is `textScore` plus the item's boost. */
 export type Match<Item> = MatchScore & { item: Item; score: number };
@@ -20,43 +30,59 @@ export type NameIndex<Item> = {
   hasPhrase(text: string): boolean;
 };
 
-type IndexedItem<Item> = { item: Item; boost: number; position: number; labels: Label[] };
-
 const MAX_QUERY_WORDS = 12;
 
-export function createNameIndex<Item>(namedItems: NamedItem<Item>[]): NameIndex<Item> {
+export function createNameIndex<Item>({
+  items,
+  wordPostings,
+  getNames,
+  getBoost,
+  maxCandidates,
+}: NameIndexSource<Item>): NameIndex<Item> {
   const termsByWord = new Map<string, string>();
-  const itemsByTerm = new Map<string, IndexedItem<Item>[]>();
-
-  function registerWord(word: string): string {
-    const knownTerm = termsByWord.get(word);
-    if (knownTerm !== undefined) return knownTerm;
+  const positionsByTerm = new Map<string, number[]>();
+  for (const [word, positions] of wordPostings) {
     const term = convertToTerm(word);
     termsByWord.set(word, term);
-    return term;
+    positionsByTerm.set(term, positionsByTerm.get(term)?.concat(positions) ?? positions);
   }
-
-  function createLabel(name: string): Label {
-    const headEnd = name.search(/, | \(/);
-    const headTerms = splitWords(headEnd < 0 ? name : name.slice(0, headEnd)).map(registerWord);
-    if (headEnd < 0) return { terms: headTerms, headTerms };
-    return {
-      terms: headTerms.concat(splitWords(name.slice(headEnd)).map(registerWord)),
-      headTerms,
-    };
-  }
-
-  namedItems.forEach(({ item, names, boost }, position) => {
-    const indexedItem = { item, boost, position, labels: names.map(createLabel) };
-    for (const label of indexedItem.labels) {
-      for (const term of label.terms) {
-        const items = itemsByTerm.get(term);
-        if (items) items.push(indexedItem);
-        else itemsByTerm.set(term, [indexedItem]);
-      }
-    }
-  });
   const vocabulary = createVocabulary(termsByWord);
+  const labelsByItem = new Map<Item, Label[]>();
+
+  function listTerms(text: string): string[] {
+    return splitWords(text).map((word) => termsByWord.get(word) ?? convertToTerm(word));
+  }
+
+  function getLabels(item: Item): Label[] {
+    const labels =
+      labelsByItem.get(item) ??
+      getNames(item).map((name) => ({
+        terms: listTerms(name),
+        headTerms: listTerms(getHead(name)),
+      }));
+    labelsByItem.set(item, labels);
+    return labels;
+  }
+
+  function findCandidates(queryWords: QueryWord[]): Item[] {
+    const wordCounts = new Map<number, number>();
+    for (const { kindsByTerm } of queryWords.filter((word) => !word.isOptional)) {
+      const positions = new Set<number>();
+      kindsByTerm.forEach((kind, term) => {
+        if (kind !== "related")
+          positionsByTerm.get(term)?.forEach((position) => positions.add(position));
+      });
+      positions.forEach((position) => {
+        wordCounts.set(position, (wordCounts.get(position) ?? 0) + 1);
+      });
+    }
+    return [...wordCounts]
+      .sort((left, right) => right[1] - left[1] || left[0] - right[0])
+      .slice(0, maxCandidates)
+      .map(([position]) => position)
+      .sort((left, right) => left - right)
+      .flatMap((position) => items[position] ?? []);
+  }
 
   function rankItems(words: string[]): Match<Item>[] {
     const isDescriptive = (word: string) => DESCRIPTIVE_TERMS.has(convertToTerm(word));
@@ -64,18 +90,12 @@ export function createNameIndex<Item>(namedItems: NamedItem<Item>[]): NameIndex<
       kindsByTerm: vocabulary.expandWord(word),
       isOptional: isDescriptive(word) && !words.every(isDescriptive),
     }));
-    const candidates = new Set<IndexedItem<Item>>();
-    for (const { kindsByTerm } of queryWords.filter((word) => !word.isOptional)) {
-      kindsByTerm.forEach((kind, term) => {
-        if (kind !== "related") itemsByTerm.get(term)?.forEach((item) => candidates.add(item));
-      });
-    }
-    return [...candidates]
-      .map(({ item, boost, position, labels }) => {
-        const { textScore, errorLevel, matchesSubject } = scoreMatch(queryWords, labels);
-        return { item, position, score: textScore + boost, textScore, errorLevel, matchesSubject };
+    return findCandidates(queryWords)
+      .map((item) => {
+        const match = scoreMatch(queryWords, getLabels(item));
+        return { item, score: match.textScore + (getBoost?.(item) ?? 0), ...match };
       })
-      .sort((left, right) => right.score - left.score || left.position - right.position);
+      .sort((left, right) => right.score - left.score);
   }
 
   function findMatches(text: string): Match<Item>[] {
@@ -89,14 +109,17 @@ export function createNameIndex<Item>(namedItems: NamedItem<Item>[]): NameIndex<
   }
 
   function hasPhrase(text: string): boolean {
-    const terms = splitWords(text).map(convertToTerm);
+    const terms = listTerms(text);
     const phrase = ` ${terms.join(" ")} `;
-    return (itemsByTerm.get(terms[0] ?? "") ?? []).some(({ labels }) =>
-      labels.some(({ headTerms }) => {
-        const head = ` ${headTerms.join(" ")} `;
-        return /^\d/.test(text) ? head.endsWith(phrase) : head.includes(phrase);
-      }),
-    );
+    const positions = positionsByTerm.get(terms[0] ?? "") ?? [];
+    return positions
+      .flatMap((position) => items[position] ?? [])
+      .some((item) =>
+        getLabels(item).some(({ headTerms }) => {
+          const head = ` ${headTerms.join(" ")} `;
+          return /^\d/.test(text) ? head.endsWith(phrase) : head.includes(phrase);
+        }),
+      );
   }
 
   return { findMatches, hasPhrase };

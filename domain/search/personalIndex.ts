@@ -1,6 +1,7 @@
 import type { FoodTable, TableEntry } from "./foodTable";
 import { createNameIndex, type Match, type NameIndex } from "./nameIndex";
 import type { PersonalFood } from "./personalFood";
+import { buildWordPostings } from "./wordPostings";
 
 /** Table foods are found through the table's index, so only the other foods are indexed here. */
 export type PersonalIndex = {
@@ -13,6 +14,12 @@ export type PersonalIndex = {
 const MAX_OWN_RESULTS = 8;
 const MAX_INCIDENTAL_RESULTS = 3;
 const LOG_COUNT_WEIGHT = 0.8;
+
+function createLabelIndex(labels: string[]): NameIndex<string> {
+  const getNames = (label: string) => [label];
+  const wordPostings = buildWordPostings(labels.map(getNames));
+  return createNameIndex({ items: labels, wordPostings, getNames });
+}
 
 /** Reuses the name index of `previous` when the names are unchanged, as they are after a log. */
 export function createPersonalIndex(
@@ -34,9 +41,7 @@ export function createPersonalIndex(
   const hasSameLabels =
     previous?.foodsByLabel.size === labels.length &&
     labels.every((label) => previous.foodsByLabel.has(label));
-  const labelIndex = hasSameLabels
-    ? previous.labelIndex
-    : createNameIndex(labels.map((label) => ({ item: label, names: [label], boost: 0 })));
+  const labelIndex = hasSameLabels ? previous.labelIndex : createLabelIndex(labels);
   return { personalFoods, foodsByEntry, foodsByLabel, labelIndex };
 }
 

@@ -33,3 +33,8 @@ export function convertToTerm(word: string): string {
   const stem = singular.length > 4 ? singular.replace(/ie$/, "y").replace(/che$/, "ch") : singular;
   return SYNONYMS.get(stem) ?? stem;
 }
+
+/** The part of `name` that says what the food is: "Salmon" in "Salmon, farmed, raw". */
+export function getHead(name: string): string {
+  return name.replace(/(, | \().*/, "");
+}

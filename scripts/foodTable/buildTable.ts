@@ -4,6 +4,7 @@ import {
   type FoodTableData,
   type Popularity,
 } from "@/domain/search/foodTable";
+import { buildWordPostings } from "@/domain/search/wordPostings";
 import type { CommonFood } from "./commonFoods";
 import { correctName, listAlternativeNames, shortenName } from "./displayName";
 import { findPortionRule, type PortionRule } from "./portionRules";
@@ -72,8 +73,10 @@ export function buildTable(
     .filter((food) => food.source === "ciqual")
     .map(buildOtherRow)
     .sort(([, , leftName], [, , rightName]) => leftName.length - rightName.length);
+  const rows = [...commonRows, ...otherRows];
   return {
-    rows: [...commonRows, ...otherRows],
+    rows,
+    wordPostings: buildWordPostings(rows.map(([, , name, , , , , aliases]) => [name, ...aliases])),
     proteinStaples: commonFoods
       .filter((food) => food.tier === "protein")
       .map((food) => [food.source, food.code]),

@@ -1,3 +1,5 @@
+import { getHead } from "@/domain/search/terms";
+
 type Rewrite = [pattern: RegExp, replacement: string];
 
 const SPELLING_FIXES: Rewrite[] = [
@@ -93,7 +95,6 @@ export function shortenName(publishedName: string): string {
 
 /** The alternatives that start a name: "Lard" and "pork fat" for "Lard or pork fat". */
 export function listAlternativeNames(name: string): string[] {
-  const [head = ""] = name.split(/, | \(/);
-  const alternatives = head.split(" or ");
+  const alternatives = getHead(name).split(" or ");
   return alternatives.length > 1 ? alternatives : [];
 }

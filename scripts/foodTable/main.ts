@@ -9,10 +9,13 @@ import { readUsdaFoods } from "./usda";
 
 const OUTPUT_PATH = path.join(__dirname, "../../data/foods.json");
 
-/** Writes one food a line, which keeps diffs readable. */
-function serializeTable({ rows, proteinStaples }: FoodTableData): string {
-  const rowLines = rows.map((row) => JSON.stringify(row)).join(",\n");
-  return `{"proteinStaples":${JSON.stringify(proteinStaples)},"rows":[\n${rowLines}\n]}\n`;
+/** Writes one food or word a line, which keeps diffs readable. */
+function serializeTable(table: FoodTableData): string {
+  const members = Object.entries(table).map(
+    ([key, elements]) =>
+      `"${key}":[\n${elements.map((element) => JSON.stringify(element)).join(",\n")}\n]`,
+  );
+  return `{${members.join(",")}}\n`;
 }
 
 const [sourceDirectory] = process.argv.slice(2);
