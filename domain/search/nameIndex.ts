@@ -31,6 +31,8 @@ export type NameIndex<Item> = {
 };
 
 const MAX_QUERY_WORDS = 12;
+/** How many items are scored although other items match more of the words. */
+const MAX_RUNNER_UP_CANDIDATES = 30;
 
 export function createNameIndex<Item>({
   items,
@@ -76,9 +78,12 @@ export function createNameIndex<Item>({
         wordCounts.set(position, (wordCounts.get(position) ?? 0) + 1);
       });
     }
-    return [...wordCounts]
-      .sort((left, right) => right[1] - left[1] || left[0] - right[0])
-      .slice(0, maxCandidates)
+    const rankedCounts = [...wordCounts].sort(
+      (left, right) => right[1] - left[1] || left[0] - right[0],
+    );
+    const leaderCount = rankedCounts.filter((entry) => entry[1] === rankedCounts[0]?.[1]).length;
+    return rankedCounts
+      .slice(0, Math.min(leaderCount + MAX_RUNNER_UP_CANDIDATES, maxCandidates ?? Infinity))
       .map(([position]) => position)
       .sort((left, right) => left - right)
       .flatMap((position) => items[position] ?? []);
