@@ -14,6 +14,7 @@ import { createLoggerOptions, logResponse, type LogOptions } from "./logging";
 
 const MAX_BODY_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
+const DRAIN_INTERVAL_MS = 250;
 const RESPONSE_HEADERS = { "cache-control": "no-store", "x-content-type-options": "nosniff" };
 
 export type HttpServer = FastifyInstance<
@@ -34,6 +35,15 @@ type HttpServerOptions = {
 async function ignoreContentTypeOfEmptyBody({ raw: { headers } }: FastifyRequest): Promise<void> {
   const hasBody = "transfer-encoding" in headers || Number(headers["content-length"]) > 0;
   if (!hasBody) headers["content-type"] = undefined;
+}
+
+/** Otherwise a keep-alive connection that is busy when `close` is called delays the shutdown. */
+function endKeepAliveOnClose(server: HttpServer): void {
+  let timer: ReturnType<typeof setInterval> | undefined;
+  server.addHook("preClose", async () => {
+    timer = setInterval(() => server.server.closeIdleConnections(), DRAIN_INTERVAL_MS);
+  });
+  server.addHook("onClose", async () => clearInterval(timer));
 }
 
 /** A Fastify instance with validation, error replies and logging, and no routes. */
@@ -58,5 +68,6 @@ export function createHttpServer({ log, trustedProxies }: HttpServerOptions): Ht
     reply.headers(RESPONSE_HEADERS);
   });
   server.addHook("onResponse", logResponse);
+  endKeepAliveOnClose(server);
   return server;
 }

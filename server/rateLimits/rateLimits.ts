@@ -9,6 +9,9 @@ import type { RateLimitName, RateLimitRule } from "./rateLimitRules";
 const RESERVATIONS_PER_WINDOW = 60;
 const IPV6_NETWORK_BYTES = 8;
 
+/** Concurrent requests share one `reservation`, which rejects if the batch was refused. */
+type RequestBatch = { reservation: Promise<void>; remainingCount: number };
+
 export function hashSubject({ secret }: Dependencies, subject: string): string {
   return hashWithSecret(secret, `rate-limit:${subject}`);
 }
@@ -45,16 +48,26 @@ export async function enforceRateLimit(
 export function createAccountRequestLimiter(dependencies: Dependencies) {
   const rule = dependencies.rateLimitRules.accountRequests;
   const batchSize = Math.ceil(rule.limit / RESERVATIONS_PER_WINDOW);
-  let window = { expiresAt: 0, reservedCounts: new Map<string, number>() };
+  const batchesByAccount = new Map<string, RequestBatch>();
+  let currentWindowEnd = 0;
 
-  return async function countRequest(accountId: string): Promise<void> {
-    const expiresAt = getWindowEnd(rule, dependencies.getNowMs());
-    if (expiresAt !== window.expiresAt) window = { expiresAt, reservedCounts: new Map() };
+  function reserveBatch(accountId: string): RequestBatch {
+    const reservation = enforceRateLimit(dependencies, "accountRequests", accountId, batchSize);
+    const batch = { reservation, remainingCount: batchSize };
+    reservation.catch(() => (batch.remainingCount = 0));
+    batchesByAccount.set(accountId, batch);
+    return batch;
+  }
 
-    const { reservedCounts } = window;
-    const addedCount = reservedCounts.get(accountId) ? 0 : batchSize;
-    if (addedCount) await enforceRateLimit(dependencies, "accountRequests", accountId, addedCount);
-    reservedCounts.set(accountId, (reservedCounts.get(accountId) ?? 0) + addedCount - 1);
+  return function countRequest(accountId: string): Promise<void> {
+    const windowEnd = getWindowEnd(rule, dependencies.getNowMs());
+    if (windowEnd !== currentWindowEnd) batchesByAccount.clear();
+    currentWindowEnd = windowEnd;
+
+    const latestBatch = batchesByAccount.get(accountId);
+    const batch = latestBatch?.remainingCount ? latestBatch : reserveBatch(accountId);
+    batch.remainingCount -= 1;
+    return batch.reservation;
   };
 }
 

@@ -1,0 +1,95 @@
+import { beforeEach, expect, it } from "vitest";
+import { seedLifetimePurchase } from "@/dev/server/seedAccount";
+import { MS_PER_DAY } from "@/domain/calendarDate";
+import { withConnection } from "@/server/database/connection";
+import { runMaintenance } from "@/server/operations/maintenance";
+import { expectApiError } from "./support/assertions";
+import { readAllTables, waitForBlockedQueries } from "./support/databaseInspection";
+import { createEntryRecord, createSampleRecords } from "./support/recordFixtures";
+import { startTestApi, TEST_PASSWORD, type TestApi } from "./support/testApi";
+
+const PUSH_ID = "stored-push-id";
+
+let api: TestApi;
+let databaseUrl: string;
+let user: Awaited<ReturnType<TestApi["signUp"]>>;
+
+const listUsedTables = async () => Object.keys(await readAllTables(databaseUrl)).sort();
+const readDatabaseText = async () => JSON.stringify(await readAllTables(databaseUrl));
+
+beforeEach(async () => {
+  api = await startTestApi("postgres");
+  databaseUrl = api.databaseUrl!;
+  user = await api.signUp();
+  await user.push(createSampleRecords());
+  await user.request("PUT", "/v1/device-token", { pushId: PUSH_ID, platform: "ios" });
+  await seedLifetimePurchase(api.dependencies.stores, user.account.id);
+  await user.request("GET", "/v1/export");
+  await api.signIn(user.email);
+  await api.signInWithPlatform({ provider: "apple", email: user.email });
+  await api.requestCode("password-reset", user.email);
+  return api.close;
+});
+
+it("leaves no row of a deleted account in any table", async () => {
+  expect(await listUsedTables()).toEqual([
+    "accounts",
+    "challenges",
+    "identities",
+    "purchases",
+    "rate_limits",
+    "records",
+    "sessions",
+  ]);
+  expect((await user.request("DELETE", "/v1/account")).statusCode).toBe(204);
+  // The remaining counter belongs to the client's network, not to an account.
+  expect(await readAllTables(databaseUrl)).toEqual({
+    rate_limits: [expect.objectContaining({ rule: "signInRequests" })],
+  });
+});
+
+it("refuses the credentials of a deleted account", async () => {
+  await user.request("DELETE", "/v1/account");
+  expectApiError(await api.signIn(user.email), 401, "invalid_credentials");
+});
+
+it("stores nothing from a push that is in flight during the deletion", async () => {
+  await withConnection(databaseUrl, async (client) => {
+    // Pauses the deletion after it has locked the account.
+    await client.query("begin; lock table identities");
+    const deletion = user.request("DELETE", "/v1/account").then((response) => response.statusCode);
+    await waitForBlockedQueries(databaseUrl, 1);
+    const push = user
+      .request("POST", "/v1/sync/push", { records: [createEntryRecord()] })
+      .then((response) => response.statusCode);
+    await waitForBlockedQueries(databaseUrl, 2);
+    await client.query("commit");
+    expect([await deletion, await push]).toEqual([204, 401]);
+  });
+  expect(await listUsedTables()).toEqual(["rate_limits"]);
+});
+
+it("deletes the device token with its session", async () => {
+  expect(await readDatabaseText()).toContain(PUSH_ID);
+  await user.request("POST", "/v1/auth/sign-out");
+  expect(await readDatabaseText()).not.toContain(PUSH_ID);
+});
+
+it("stores no password, session token, code or client address in clear", async () => {
+  const databaseText = await readDatabaseText();
+  const code = api.mailbox.listMail(user.email)[0]?.code;
+  for (const secret of [TEST_PASSWORD, user.token, `"${code}"`, "127.0.0.1"]) {
+    expect(databaseText).not.toContain(secret);
+  }
+});
+
+it("deletes rows in maintenance only once they have expired", async () => {
+  await api.request("POST", "/v1/auth/nonce");
+  const databaseText = await readDatabaseText();
+  await runMaintenance(api.dependencies, api.server.log);
+  expect(await readDatabaseText()).toBe(databaseText);
+
+  api.clock.nowMs += 90 * MS_PER_DAY;
+  await runMaintenance(api.dependencies, api.server.log);
+  expect(await listUsedTables()).toEqual(["accounts", "identities", "purchases", "records"]);
+});

@@ -1,0 +1,30 @@
+import { escapeIdentifier } from "pg";
+import { expect } from "vitest";
+import { withConnection } from "@/server/database/connection";
+
+export async function queryDatabase(databaseUrl: string, text: string, values?: unknown[]) {
+  const { rows } = await withConnection(databaseUrl, (client) => client.query(text, values));
+  return rows;
+}
+
+/** The rows of every non-empty table in the catalog, by table name. */
+export async function readAllTables(databaseUrl: string) {
+  const tables = await queryDatabase(
+    databaseUrl,
+    "select tablename from pg_tables where schemaname = 'public'",
+  );
+  const rowsByTable: Record<string, Record<string, unknown>[]> = {};
+  for (const { tablename } of tables) {
+    const rows = await queryDatabase(databaseUrl, `select * from ${escapeIdentifier(tablename)}`);
+    if (rows.length > 0) rowsByTable[tablename] = rows;
+  }
+  return rowsByTable;
+}
+
+export async function waitForBlockedQueries(databaseUrl: string, queryCount: number) {
+  const text =
+    "select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+  await expect
+    .poll(() => queryDatabase(databaseUrl, text), { timeout: 20_000 })
+    .toHaveLength(queryCount);
+}
