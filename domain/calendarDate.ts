@@ -1,4 +1,5 @@
-import { format, parseISO } from "date-fns";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import { z } from "zod";
 
 /** A date without a time or a zone, as `YYYY-MM-DD`. String order is chronological order. */

@@ -58,3 +58,8 @@ export function getNextMidnight(instantMs: number, timeZone: string): number {
   const tomorrow = addCalendarDays(getDateInZone(instantMs, timeZone), 1);
   return getInstantInZone(tomorrow, "00:00", timeZone);
 }
+
+/** "New York" for "America/New_York". */
+export function formatTimeZone(timeZone: string): string {
+  return timeZone.replace(/^.*\//, "").replaceAll("_", " ");
+}

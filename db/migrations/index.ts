@@ -1,0 +1,21 @@
+import type { SqlDriver } from "../sqlDriver";
+import { INITIAL_SCHEMA } from "./001InitialSchema";
+
+/** Append only: `PRAGMA user_version` is the number of these that a database has applied. */
+const MIGRATIONS = [INITIAL_SCHEMA];
+
+/** Returns the schema version that the database had before. */
+export async function applyMigrations(transaction: SqlDriver): Promise<number> {
+  const [row] = await transaction.runQuery<{ user_version: number }>("PRAGMA user_version");
+  const previousVersion = row?.user_version ?? 0;
+  if (previousVersion > MIGRATIONS.length) {
+    throw new Error(
+      `Database schema version ${previousVersion} is newer than the supported ${MIGRATIONS.length}`,
+    );
+  }
+  for (const [index, migration] of MIGRATIONS.entries()) {
+    if (index < previousVersion) continue;
+    await transaction.executeScript(`${migration} PRAGMA user_version = ${index + 1};`);
+  }
+  return previousVersion;
+}

@@ -1,0 +1,113 @@
+import { z } from "zod";
+import { getYear, type CalendarDate } from "../calendarDate";
+import { createNumberField, createOptionalNumberField, formatFieldValue } from "../numberInput";
+import { HEIGHT_RANGE, MIN_AGE_YEARS, MIN_BIRTH_YEAR, sexSchema, type Profile } from "../profile";
+import {
+  BODY_WEIGHT_UNITS,
+  convertFromMetric,
+  convertHeightToCm,
+  convertHeightToImperial,
+  type UnitSystem,
+} from "../units";
+import { createBodyWeightField } from "../weighIn";
+
+export type BodyFormValues = {
+  sex: string;
+  birthYear: string;
+  height: { cm: string; feet: string; inches: string };
+  /** Onboarding only; later weights are weigh-ins. */
+  weight: string;
+  targetWeight: string;
+};
+
+export const EMPTY_BODY_FORM: BodyFormValues = {
+  sex: "",
+  birthYear: "",
+  height: { cm: "", feet: "", inches: "" },
+  weight: "",
+  targetWeight: "",
+};
+
+const metricHeightField = z
+  .object({ cm: createNumberField(HEIGHT_RANGE), feet: z.string(), inches: z.string() })
+  .transform(({ cm }) => cm);
+
+const imperialHeightField = z
+  .object({
+    cm: z.string(),
+    feet: createNumberField({ min: 3, max: 8, unit: "ft", isInteger: true }),
+    inches: createOptionalNumberField({ min: 0, max: 11.9, unit: "in" }),
+  })
+  .transform(({ feet, inches }) => convertHeightToCm(feet, inches ?? 0))
+  .refine((heightCm) => heightCm >= HEIGHT_RANGE.min && heightCm <= HEIGHT_RANGE.max, {
+    path: ["feet"],
+    error: "Enter 3 ft 4 in to 8 ft 2 in",
+  });
+
+const HEIGHT_FIELDS: Record<UnitSystem, z.ZodType<number, BodyFormValues["height"]>> = {
+  metric: metricHeightField,
+  imperial: imperialHeightField,
+};
+
+/** The body fields of a profile. Heights come out in centimetres and weights in kilograms. */
+export function createProfileFormSchema(units: UnitSystem, today: CalendarDate) {
+  const latestBirthYear = getYear(today) - MIN_AGE_YEARS;
+  return z.object({
+    sex: z.string().pipe(sexSchema),
+    birthYear: createNumberField({
+      min: MIN_BIRTH_YEAR,
+      max: getYear(today),
+      unit: "",
+      isInteger: true,
+      rangeMessage: `Enter a year from ${MIN_BIRTH_YEAR} to ${latestBirthYear}`,
+    }).refine((year) => year <= latestBirthYear, `You need to be ${MIN_AGE_YEARS} or older`),
+    height: HEIGHT_FIELDS[units],
+    weight: z.string(),
+    targetWeight: createBodyWeightField(units),
+  });
+}
+
+export function createOnboardingFormSchema(units: UnitSystem, today: CalendarDate) {
+  return createProfileFormSchema(units, today).extend({ weight: createBodyWeightField(units) });
+}
+
+function formatHeightValues(heightCm: number): BodyFormValues["height"] {
+  const { feet, inches } = convertHeightToImperial(heightCm);
+  return { cm: formatFieldValue(heightCm, 1), feet: String(feet), inches: String(inches) };
+}
+
+export function formatBodyWeightValue(kg: number, units: UnitSystem): string {
+  return formatFieldValue(
+    convertFromMetric(kg, BODY_WEIGHT_UNITS[units]),
+    units === "metric" ? 2 : 1,
+  );
+}
+
+export function getProfileFormValues(profile: Profile): BodyFormValues {
+  return {
+    sex: profile.sex,
+    birthYear: String(profile.birthYear),
+    height: formatHeightValues(profile.heightCm),
+    weight: "",
+    targetWeight: formatBodyWeightValue(profile.targetWeightKg, profile.units),
+  };
+}
+
+/** Converts the values that are valid in `fromUnits`, and leaves any others as typed. */
+export function convertBodyFormValues(
+  values: BodyFormValues,
+  fromUnits: UnitSystem,
+  toUnits: UnitSystem,
+): BodyFormValues {
+  function convertWeightText(text: string): string {
+    const kg = createBodyWeightField(fromUnits).safeParse(text).data;
+    return kg === undefined ? text : formatBodyWeightValue(kg, toUnits);
+  }
+  const heightCm = HEIGHT_FIELDS[fromUnits].safeParse(values.height).data;
+  return {
+    ...values,
+    height: heightCm === undefined ? values.height : formatHeightValues(heightCm),
+    weight: convertWeightText(values.weight),
+    targetWeight: convertWeightText(values.targetWeight),
+  };
+}

@@ -1,0 +1,46 @@
+import { z } from "zod";
+import { QUICK_KCAL_RANGE, QUICK_MACRO_RANGE, type QuickContent } from "../entry";
+import { createOptionalNumberField, formatFieldValue } from "../numberInput";
+import { roundHalfUp } from "../numbers";
+import { calculateKcalFromMacros, formatKcal } from "../nutrients";
+import { textLineSchema } from "../text";
+
+const DEFAULT_NAME = "Quick add";
+
+const macroField = createOptionalNumberField(QUICK_MACRO_RANGE).transform((grams) =>
+  roundHalfUp(grams ?? 0, 1),
+);
+
+export const quickAddFormSchema = z
+  .object({
+    name: textLineSchema,
+    kcal: createOptionalNumberField({ ...QUICK_KCAL_RANGE, isInteger: true }),
+    proteinG: macroField,
+    carbG: macroField,
+    fatG: macroField,
+  })
+  .transform(({ name, kcal: typedKcal, ...macros }, context): QuickContent => {
+    const kcal = typedKcal ?? calculateKcalFromMacros(macros);
+    if (kcal + macros.proteinG + macros.carbG + macros.fatG === 0) {
+      context.addIssue({ code: "custom", path: ["proteinG"], message: "Enter at least one value" });
+    }
+    if (kcal > QUICK_KCAL_RANGE.max) {
+      const message = `These macros come to ${formatKcal(kcal)}. The limit is ${formatKcal(QUICK_KCAL_RANGE.max)}`;
+      context.addIssue({ code: "custom", path: ["kcal"], message });
+    }
+    return { type: "quick", nameSnapshot: name || DEFAULT_NAME, kcal, ...macros };
+  });
+
+export type QuickAddValues = z.input<typeof quickAddFormSchema>;
+
+/** Calories that follow from the macros stay blank, so that they follow an edit of the macros too. */
+export function getQuickAddValues(content?: QuickContent): QuickAddValues {
+  if (!content) return { name: "", kcal: "", proteinG: "", carbG: "", fatG: "" };
+  return {
+    name: content.nameSnapshot === DEFAULT_NAME ? "" : content.nameSnapshot,
+    kcal: content.kcal === calculateKcalFromMacros(content) ? "" : formatFieldValue(content.kcal),
+    proteinG: formatFieldValue(content.proteinG || null),
+    carbG: formatFieldValue(content.carbG || null),
+    fatG: formatFieldValue(content.fatG || null),
+  };
+}

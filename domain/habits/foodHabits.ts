@@ -1,0 +1,86 @@
+import { toEpochDay, type CalendarDate } from "../calendarDate";
+import { getEntryPortion, type Entry } from "../entry";
+import type { Food } from "../food";
+import type { Meal } from "../meal";
+
+/** How the user logs one food. */
+export type FoodHabit = {
+  food: Food;
+  logCount: number;
+  /** The most recent amount; `null` for an own food that has not been logged. */
+  lastGrams: number | null;
+  /** Logs at any meal, each weighted by how recent it is. */
+  score: number;
+  meals: Partial<Record<Meal, { score: number; lastGrams: number }>>;
+};
+
+const SCORE_HALF_LIFE_DAYS = 14;
+
+function compareChronologically(left: Entry, right: Entry): number {
+  if (left.date !== right.date) return left.date < right.date ? -1 : 1;
+  return left.createdAt - right.createdAt;
+}
+
+/**
+ * Returns a function from a food's snapshot to its current version: the user's correction of a
+ * product, the edited custom food, or `undefined` for a deleted one.
+ */
+function createCurrentFoodLookup(customFoods: Food[], products: Food[]) {
+  const foodsById = new Map([...customFoods, ...products].map((food) => [food.id, food]));
+  const customFoodsByBarcode = new Map(customFoods.map((food) => [food.barcode, food]));
+  return (food: Food): Food | undefined => {
+    if (food.source === "custom") return foodsById.get(food.id);
+    const correction = food.barcode ? customFoodsByBarcode.get(food.barcode) : undefined;
+    return correction ?? foodsById.get(food.id) ?? food;
+  };
+}
+
+type HabitSources = {
+  entries: Entry[];
+  customFoods: Food[];
+  products: Food[];
+  today: CalendarDate;
+};
+
+/** One habit for each food that the user has logged, created or scanned; highest score first. */
+export function buildFoodHabits({
+  entries,
+  customFoods,
+  products,
+  today,
+}: HabitSources): FoodHabit[] {
+  const findCurrentFood = createCurrentFoodLookup(customFoods, products);
+  const habitsByFoodId = new Map<string, FoodHabit>();
+
+  function findOrCreateHabit(snapshot: Food): FoodHabit | undefined {
+    const food = findCurrentFood(snapshot);
+    if (!food) return undefined;
+    const habit = habitsByFoodId.get(food.id) ?? {
+      food,
+      logCount: 0,
+      lastGrams: null,
+      score: 0,
+      meals: {},
+    };
+    habitsByFoodId.set(food.id, habit);
+    return habit;
+  }
+
+  const todayEpochDay = toEpochDay(today);
+  for (const entry of [...entries].sort(compareChronologically)) {
+    if (entry.type === "quick") continue;
+    const habit = findOrCreateHabit(getEntryPortion(entry).food);
+    if (!habit) continue;
+    const weight = 0.5 ** ((todayEpochDay - toEpochDay(entry.date)) / SCORE_HALF_LIFE_DAYS);
+    habit.logCount += 1;
+    habit.lastGrams = entry.grams;
+    habit.score += weight;
+    habit.meals[entry.meal] = {
+      score: (habit.meals[entry.meal]?.score ?? 0) + weight,
+      lastGrams: entry.grams,
+    };
+  }
+  for (const food of [...customFoods, ...products]) findOrCreateHabit(food);
+
+  return [...habitsByFoodId.values()].sort((left, right) => right.score - left.score);
+}
