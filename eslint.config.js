@@ -29,6 +29,13 @@ module.exports = defineConfig([
       "import/namespace": "off",
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
+      // Metro bundles every module that an index file exports.
+      "no-restricted-imports": [
+        "error",
+        "date-fns",
+        "@expo/vector-icons",
+        "@expo-google-fonts/inter",
+      ],
     },
   },
   {
@@ -37,6 +44,11 @@ module.exports = defineConfig([
       "@typescript-eslint/consistent-type-imports": "error",
       "@typescript-eslint/no-explicit-any": "error",
     },
+  },
+  // Playwright reads a fixture's dependencies from its object pattern, which may be empty.
+  {
+    files: ["test/**"],
+    rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
   },
   { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   restrictImports(

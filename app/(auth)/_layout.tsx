@@ -1,0 +1,12 @@
+import { CredentialsFormProvider } from "@/components/account/CredentialsFormProvider";
+import { PlainStack } from "@/components/shell/PlainStack";
+
+export const unstable_settings = { anchor: "welcome" };
+
+export default function AuthLayout() {
+  return (
+    <CredentialsFormProvider>
+      <PlainStack />
+    </CredentialsFormProvider>
+  );
+}

@@ -1,0 +1,57 @@
+import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { CredentialsForm } from "@/components/account/CredentialsForm";
+import { LegalLinks } from "@/components/account/LegalLinks";
+import { PlatformSignInButton } from "@/components/account/PlatformSignInButton";
+import { AppText } from "@/components/ui/AppText";
+import { Logo } from "@/components/ui/Logo";
+import { Notice } from "@/components/ui/Notice";
+import { useSessionEndReason } from "@/hooks/account/useSessionEndReason";
+
+const CENTERED_CONTENT = { flexGrow: 1, justifyContent: "center" } as const;
+
+/** Keeps the main button in view while the password field has focus. */
+const FIELD_CLEARANCE = 110;
+
+export default function WelcomeScreen() {
+  const endReason = useSessionEndReason();
+  return (
+    <SafeAreaView className="flex-1 bg-screen">
+      <KeyboardAwareScrollView
+        bottomOffset={FIELD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={CENTERED_CONTENT}
+      >
+        <View className="gap-3 px-4 pt-6">
+          <View className="items-center gap-1 pb-5">
+            <Logo size={84} />
+            <AppText role="heading" variant="screenTitle" className="pt-1 tracking-[-0.5px]">
+              Whey
+              <AppText variant="screenTitle" color="brand">
+                point
+              </AppText>
+            </AppText>
+            <AppText color="subtle" className="text-center">
+              The quickest way to hit your protein.
+            </AppText>
+          </View>
+          {endReason === "unauthorized" && (
+            <Notice message="You’ve been signed out. Sign in again, and anything that hadn’t synced will be sent." />
+          )}
+          {endReason === "accountDeleted" && (
+            <Notice message="Your account and all its data have been deleted." />
+          )}
+          <CredentialsForm />
+          <PlatformSignInButton />
+          <View className="pt-3">
+            <AppText variant="small" color="subtle" className="text-center">
+              No ads, no tracking. Stored in the EU.
+            </AppText>
+            <LegalLinks />
+          </View>
+        </View>
+      </KeyboardAwareScrollView>
+    </SafeAreaView>
+  );
+}

@@ -1,0 +1,1 @@
+export { PausingStack as default } from "@/components/shell/PlainStack";

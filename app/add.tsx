@@ -1,0 +1,72 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { View } from "react-native";
+import { z } from "zod";
+import { AddFoodHeader } from "@/components/logging/AddFoodHeader";
+import { FoodPicker } from "@/components/logging/FoodPicker";
+import { QuickAddFields, useQuickAddForm } from "@/components/logging/QuickAddFields";
+import { SavedMealsTab } from "@/components/myFoods/SavedMealsTab";
+import { ScanTab } from "@/components/scanner/ScanTab";
+import { Button } from "@/components/ui/Button";
+import { SegmentedControl, type Segment } from "@/components/ui/SegmentedControl";
+import { Sheet, SheetScrollView } from "@/components/ui/Sheet";
+import { MEAL_LABELS } from "@/domain/meal";
+import { useLogFood } from "@/hooks/diary/useLogFood";
+import { useSlotParams } from "@/hooks/diary/useSlotParams";
+import { ADD_FOOD_TABS, openPortion, type AddFoodTab } from "@/hooks/navigation";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useSubmit } from "@/hooks/useSubmit";
+
+const TAB_SEGMENTS: Segment<AddFoodTab>[] = [
+  { value: "search", label: "Search" },
+  { value: "scan", label: "Scan" },
+  { value: "quick", label: "Quick add" },
+  { value: "meals", label: "Meals" },
+];
+
+const tabParamSchema = z.enum(ADD_FOOD_TABS).catch("search");
+
+export default function AddFoodSheet() {
+  const params = useLocalSearchParams();
+  const slot = useSlotParams();
+  const [tab, setTab] = useState(() => tabParamSchema.parse(params.tab));
+  const { logContents, logPortion } = useLogFood();
+
+  // The form lives here so that its text survives a visit to another tab.
+  const quickAddForm = useQuickAddForm();
+  const { isDirty } = quickAddForm.formState;
+  const leaveAfterSave = useDiscardGuard(isDirty);
+  const submitQuickAdd = useSubmit(quickAddForm, async (content) => {
+    if (await logContents([content], slot, `Logged ${content.nameSnapshot}`)) leaveAfterSave();
+  });
+
+  return (
+    <Sheet label="Add food" isFullHeight hasUnsavedChanges={isDirty}>
+      <View className="gap-3 px-4 pb-3">
+        <AddFoodHeader slot={slot} />
+        <SegmentedControl
+          label="How to add"
+          segments={TAB_SEGMENTS}
+          value={tab}
+          onChange={setTab}
+        />
+      </View>
+      {tab === "search" && (
+        <FoodPicker
+          meal={slot.meal}
+          actionVerb="Log"
+          onPick={(portion) => logPortion(portion, slot)}
+          onAdjust={(portion) => openPortion({ portion, slot })}
+        />
+      )}
+      {tab === "scan" && <ScanTab slot={slot} onSwitchTab={setTab} />}
+      {tab === "quick" && (
+        <SheetScrollView>
+          <QuickAddFields form={quickAddForm} autoFocus onSubmit={submitQuickAdd} />
+          <Button title={`Add to ${MEAL_LABELS[slot.meal]}`} onPress={submitQuickAdd} />
+        </SheetScrollView>
+      )}
+      {tab === "meals" && <SavedMealsTab slot={slot} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { BodyFields } from "@/components/profile/BodyFields";
+import { OnboardingGoalsStep } from "@/components/profile/OnboardingGoalsStep";
+import { UnitsSelector } from "@/components/profile/UnitsSelector";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { FormScreen } from "@/components/ui/FormScreen";
+import { LabeledField } from "@/components/ui/LabeledField";
+import type { GoalValues } from "@/domain/goal";
+import { suggestStartingGoals, type BodyMeasurements } from "@/domain/goalSuggestion";
+import { createOnboardingChanges } from "@/domain/onboarding";
+import { getDateInZone } from "@/domain/timeZone";
+import { confirmAccountDeletion } from "@/hooks/account/confirmAccountDeletion";
+import { useDeviceTimeZone } from "@/hooks/account/useDeviceTimeZone";
+import { useOnboardingBodyForm } from "@/hooks/account/useOnboardingBodyForm";
+import { useSignOut } from "@/hooks/account/useSignOut";
+import { useClockValue } from "@/hooks/useClockValue";
+import { useSaveChanges } from "@/hooks/useSaveChanges";
+import { useSubmit } from "@/hooks/useSubmit";
+
+export default function OnboardingScreen() {
+  const timezone = useDeviceTimeZone() ?? "UTC";
+  const today = useClockValue((nowMs) => getDateInZone(nowMs, timezone));
+  const { form, units, changeUnits } = useOnboardingBodyForm(today);
+  const [body, setBody] = useState<BodyMeasurements | null>(null);
+  const saveChanges = useSaveChanges();
+  const signOut = useSignOut();
+
+  const submitBody = useSubmit(form, ({ sex, birthYear, height, weight, targetWeight }) =>
+    setBody({ sex, birthYear, heightCm: height, weightKg: weight, targetWeightKg: targetWeight }),
+  );
+
+  if (body) {
+    const finishOnboarding = (goal: GoalValues) =>
+      saveChanges(createOnboardingChanges({ body, goal, units, timezone }, Date.now()));
+    return (
+      <OnboardingGoalsStep
+        suggestedGoal={suggestStartingGoals(body, today)}
+        onBack={() => setBody(null)}
+        onFinish={finishOnboarding}
+      />
+    );
+  }
+
+  return (
+    <FormScreen
+      title="About you"
+      exit="none"
+      footer={<Button title="Continue" onPress={submitBody} />}
+    >
+      <AppText color="subtle">
+        Step 1 of 2. These give you a starting point for protein and calories.
+      </AppText>
+      <LabeledField label="Units">
+        <UnitsSelector units={units} onChange={changeUnits} />
+      </LabeledField>
+      <BodyFields control={form.control} units={units} hasCurrentWeight />
+      <View className="flex-row flex-wrap justify-center">
+        <Button variant="plain" title="Sign out" onPress={signOut} />
+        <Button variant="plain" title="Delete account" onPress={confirmAccountDeletion} />
+      </View>
+    </FormScreen>
+  );
+}

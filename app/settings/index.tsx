@@ -1,0 +1,64 @@
+import { router } from "expo-router";
+import { View } from "react-native";
+import { AdaptiveGoalsRow } from "@/components/adaptiveGoals/AdaptiveGoalsRow";
+import { PlanSection } from "@/components/billing/PlanSection";
+import { GlanceSection } from "@/components/glance/GlanceSection";
+import { UnitsSelector } from "@/components/profile/UnitsSelector";
+import { AccountSection } from "@/components/settings/AccountSection";
+import { ExportRow } from "@/components/settings/ExportRow";
+import { SyncStatusRow } from "@/components/sync/SyncStatusRow";
+import { FormScreen } from "@/components/ui/FormScreen";
+import { ListRow } from "@/components/ui/ListRow";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { formatKcal } from "@/domain/nutrients";
+import { formatBodyWeight } from "@/domain/units";
+import { useUpdateProfile } from "@/hooks/account/useUpdateProfile";
+import { useDiary } from "@/hooks/contexts";
+import { useGoalOnDate } from "@/hooks/diary/useDayEntries";
+
+export default function SettingsScreen() {
+  const { profile, today } = useDiary();
+  const goal = useGoalOnDate(today);
+  const updateProfile = useUpdateProfile();
+
+  return (
+    <FormScreen title="Settings" exit="close">
+      <RowGroup title="Goals">
+        <ListRow
+          icon="target"
+          title="Daily goals"
+          detail={`${goal.proteinGoalG} g protein · ${formatKcal(goal.kcalGoal)}`}
+          onPress={() => router.navigate("/settings/goals")}
+        />
+        <AdaptiveGoalsRow />
+      </RowGroup>
+      <RowGroup title="You">
+        <ListRow
+          icon="account-outline"
+          title="Profile"
+          detail={`Target ${formatBodyWeight(profile.targetWeightKg, profile.units)}`}
+          onPress={() => router.navigate("/settings/profile")}
+        />
+        <ListRow icon="ruler" title="Units">
+          <View className="my-1 w-40">
+            <UnitsSelector units={profile.units} onChange={(units) => updateProfile({ units })} />
+          </View>
+        </ListRow>
+      </RowGroup>
+      <GlanceSection />
+      <PlanSection />
+      <RowGroup title="Your data">
+        <SyncStatusRow onPress={() => router.navigate("/settings/sync")} />
+        <ExportRow />
+      </RowGroup>
+      <AccountSection />
+      <RowGroup>
+        <ListRow
+          icon="information-outline"
+          title="About and credits"
+          onPress={() => router.navigate("/settings/about")}
+        />
+      </RowGroup>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,3 @@
+export function PlatformSignInButton() {
+  return null;
+}

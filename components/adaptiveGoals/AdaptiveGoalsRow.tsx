@@ -1,0 +1,3 @@
+export function AdaptiveGoalsRow() {
+  return null;
+}

@@ -1,0 +1,25 @@
+import { formatRelativeDay, isDateInRange, type CalendarDate } from "@/domain/calendarDate";
+import { useDiary, useServices } from "@/hooks/contexts";
+import { DayStepper } from "./DayStepper";
+
+type DateFieldProps = { date: CalendarDate; onChange(date: CalendarDate): void };
+
+/** Chooses one of the days that the tier can log into. */
+export function DateField({ date, onChange }: DateFieldProps) {
+  const { DateTimePicker } = useServices();
+  const { today, visibleDates } = useDiary();
+  return (
+    <DayStepper date={date} onChange={onChange}>
+      <DateTimePicker
+        mode="date"
+        label="Date"
+        value={date}
+        displayValue={formatRelativeDay(date, today)}
+        selectableDates={visibleDates}
+        onChange={(pickedDate) => {
+          if (isDateInRange(pickedDate, visibleDates)) onChange(pickedDate);
+        }}
+      />
+    </DayStepper>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState } from "react";
+import { View } from "react-native";
+import type { Portion } from "@/domain/food";
+import type { FoodHabit } from "@/domain/habits/foodHabits";
+import type { Meal } from "@/domain/meal";
+import { useFoodHabits } from "@/hooks/diary/useFoodHabits";
+import { useFoodSearch } from "@/hooks/diary/useFoodSearch";
+import { resetDoubleTap } from "../ui/doubleTap";
+import { SearchField } from "../ui/SearchField";
+import { SheetScrollView } from "../ui/Sheet";
+import type { FoodRowActions } from "./FoodRow";
+import { SearchResults } from "./SearchResults";
+import { UsualFoodSections } from "./UsualFoodSections";
+
+const NO_HABITS: FoodHabit[] = [];
+
+type FoodPickerProps = FoodRowActions & {
+  /** Whose usual foods an empty search lists. */ meal: Meal;
+};
+
+/** The search field and its results, for a full-height sheet. */
+export function FoodPicker({ meal, ...actions }: FoodPickerProps) {
+  const [query, setQuery] = useState("");
+  const habits = useFoodHabits();
+  const result = useFoodSearch(query, habits ?? NO_HABITS);
+
+  function changeQuery(text: string) {
+    resetDoubleTap();
+    setQuery(text);
+  }
+
+  function pickAndClearQuery(portion: Portion) {
+    setQuery("");
+    return actions.onPick(portion);
+  }
+
+  return (
+    <>
+      <View className="px-4 pb-2">
+        <SearchField
+          autoFocus
+          label="Search foods"
+          placeholder="Try “chicken 180g” or “2 eggs”"
+          value={query}
+          onChangeText={changeQuery}
+        />
+      </View>
+      <SheetScrollView key={result ? "results" : "usual"} className="gap-3 pb-20">
+        {result && (
+          <SearchResults result={result} actions={{ ...actions, onPick: pickAndClearQuery }} />
+        )}
+        {!result && habits && <UsualFoodSections meal={meal} habits={habits} actions={actions} />}
+      </SheetScrollView>
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useState } from "react";
+import { loadFoodTable } from "@/data/foodTable";
+import type { FoodHabit } from "@/domain/habits/foodHabits";
+import { listOtherPortions, listUsualPortions } from "@/domain/habits/usualFoods";
+import { MEAL_LABELS, type Meal } from "@/domain/meal";
+import type { FoodRowActions } from "./FoodRow";
+import { FoodSection } from "./FoodSection";
+
+const MAX_ROW_COUNT = 12;
+
+function listSections(habits: FoodHabit[], meal: Meal) {
+  const usual = listUsualPortions(habits, meal).slice(0, MAX_ROW_COUNT);
+  const other = listOtherPortions(habits, meal).slice(0, MAX_ROW_COUNT - usual.length);
+  const staples = habits.length < MAX_ROW_COUNT ? loadFoodTable().listProteinStaples() : [];
+  return [
+    { title: `Usual for ${MEAL_LABELS[meal]}`, portions: usual },
+    { title: "Your other foods", portions: other },
+    {
+      title: "Protein staples",
+      portions: staples
+        .filter((staple) => !habits.some(({ food }) => food.id === staple.id))
+        .slice(0, MAX_ROW_COUNT - habits.length)
+        .map((food) => ({ food, grams: food.defaultPortionG })),
+    },
+  ];
+}
+
+type UsualFoodSectionsProps = { meal: Meal; habits: FoodHabit[]; actions: FoodRowActions };
+
+/** What an empty search lists. */
+export function UsualFoodSections({ meal, habits, actions }: UsualFoodSectionsProps) {
+  // Computed once: logging one row must not reorder the others under the user's finger.
+  const [sections] = useState(() => listSections(habits, meal));
+  return sections.map((section) => (
+    <FoodSection key={section.title} {...section} actions={actions} />
+  ));
+}

@@ -1,0 +1,67 @@
+import type { Control } from "react-hook-form";
+import { View } from "react-native";
+import type { BodyFormValues } from "@/domain/forms/bodyForm";
+import { BODY_WEIGHT_UNITS, type UnitSystem } from "@/domain/units";
+import { SegmentedField } from "../ui/SegmentedField";
+import { NumberField } from "../ui/TextField";
+
+const SEX_SEGMENTS = [
+  { value: "m", label: "Male" },
+  { value: "f", label: "Female" },
+  { value: "other", label: "Other" },
+];
+
+type BodyFieldsProps<Output> = {
+  control: Control<BodyFormValues, unknown, Output>;
+  units: UnitSystem;
+  hasCurrentWeight?: boolean;
+};
+
+export function BodyFields<Output>({ control, units, hasCurrentWeight }: BodyFieldsProps<Output>) {
+  const weightUnit = BODY_WEIGHT_UNITS[units].label;
+  return (
+    <>
+      <SegmentedField control={control} name="sex" label="Sex" segments={SEX_SEGMENTS} />
+      <NumberField control={control} name="birthYear" label="Birth year" inputMode="numeric" />
+      {units === "metric" ? (
+        <NumberField control={control} name="height.cm" label="Height" unit="cm" />
+      ) : (
+        <View className="flex-row gap-3">
+          <NumberField
+            control={control}
+            name="height.feet"
+            label="Height"
+            unit="ft"
+            inputMode="numeric"
+            className="flex-1"
+          />
+          <NumberField
+            control={control}
+            name="height.inches"
+            label="Inches"
+            unit="in"
+            className="flex-1"
+          />
+        </View>
+      )}
+      <View className="flex-row gap-3">
+        {hasCurrentWeight && (
+          <NumberField
+            control={control}
+            name="weight"
+            label="Current weight"
+            unit={weightUnit}
+            className="flex-1"
+          />
+        )}
+        <NumberField
+          control={control}
+          name="targetWeight"
+          label="Target weight"
+          unit={weightUnit}
+          className="flex-1"
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { useEffect, useState } from "react";
+import { BackHandler, Platform } from "react-native";
+import { ESTIMATE_DISCLAIMER } from "@/domain/disclaimer";
+import type { GoalValues } from "@/domain/goal";
+import { useSubmit } from "@/hooks/useSubmit";
+import { LegalLinks } from "../account/LegalLinks";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { Checkbox } from "../ui/Checkbox";
+import { FieldError } from "../ui/FieldError";
+import { FormScreen } from "../ui/FormScreen";
+import { Notice } from "../ui/Notice";
+import { GoalFields, useGoalForm } from "./GoalFields";
+
+type OnboardingGoalsStepProps = {
+  suggestedGoal: GoalValues;
+  onBack(): void;
+  onFinish(goal: GoalValues): unknown;
+};
+
+export function OnboardingGoalsStep({ suggestedGoal, onBack, onFinish }: OnboardingGoalsStepProps) {
+  const form = useGoalForm(suggestedGoal);
+  const [hasConsented, setHasConsented] = useState(false);
+  const submitGoal = useSubmit(form, (goal) => hasConsented && onFinish(goal));
+  const isConsentMissing = form.formState.isSubmitted && !hasConsented;
+
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+
+  const footer = (
+    <>
+      <Checkbox
+        label="I agree to Wheypoint storing my health data (food and weight) in the EU."
+        isChecked={hasConsented}
+        onChange={setHasConsented}
+      />
+      <FieldError
+        message={isConsentMissing ? "Your diary can’t be stored without this" : undefined}
+      />
+      <Button title="Start logging" onPress={submitGoal} />
+    </>
+  );
+
+  return (
+    <FormScreen title="Your daily goals" exit="back" onExit={onBack} footer={footer}>
+      <AppText color="subtle">
+        Step 2 of 2. We suggest 2 g of protein per kg of body weight, and calories from a standard
+        formula. Change any of them.
+      </AppText>
+      <GoalFields form={form} initialGoal={suggestedGoal} />
+      <Notice message={ESTIMATE_DISCLAIMER} />
+      <LegalLinks />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import { Stack } from "expo-router";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { useEffect } from "react";
+
+const MODAL_OPTIONS = { presentation: "modal" } as const;
+const SHEET_OPTIONS = {
+  presentation: "transparentModal",
+  animation: "fade",
+  contentStyle: { backgroundColor: "transparent" },
+} as const;
+
+const MODAL_ROUTES = ["settings", "custom-food", "saved-meal", "paywall"];
+const SHEET_ROUTES = [
+  "add",
+  "portion",
+  "entry/[id]",
+  "close-gap",
+  "pick-day",
+  "copy-meal",
+  "meal-food",
+  "meal-amount",
+  "weigh-in",
+];
+
+type RootStackProps = { stage: "signedOut" | "firstSync" | "onboarding" | "diary" };
+
+/** Every route must be listed here: an unlisted one would be reachable at any `stage`. */
+export function RootStack({ stage }: RootStackProps) {
+  useEffect(() => {
+    hideSplashScreen();
+  }, []);
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={stage === "diary"}>
+        <Stack.Screen name="(tabs)" />
+        {MODAL_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} options={MODAL_OPTIONS} />
+        ))}
+        {SHEET_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} options={SHEET_OPTIONS} />
+        ))}
+      </Stack.Protected>
+      <Stack.Protected guard={stage === "signedOut"}>
+        <Stack.Screen name="(auth)" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === "firstSync"}>
+        <Stack.Screen name="first-sync" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === "onboarding"}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === "diary" || stage === "onboarding"}>
+        <Stack.Screen name="delete-account" options={MODAL_OPTIONS} />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,28 @@
+import "@/global.css";
+import { ExpoRoot } from "expo-router";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import { ServicesContext, SessionManagerContext } from "@/hooks/contexts";
+import { useAppStartup } from "@/hooks/useAppStartup";
+import type { Services } from "@/services/services";
+import { FatalErrorScreen } from "./FatalErrorScreen";
+
+const routeContext = require.context("../../app");
+
+void preventAutoHideAsync();
+
+type WheypointAppProps = { services: Services };
+
+/** The root component. Each entry point passes in its own `services`. */
+export function WheypointApp({ services }: WheypointAppProps) {
+  const startup = useAppStartup(services);
+  if (startup.status === "loading") return null;
+  if (startup.status === "failed") return <FatalErrorScreen />;
+
+  return (
+    <ServicesContext value={services}>
+      <SessionManagerContext value={startup.sessionManager}>
+        <ExpoRoot context={routeContext} />
+      </SessionManagerContext>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,82 @@
+import { router, type Href } from "expo-router";
+import { View } from "react-native";
+import type { RecordRow } from "@/db/recordRows";
+import type { SyncRecord } from "@/domain/sync/record";
+import { requestConfirmation } from "@/stores/dialogStore";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+
+function describeRecord(record: SyncRecord): { title: string; editorHref?: Href } {
+  const { id } = record;
+  if (!record.data) return { title: "A deletion" };
+  switch (record.kind) {
+    case "entry":
+      return {
+        title: record.data.nameSnapshot,
+        editorHref: { pathname: "/entry/[id]", params: { id } },
+      };
+    case "food":
+      return { title: record.data.name, editorHref: { pathname: "/custom-food", params: { id } } };
+    case "savedMeal":
+      return { title: record.data.name, editorHref: { pathname: "/saved-meal", params: { id } } };
+    case "weight":
+      return {
+        title: "Weigh-in",
+        editorHref: { pathname: "/weigh-in", params: { date: record.data.date } },
+      };
+    case "goal":
+      return { title: "Daily goals", editorHref: "/settings/goals" };
+    case "profile":
+      return { title: "Profile", editorHref: "/settings/profile" };
+    case "excludedDay":
+      return { title: "A day left out of expenditure" };
+  }
+}
+
+type FailedRowCardProps = { row: RecordRow; onDiscard(): unknown };
+
+export function FailedRowCard({ row, onDiscard }: FailedRowCardProps) {
+  const { title, editorHref } = describeRecord(row.record);
+
+  async function confirmDiscard() {
+    const isConfirmed = await requestConfirmation({
+      title: "Discard this change?",
+      message: row.serverRecord
+        ? "It goes back to the last version that synced."
+        : "It never synced, so it will be removed.",
+      confirmLabel: "Discard",
+      isDestructive: true,
+    });
+    if (isConfirmed) await onDiscard();
+  }
+
+  return (
+    <Card>
+      <View className="gap-1">
+        <AppText variant="strong">{title}</AppText>
+        <AppText variant="small" color="dangerText">
+          {row.syncError}
+        </AppText>
+      </View>
+      <View className="flex-row gap-3">
+        <Button
+          variant="danger"
+          title="Discard"
+          label={`Discard ${title}`}
+          className="flex-1"
+          onPress={confirmDiscard}
+        />
+        {editorHref && (
+          <Button
+            variant="tinted"
+            title="Fix"
+            label={`Fix ${title}`}
+            className="flex-1"
+            onPress={() => router.navigate(editorHref)}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}

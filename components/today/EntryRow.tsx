@@ -1,0 +1,57 @@
+import { memo } from "react";
+import { View } from "react-native";
+import { getEntryPortion } from "@/domain/entry";
+import { formatGrams, formatKcal } from "@/domain/nutrients";
+import { formatPortionAmount } from "@/domain/portionLabel";
+import { useDiary } from "@/hooks/contexts";
+import type { DiaryEntry } from "@/hooks/diary/useDayEntries";
+import { openEntry } from "@/hooks/navigation";
+import { useDeleteWithUndo } from "@/hooks/useSaveChanges";
+import { SYNC_STATE_LABELS, SyncMark } from "../sync/SyncMark";
+import { AppText } from "../ui/AppText";
+import { Divider } from "../ui/Divider";
+import { SwipeableRow } from "../ui/SwipeableRow";
+
+type EntryRowProps = { entry: DiaryEntry; isFirst: boolean };
+
+export const EntryRow = memo(function EntryRow({ entry, isFirst }: EntryRowProps) {
+  const { units } = useDiary().profile;
+  const deleteWithUndo = useDeleteWithUndo();
+  const amount =
+    entry.type === "weighed" ? formatPortionAmount(getEntryPortion(entry), units) : null;
+  const detail = [amount, formatKcal(entry.kcal)].filter(Boolean).join(" · ");
+  const protein = formatGrams(entry.proteinG);
+
+  return (
+    <View className="bg-card">
+      {!isFirst && <Divider className="mx-4" />}
+      <SwipeableRow
+        label={[
+          `Edit ${entry.nameSnapshot}`,
+          detail,
+          `${protein} protein`,
+          SYNC_STATE_LABELS[entry.syncState],
+        ]
+          .filter(Boolean)
+          .join(", ")}
+        onEdit={() => openEntry(entry.id)}
+        onDelete={() =>
+          deleteWithUndo({ kind: "entry", id: entry.id, data: entry }, entry.nameSnapshot)
+        }
+      >
+        <View className="flex-1">
+          <AppText numberOfLines={2}>{entry.nameSnapshot}</AppText>
+          <AppText variant="small" color="subtle" numberOfLines={2}>
+            {detail}
+          </AppText>
+        </View>
+        <View className="items-end">
+          <AppText variant="strong" isNumeric>
+            {protein}
+          </AppText>
+          <SyncMark syncState={entry.syncState} />
+        </View>
+      </SwipeableRow>
+    </View>
+  );
+});

@@ -1,0 +1,34 @@
+import { View } from "react-native";
+import { AppText } from "../ui/AppText";
+import { Icon, type IconName } from "../ui/Icon";
+import { Touchable } from "../ui/Touchable";
+
+type LogChipProps = {
+  icon: IconName;
+  title: string;
+  detail: string;
+  label: string;
+  onPress(): unknown;
+  className?: string;
+};
+
+export function LogChip({ icon, title, detail, label, onPress, className = "" }: LogChipProps) {
+  return (
+    <Touchable
+      ignoresDoubleTap
+      aria-label={label}
+      onPress={onPress}
+      className={`min-h-12 min-w-0 flex-row items-center gap-1.5 rounded-control bg-raised px-2 py-1.5 ${className}`}
+    >
+      <Icon name={icon} size={16} />
+      <View className="flex-1">
+        <AppText variant="smallStrong" numberOfLines={1}>
+          {title}
+        </AppText>
+        <AppText variant="tiny" color="subtle" numberOfLines={1}>
+          {detail}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,44 @@
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import { createContext, use, type ComponentType, type Ref } from "react";
+import { Platform, StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { colors, fontFamilies, MIN_TOUCH_SIZE, textSizes } from "@/constants/theme";
+import { MAX_FONT_SCALE } from "./AppText";
+
+export const IsInSheetContext = createContext(false);
+
+export type BaseInputProps = TextInputProps & { ref?: Ref<TextInput> };
+
+// BottomSheetTextInput lifts its sheet above the keyboard. It throws on blur in a browser.
+const SheetTextInput = (
+  Platform.OS === "web" ? TextInput : BottomSheetTextInput
+) as ComponentType<BaseInputProps>;
+
+// BottomSheetTextInput ignores `className`.
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    color: colors.foreground,
+    fontFamily: fontFamilies.regular,
+    fontSize: textSizes["card-title"][0],
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+});
+
+/** An unframed text input in the app's type and colours. */
+export function BaseInput({ style, ...inputProps }: BaseInputProps) {
+  const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
+  return (
+    <Input
+      keyboardAppearance="dark"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.subtle}
+      cursorColor={colors.brand}
+      style={[styles.input, style]}
+      {...inputProps}
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import { AppText } from "./AppText";
+
+type FieldErrorProps = { message: string | undefined };
+
+export function FieldError({ message }: FieldErrorProps) {
+  if (!message) return null;
+  return (
+    <AppText role="alert" variant="small" color="dangerText">
+      {message}
+    </AppText>
+  );
+}

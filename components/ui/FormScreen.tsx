@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
+import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
+import { Overlays } from "./Overlays";
+
+const EXIT_BUTTONS = {
+  back: { icon: "chevron-left", label: "Back" },
+  close: { icon: "close", label: "Close" },
+} as const;
+
+/** Leaves room under a focused field for its error message. */
+const FIELD_CLEARANCE = 48;
+
+type FormScreenProps = {
+  title: string;
+  exit: keyof typeof EXIT_BUTTONS | "none";
+  /** Replaces leaving the route, for a screen with steps of its own. */
+  onExit?(): void;
+  /** Stays in view above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+/** A full screen with a title bar and content that scrolls clear of the keyboard. */
+export function FormScreen({ title, exit, onExit, footer, children }: FormScreenProps) {
+  const closeScreen = useCloseScreen();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <SafeAreaView className="flex-1 bg-screen">
+      <View className="min-h-14 flex-row items-center px-2.5">
+        <View className="w-touch">
+          {exit !== "none" && (
+            <IconButton isRound {...EXIT_BUTTONS[exit]} onPress={onExit ?? closeScreen} />
+          )}
+        </View>
+        <AppText role="heading" variant="barTitle" className="mr-touch flex-1 text-center">
+          {title}
+        </AppText>
+      </View>
+      <View className="flex-1">
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + FIELD_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+        >
+          <View className="gap-4 px-4 pb-6 pt-2">{children}</View>
+        </KeyboardAwareScrollView>
+        <Overlays />
+      </View>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            className="gap-2 bg-screen px-4 py-3"
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </SafeAreaView>
+  );
+}

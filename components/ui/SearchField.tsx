@@ -1,0 +1,37 @@
+import { View } from "react-native";
+import { BaseInput, type BaseInputProps } from "./BaseInput";
+import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
+
+const MAX_QUERY_LENGTH = 200;
+
+type SearchFieldProps = BaseInputProps & {
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+};
+
+export function SearchField({ label, ...inputProps }: SearchFieldProps) {
+  return (
+    <View className="flex-row items-center gap-2 rounded-control bg-raised pl-3">
+      <Icon name="magnify" color="subtle" />
+      <BaseInput
+        aria-label={label}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={MAX_QUERY_LENGTH}
+        {...inputProps}
+      />
+      {inputProps.value !== "" && (
+        <IconButton
+          icon="close-circle"
+          color="decoration"
+          label="Clear search"
+          onPress={() => inputProps.onChangeText("")}
+        />
+      )}
+    </View>
+  );
+}

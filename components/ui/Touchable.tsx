@@ -1,0 +1,32 @@
+import { Pressable, type GestureResponderEvent, type PressableProps } from "react-native";
+import { playLightHaptic } from "@/services/haptics";
+import { isDoubleTap } from "./doubleTap";
+
+export type TouchableProps = Omit<PressableProps, "onPress"> & {
+  onPress(): unknown;
+  /** For one-tap writes, where the second tap would hit whichever row moved under the finger. */
+  ignoresDoubleTap?: boolean;
+};
+
+/** The base of every control: a button role, a pressed state and a light haptic. */
+export function Touchable({
+  onPress,
+  ignoresDoubleTap,
+  className = "",
+  ...pressableProps
+}: TouchableProps) {
+  function handlePress(event: GestureResponderEvent) {
+    if (ignoresDoubleTap && isDoubleTap(event)) return;
+    playLightHaptic();
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role="button"
+      onPress={handlePress}
+      className={`active:opacity-60 ${pressableProps.disabled ? "opacity-40" : ""} ${className}`}
+      {...pressableProps}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import type { Services } from "@/services/services";
+import { openExpoSqlDriver } from "@/services/sqlite/expoSqlDriver";
+import { showToast } from "@/stores/toastStore";
+import { DEV_API_URL } from "./devApi";
+import { browserConnectivity } from "./standIns/browserConnectivity";
+import { BrowserDateTimePicker } from "./standIns/BrowserDateTimePicker";
+import { browserFileSharer } from "./standIns/browserFileSharer";
+import { browserSessionStorage } from "./standIns/browserSessionStorage";
+import { createDevProductClient } from "./standIns/devProductClient";
+import { createStoredFlagBilling } from "./standIns/storedFlagBilling";
+import { createRecordingNotifier } from "./standIns/recordingNotifier";
+import { createRecordingGlanceDisplay } from "./standIns/recordingGlanceDisplay";
+import { createLocalPlatformSignIn } from "./standIns/localPlatformSignIn";
+
+async function explainBrowserSettings(): Promise<void> {
+  showToast({ tone: "error", message: "In a browser, change this from the address bar." });
+}
+
+export const devServices: Services = {
+  apiUrl: DEV_API_URL,
+  openSqlDriver: openExpoSqlDriver,
+  sessionStorage: browserSessionStorage,
+  connectivity: browserConnectivity,
+  products: createDevProductClient(),
+  billing: createStoredFlagBilling(),
+  notifier: createRecordingNotifier(),
+  glanceDisplay: createRecordingGlanceDisplay(),
+  platformSignIn: createLocalPlatformSignIn(),
+  fileSharer: browserFileSharer,
+  DateTimePicker: BrowserDateTimePicker,
+  openSystemSettings: explainBrowserSettings,
+};

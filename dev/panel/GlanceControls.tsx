@@ -1,0 +1,3 @@
+export function GlanceControls() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProductControls() {
+  return null;
+}

@@ -1,0 +1,35 @@
+import type { CSSProperties } from "react";
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import type { DateTimePickerProps } from "@/services/pickers/dateTimePicker";
+
+const INVISIBLE_COVER: CSSProperties = {
+  position: "absolute",
+  inset: 0,
+  width: "100%",
+  opacity: 0,
+  colorScheme: "dark",
+  cursor: "pointer",
+};
+
+/** The browser's own date or time input, invisible over a label in the app's style. */
+export function BrowserDateTimePicker(props: DateTimePickerProps) {
+  const { mode, label, value, displayValue, selectableDates, onChange } = props;
+  return (
+    <View className="min-h-touch flex-row items-center gap-1 rounded-control bg-raised pl-3 pr-2">
+      <AppText variant="strong">{displayValue}</AppText>
+      <Icon name="chevron-down" size={16} color="subtle" />
+      <input
+        aria-label={label}
+        type={mode}
+        value={value}
+        min={selectableDates?.from}
+        max={selectableDates?.to}
+        style={INVISIBLE_COVER}
+        onClick={(event) => event.currentTarget.showPicker()}
+        onChange={(event) => event.target.value && onChange(event.target.value)}
+      />
+    </View>
+  );
+}

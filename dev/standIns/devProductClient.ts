@@ -1,0 +1,5 @@
+import type { ProductClient } from "@/services/products/productClient";
+
+export function createDevProductClient(): ProductClient {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PlatformSignIn } from "@/services/platformSignIn/platformSignIn";
+
+export function createLocalPlatformSignIn(): PlatformSignIn {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { GlanceDisplay } from "@/services/glance/glanceDisplay";
+
+export function createRecordingGlanceDisplay(): GlanceDisplay {
+  return {};
+}

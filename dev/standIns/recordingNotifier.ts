@@ -1,0 +1,5 @@
+import type { Notifier } from "@/services/notifier/notifier";
+
+export function createRecordingNotifier(): Notifier {
+  return {};
+}

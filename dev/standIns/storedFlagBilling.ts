@@ -1,0 +1,5 @@
+import type { Billing } from "@/services/billing/billing";
+
+export function createStoredFlagBilling(): Billing {
+  return {};
+}

@@ -1,0 +1,39 @@
+import { useMemo } from "react";
+import { createWeighedContent, type DiarySlot, type EntryContent } from "@/domain/entry";
+import type { Portion } from "@/domain/food";
+import type { RecordChange } from "@/domain/sync/record";
+import { formatFoodWeight } from "@/domain/units";
+import { showToast } from "@/stores/toastStore";
+import { useDiary, useSession } from "../contexts";
+import { useSaveChanges } from "../useSaveChanges";
+
+/** Each function logs in one transaction, offers one Undo, and resolves to whether it saved. */
+export function useLogFood() {
+  const { store } = useSession();
+  const { units } = useDiary().profile;
+  const saveChanges = useSaveChanges();
+
+  return useMemo(() => {
+    async function logContents(contents: EntryContent[], slot: DiarySlot, message: string) {
+      const nowMs = store.getNowMs();
+      const changes = contents.map((content, index): RecordChange => ({
+        kind: "entry",
+        id: store.createId(),
+        data: { ...content, ...slot, createdAt: nowMs + index },
+      }));
+      const isSaved = await saveChanges(changes);
+      if (isSaved) {
+        const onUndo = () => saveChanges(changes.map((change) => ({ ...change, data: null })));
+        showToast({ tone: "success", message, onUndo });
+      }
+      return isSaved;
+    }
+
+    function logPortion(portion: Portion, slot: DiarySlot) {
+      const message = `Logged ${portion.food.name}, ${formatFoodWeight(portion.grams, units)}`;
+      return logContents([createWeighedContent(portion)], slot, message);
+    }
+
+    return { logContents, logPortion };
+  }, [store, units, saveChanges]);
+}

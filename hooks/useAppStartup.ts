@@ -1,0 +1,47 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useEffect, useState } from "react";
+import { AppState } from "react-native";
+import { openDatabase } from "@/db/database";
+import type { Services } from "@/services/services";
+import { openSessionManager, type SessionManager } from "@/services/session/sessionManager";
+import { useAppFonts } from "./useAppFonts";
+
+type StartupState =
+  | { status: "loading" }
+  | { status: "failed" }
+  | { status: "ready"; sessionManager: SessionManager };
+
+async function startApp(services: Services): Promise<SessionManager> {
+  onlineManager.setEventListener(services.connectivity.subscribeToConnectivity);
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener("change", (state) =>
+      setFocused(state === "active"),
+    );
+    return () => subscription.remove();
+  });
+  return openSessionManager({
+    apiUrl: services.apiUrl,
+    sessionStorage: services.sessionStorage,
+    database: await openDatabase(await services.openSqlDriver()),
+    environment: { getNowMs: () => Date.now(), createId: randomUUID },
+  });
+}
+
+/** Loads the fonts, opens the local store and restores the session. Needs no network. */
+export function useAppStartup(services: Services): StartupState {
+  const areFontsReady = useAppFonts();
+  const [state, setState] = useState<StartupState>({ status: "loading" });
+
+  useEffect(() => {
+    startApp(services).then(
+      (sessionManager) => setState({ status: "ready", sessionManager }),
+      (error: unknown) => {
+        console.error("Opening the local store or the session failed", error);
+        setState({ status: "failed" });
+      },
+    );
+  }, [services]);
+
+  return areFontsReady ? state : { status: "loading" };
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useRef } from "react";
+import { requestConfirmation } from "@/stores/dialogStore";
+import { useCloseScreen } from "./useCloseScreen";
+
+function confirmDiscard(): Promise<boolean> {
+  return requestConfirmation({
+    title: "Discard changes?",
+    message: "What you entered here hasn’t been saved.",
+    confirmLabel: "Discard",
+    cancelLabel: "Keep editing",
+    isDestructive: true,
+  });
+}
+
+/**
+ * Asks before any navigation removes a screen that has unsaved changes. Returns the function to
+ * call after saving: it runs `navigate`, which closes the screen by default, without the question.
+ */
+export function useDiscardGuard(hasUnsavedChanges: boolean) {
+  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
+  const isSaved = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  return function leaveAfterSave(navigate: () => void = closeScreen) {
+    isSaved.current = true;
+    navigate();
+  };
+}

@@ -1,0 +1,48 @@
+import { useCallback } from "react";
+import { writeRecords } from "@/db/recordWrites";
+import type { RecordChange } from "@/domain/sync/record";
+import { showToast } from "@/stores/toastStore";
+import { useSession } from "./contexts";
+
+/** Resolves to whether `write` succeeded, and tells the user when it did not. */
+export async function reportWriteFailure(write: Promise<unknown>): Promise<boolean> {
+  try {
+    await write;
+    return true;
+  } catch (error) {
+    console.error("Write to the local store failed", error);
+    showToast({
+      tone: "error",
+      message: "That wasn’t saved. Check your phone’s free storage and try again.",
+    });
+    return false;
+  }
+}
+
+/** Returns a function that stores `changes` in one transaction and resolves to whether it did. */
+export function useSaveChanges() {
+  const { store } = useSession();
+  return useCallback(
+    (changes: RecordChange[]) => reportWriteFailure(writeRecords(store, changes)),
+    [store],
+  );
+}
+
+/** Returns a function that deletes `record` at once and offers to write it back. */
+export function useDeleteWithUndo() {
+  const saveChanges = useSaveChanges();
+  return useCallback(
+    async (record: RecordChange, displayName: string) => {
+      const isDeleted = await saveChanges([{ ...record, data: null }]);
+      if (isDeleted) {
+        showToast({
+          tone: "deletion",
+          message: `Deleted ${displayName}`,
+          onUndo: () => saveChanges([record]),
+        });
+      }
+      return isDeleted;
+    },
+    [saveChanges],
+  );
+}

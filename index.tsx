@@ -1,0 +1,12 @@
+import "./services/intlPolyfills";
+import { registerRootComponent } from "expo";
+import { WheypointApp } from "./components/shell/WheypointApp";
+import { createProductionServices } from "./services/productionServices";
+
+const services = createProductionServices();
+
+function ProductionApp() {
+  return <WheypointApp services={services} />;
+}
+
+registerRootComponent(ProductionApp);

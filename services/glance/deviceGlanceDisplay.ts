@@ -1,0 +1,5 @@
+import type { GlanceDisplay } from "./glanceDisplay";
+
+export function createDeviceGlanceDisplay(): GlanceDisplay {
+  return {};
+}

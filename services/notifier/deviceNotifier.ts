@@ -1,0 +1,5 @@
+import type { Notifier } from "./notifier";
+
+export function createDeviceNotifier(): Notifier {
+  return {};
+}

@@ -1,0 +1,31 @@
+import { openSettings } from "expo-linking";
+import { readBuildSettings } from "./buildSettings";
+import { deviceConnectivity } from "./connectivity/deviceConnectivity";
+import { deviceFileSharer } from "./files/deviceFileSharer";
+import { DeviceDateTimePicker } from "./pickers/DeviceDateTimePicker";
+import { createProductionProductClient } from "./products/productionProductClient";
+import { createDeviceBilling } from "./billing/deviceBilling";
+import { createDeviceNotifier } from "./notifier/deviceNotifier";
+import { createDeviceGlanceDisplay } from "./glance/deviceGlanceDisplay";
+import { createDevicePlatformSignIn } from "./platformSignIn/devicePlatformSignIn";
+import type { Services } from "./services";
+import { secureSessionStorage } from "./session/secureSessionStorage";
+import { openExpoSqlDriver } from "./sqlite/expoSqlDriver";
+
+export function createProductionServices(): Services {
+  const settings = readBuildSettings();
+  return {
+    apiUrl: settings.apiUrl,
+    openSqlDriver: openExpoSqlDriver,
+    sessionStorage: secureSessionStorage,
+    connectivity: deviceConnectivity,
+    products: createProductionProductClient(settings),
+    billing: createDeviceBilling(),
+    notifier: createDeviceNotifier(),
+    glanceDisplay: createDeviceGlanceDisplay(),
+    platformSignIn: createDevicePlatformSignIn(settings),
+    fileSharer: deviceFileSharer,
+    DateTimePicker: DeviceDateTimePicker,
+    openSystemSettings: openSettings,
+  };
+}

@@ -1,0 +1,29 @@
+import type { SqlDriver } from "@/db/sqlDriver";
+import type { Connectivity } from "./connectivity/connectivity";
+import type { FileSharer } from "./files/fileSharer";
+import type { DateTimePicker } from "./pickers/dateTimePicker";
+import type { ProductClient } from "./products/productClient";
+import type { Billing } from "./billing/billing";
+import type { Notifier } from "./notifier/notifier";
+import type { GlanceDisplay } from "./glance/glanceDisplay";
+import type { PlatformSignIn } from "./platformSignIn/platformSignIn";
+import type { SessionStorage } from "./session/sessionStorage";
+
+/** Everything outside the app. The entry point chooses the implementations. */
+export type Services = {
+  /** The API's origin, without a trailing slash. */
+  apiUrl: string;
+  openSqlDriver(): Promise<SqlDriver>;
+  sessionStorage: SessionStorage;
+  connectivity: Connectivity;
+  products: ProductClient;
+  billing: Billing;
+  notifier: Notifier;
+  glanceDisplay: GlanceDisplay;
+  /** `null` where the build has no platform sign-in. */
+  platformSignIn: PlatformSignIn | null;
+  fileSharer: FileSharer;
+  DateTimePicker: DateTimePicker;
+  /** Opens the system's settings for this app, where a refused permission can be granted. */
+  openSystemSettings(): Promise<void>;
+};

@@ -1,0 +1,12 @@
+import { answerConfirmation } from "./dialogStore";
+import { setPortionDraft } from "./portionDraftStore";
+import { selectToday } from "./selectedDateStore";
+import { dismissAllToasts } from "./toastStore";
+
+/** Runs when a session ends, so that the next account sees nothing of the last. */
+export function resetUiStores(): void {
+  answerConfirmation(false);
+  dismissAllToasts();
+  selectToday();
+  setPortionDraft(null);
+}

@@ -1,0 +1,33 @@
+import { AccessibilityInfo } from "react-native";
+import { create } from "zustand";
+
+const TOAST_DURATION_MS = 5000;
+
+export type Toast = {
+  id: number;
+  message: string;
+  tone: "success" | "deletion" | "error";
+  onUndo?(): unknown;
+};
+
+export const useToastStore = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
+
+let nextToastId = 1;
+
+/** A toast replaces earlier ones, except deletions: each of those keeps its Undo for the full time. */
+export function showToast(toast: Omit<Toast, "id">): void {
+  const id = nextToastId++;
+  useToastStore.setState(({ toasts }) => ({
+    toasts: [...toasts.filter(({ tone }) => tone === "deletion"), { ...toast, id }],
+  }));
+  AccessibilityInfo.announceForAccessibility(toast.message);
+  setTimeout(() => dismissToast(id), TOAST_DURATION_MS);
+}
+
+export function dismissToast(id: number): void {
+  useToastStore.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
+}
+
+export function dismissAllToasts(): void {
+  useToastStore.setState({ toasts: [] });
+}
