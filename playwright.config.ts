@@ -1,0 +1,26 @@
+import { defineConfig } from "@playwright/test";
+import { LAUNCH_OPTIONS, PHONE_OPTIONS } from "./test/support/browserOptions";
+
+export default defineConfig({
+  projects: [
+    { name: "e2e", testDir: "test/e2e" },
+    { name: "screens", testDir: "test/screens" },
+    {
+      name: "small-screens",
+      testDir: "test/screens",
+      use: { viewport: { width: 320, height: 568 } },
+    },
+  ],
+  globalSetup: require.resolve("./test/e2e/globalSetup"),
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    ...PHONE_OPTIONS,
+    launchOptions: LAUNCH_OPTIONS,
+    actionTimeout: 30_000,
+    screenshot: "only-on-failure",
+  },
+});

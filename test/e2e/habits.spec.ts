@@ -1,0 +1,72 @@
+import type { Meal } from "@/domain/meal";
+import {
+  expectProtein,
+  findButton,
+  findEntryRows,
+  findSegment,
+  quickAdd,
+} from "../support/appActions";
+import { buildWeighedEntry, createEntryChange, getTableFood } from "../support/records";
+import { getDateDaysAgo } from "../support/seededAccount";
+import { expect, test } from "./fixtures";
+
+function createTableFoodChange(daysAgo: number, meal: Meal, name: string, grams: number) {
+  return createEntryChange(
+    buildWeighedEntry({ date: getDateDaysAgo(daysAgo), meal }, { food: getTableFood(name), grams }),
+  );
+}
+
+test.beforeEach(({ signInToNewAccount }) =>
+  signInToNewAccount({
+    records: [
+      createTableFoodChange(2, "lunch", "Chicken breast, grilled", 150),
+      createTableFoodChange(1, "lunch", "Chicken breast, grilled", 170),
+      createTableFoodChange(1, "breakfast", "Egg, hard-boiled", 100),
+      createTableFoodChange(1, "breakfast", "Whey protein powder", 30),
+    ],
+  }),
+);
+
+test("a chip logs a usual food at its last amount and then goes", async ({ page }) => {
+  const chip = findButton(page, "Add Chicken breast, grilled, 170 g, to Lunch");
+  await chip.click();
+
+  await expectProtein(page, 51);
+  await expect(chip).toBeHidden();
+});
+
+test("an empty search lists the meal's usual foods first", async ({ page }) => {
+  await findButton(page, "Search").click();
+
+  await expect(findButton(page, /^Log /).first()).toHaveAccessibleName(
+    /^Log Chicken breast, grilled, 170 g/,
+  );
+});
+
+test("Same as yesterday logs the whole meal with one undo", async ({ page }) => {
+  await findButton(page, "Same as yesterday for Breakfast").click();
+  await expect(findEntryRows(page)).toHaveCount(2);
+  await findButton(page, "Undo").click();
+
+  await expect(findEntryRows(page)).toHaveCount(0);
+});
+
+test("a logged meal is copied to another day and meal", async ({ page }) => {
+  await findButton(page, "Previous day").click();
+  await findButton(page, "Copy or save Lunch").click();
+  await findSegment(page, "Breakfast").click();
+  await findButton(page, "Copy 1 entry").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await findButton(page, "Next day").click();
+
+  await expect(page.getByRole("img", { name: "Breakfast: 51.2 g protein" })).toBeVisible();
+});
+
+test("one tap on a suggestion closes the gap", async ({ page }) => {
+  await quickAdd(page, { "Protein (g)": "84" });
+  await findButton(page, /^66 g to go/).click();
+  await expect(findButton(page, /^Log /)).toHaveCount(3);
+  await findButton(page, /^Log Chicken breast, grilled, 220 g/).click();
+
+  await expectProtein(page, 150);
+});

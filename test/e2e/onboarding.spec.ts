@@ -1,0 +1,107 @@
+import type { Page } from "@playwright/test";
+import {
+  expectProtein,
+  fillFields,
+  findButton,
+  findEntryRows,
+  findField,
+  findSegment,
+  openSettings,
+  signIn,
+  waitUntilSynced,
+} from "../support/appActions";
+import { createUniqueEmail, TEST_PASSWORD } from "../support/seededAccount";
+import { expect, test } from "./fixtures";
+
+const METRIC_BODY = {
+  "Birth year": "1994",
+  "Height (cm)": "180",
+  "Current weight (kg)": "82,5",
+  "Target weight (kg)": "78",
+};
+
+async function signUp(page: Page) {
+  const credentials = { email: createUniqueEmail(), password: TEST_PASSWORD };
+  await page.goto("/");
+  await fillFields(page, { Email: credentials.email, Password: credentials.password });
+  await findButton(page, "Create account").click();
+  await findField(page, "Code").waitFor();
+  return credentials;
+}
+
+async function submitBody(page: Page, valuesByLabel: Record<string, string>) {
+  await findSegment(page, "Male").click();
+  await fillFields(page, valuesByLabel);
+  await findButton(page, "Continue").click();
+}
+
+async function finishWithProteinGoal(page: Page, proteinGoal: string) {
+  await findField(page, "Protein goal (g)").fill(proteinGoal);
+  await page.getByRole("checkbox").click();
+  await findButton(page, "Start logging").click();
+}
+
+let credentials: { email: string; password: string };
+
+test.beforeEach(async ({ page, readMailedCode }) => {
+  credentials = await signUp(page);
+  await expect(page.getByRole("region", { name: "Dev inbox" })).toContainText(/\d{6}/);
+  await findField(page, "Code").fill(await readMailedCode(credentials.email));
+  await findButton(page, "Confirm").click();
+});
+
+test("acceptance 1: a new account sees an empty Today at 0/150", async ({ page }) => {
+  await submitBody(page, METRIC_BODY);
+  await expect(findField(page, "Protein goal (g)")).toHaveValue("165");
+  await expect(page.getByText("All values are estimates and not medical advice.")).toBeVisible();
+  await finishWithProteinGoal(page, "150");
+
+  await expect(page.getByText("Nothing logged yet — scan or search to start.")).toBeVisible();
+  await expectProtein(page, 0, 150);
+});
+
+test("a first entry survives a reload and reaches a second device", async ({
+  page,
+  openOtherDevice,
+}) => {
+  await submitBody(page, METRIC_BODY);
+  await finishWithProteinGoal(page, "150");
+  await findButton(page, "Search").click();
+  await findField(page, "Search foods").fill("chicken breast");
+  await findButton(page, /^Log Chicken breast, grilled, 150 g/).click();
+  await findButton(page, "Done").click();
+  await expectProtein(page, 45);
+
+  await page.reload();
+  await expectProtein(page, 45);
+  await waitUntilSynced(page);
+
+  const otherDevice = await openOtherDevice();
+  await signIn(otherDevice, credentials);
+  await expect(findEntryRows(otherDevice, "Chicken breast, grilled")).toBeVisible();
+});
+
+test("a value out of range gets a message and the rest of the form is kept", async ({ page }) => {
+  await submitBody(page, { ...METRIC_BODY, "Current weight (kg)": "825" });
+
+  await expect(page.getByRole("alert")).toHaveText("Enter 30 to 300 kg");
+  await expect(findField(page, "Height (cm)")).toHaveValue("180");
+});
+
+test("onboarding does not finish without consent", async ({ page }) => {
+  await submitBody(page, METRIC_BODY);
+  await findButton(page, "Start logging").click();
+
+  await expect(page.getByRole("alert")).toHaveText("Your diary can’t be stored without this");
+});
+
+test("imperial values come back as typed", async ({ page }) => {
+  await findSegment(page, "Imperial").click();
+  const typedValues = { "Height (ft)": "5", "Inches (in)": "11", "Target weight (lb)": "233" };
+  await submitBody(page, { ...typedValues, "Birth year": "1994", "Current weight (lb)": "240" });
+  await finishWithProteinGoal(page, "200");
+  await openSettings(page, /^Profile/);
+
+  for (const [label, value] of Object.entries(typedValues))
+    await expect(findField(page, label)).toHaveValue(value);
+});
