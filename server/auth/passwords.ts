@@ -4,8 +4,8 @@ import { ApiError } from "../http/apiError";
 
 const ARGON2_OPTIONS = {
   type: argon2.argon2id,
-  memoryCost: 19 * 1024,
-  timeCost: 2,
+  memoryCost: 12 * 1024,
+  timeCost: 3,
   parallelism: 1,
 } as const;
 

@@ -1,18 +1,31 @@
+import DataLoader from "dataloader";
 import { eq, sql } from "drizzle-orm";
 import type { Database } from "../database/connection";
 import { accounts, sessions } from "../database/schema";
 import type { SessionStore } from "./sessionStore";
 
-export function createPostgresSessionStore(database: Database): SessionStore {
-  const findSessionQuery = database
-    .select({
-      accountId: sessions.accountId,
-      createdAt: sessions.createdAt,
-      expiresAt: sessions.expiresAt,
-    })
+/** Looks up the sessions of one event loop turn in one query. Nothing is cached. */
+function createSessionLoader(database: Database) {
+  const { tokenHash, accountId, createdAt, expiresAt } = sessions;
+  const query = database
+    .select({ tokenHash, accountId, createdAt, expiresAt })
     .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder("tokenHash")))
-    .prepare("find_session");
+    .where(sql`${tokenHash} = any(${sql.placeholder("tokenHashes")})`)
+    .prepare("find_sessions");
+
+  async function findSessions(tokenHashes: readonly string[]) {
+    const rows = await query.execute({ tokenHashes });
+    const rowsByHash = new Map(rows.map((row) => [row.tokenHash, row]));
+    return tokenHashes.map((hash) => rowsByHash.get(hash));
+  }
+  return new DataLoader(findSessions, {
+    cache: false,
+    batchScheduleFn: (dispatch) => setImmediate(dispatch),
+  });
+}
+
+export function createPostgresSessionStore(database: Database): SessionStore {
+  const sessionLoader = createSessionLoader(database);
 
   async function updateSession(tokenHash: string, values: Partial<typeof sessions.$inferInsert>) {
     await database.update(sessions).set(values).where(eq(sessions.tokenHash, tokenHash));
@@ -31,10 +44,7 @@ export function createPostgresSessionStore(database: Database): SessionStore {
         return true;
       }),
 
-    async findSession(tokenHash) {
-      const [session] = await findSessionQuery.execute({ tokenHash });
-      return session;
-    },
+    findSession: (tokenHash) => sessionLoader.load(tokenHash),
 
     extendSession: (tokenHash, expiresAt) => updateSession(tokenHash, { expiresAt }),
 

@@ -93,6 +93,18 @@ describeOnBothStores("account isolation", (api) => {
     expect(await readOwnerState()).toEqual(ownerState);
   });
 
+  it("resolves concurrent requests to their own accounts", async () => {
+    const users = [await api.signUp(), await api.signUp(), await api.signUp()];
+    const callers = [{ headers: { authorization: "Bearer unknown" } }, ...users.reverse()];
+    const responses = await Promise.all(
+      callers.map(({ headers }) => api.server.inject({ url: "/v1/account", headers })),
+    );
+    expect(responses.map((response) => response.json().id)).toEqual([
+      undefined,
+      ...users.map((user) => user.account.id),
+    ]);
+  });
+
   it("lets no route set the caller's tier", async () => {
     for (const route of listPrivateRoutes()) {
       const { url, body } = createSampleRequest(route);
