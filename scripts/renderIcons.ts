@@ -4,7 +4,7 @@ import { colors } from "@/constants/theme";
 import { findChromium } from "./findChromium";
 
 type IconSpec = {
-  fileName: string;
+  path: string;
   size: number;
   logoScale: number;
   background?: string;
@@ -12,10 +12,11 @@ type IconSpec = {
 };
 
 const ICONS: IconSpec[] = [
-  { fileName: "icon.png", size: 1024, logoScale: 0.66, background: colors.screen },
-  { fileName: "adaptive-icon.png", size: 1024, logoScale: 0.46 },
-  { fileName: "splash.png", size: 1024, logoScale: 0.66 },
-  { fileName: "notification-icon.png", size: 96, logoScale: 0.9, color: "white" },
+  { path: "assets/images/icon.png", size: 1024, logoScale: 0.66, background: colors.screen },
+  { path: "assets/images/adaptive-icon.png", size: 1024, logoScale: 0.46 },
+  { path: "assets/images/splash.png", size: 1024, logoScale: 0.66 },
+  { path: "assets/images/notification-icon.png", size: 96, logoScale: 0.9, color: "white" },
+  { path: "dev/public/favicon.png", size: 48, logoScale: 0.9, background: colors.screen },
 ];
 
 function buildIconHtml({ logoScale, background = "transparent", color }: IconSpec): string {
@@ -34,7 +35,7 @@ async function renderIcons() {
     const page = await browser.newPage({ viewport: { width: icon.size, height: icon.size } });
     await page.setContent(buildIconHtml(icon));
     await page.screenshot({
-      path: `assets/images/${icon.fileName}`,
+      path: icon.path,
       omitBackground: !icon.background,
     });
   }

@@ -23,13 +23,22 @@ export function FoodRow({ portion, note, actionVerb, onPick, onAdjust }: FoodRow
   const { food, grams } = portion;
   const weight = formatFoodWeight(grams, useDiary().profile.units);
   const nutrients = calculateNutrients(food, grams);
+  const servings = formatServings(portion);
+  const labelParts = [
+    `${actionVerb} ${food.name}`,
+    food.brand,
+    `${formatGrams(nutrients.proteinG)} protein`,
+    formatKcal(nutrients.kcal),
+    servings,
+    note,
+    weight,
+  ];
 
   return (
     <View className="flex-row items-center gap-3">
       <Touchable
         ignoresDoubleTap
-        aria-label={`${actionVerb} ${food.name}, ${weight}, ${formatGrams(nutrients.proteinG)} protein, ${formatKcal(nutrients.kcal)}`}
-        accessibilityHint={note}
+        aria-label={labelParts.filter(Boolean).join(", ")}
         onPress={() => onPick(portion)}
         onLongPress={() => onAdjust(portion)}
         className="min-h-[60px] flex-1 justify-center py-2.5"
@@ -38,7 +47,7 @@ export function FoodRow({ portion, note, actionVerb, onPick, onAdjust }: FoodRow
           {food.name}
           {food.brand && <AppText color="subtle"> · {food.brand}</AppText>}
         </AppText>
-        <NutrientLine nutrients={nutrients} suffix={formatServings(portion)} />
+        <NutrientLine nutrients={nutrients} suffix={servings} />
         {note && (
           <AppText variant="small" color="subtle">
             {note}

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { MEAL_LABELS, type Meal } from "@/domain/meal";
 import { AppText } from "../ui/AppText";
 import { Icon, type IconName } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
@@ -7,16 +8,16 @@ type LogChipProps = {
   icon: IconName;
   title: string;
   detail: string;
-  label: string;
+  meal: Meal;
   onPress(): unknown;
   className?: string;
 };
 
-export function LogChip({ icon, title, detail, label, onPress, className = "" }: LogChipProps) {
+export function LogChip({ icon, title, detail, meal, onPress, className = "" }: LogChipProps) {
   return (
     <Touchable
       ignoresDoubleTap
-      aria-label={label}
+      aria-label={`${MEAL_LABELS[meal]}: add ${title}, ${detail}`}
       onPress={onPress}
       className={`min-h-12 min-w-0 flex-row items-center gap-1.5 rounded-control bg-raised px-2 py-1.5 ${className}`}
     >

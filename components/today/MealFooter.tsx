@@ -33,7 +33,7 @@ function SameAsYesterdayChip({ slot }: SameAsYesterdayChipProps) {
         `${formatGrams(sumNutrients(entries).proteinG)} protein`,
         ...entries.map((entry) => entry.nameSnapshot),
       ].join(" · ")}
-      label={`Same as ${dayName} for ${mealLabel}`}
+      meal={slot.meal}
       onPress={() => logContents(entries, slot, `Logged ${mealLabel} from ${dayName}`)}
     />
   );

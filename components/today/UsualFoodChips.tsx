@@ -1,7 +1,6 @@
 import { View } from "react-native";
 import type { DiarySlot } from "@/domain/entry";
 import type { Portion } from "@/domain/food";
-import { MEAL_LABELS } from "@/domain/meal";
 import { formatNumber } from "@/domain/numbers";
 import { calculateNutrients } from "@/domain/nutrients";
 import { formatFoodWeight } from "@/domain/units";
@@ -25,7 +24,7 @@ export function UsualFoodChips({ slot, portions }: UsualFoodChipsProps) {
             icon="plus"
             title={food.name}
             detail={`${weight} · ${formatNumber(calculateNutrients(food, grams).proteinG)} g protein`}
-            label={`Add ${food.name}, ${weight}, to ${MEAL_LABELS[slot.meal]}`}
+            meal={slot.meal}
             onPress={() => logPortion(portion, slot)}
             className="grow basis-2/5"
           />

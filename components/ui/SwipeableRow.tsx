@@ -10,6 +10,7 @@ import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
 const TRIGGER_DISTANCE = 64;
+const PRESS_GUARD_MS = 100;
 
 type SwipeActionProps = { icon: IconName; title: string; className: string };
 
@@ -44,7 +45,14 @@ export function SwipeableRow({ label, onEdit, onDelete, children }: SwipeableRow
   // Releasing a drag can also end the row's press.
   const isSwiping = useRef(false);
 
+  function endSwipe() {
+    setTimeout(() => {
+      isSwiping.current = false;
+    }, PRESS_GUARD_MS);
+  }
+
   function handleSwipe(direction: SwipeDirection) {
+    endSwipe();
     playLightHaptic();
     // The list recycles this component for another row, which must not appear open.
     swipeable.current?.reset();
@@ -65,6 +73,7 @@ export function SwipeableRow({ label, onEdit, onDelete, children }: SwipeableRow
         isSwiping.current = true;
       }}
       onSwipeableWillOpen={handleSwipe}
+      onSwipeableWillClose={endSwipe}
     >
       <View className="bg-card">
         <Touchable
@@ -73,9 +82,6 @@ export function SwipeableRow({ label, onEdit, onDelete, children }: SwipeableRow
           onAccessibilityAction={({ nativeEvent }) =>
             nativeEvent.actionName === "delete" && onDelete()
           }
-          onPressIn={() => {
-            isSwiping.current = false;
-          }}
           onPress={() => !isSwiping.current && onEdit()}
           className="min-h-14 flex-row items-center gap-3 px-4 py-2.5"
         >

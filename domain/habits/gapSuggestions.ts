@@ -15,6 +15,9 @@ const MIN_PROTEIN_PER_100G = 3;
 /** A realistic portion is from half to twice the usual one. */
 const REALISTIC_FACTORS = { min: 0.5, max: 2 };
 
+/** A portion grows beyond the usual one only up to this much protein. */
+const MAX_ENLARGED_PROTEIN_G = 75;
+
 /** Servings up to this size, such as eggs, scoops and slices, are suggested whole. */
 const MAX_COUNTED_SERVING_G = 70;
 
@@ -42,6 +45,9 @@ function fitPortionToGap(usualPortion: Portion, gap: Gap): GapSuggestion | undef
   const candidates = listRealisticGrams(usualPortion)
     .map((grams) => ({ grams, ...calculateNutrients(food, grams) }))
     .filter(({ kcal }) => kcal <= gap.kcal)
+    .filter(
+      ({ grams, proteinG }) => grams <= usualPortion.grams || proteinG <= MAX_ENLARGED_PROTEIN_G,
+    )
     .map(({ grams, proteinG }) => ({
       food,
       grams,

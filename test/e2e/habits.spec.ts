@@ -28,7 +28,7 @@ test.beforeEach(({ signInToNewAccount }) =>
 );
 
 test("a chip logs a usual food at its last amount and then goes", async ({ page }) => {
-  const chip = findButton(page, "Add Chicken breast, grilled, 170 g, to Lunch");
+  const chip = findButton(page, /^Lunch: add Chicken breast, grilled, 170 g/);
   await chip.click();
 
   await expectProtein(page, 51);
@@ -39,12 +39,12 @@ test("an empty search lists the meal's usual foods first", async ({ page }) => {
   await findButton(page, "Search").click();
 
   await expect(findButton(page, /^Log /).first()).toHaveAccessibleName(
-    /^Log Chicken breast, grilled, 170 g/,
+    /^Log Chicken breast, grilled, .*, 170 g$/,
   );
 });
 
 test("Same as yesterday logs the whole meal with one undo", async ({ page }) => {
-  await findButton(page, "Same as yesterday for Breakfast").click();
+  await findButton(page, /^Breakfast: add Same as yesterday/).click();
   await expect(findEntryRows(page)).toHaveCount(2);
   await findButton(page, "Undo").click();
 
@@ -66,7 +66,7 @@ test("one tap on a suggestion closes the gap", async ({ page }) => {
   await quickAdd(page, { "Protein (g)": "84" });
   await findButton(page, /^66 g to go/).click();
   await expect(findButton(page, /^Log /)).toHaveCount(3);
-  await findButton(page, /^Log Chicken breast, grilled, 220 g/).click();
+  await findButton(page, /^Log Chicken breast, grilled, .*, 220 g$/).click();
 
   await expectProtein(page, 150);
 });

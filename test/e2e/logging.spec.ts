@@ -18,7 +18,7 @@ test.describe("search", () => {
 
   test("acceptance 4: one tap logs a 30 g default portion", async ({ page }) => {
     await findField(page, "Search foods").fill("whey");
-    await findButton(page, /^Log Whey protein powder, 30 g/).click();
+    await findButton(page, /^Log Whey protein powder, .*, 30 g$/).click();
     await expect(page.getByRole("status")).toContainText("Logged Whey protein powder, 30 g");
     await findButton(page, "Done").click();
 
@@ -27,7 +27,7 @@ test.describe("search", () => {
 
   test("a double tap logs once", async ({ page }) => {
     await findField(page, "Search foods").fill("whey");
-    await findButton(page, /^Log Whey protein powder, 30 g/).dblclick();
+    await findButton(page, /^Log Whey protein powder, .*, 30 g$/).dblclick();
     await findButton(page, "Done").click();
 
     await expect(findEntryRows(page)).toHaveCount(1);

@@ -68,7 +68,7 @@ test("a first entry survives a reload and reaches a second device", async ({
   await finishWithProteinGoal(page, "150");
   await findButton(page, "Search").click();
   await findField(page, "Search foods").fill("chicken breast");
-  await findButton(page, /^Log Chicken breast, grilled, 150 g/).click();
+  await findButton(page, /^Log Chicken breast, grilled, 45.2 g protein/).click();
   await findButton(page, "Done").click();
   await expectProtein(page, 45);
 

@@ -47,8 +47,9 @@ test("a diary with history", async ({ page, signInToNewAccount }) => {
     timeZone: TEST_TIME_ZONE,
   });
   await signInToNewAccount({ records });
-  await findButton(page, "Same as yesterday for Breakfast").click();
+  await findButton(page, /^Breakfast: add Same as yesterday/).click();
   await scrollDown(page, -10_000);
+  await findButton(page, "Undo").waitFor();
   await findButton(page, "Undo").waitFor({ state: "hidden" });
   await captureScreen(page, "today");
   await findButton(page, /g to go/).click();

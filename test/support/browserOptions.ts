@@ -14,7 +14,10 @@ function findLunchtimeZone(): string {
 // Worker processes inherit the variable, so they agree with the process that started them.
 export const TEST_TIME_ZONE = (process.env.TEST_TIME_ZONE ??= findLunchtimeZone());
 
-export const LAUNCH_OPTIONS: LaunchOptions = { executablePath: findChromium() };
+export const LAUNCH_OPTIONS: LaunchOptions = {
+  executablePath: findChromium(),
+  args: ["--disable-gpu"],
+};
 
 export const PHONE_OPTIONS = {
   viewport: { width: 390, height: 844 },
