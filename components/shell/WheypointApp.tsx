@@ -6,7 +6,8 @@ import { useAppStartup } from "@/hooks/useAppStartup";
 import type { Services } from "@/services/services";
 import { FatalErrorScreen } from "./FatalErrorScreen";
 
-const routeContext = require.context("../../app");
+// One element for the app's lifetime: rendering ExpoRoot again remounts every screen.
+const routerRoot = <ExpoRoot context={require.context("../../app")} />;
 
 void preventAutoHideAsync();
 
@@ -20,9 +21,7 @@ export function WheypointApp({ services }: WheypointAppProps) {
 
   return (
     <ServicesContext value={services}>
-      <SessionManagerContext value={startup.sessionManager}>
-        <ExpoRoot context={routeContext} />
-      </SessionManagerContext>
+      <SessionManagerContext value={startup.sessionManager}>{routerRoot}</SessionManagerContext>
     </ServicesContext>
   );
 }
