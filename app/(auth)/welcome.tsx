@@ -8,6 +8,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Logo } from "@/components/ui/Logo";
 import { Notice } from "@/components/ui/Notice";
 import { useSessionEndReason } from "@/hooks/account/useSessionEndReason";
+import { useServices } from "@/hooks/contexts";
 
 const CENTERED_CONTENT = { flexGrow: 1, justifyContent: "center" } as const;
 
@@ -16,6 +17,7 @@ const FIELD_CLEARANCE = 110;
 
 export default function WelcomeScreen() {
   const endReason = useSessionEndReason();
+  const { platformSignIn } = useServices();
   return (
     <SafeAreaView className="flex-1 bg-screen">
       <KeyboardAwareScrollView
@@ -43,7 +45,7 @@ export default function WelcomeScreen() {
             <Notice message="Your account and all its data have been deleted." />
           )}
           <CredentialsForm />
-          <PlatformSignInButton />
+          {platformSignIn && <PlatformSignInButton platformSignIn={platformSignIn} />}
           <View className="pt-3">
             <AppText variant="small" color="subtle" className="text-center">
               No ads, no tracking. Stored in the EU.

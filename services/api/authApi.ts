@@ -8,6 +8,7 @@ import {
 } from "@/domain/account";
 
 export type Credentials = { email: string; password: string };
+export type PlatformSignInRequest = z.infer<typeof platformSignInRequestSchema>;
 type CodeAnswer = { challengeId: string; code: string };
 
 /** The calls that need no session. Those that mail a code return its `challengeId`. */
@@ -29,7 +30,7 @@ export function createAuthApi(httpClient: AxiosInstance) {
       requestSession("/auth/password-reset/confirm", answer),
     requestNonce: async () =>
       nonceSchema.parse((await httpClient.post("/auth/nonce", {})).data).nonce,
-    signInWithPlatform: (request: z.infer<typeof platformSignInRequestSchema>) =>
+    signInWithPlatform: (request: PlatformSignInRequest) =>
       requestSession("/auth/platform", request),
   };
 }
