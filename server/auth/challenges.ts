@@ -1,5 +1,5 @@
 import { randomInt, randomUUID, timingSafeEqual } from "node:crypto";
-import { minutesToMilliseconds } from "date-fns";
+import { minutesToMilliseconds } from "date-fns/minutesToMilliseconds";
 import type { FastifyBaseLogger } from "fastify";
 import { CODE_LENGTH } from "@/domain/account";
 import type { Dependencies } from "../dependencies";

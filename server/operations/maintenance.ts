@@ -1,4 +1,4 @@
-import { minutesToMilliseconds } from "date-fns";
+import { minutesToMilliseconds } from "date-fns/minutesToMilliseconds";
 import type { FastifyBaseLogger } from "fastify";
 import type { Dependencies } from "../dependencies";
 import type { HttpServer } from "../http/httpServer";

@@ -1,4 +1,4 @@
-import { minutesToMilliseconds } from "date-fns";
+import { minutesToMilliseconds } from "date-fns/minutesToMilliseconds";
 import { platformSignInRequestSchema } from "@/domain/account";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/apiError";

@@ -1,4 +1,5 @@
-import { formatDistanceStrict, minutesToMilliseconds } from "date-fns";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
+import { minutesToMilliseconds } from "date-fns/minutesToMilliseconds";
 import ipaddr from "ipaddr.js";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/apiError";
