@@ -1,0 +1,30 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+import {
+  BODY_WEIGHT_UNITS,
+  convertHeightToCm,
+  convertHeightToImperial,
+  convertToMetric,
+  formatBodyWeight,
+  formatFoodWeight,
+} from "./units";
+
+test("a weight in pounds comes back as typed", () => {
+  const property = fc.property(fc.integer({ min: 662, max: 6613 }), (tenths) => {
+    const kg = convertToMetric(tenths / 10, BODY_WEIGHT_UNITS.imperial);
+    expect(formatBodyWeight(kg, "imperial")).toBe(`${tenths / 10} lb`);
+  });
+  fc.assert(property, { seed: 1, examples: [[2330]] });
+});
+
+test("a height in feet and inches comes back as typed", () => {
+  expect(convertHeightToImperial(convertHeightToCm(5, 11))).toEqual({ feet: 5, inches: 11 });
+});
+
+test("a height that rounds up to 12 inches becomes the next foot", () => {
+  expect(convertHeightToImperial(182.85)).toEqual({ feet: 6, inches: 0 });
+});
+
+test("the smallest portion does not show as 0 oz", () => {
+  expect(formatFoodWeight(1, "imperial")).toBe("0.04 oz");
+});
