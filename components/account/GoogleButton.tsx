@@ -19,7 +19,7 @@ export function GoogleButton({ onPress }: ProviderButtonProps) {
   return (
     <Touchable
       onPress={onPress}
-      className="min-h-[50px] flex-row items-center justify-center gap-2.5 rounded-control bg-white px-4 py-2"
+      className="min-h-[50px] flex-row items-center justify-center gap-2.5 rounded-control bg-[#ffffff] px-4 py-2"
     >
       <Svg aria-hidden width={20} height={20} viewBox="0 0 48 48">
         {Object.entries(LOGO_PATHS_BY_COLOR).map(([color, path]) => (

@@ -5,18 +5,18 @@ import {
   AppleAuthenticationScope,
   signInAsync,
 } from "expo-apple-authentication";
+import { cornerRadii } from "@/constants/theme";
 import type { PlatformSignIn, ProviderButtonProps } from "./platformSignIn";
 
 /** The native button is invisible without an explicit width and height. */
 const BUTTON_SIZE = { width: "100%", height: 50 } as const;
-const BUTTON_CORNER_RADIUS = 12;
 
 function AppleButton({ onPress }: ProviderButtonProps) {
   return (
     <AppleAuthenticationButton
       buttonType={AppleAuthenticationButtonType.CONTINUE}
       buttonStyle={AppleAuthenticationButtonStyle.WHITE}
-      cornerRadius={BUTTON_CORNER_RADIUS}
+      cornerRadius={cornerRadii.control}
       style={BUTTON_SIZE}
       onPress={onPress}
     />
