@@ -8,9 +8,11 @@ const savedMeal = { name: "Lunch box", items: [{ food, grams: 150 }] };
 test("an item takes its food's current values", () => {
   const editedFood = { ...food, protein100: 25 };
 
-  expect(resolveMealPortions(savedMeal, [editedFood])).toEqual([{ food: editedFood, grams: 150 }]);
+  expect(resolveMealPortions(savedMeal, () => editedFood)).toEqual([
+    { food: editedFood, grams: 150 },
+  ]);
 });
 
 test("an item whose food is missing takes its snapshot", () => {
-  expect(resolveMealPortions(savedMeal, [])).toEqual([{ food, grams: 150 }]);
+  expect(resolveMealPortions(savedMeal, () => undefined)).toEqual([{ food, grams: 150 }]);
 });

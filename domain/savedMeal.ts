@@ -15,9 +15,12 @@ export const savedMealSchema = z.object({
 export type SavedMeal = z.infer<typeof savedMealSchema>;
 
 /** The meal's portions, with each food's current values, or its snapshot if the food is missing. */
-export function resolveMealPortions(savedMeal: SavedMeal, currentFoods: Food[]): Portion[] {
+export function resolveMealPortions(
+  savedMeal: SavedMeal,
+  findCurrentFood: (food: Food) => Food | undefined,
+): Portion[] {
   return savedMeal.items.map(({ food, grams }) => ({
-    food: currentFoods.find((currentFood) => currentFood.id === food.id) ?? food,
+    food: findCurrentFood(food) ?? food,
     grams,
   }));
 }

@@ -25,7 +25,7 @@ function compareChronologically(left: Entry, right: Entry): number {
  * Returns a function from a food's snapshot to its current version: the user's correction of a
  * product, the edited custom food, or `undefined` for a deleted one.
  */
-function createCurrentFoodLookup(customFoods: Food[], products: Food[]) {
+export function createCurrentFoodLookup(customFoods: Food[], products: Food[]) {
   const foodsById = new Map([...customFoods, ...products].map((food) => [food.id, food]));
   const customFoodsByBarcode = new Map(customFoods.map((food) => [food.barcode, food]));
   return (food: Food): Food | undefined => {
