@@ -1,5 +1,7 @@
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
+import { serveBarcodeDecoderLocally } from "./barcodeDecoder";
 import { DevApp } from "./panel/DevApp";
 
+serveBarcodeDecoderLocally();
 registerRootComponent(DevApp);

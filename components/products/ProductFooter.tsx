@@ -1,8 +1,35 @@
+import { View } from "react-native";
 import type { DiarySlot } from "@/domain/entry";
 import type { Food } from "@/domain/food";
+import { createFoodDraft } from "@/domain/products/foodDraft";
+import { openPrefilledFood } from "@/hooks/myFoods/navigation";
+import { setPortionDraft, usePortionDraftStore } from "@/stores/portionDraftStore";
+import { Button } from "../ui/Button";
+import { ProductCredit } from "./ProductCredit";
 
 type ProductFooterProps = { food: Food; slot: DiarySlot };
 
-export function ProductFooter(_props: ProductFooterProps) {
-  return null;
+/** Ends the Portion sheet of a product. */
+export function ProductFooter({ food, slot }: ProductFooterProps) {
+  const returnsToToday = usePortionDraftStore((state) => state.draft?.returnsToToday);
+
+  function showCorrectedFood(correctedFood: Food) {
+    const portion = { food: correctedFood, grams: correctedFood.defaultPortionG };
+    setPortionDraft({ portion, slot, returnsToToday });
+  }
+
+  function correctProduct() {
+    openPrefilledFood({
+      draft: createFoodDraft(food),
+      notice: "Your version is saved in My foods and used for this barcode from now on.",
+      onSaved: showCorrectedFood,
+    });
+  }
+
+  return (
+    <View className="-my-2 flex-row items-center justify-between gap-2">
+      <ProductCredit barcode={food.barcode} />
+      <Button isCompact variant="plain" title="Correct values" onPress={correctProduct} />
+    </View>
+  );
 }

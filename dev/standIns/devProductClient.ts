@@ -1,5 +1,13 @@
+import { createOpenFoodFactsClient } from "@/services/products/openFoodFactsClient";
 import type { ProductClient } from "@/services/products/productClient";
+import { fixtureProductClient } from "./fixtureProductClient";
 
+/** The real client at `PRODUCTS_URL` when that is set, otherwise the fixture client. */
 export function createDevProductClient(): ProductClient {
-  return {};
+  const baseUrl = process.env.EXPO_PUBLIC_PRODUCTS_URL;
+  if (!baseUrl) return fixtureProductClient;
+  return createOpenFoodFactsClient({
+    baseUrl,
+    headers: { "X-User-Agent": "Wheypoint/dev (development build)" },
+  });
 }

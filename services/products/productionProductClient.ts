@@ -1,6 +1,11 @@
+import Constants from "expo-constants";
 import type { BuildSettings } from "../buildSettings";
+import { createOpenFoodFactsClient } from "./openFoodFactsClient";
 import type { ProductClient } from "./productClient";
 
-export function createProductionProductClient(_settings: BuildSettings): ProductClient {
-  return {};
+export function createProductionProductClient({ contactEmail }: BuildSettings): ProductClient {
+  return createOpenFoodFactsClient({
+    baseUrl: "https://world.openfoodfacts.org",
+    headers: { "User-Agent": `Wheypoint/${Constants.expoConfig?.version} (${contactEmail})` },
+  });
 }

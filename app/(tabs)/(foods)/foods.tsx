@@ -1,3 +1,37 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { CustomFoodList } from "@/components/myFoods/CustomFoodList";
+import { RECORD_KIND_LABELS } from "@/components/myFoods/recordKinds";
+import { SavedMealList } from "@/components/myFoods/SavedMealList";
+import { Button } from "@/components/ui/Button";
+import { SegmentedControl, type Segment } from "@/components/ui/SegmentedControl";
+import { TabScreen } from "@/components/ui/TabScreen";
+import type { LimitedRecordKind } from "@/domain/freeLimits";
+import { openRecordEditor } from "@/hooks/myFoods/navigation";
+
+const KIND_SEGMENTS: Segment<LimitedRecordKind>[] = [
+  { value: "food", label: "Foods" },
+  { value: "savedMeal", label: "Meals" },
+];
+
 export default function MyFoodsScreen() {
-  return null;
+  const [kind, setKind] = useState<LimitedRecordKind>("food");
+  return (
+    <TabScreen
+      title="My foods"
+      actions={
+        <Button
+          variant="tinted"
+          icon="plus"
+          title={`New ${RECORD_KIND_LABELS[kind].noun}`}
+          onPress={() => openRecordEditor(kind)}
+        />
+      }
+    >
+      <View className="px-4 pb-3 pt-2">
+        <SegmentedControl label="Show" segments={KIND_SEGMENTS} value={kind} onChange={setKind} />
+      </View>
+      {kind === "food" ? <CustomFoodList /> : <SavedMealList />}
+    </TabScreen>
+  );
 }

@@ -1,0 +1,39 @@
+import { memo, useMemo } from "react";
+import type { LiveRecord } from "@/db/recordReads";
+import { sortByName } from "@/domain/nameFilter";
+import { useDiary } from "@/hooks/contexts";
+import { openRecordEditor } from "@/hooks/myFoods/navigation";
+import { useRecords } from "@/hooks/useRecords";
+import { useDeleteWithUndo } from "@/hooks/useSaveChanges";
+import { QueryPlaceholder } from "../ui/QueryPlaceholder";
+import { RecordList } from "./RecordList";
+import { RecordRow } from "./RecordRow";
+import { summarizePortion } from "./RowSummary";
+
+type CustomFoodRowProps = { food: LiveRecord<"food"> };
+
+const CustomFoodRow = memo(function CustomFoodRow({ food }: CustomFoodRowProps) {
+  const { units } = useDiary().profile;
+  const deleteWithUndo = useDeleteWithUndo();
+  return (
+    <RecordRow
+      summary={summarizePortion({ food, grams: food.defaultPortionG }, units)}
+      syncState={food.syncState}
+      onEdit={() => openRecordEditor("food", food.id)}
+      onDelete={() => deleteWithUndo({ kind: "food", id: food.id, data: food }, food.name)}
+    />
+  );
+});
+
+export function CustomFoodList() {
+  const query = useRecords("food");
+  const foods = useMemo(() => query.data && sortByName(query.data), [query.data]);
+  if (!foods) return <QueryPlaceholder query={query} />;
+  return (
+    <RecordList
+      kind="food"
+      records={foods}
+      renderRecord={(food) => <CustomFoodRow food={food} />}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { Fragment } from "react";
+import { View } from "react-native";
+import type { Food } from "@/domain/food";
+import type { QueryAmount } from "@/domain/search/foodQuery";
+import { resolveQueryGrams } from "@/domain/search/queryGrams";
+import { useCurrentFoodLookup } from "@/hooks/myFoods/useCurrentFoodLookup";
+import { FoodRow, type FoodRowActions } from "../logging/FoodRow";
+import { Divider } from "../ui/Divider";
+import { ProductCredit } from "./ProductCredit";
+
+type ProductRowsProps = { products: Food[]; amount: QueryAmount | null; actions: FoodRowActions };
+
+export function ProductRows({ products, amount, actions }: ProductRowsProps) {
+  const findCurrentFood = useCurrentFoodLookup();
+  return (
+    <View className="-my-2">
+      {products.map((product, index) => {
+        const food = findCurrentFood?.(product) ?? product;
+        const { grams, error } = resolveQueryGrams(amount, food, food.defaultPortionG);
+        return (
+          <Fragment key={index}>
+            {index > 0 && <Divider />}
+            <FoodRow
+              {...actions}
+              portion={{ food, grams }}
+              note={error ? "Tap to set the amount" : undefined}
+              onPick={error ? actions.onAdjust : actions.onPick}
+            />
+          </Fragment>
+        );
+      })}
+      <ProductCredit />
+    </View>
+  );
+}

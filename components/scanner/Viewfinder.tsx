@@ -1,0 +1,70 @@
+import { CameraView, type BarcodeSettings } from "expo-camera";
+import { useState } from "react";
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
+import { colors } from "@/constants/theme";
+import { AppText } from "../ui/AppText";
+import { CONTINUOUS_CORNERS } from "../ui/Card";
+import { IconButton } from "../ui/IconButton";
+
+const SCANNER_SETTINGS: BarcodeSettings = { barcodeTypes: ["ean8", "ean13", "upc_a", "upc_e"] };
+const SHARE_OF_WINDOW_HEIGHT = 0.46;
+
+const FRAME_CORNER_CLASSES = [
+  "left-0 top-0 rounded-tl-control border-l-4 border-t-4",
+  "right-0 top-0 rounded-tr-control border-r-4 border-t-4",
+  "bottom-0 left-0 rounded-bl-control border-b-4 border-l-4",
+  "bottom-0 right-0 rounded-br-control border-b-4 border-r-4",
+];
+
+type ViewfinderProps = {
+  isCameraOn: boolean;
+  isLookingUp: boolean;
+  /** Called repeatedly for as long as a code is in view. */
+  onDecode(text: string): void;
+  onCameraError(): void;
+};
+
+export function Viewfinder({ isCameraOn, isLookingUp, onDecode, onCameraError }: ViewfinderProps) {
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const height = useWindowDimensions().height * SHARE_OF_WINDOW_HEIGHT;
+
+  return (
+    <View
+      className="items-center justify-center overflow-hidden rounded-card bg-screen"
+      style={[CONTINUOUS_CORNERS, { height }]}
+    >
+      {isCameraOn && (
+        <CameraView
+          facing="back"
+          enableTorch={isTorchOn}
+          barcodeScannerSettings={SCANNER_SETTINGS}
+          onBarcodeScanned={isLookingUp ? undefined : ({ data }) => onDecode(data)}
+          onMountError={onCameraError}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <View className="h-[44%] w-4/5">
+        {FRAME_CORNER_CLASSES.map((cornerClasses) => (
+          <View key={cornerClasses} className={`absolute h-8 w-8 border-brand ${cornerClasses}`} />
+        ))}
+      </View>
+      <IconButton
+        isRound
+        icon={isTorchOn ? "flashlight" : "flashlight-off"}
+        color={isTorchOn ? "brand" : "foreground"}
+        label={isTorchOn ? "Turn torch off" : "Turn torch on"}
+        className="absolute right-1.5 top-1.5"
+        onPress={() => setIsTorchOn(!isTorchOn)}
+      />
+      <View
+        aria-live="polite"
+        className="absolute bottom-3 flex-row items-center gap-2 rounded-full bg-card px-3 py-1.5"
+      >
+        {isLookingUp && <ActivityIndicator aria-hidden size="small" color={colors.brand} />}
+        <AppText variant="smallStrong">
+          {isLookingUp ? "Looking up…" : "Point at a barcode"}
+        </AppText>
+      </View>
+    </View>
+  );
+}

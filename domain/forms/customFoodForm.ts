@@ -1,0 +1,133 @@
+import pluralize from "pluralize";
+import { z } from "zod";
+import { QUICK_KCAL_RANGE, QUICK_MACRO_RANGE } from "../entry";
+import {
+  GRAMS_RANGE,
+  hasPossibleMacroSum,
+  KCAL_PER_100G_RANGE,
+  MACRO_PER_100G_RANGE,
+  MACRO_SUM_MESSAGE,
+  type CustomFood,
+} from "../food";
+import {
+  createNumberField,
+  createOptionalNumberField,
+  formatFieldValue,
+  parseTypedNumber,
+} from "../numberInput";
+import { roundHalfUp } from "../numbers";
+import { calculateKcalFromMacros, formatGrams, formatKcal } from "../nutrients";
+import { optionalBarcodeField } from "../products/barcode";
+import {
+  FALLBACK_PORTION_G,
+  mapLabelNutrients,
+  type FoodDraft,
+  type LabelBasis,
+} from "../products/foodDraft";
+import { nameSchema, textLineSchema } from "../text";
+
+const LABEL_RANGES = {
+  per100g: { kcal: KCAL_PER_100G_RANGE, macro: MACRO_PER_100G_RANGE },
+  perServing: { kcal: QUICK_KCAL_RANGE, macro: QUICK_MACRO_RANGE },
+};
+
+function createLabelSchema(basis: LabelBasis) {
+  const ranges = LABEL_RANGES[basis];
+  const createPortionField = basis === "perServing" ? createNumberField : createOptionalNumberField;
+  return z.object({
+    basis: z.literal(basis),
+    name: nameSchema,
+    brand: textLineSchema,
+    barcode: optionalBarcodeField,
+    portionG: createPortionField(GRAMS_RANGE),
+    servingName: textLineSchema
+      .overwrite((text) => text.replace(/^1 /, ""))
+      .regex(/^(?!\d)/, "Name one portion, such as bar or scoop"),
+    protein: createNumberField(ranges.macro),
+    kcal: createOptionalNumberField(ranges.kcal),
+    carb: createOptionalNumberField(ranges.macro),
+    fat: createOptionalNumberField(ranges.macro),
+  });
+}
+
+export const customFoodFormSchema = z
+  .discriminatedUnion("basis", [createLabelSchema("per100g"), createLabelSchema("perServing")])
+  .transform((label, context): CustomFood => {
+    const { basis, protein, carb, fat } = label;
+    const portionG = label.portionG ?? FALLBACK_PORTION_G;
+    const basisG = basis === "perServing" ? portionG : 100;
+    const convertTo100g = (value: number) => roundHalfUp((value * 100) / basisG, 8);
+
+    const macros = {
+      protein100: convertTo100g(protein),
+      carb100: carb && convertTo100g(carb),
+      fat100: fat && convertTo100g(fat),
+    };
+    const kcal100 =
+      label.kcal === null
+        ? calculateKcalFromMacros({
+            proteinG: macros.protein100,
+            carbG: macros.carb100 ?? 0,
+            fatG: macros.fat100 ?? 0,
+          })
+        : convertTo100g(label.kcal);
+
+    if (!hasPossibleMacroSum(macros)) {
+      const message =
+        basis === "per100g"
+          ? MACRO_SUM_MESSAGE
+          : `Protein, carbs and fat add up to more than the ${formatGrams(basisG)} serving`;
+      context.addIssue({ code: "custom", path: ["protein"], message });
+    } else if (kcal100 > KCAL_PER_100G_RANGE.max) {
+      const maxKcal = Math.floor((KCAL_PER_100G_RANGE.max * basisG) / 100);
+      const message = `${formatGrams(basisG)} of food has at most ${formatKcal(maxKcal)}`;
+      context.addIssue({ code: "custom", path: ["kcal"], message });
+    }
+
+    return {
+      source: "custom",
+      externalId: null,
+      name: label.name,
+      brand: label.brand || null,
+      barcode: label.barcode,
+      kcal100,
+      ...macros,
+      defaultPortionG: portionG,
+      serving: label.servingName
+        ? { name: pluralize.singular(label.servingName), grams: portionG }
+        : null,
+    };
+  });
+
+export type CustomFoodValues = z.input<typeof customFoodFormSchema>;
+
+export function getCustomFoodValues(draft: FoodDraft): CustomFoodValues {
+  return {
+    basis: draft.basis,
+    name: draft.name,
+    brand: draft.brand ?? "",
+    barcode: draft.barcode ?? "",
+    portionG: formatFieldValue(draft.portionG),
+    servingName: draft.servingName ?? "",
+    ...mapLabelNutrients((nutrient) => formatFieldValue(draft[nutrient])),
+  };
+}
+
+/**
+ * The nutrient fields after a change to `basis`. A value that came from `draft` is converted, so
+ * that the food stays the same. A typed value is kept: it was read off the label in that basis.
+ */
+export function convertLabelValues(values: CustomFoodValues, draft: FoodDraft, basis: LabelBasis) {
+  const portionG = draft.portionG ?? parseTypedNumber(values.portionG, GRAMS_RANGE).value;
+
+  function formatDraftValue(value: number | null, targetBasis: LabelBasis): string {
+    if (value === null || targetBasis === draft.basis) return formatFieldValue(value);
+    if (portionG === undefined) return "";
+    return formatFieldValue(value * (targetBasis === "per100g" ? 100 / portionG : portionG / 100));
+  }
+
+  return mapLabelNutrients((nutrient) => {
+    const isTyped = values[nutrient] !== formatDraftValue(draft[nutrient], values.basis);
+    return isTyped ? values[nutrient] : formatDraftValue(draft[nutrient], basis);
+  });
+}

@@ -1,0 +1,32 @@
+import { useLocalSearchParams } from "expo-router";
+import { useEffect, useState } from "react";
+import { findRecord, type LiveRecord } from "@/db/recordReads";
+import { createFoodDraft, EMPTY_FOOD_DRAFT } from "@/domain/products/foodDraft";
+import {
+  setCustomFoodRequest,
+  useCustomFoodRequestStore,
+  type CustomFoodRequest,
+} from "@/stores/customFoodRequestStore";
+import { useStoreQuery } from "../useStoreQuery";
+
+/** `record` is absent for a new food. */
+export type CustomFoodSource = CustomFoodRequest & { record?: LiveRecord<"food"> };
+
+/** The food that the route names, else the requested or an empty draft. `null` if it is deleted. */
+export function useCustomFoodSource() {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const [request] = useState(() => useCustomFoodRequestStore.getState().request);
+  useEffect(() => setCustomFoodRequest(null), []);
+
+  return useStoreQuery({
+    key: ["customFoodSource", id, request?.draft],
+    // Read once: a change from another device must not replace a draft.
+    topics: [],
+    isUncached: true,
+    read: async (store): Promise<CustomFoodSource | null> => {
+      if (!id) return request ?? { draft: EMPTY_FOOD_DRAFT };
+      const record = await findRecord(store, "food", id);
+      return record && { record, draft: createFoodDraft(record) };
+    },
+  });
+}

@@ -1,0 +1,45 @@
+import { countRecords, type LiveRecord } from "@/db/recordReads";
+import { canCreateRecord, type LimitedRecordKind } from "@/domain/freeLimits";
+import type { RecordChange, RecordData } from "@/domain/sync/record";
+import { showToast } from "@/stores/toastStore";
+import { useDiary, useSession } from "../contexts";
+import { openPaywall } from "../navigation";
+import { useDiscardGuard } from "../useDiscardGuard";
+import { useDeleteWithUndo, useSaveChanges } from "../useSaveChanges";
+
+/** Saving, deleting and leaving for the food and meal editors. `record` is absent for a new one. */
+export function useRecordEditor<Kind extends LimitedRecordKind>(
+  kind: Kind,
+  record: LiveRecord<Kind> | undefined,
+  hasUnsavedChanges: boolean,
+) {
+  const { store } = useSession();
+  const { tier } = useDiary();
+  const leaveAfterSave = useDiscardGuard(hasUnsavedChanges);
+  const saveChanges = useSaveChanges();
+  const deleteWithUndo = useDeleteWithUndo();
+
+  // TypeScript cannot relate a generic `kind` to one member of the union.
+  const createChange = (id: string, data: RecordData[Kind]) => ({ kind, id, data }) as RecordChange;
+
+  /** Closes the editor and resolves to the id, or keeps it open and resolves to `null`. */
+  async function saveRecord(data: RecordData[Kind]): Promise<string | null> {
+    if (!record && !canCreateRecord(kind, await countRecords(store, kind), tier)) {
+      openPaywall(kind);
+      return null;
+    }
+    const id = record?.id ?? store.createId();
+    if (!(await saveChanges([createChange(id, data)]))) return null;
+    leaveAfterSave();
+    showToast({ tone: "success", message: `Saved ${data.name}` });
+    return id;
+  }
+
+  async function deleteRecord(): Promise<void> {
+    if (record && (await deleteWithUndo(createChange(record.id, record), record.name))) {
+      leaveAfterSave();
+    }
+  }
+
+  return { saveRecord, deleteRecord };
+}

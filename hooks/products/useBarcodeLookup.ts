@@ -1,0 +1,60 @@
+import { onlineManager, useMutation } from "@tanstack/react-query";
+import { useNavigation } from "expo-router";
+import type { DiarySlot } from "@/domain/entry";
+import type { Food } from "@/domain/food";
+import { EMPTY_FOOD_DRAFT } from "@/domain/products/foodDraft";
+import type { ProductLookup } from "@/domain/products/productReply";
+import { resolveBarcode } from "@/services/products/resolveBarcode";
+import type { CustomFoodRequest } from "@/stores/customFoodRequestStore";
+import { useServices, useSession } from "../contexts";
+import { useFoodHabits } from "../diary/useFoodHabits";
+import { openPrefilledFood } from "../myFoods/navigation";
+import { openPortion } from "../navigation";
+
+function buildEditorRequest(
+  lookup: Exclude<ProductLookup, { outcome: "found" }>,
+  barcode: string,
+): CustomFoodRequest {
+  if (lookup.outcome === "notFound") {
+    return { draft: { ...EMPTY_FOOD_DRAFT, barcode }, notice: "Product not found — create it?" };
+  }
+  const { draft, doubtfulNutrients } = lookup;
+  const notice =
+    doubtfulNutrients.length > 0
+      ? "The values on Open Food Facts don’t add up. Check them against the label."
+      : "Open Food Facts has only part of this product. Fill in the rest from the label.";
+  return { draft, doubtfulNutrients, notice };
+}
+
+/** Looks up a barcode and opens Portion for `slot`, by way of Custom Food where that is needed. */
+export function useBarcodeLookup(slot: DiarySlot) {
+  const { store } = useSession();
+  const { products } = useServices();
+  const navigation = useNavigation();
+  const habits = useFoodHabits();
+  const mutation = useMutation({
+    mutationFn: (barcode: string) =>
+      resolveBarcode(barcode, { store, products, isOnline: onlineManager.isOnline() }),
+  });
+
+  function openFood(food: Food) {
+    const lastGrams = habits?.find((habit) => habit.food.id === food.id)?.lastGrams;
+    const portion = { food, grams: lastGrams ?? food.defaultPortionG };
+    openPortion({ portion, slot, returnsToToday: true });
+  }
+
+  function openResult(lookup: ProductLookup, barcode: string) {
+    if (!navigation.isFocused()) return;
+    if (lookup.outcome === "found") openFood(lookup.food);
+    else openPrefilledFood({ ...buildEditorRequest(lookup, barcode), onSaved: openFood });
+  }
+
+  return {
+    isPending: mutation.isPending,
+    failure: mutation.isError ? { barcode: mutation.variables, error: mutation.error } : null,
+    lookUpBarcode: (barcode: string) => mutation.mutate(barcode, { onSuccess: openResult }),
+    enterLabel: (barcode: string) =>
+      openPrefilledFood({ draft: { ...EMPTY_FOOD_DRAFT, barcode }, onSaved: openFood }),
+    dismissFailure: mutation.reset,
+  };
+}
