@@ -1,3 +1,4 @@
+import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
 import type { NotificationPermission, Notifier } from "@/services/notifier/notifier";
@@ -8,6 +9,7 @@ export type RecordedNotification = { timeMs: number; text: string; isReminder: b
 
 export type NotifierRecording = {
   permission: NotificationPermission;
+  pushId: string;
   scheduled: RecordedNotification[];
   delivered: RecordedNotification[];
   hasPendingTap: boolean;
@@ -18,6 +20,7 @@ export const useNotifierRecording = create<NotifierRecording>()(
   persist(
     (): NotifierRecording => ({
       permission: "requestable",
+      pushId: `browser-${randomUUID()}`,
       scheduled: [],
       delivered: [],
       hasPendingTap: false,
@@ -50,7 +53,7 @@ export function createRecordingNotifier(): Notifier {
       if (getState().permission === "requestable") setState({ permission: "granted" });
       return getState().permission;
     },
-    register: async () => ({ pushId: `browser-${crypto.randomUUID()}`, platform: "ios" }),
+    register: async () => ({ pushId: getState().pushId, platform: "ios" }),
     async schedule(timeMs, text) {
       setState({ scheduled: [...getState().scheduled, { timeMs, text, isReminder: true }] });
     },

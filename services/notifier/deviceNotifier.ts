@@ -22,7 +22,7 @@ function toPermission(status: Notifications.NotificationPermissionsStatus): Noti
   return status.canAskAgain ? "requestable" : "blocked";
 }
 
-async function getPermission(): Promise<NotificationPermission> {
+export async function getPermission(): Promise<NotificationPermission> {
   return toPermission(await Notifications.getPermissionsAsync());
 }
 
