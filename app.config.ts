@@ -1,22 +1,46 @@
 import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
 import { colors } from "./constants/theme";
+import { URL_SCHEME } from "./domain/glance/links";
+import { BLOCKED_PERMISSIONS } from "./plugins/blockedPermissions";
+import { PRIVACY_MANIFEST } from "./plugins/privacyManifest";
+import { parseBuildSettings } from "./services/buildSettingsSchema";
 
 const APP_ID = "app.wheypoint";
+const BUILD_NUMBER = 1;
 
 const config: ExpoConfig = {
   name: "Wheypoint",
   slug: "wheypoint",
   version: "1.0.0",
-  scheme: "wheypoint",
+  scheme: URL_SCHEME,
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "dark",
   backgroundColor: colors.screen,
+  primaryColor: colors.brand,
   icon: "./assets/images/icon.png",
-  ios: { bundleIdentifier: APP_ID },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    usesAppleSignIn: true,
+    entitlements: { "com.apple.security.application-groups": [`group.${APP_ID}`] },
+    infoPlist: { NSSupportsLiveActivities: true },
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: PRIVACY_MANIFEST,
+  },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    allowBackup: false,
+    permissions: [
+      "android.permission.POST_NOTIFICATIONS",
+      "android.permission.POST_PROMOTED_NOTIFICATIONS",
+      "android.permission.RECEIVE_BOOT_COMPLETED",
+    ],
+    blockedPermissions: BLOCKED_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: "./assets/images/adaptive-icon.png",
       monochromeImage: "./assets/images/adaptive-icon.png",
@@ -29,12 +53,29 @@ const config: ExpoConfig = {
       "expo-splash-screen",
       { image: "./assets/images/splash.png", imageWidth: 160, backgroundColor: colors.screen },
     ],
+    [
+      "expo-camera",
+      {
+        cameraPermission: "Wheypoint uses the camera to scan barcodes. No pictures are saved.",
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ["expo-notifications", { icon: "./assets/images/notification-icon.png", color: colors.brand }],
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+    "expo-apple-authentication",
+    "expo-localization",
+    "expo-sqlite",
+    "@bacons/apple-targets",
+    "./plugins/withAndroidAccent.ts",
+    "./plugins/withAndroidGlance.ts",
+    "./plugins/withoutAndroidDataTransfer.ts",
   ],
-  extra: {
+  extra: parseBuildSettings({
     apiUrl: process.env.API_URL,
     contactEmail: process.env.CONTACT_EMAIL,
     googleWebClientId: process.env.GOOGLE_WEB_CLIENT_ID,
-  },
+  }),
 };
 
 export default config;
