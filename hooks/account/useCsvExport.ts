@@ -1,6 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { listRecords } from "@/db/recordReads";
-import { formatEntriesCsv } from "@/domain/csvExport";
+import { readDiaryCsv } from "@/db/entryExport";
 import { showToast } from "@/stores/toastStore";
 import { useDiary, useServices, useSession } from "../contexts";
 
@@ -11,8 +10,7 @@ export function useCsvExport() {
   const { today } = useDiary();
   return useMutation({
     mutationFn: async () => {
-      const entries = await listRecords(store, "entry");
-      await fileSharer.shareCsvFile(`wheypoint-${today}.csv`, formatEntriesCsv(entries));
+      await fileSharer.shareCsvFile(`wheypoint-${today}.csv`, await readDiaryCsv(store));
     },
     onError: () =>
       showToast({ tone: "error", message: "The file couldn’t be created. Try again." }),
