@@ -52,7 +52,7 @@ module.exports = defineConfig([
   },
   { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   restrictImports(
-    ["index.tsx", "{hooks,stores,db,services,constants,data,modules,widgets}/**/*.{ts,tsx}"],
+    ["index.tsx", "{hooks,stores,db,services,constants,data,modules,plugins}/**/*.{ts,tsx}"],
     [devImports, serverImports],
   ),
   restrictImports(
@@ -93,7 +93,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["{app,components,hooks,stores,db,services,domain,widgets}/**/*.{ts,tsx}"],
+    files: ["{app,components,hooks,stores,db,services,domain}/**/*.{ts,tsx}"],
     rules: {
       "no-restricted-syntax": [
         "error",
