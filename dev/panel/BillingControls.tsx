@@ -1,3 +1,67 @@
+import { focusManager } from "@tanstack/react-query";
+import { useSyncExternalStore } from "react";
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { ListRow } from "@/components/ui/ListRow";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { SwitchRow } from "@/components/ui/SwitchRow";
+import { devHttpClient } from "../devApi";
+import { browserSessionStorage } from "../standIns/browserSessionStorage";
+import {
+  readBillingFlags,
+  subscribeToBillingFlags,
+  updateBillingFlags,
+  type BillingFlags,
+} from "../standIns/storedFlagBilling";
+
+const OUTCOME_SEGMENTS = [
+  { value: "purchased", label: "Paid" },
+  { value: "cancelled", label: "Cancel" },
+  { value: "failed", label: "Fail" },
+  { value: "pending", label: "Pending" },
+] as const;
+
+function useBillingFlag<Name extends Exclude<keyof BillingFlags, "receipt">>(name: Name) {
+  return useSyncExternalStore(subscribeToBillingFlags, () => readBillingFlags()[name]);
+}
+
+async function lapsePlan(): Promise<void> {
+  const session = await browserSessionStorage.loadSession();
+  if (session) await devHttpClient.post("/billing/lapse", { accountId: session.account.id });
+  updateBillingFlags({ receipt: null, isPending: false });
+  // The app asks for its entitlement on each return to the foreground.
+  focusManager.onFocus();
+}
+
 export function BillingControls() {
-  return null;
+  const nextOutcome = useBillingFlag("nextOutcome");
+  const isStoreDown = useBillingFlag("isStoreDown");
+  const isPending = useBillingFlag("isPending");
+
+  return (
+    <RowGroup title="App store">
+      <View className="gap-2 px-4 py-3">
+        <AppText>Next purchase</AppText>
+        <SegmentedControl
+          label="Next purchase"
+          segments={OUTCOME_SEGMENTS}
+          value={nextOutcome}
+          onChange={(outcome) => updateBillingFlags({ nextOutcome: outcome })}
+        />
+      </View>
+      <SwitchRow
+        title="Store is down"
+        isOn={isStoreDown}
+        onChange={(isOn) => updateBillingFlags({ isStoreDown: isOn })}
+      />
+      {isPending && (
+        <ListRow
+          title="Approve the pending purchase"
+          onPress={() => updateBillingFlags({ isPending: false })}
+        />
+      )}
+      <ListRow title="Let the plan lapse" onPress={lapsePlan} />
+    </RowGroup>
+  );
 }

@@ -1,0 +1,27 @@
+import { View } from "react-native";
+import { AppText } from "../ui/AppText";
+import { Icon, type IconName } from "../ui/Icon";
+
+const BENEFITS: { icon: IconName; name: string; detail: string }[] = [
+  { icon: "fire", name: "Real expenditure", detail: "from your own data" },
+  { icon: "flag-checkered", name: "A projected date", detail: "for your target weight" },
+  { icon: "target", name: "Adaptive goals", detail: "updated every week" },
+  { icon: "clipboard-text-outline", name: "Reports", detail: "by week, month and quarter" },
+  { icon: "calendar-month", name: "Full history", detail: "with heatmap and insights" },
+  { icon: "infinity", name: "Unlimited foods and meals", detail: "and CSV export" },
+];
+
+export function BenefitList() {
+  return (
+    <View role="list" className="gap-2 px-1">
+      {BENEFITS.map(({ icon, name, detail }) => (
+        <View key={name} role="listitem" className="flex-row gap-2.5">
+          <Icon name={icon} />
+          <AppText color="subtle" className="flex-1">
+            <AppText variant="strong">{name}</AppText> {detail}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
