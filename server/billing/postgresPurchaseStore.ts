@@ -1,5 +1,6 @@
-import { eq } from "drizzle-orm";
+import { and, eq, lte } from "drizzle-orm";
 import type { Database } from "../database/connection";
+import { getOnlyRow } from "../database/rows";
 import { purchases } from "../database/schema";
 import type { PurchaseStore } from "./purchaseStore";
 
@@ -9,15 +10,38 @@ export function createPostgresPurchaseStore(database: Database): PurchaseStore {
       return database.select().from(purchases).where(eq(purchases.accountId, accountId));
     },
 
-    async savePurchase(purchase) {
-      const { rowCount } = await database
+    async savePurchase(purchase, options) {
+      const rows = await database
         .insert(purchases)
         .values(purchase)
         .onConflictDoUpdate({
           target: [purchases.store, purchases.purchaseKey],
-          set: purchase,
-          setWhere: eq(purchases.accountId, purchase.accountId),
-        });
+          set: options?.replacesOwner ? purchase : { ...purchase, accountId: undefined },
+        })
+        .returning({ accountId: purchases.accountId });
+      return getOnlyRow(rows).accountId;
+    },
+
+    async listDuePurchases(nowMs, limit) {
+      return database
+        .select()
+        .from(purchases)
+        .where(lte(purchases.nextCheckAt, nowMs))
+        .orderBy(purchases.nextCheckAt)
+        .limit(limit);
+    },
+
+    async claimCheck({ store, purchaseKey }, nowMs, retryAt) {
+      const { rowCount } = await database
+        .update(purchases)
+        .set({ nextCheckAt: retryAt })
+        .where(
+          and(
+            eq(purchases.store, store),
+            eq(purchases.purchaseKey, purchaseKey),
+            lte(purchases.nextCheckAt, nowMs),
+          ),
+        );
       return rowCount === 1;
     },
   };
