@@ -27,7 +27,8 @@ export default function PaywallScreen() {
     closeScreen();
   }, [hasUpgraded, closeScreen]);
 
-  if (tier === "free" || hasUpgraded) return <UpgradeScreen headline={getPaywallHeadline(reason)} />;
+  if (tier === "free" || hasUpgraded)
+    return <UpgradeScreen headline={getPaywallHeadline(reason)} />;
 
   return (
     <FormScreen

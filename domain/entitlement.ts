@@ -18,7 +18,13 @@ export type Tier = Entitlement["tier"];
 /** The server's last answer, and the epoch milliseconds at which the device received it. */
 export type CachedEntitlement = { entitlement: Entitlement; checkedAt: number };
 
-export const FREE_ENTITLEMENT: Entitlement = { tier: "free", tierSource: "none", expiresAt: null, willRenew: false, manageUrl: null };
+export const FREE_ENTITLEMENT: Entitlement = {
+  tier: "free",
+  tierSource: "none",
+  expiresAt: null,
+  willRenew: false,
+  manageUrl: null,
+};
 
 const OFFLINE_CACHE_MS = 7 * MS_PER_DAY;
 

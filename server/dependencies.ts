@@ -1,5 +1,6 @@
 import type { AccountStore } from "./account/accountStore";
 import type { ChallengeStore } from "./auth/challengeStore";
+import type { BillingClients } from "./billing/billingClient";
 import type { PurchaseStore } from "./billing/purchaseStore";
 import type { Operator } from "./legal/legalPages";
 import type { Mailer } from "./mail/mailer";
@@ -32,6 +33,7 @@ export type Dependencies = {
   identityProviders: IdentityProviders;
   /** `null` when Sign in with Apple is not configured. */
   appleTokenClient: AppleTokenClient | null;
+  billingClients: BillingClients;
   rateLimitRules: RateLimitRules;
   operator: Operator;
   /** The HMAC key for mailed codes and rate limit subjects. */

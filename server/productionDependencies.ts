@@ -1,3 +1,4 @@
+import { createProductionBillingClients } from "./billing/productionBillingClients";
 import type { Dependencies, Stores } from "./dependencies";
 import { createSmtpMailer } from "./mail/smtpMailer";
 import { createAppleTokenClient, type AppleCredentials } from "./platformSignIn/appleTokenClient";
@@ -28,6 +29,7 @@ export function createProductionDependencies(settings: Settings, stores: Stores)
       google: googleClientId ? createIdentityProvider("google", googleClientId) : undefined,
     },
     appleTokenClient: apple && createAppleTokenClient(apple),
+    billingClients: createProductionBillingClients(settings),
     rateLimitRules: {
       ...DEFAULT_RATE_LIMIT_RULES,
       accountRequests: { ...accountRequests, limit: settings.ACCOUNT_REQUEST_LIMIT },

@@ -1,27 +1,31 @@
-import { createPrivateKey } from "node:crypto";
 import { z } from "zod";
 import { DEFAULT_RATE_LIMIT_RULES } from "./rateLimits/rateLimitRules";
+import {
+  certificateSchema,
+  es256KeySchema,
+  limitSchema,
+  rsaKeySchema,
+  textSchema,
+} from "./settingSchemas";
 
-const APPLE_SIGN_IN_SETTINGS = [
-  "APPLE_BUNDLE_ID",
-  "APPLE_TEAM_ID",
-  "APPLE_SIGN_IN_KEY_ID",
-  "APPLE_SIGN_IN_PRIVATE_KEY",
-] as const;
-
-const textSchema = z.string("Required").trim().min(1, "Required");
-const limitSchema = z.coerce.number().int().min(1).max(1_000_000_000);
-
-const es256KeySchema = z.string().transform((pem, context) => {
-  try {
-    const key = createPrivateKey(pem.replaceAll("\\n", "\n"));
-    if (key.asymmetricKeyDetails?.namedCurve === "prime256v1") return key;
-    context.addIssue("Expected a key on the P-256 curve");
-  } catch {
-    context.addIssue("Expected the PEM text of a .p8 private key");
-  }
-  return z.NEVER;
-});
+/** Each optional feature takes all of its settings or none. */
+const SETTINGS_BY_FEATURE = {
+  "Sign in with Apple": [
+    "APPLE_BUNDLE_ID",
+    "APPLE_TEAM_ID",
+    "APPLE_SIGN_IN_KEY_ID",
+    "APPLE_SIGN_IN_PRIVATE_KEY",
+  ],
+  "App Store purchases": [
+    "APP_STORE_BUNDLE_ID",
+    "APP_STORE_APP_ID",
+    "APP_STORE_ISSUER_ID",
+    "APP_STORE_KEY_ID",
+    "APP_STORE_PRIVATE_KEY",
+    "APP_STORE_ROOT_CERTIFICATE",
+  ],
+  "Google Play purchases": ["PLAY_PACKAGE_NAME", "PLAY_CLIENT_EMAIL", "PLAY_PRIVATE_KEY"],
+} as const;
 
 const settingsSchema = z
   .object({
@@ -43,16 +47,23 @@ const settingsSchema = z
     APPLE_TEAM_ID: textSchema.optional(),
     APPLE_SIGN_IN_KEY_ID: textSchema.optional(),
     APPLE_SIGN_IN_PRIVATE_KEY: es256KeySchema.optional(),
+    APP_STORE_BUNDLE_ID: textSchema.optional(),
+    APP_STORE_APP_ID: z.coerce.number().int().positive().optional(),
+    APP_STORE_ISSUER_ID: textSchema.optional(),
+    APP_STORE_KEY_ID: textSchema.optional(),
+    APP_STORE_PRIVATE_KEY: es256KeySchema.optional(),
+    APP_STORE_ROOT_CERTIFICATE: certificateSchema.optional(),
+    PLAY_PACKAGE_NAME: textSchema.optional(),
+    PLAY_CLIENT_EMAIL: z.email("Expected an email address").optional(),
+    PLAY_PRIVATE_KEY: rsaKeySchema.optional(),
   })
   .superRefine((settings, context) => {
-    const missingNames = APPLE_SIGN_IN_SETTINGS.filter((name) => !settings[name]);
-    if (missingNames.length === APPLE_SIGN_IN_SETTINGS.length) return;
-    for (const name of missingNames) {
-      context.addIssue({
-        code: "custom",
-        path: [name],
-        message: "Required for Sign in with Apple",
-      });
+    for (const [feature, names] of Object.entries(SETTINGS_BY_FEATURE)) {
+      const missingNames = names.filter((name) => !settings[name]);
+      if (missingNames.length === names.length) continue;
+      for (const name of missingNames) {
+        context.addIssue({ code: "custom", path: [name], message: `Required for ${feature}` });
+      }
     }
   });
 

@@ -1,6 +1,7 @@
 import type { Dependencies } from "@/server/dependencies";
 import type { HttpServer } from "@/server/http/httpServer";
 import { DEFAULT_RATE_LIMIT_RULES, type RateLimitRules } from "@/server/rateLimits/rateLimitRules";
+import { createDevAppStore } from "./devAppStore";
 import { openDevStores } from "./devStores";
 import { startIdentityServer } from "./identityServer";
 import { createMailbox } from "./mailbox";
@@ -26,6 +27,7 @@ export async function createDevDependencies(
 ) {
   const stores = await openDevStores(server, databaseUrl);
   const mailbox = createMailbox({ printMail });
+  const appStore = createDevAppStore(stores.purchases, getNowMs);
   const identityServer = await startIdentityServer(getNowMs);
   server.addHook("onClose", () => identityServer.close());
 
@@ -34,6 +36,7 @@ export async function createDevDependencies(
     mailer: mailbox,
     identityProviders: identityServer.identityProviders,
     appleTokenClient: identityServer.appleTokenClient,
+    billingClients: new Map([["dev", appStore.client]]),
     rateLimitRules: createRelaxedRateLimitRules(),
     operator: {
       name: "Wheypoint development server",
@@ -43,5 +46,5 @@ export async function createDevDependencies(
     secret: "wheypoint-development-secret",
     getNowMs,
   };
-  return { dependencies, mailbox, identityServer };
+  return { dependencies, mailbox, identityServer, appStore };
 }

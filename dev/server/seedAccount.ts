@@ -32,8 +32,9 @@ export async function seedLifetimePurchase(stores: Stores, accountId: string): P
     purchaseKey: accountId,
     accountId,
     plan: "lifetime",
+    status: "active",
     expiresAt: null,
-    revokedAt: null,
-    checkedAt: Date.now(),
+    willRenew: false,
+    nextCheckAt: null,
   });
 }

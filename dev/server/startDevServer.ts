@@ -2,6 +2,7 @@ import cors from "@fastify/cors";
 import type { FastifyRequest } from "fastify";
 import { registerApi } from "@/server/api";
 import { createHttpServer } from "@/server/http/httpServer";
+import { registerLapseRoute } from "./devAppStore";
 import { createDevDependencies } from "./devDependencies";
 import { registerDevRoutes } from "./devRoutes";
 import { seedTestLogins } from "./seedTestLogins";
@@ -35,11 +36,14 @@ export async function startDevServer({
   const server = createHttpServer({ log: { level: "warn" } });
   server.addHook("preClose", async () => server.server.closeAllConnections());
   try {
-    const { dependencies, mailbox, identityServer } = await createDevDependencies(server, {
-      databaseUrl,
-      printMail,
-      getNowMs: Date.now,
-    });
+    const { dependencies, mailbox, identityServer, appStore } = await createDevDependencies(
+      server,
+      {
+        databaseUrl,
+        printMail,
+        getNowMs: Date.now,
+      },
+    );
     await seedTestLogins(dependencies);
 
     await server.register(cors, {
@@ -52,6 +56,7 @@ export async function startDevServer({
     });
     registerSwitches(server);
     registerDevRoutes(server, mailbox, identityServer);
+    registerLapseRoute(server, appStore);
     await registerApi(server, dependencies);
 
     const url = await server.listen({ host: process.env.API_HOST || "127.0.0.1", port });

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { PLANS, PRODUCT_IDS, type Plan } from "@/domain/billing/plans";
-import { receiptSchema } from "@/domain/billing/receipt";
+import { receiptSchema, type Receipt } from "@/domain/billing/receipt";
 import type { Billing, StorePurchase } from "@/services/billing/billing";
 
 export const BILLING_STORAGE_KEY = "wheypoint.billing";
@@ -13,6 +13,8 @@ const billingFlagsSchema = z.object({
   /** The purchase that this browser's store account owns. Only the dev server accepts it. */
   receipt: receiptSchema.nullable().default(null),
   isPending: z.boolean().default(false),
+  /** The device lists `receipt` only after a restore. */
+  needsRestore: z.boolean().default(false),
 });
 
 export type BillingFlags = z.infer<typeof billingFlagsSchema>;
@@ -31,9 +33,13 @@ export function subscribeToBillingFlags(listener: () => void): () => void {
   return () => window.removeEventListener(BILLING_STORAGE_KEY, listener);
 }
 
+export function createDevReceipt(productId: string, accountId: string): Receipt {
+  return { store: "dev", productId, token: `${accountId}:${Date.now()}` };
+}
+
 function listPurchases(): StorePurchase[] {
-  const { receipt, isPending } = readBillingFlags();
-  return receipt && !isPending ? [{ receipt, finish: async () => undefined }] : [];
+  const { receipt, isPending, needsRestore } = readBillingFlags();
+  return receipt && !isPending && !needsRestore ? [{ receipt, finish: async () => undefined }] : [];
 }
 
 export function createStoredFlagBilling(): Billing {
@@ -52,12 +58,13 @@ export function createStoredFlagBilling(): Billing {
       const { nextOutcome, isStoreDown } = readBillingFlags();
       const type = isStoreDown ? "failed" : nextOutcome;
       if (type === "cancelled" || type === "failed") return { type };
-      const receipt = { store: "dev", productId, token: `${accountId}:${Date.now()}` };
-      updateBillingFlags({ receipt, isPending: type === "pending" });
+      const receipt = createDevReceipt(productId, accountId);
+      updateBillingFlags({ receipt, isPending: type === "pending", needsRestore: false });
       return { type, purchases: listPurchases() };
     },
     async restore() {
       if (readBillingFlags().isStoreDown) return { type: "failed" };
+      updateBillingFlags({ needsRestore: false });
       return { type: "restored", purchases: listPurchases() };
     },
     entitlement: async () => listPurchases(),

@@ -60,7 +60,8 @@ export function listOffers(products: StoreProduct[], storeName: string): Offer[]
       period: PERIODS[plan],
       detail: describeDetail(plan, product),
       badge: plan === "yearly" ? describeSaving(product, findProduct("monthly")) : null,
-      action: plan === "lifetime" ? `Buy for ${product.displayPrice}` : `Subscribe for ${priceText}`,
+      action:
+        plan === "lifetime" ? `Buy for ${product.displayPrice}` : `Subscribe for ${priceText}`,
       terms: describeTerms(plan, priceText, storeName),
     };
   });

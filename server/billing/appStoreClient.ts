@@ -71,7 +71,9 @@ export function createAppStoreClient(
   return {
     async readPurchaseKey(token) {
       const transaction = await Promise.any(
-        [productionApi, sandboxApi].map(({ verifier }) => verifier.verifyAndDecodeTransaction(token)),
+        [productionApi, sandboxApi].map(({ verifier }) =>
+          verifier.verifyAndDecodeTransaction(token),
+        ),
       ).catch(() => null);
       if (!transaction?.originalTransactionId) throw new ApiError("invalid_receipt");
       const prefix = transaction.environment === Environment.SANDBOX ? SANDBOX_KEY_PREFIX : "";

@@ -6,7 +6,9 @@ import { confirmReceipt } from "./confirmReceipt";
 import { getEntitlement } from "./entitlement";
 
 export function registerBillingRoutes(server: HttpServer, dependencies: Dependencies): void {
-  server.get("/v1/entitlement", ({ accountId, log }) => getEntitlement(dependencies, accountId, log));
+  server.get("/v1/entitlement", ({ accountId, log }) =>
+    getEntitlement(dependencies, accountId, log),
+  );
 
   server.post(
     "/v1/purchases",

@@ -1,4 +1,4 @@
-import { milliseconds } from "date-fns";
+import { milliseconds } from "date-fns/milliseconds";
 import type { FetchedPurchase } from "./billingClient";
 
 export const RETRY_DELAY_MS = milliseconds({ minutes: 5 });

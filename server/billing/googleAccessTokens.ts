@@ -1,5 +1,5 @@
 import type { KeyObject } from "node:crypto";
-import { secondsToMilliseconds } from "date-fns";
+import { secondsToMilliseconds } from "date-fns/secondsToMilliseconds";
 import { SignJWT } from "jose";
 import { z } from "zod";
 import { createStoreError, STORE_REQUEST_TIMEOUT_MS } from "./billingClient";

@@ -14,8 +14,9 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import type { DeviceToken } from "@/domain/account";
+import type { Plan } from "@/domain/billing/plans";
+import type { PurchaseStatus } from "@/domain/billing/receipt";
 import type { ChallengePurpose } from "../auth/challengeStore";
-import type { Plan } from "../billing/purchaseStore";
 import type { ProviderName } from "../platformSignIn/identityTokens";
 
 /** A `timestamptz` column that the code reads and writes as epoch milliseconds. */
@@ -133,13 +134,15 @@ export const purchases = pgTable(
     purchaseKey: text().notNull(),
     accountId: createOwnerColumn(),
     plan: text().$type<Plan>().notNull(),
+    status: text().$type<PurchaseStatus>().notNull(),
     expiresAt: instant(),
-    revokedAt: instant(),
-    checkedAt: instant().notNull(),
+    willRenew: boolean().notNull(),
+    nextCheckAt: instant(),
   },
   (table) => [
     primaryKey({ columns: [table.store, table.purchaseKey] }),
     index("purchases_account_index").on(table.accountId),
+    index("purchases_next_check_index").on(table.nextCheckAt),
   ],
 );
 

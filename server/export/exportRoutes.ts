@@ -30,8 +30,8 @@ async function* generateCsvChunks(store: RecordStore, accountId: string): AsyncG
 }
 
 export function registerExportRoutes(server: HttpServer, dependencies: Dependencies): void {
-  server.get("/v1/export", async ({ accountId }, reply) => {
-    const { tier } = await getEntitlement(dependencies, accountId);
+  server.get("/v1/export", async ({ accountId, log }, reply) => {
+    const { tier } = await getEntitlement(dependencies, accountId, log);
     if (tier !== "paid") throw new ApiError("paid_plan_required");
     await enforceRateLimit(dependencies, "exports", accountId);
     return reply

@@ -40,9 +40,10 @@ CREATE TABLE "purchases" (
 	"purchase_key" text NOT NULL,
 	"account_id" uuid NOT NULL,
 	"plan" text NOT NULL,
+	"status" text NOT NULL,
 	"expires_at" timestamp with time zone,
-	"revoked_at" timestamp with time zone,
-	"checked_at" timestamp with time zone NOT NULL,
+	"will_renew" boolean NOT NULL,
+	"next_check_at" timestamp with time zone,
 	CONSTRAINT "purchases_store_purchase_key_pk" PRIMARY KEY("store","purchase_key")
 );
 --> statement-breakpoint
@@ -88,6 +89,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREI
 CREATE INDEX "challenges_email_index" ON "challenges" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "identities_account_index" ON "identities" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "purchases_account_index" ON "purchases" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "purchases_next_check_index" ON "purchases" USING btree ("next_check_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "records_commit_index" ON "records" USING btree ("account_id","commit_number");--> statement-breakpoint
 CREATE INDEX "records_date_index" ON "records" USING btree ("account_id","kind","sort_date","id") WHERE not is_deleted;--> statement-breakpoint
 CREATE INDEX "sessions_account_index" ON "sessions" USING btree ("account_id");

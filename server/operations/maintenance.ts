@@ -1,5 +1,6 @@
 import { minutesToMilliseconds } from "date-fns/minutesToMilliseconds";
 import type { FastifyBaseLogger } from "fastify";
+import { recheckDuePurchases } from "../billing/recheckPurchases";
 import type { Dependencies } from "../dependencies";
 import type { HttpServer } from "../http/httpServer";
 import { revokeAppleTokens } from "../platformSignIn/revocation";
@@ -14,6 +15,7 @@ export async function runMaintenance(
   const { stores, getNowMs } = dependencies;
   await stores.deleteExpiredRows(getNowMs());
   await revokeAppleTokens(dependencies, await stores.identities.listPendingRevocations(), log);
+  await recheckDuePurchases(dependencies, log);
 }
 
 export function scheduleMaintenance(server: HttpServer, dependencies: Dependencies): void {

@@ -13,6 +13,8 @@ export const DEFAULT_RATE_LIMIT_RULES = {
   accountRequests: { limit: 1200, windowMinutes: 1 },
   /** Per account. */
   exports: { limit: 20, windowMinutes: 60 },
+  /** Per account. Each one is a request to an app store. */
+  receipts: { limit: 180, windowMinutes: 60 },
 } satisfies Record<string, RateLimitRule>;
 
 export type RateLimitName = keyof typeof DEFAULT_RATE_LIMIT_RULES;

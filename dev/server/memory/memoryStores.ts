@@ -1,7 +1,7 @@
-import type { PurchaseStore } from "@/server/billing/purchaseStore";
 import type { Stores } from "@/server/dependencies";
 import type { RateLimitStore } from "@/server/rateLimits/rateLimitStore";
 import { createMemoryAccountStore } from "./memoryAccountStore";
+import { createMemoryPurchaseStore } from "./memoryPurchaseStore";
 import { createMemoryRecordStore } from "./memoryRecordStore";
 import {
   createMemoryChallengeStore,
@@ -9,21 +9,6 @@ import {
   createMemorySessionStore,
 } from "./memorySignInStores";
 import { createMemoryTables, deleteRows, type MemoryTables } from "./memoryTables";
-
-function createMemoryPurchaseStore({ purchases }: MemoryTables): PurchaseStore {
-  return {
-    async listPurchases(accountId) {
-      return [...purchases.values()].filter((purchase) => purchase.accountId === accountId);
-    },
-    async savePurchase(purchase) {
-      const key = `${purchase.store}:${purchase.purchaseKey}`;
-      const existing = purchases.get(key);
-      if (existing && existing.accountId !== purchase.accountId) return false;
-      purchases.set(key, purchase);
-      return true;
-    },
-  };
-}
 
 function createMemoryRateLimitStore({ rateLimits }: MemoryTables): RateLimitStore {
   return {

@@ -59,9 +59,10 @@ CREATE TABLE public.purchases (
     purchase_key text NOT NULL,
     account_id uuid NOT NULL,
     plan text NOT NULL,
+    status text NOT NULL,
     expires_at timestamp with time zone,
-    revoked_at timestamp with time zone,
-    checked_at timestamp with time zone NOT NULL
+    will_renew boolean NOT NULL,
+    next_check_at timestamp with time zone
 );
 CREATE TABLE public.rate_limits (
     subject_hash text NOT NULL,
@@ -93,10 +94,10 @@ CREATE TABLE public.sessions (
     push_platform text
 );
 ALTER TABLE ONLY drizzle.__drizzle_migrations ALTER COLUMN id SET DEFAULT nextval('drizzle.__drizzle_migrations_id_seq'::regclass);
-INSERT INTO drizzle.__drizzle_migrations VALUES (1, '5403ecceebf4396be725973c28abc32e688185187a1734d7490ecd9fd4086ad8', 1799433629487);
+INSERT INTO drizzle.__drizzle_migrations VALUES (1, '34fb7e38693910c70822fc50a262fc5357ebb6e999586e3313e63f50cb1ef80c', 1799433629487);
 INSERT INTO public.accounts VALUES ('352e2e9b-1762-4065-b436-7bc2f03ef8c9', 'sample@example.test', '$argon2id$v=19$m=19456,t=2,p=1$a4CcexnsYH2UJn7fdT2x4Q$PWdmVUwAJPROz8B8+PzqQIgHDfMWmIrk9JyThGqKauU', 9, '7be59537-baaa-4c70-af7a-97abcf60ab8c', '2027-01-08 18:49:14.915414+00');
 INSERT INTO public.identities VALUES ('apple', 'sample-subject', '352e2e9b-1762-4065-b436-7bc2f03ef8c9', '43c21a28-c92e-4ea9-b4f8-b47e3eac1a41');
-INSERT INTO public.purchases VALUES ('apple', '1000000000000001', '352e2e9b-1762-4065-b436-7bc2f03ef8c9', 'lifetime', NULL, NULL, '2027-01-08 12:00:00+00');
+INSERT INTO public.purchases VALUES ('apple', '1000000000000001', '352e2e9b-1762-4065-b436-7bc2f03ef8c9', 'lifetime', 'active', NULL, false, '2027-01-09 12:00:00+00');
 INSERT INTO public.rate_limits VALUES ('99b3331dc9e0a04213678f85d9c8d4cf2195a65b653768c91096cde16a55a962', 'mailBurst', '2027-01-08 12:15:00+00', 1);
 INSERT INTO public.rate_limits VALUES ('99b3331dc9e0a04213678f85d9c8d4cf2195a65b653768c91096cde16a55a962', 'mailDaily', '2027-01-09 00:00:00+00', 1);
 INSERT INTO public.rate_limits VALUES ('ad79d09ddc06bf50233a6820f7bf140579c3454e20a35d635445c85c053acd63', 'accountRequests', '2027-01-08 12:01:00+00', 20000);
@@ -140,6 +141,7 @@ ALTER TABLE ONLY public.sessions
 CREATE INDEX challenges_email_index ON public.challenges USING btree (email);
 CREATE INDEX identities_account_index ON public.identities USING btree (account_id);
 CREATE INDEX purchases_account_index ON public.purchases USING btree (account_id);
+CREATE INDEX purchases_next_check_index ON public.purchases USING btree (next_check_at);
 CREATE UNIQUE INDEX records_commit_index ON public.records USING btree (account_id, commit_number);
 CREATE INDEX records_date_index ON public.records USING btree (account_id, kind, sort_date, id) WHERE (NOT is_deleted);
 CREATE INDEX sessions_account_index ON public.sessions USING btree (account_id);

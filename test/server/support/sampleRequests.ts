@@ -1,3 +1,5 @@
+import { createDevReceipt } from "@/dev/standIns/storedFlagBilling";
+import { PRODUCT_IDS } from "@/domain/billing/plans";
 import { createSampleRecords, getRecordUrl, SAMPLE_ID } from "./recordFixtures";
 import { TEST_PASSWORD, type Route } from "./testApi";
 
@@ -20,6 +22,7 @@ const BODIES: Record<string, object> = {
   },
   "PUT /v1/account/password": { currentPassword: TEST_PASSWORD, newPassword: TEST_PASSWORD },
   "PUT /v1/device-token": { pushId: "sample-push-id", platform: "ios" },
+  "POST /v1/purchases": createDevReceipt(PRODUCT_IDS.lifetime, SAMPLE_ID),
   "POST /v1/sync/push": { records: createSampleRecords() },
 };
 

@@ -1,0 +1,72 @@
+import type { Page } from "@playwright/test";
+import { createDevReceipt } from "@/dev/standIns/storedFlagBilling";
+import { PRODUCT_IDS } from "@/domain/billing/plans";
+import { test } from "../e2e/fixtures";
+import { findButton, openSettings } from "../support/appActions";
+import { buyPlan, lapsePlan, setBillingFlags, startPurchase } from "../support/billingActions";
+import { seedAccount } from "../support/seededAccount";
+import { captureScreen } from "./captureScreen";
+
+test.use({ allowsNetworkErrors: true });
+
+async function captureAtText(page: Page, text: string, name: string): Promise<void> {
+  await page
+    .getByText(text)
+    .filter({ visible: true })
+    .evaluate((element) => element.scrollIntoView({ block: "center" }));
+  await captureScreen(page, name);
+}
+
+test("the Paywall", async ({ page, context, stores, signInToNewAccount }) => {
+  await signInToNewAccount();
+  await setBillingFlags(page, { isStoreDown: true });
+  await page.goto("/paywall?reason=history");
+  await captureAtText(page, "prices couldn’t be loaded", "paywall-store-down");
+  await findButton(page, "Restore purchases").click();
+  await captureAtText(page, "Can’t reach the store", "paywall-restore-failed");
+
+  await setBillingFlags(page, { isStoreDown: false });
+  await page.reload();
+  await findButton(page, /^Subscribe for /).waitFor();
+  await captureScreen(page, "paywall");
+  await context.setOffline(true);
+  await captureAtText(page, "Connect to see prices", "paywall-offline");
+  await context.setOffline(false);
+
+  for (const [nextOutcome, plan, text] of [
+    ["cancelled", "monthly", "Purchase cancelled"],
+    ["failed", "lifetime", "didn’t go through"],
+    ["pending", "yearly", "is pending"],
+  ] as const) {
+    await setBillingFlags(page, { nextOutcome });
+    await startPurchase(page, plan);
+    await captureAtText(page, text, `paywall-${nextOutcome}`);
+  }
+
+  await findButton(page, "Restore purchases").click();
+  await captureAtText(page, "no active purchase", "paywall-nothing-to-restore");
+  const receipt = createDevReceipt(PRODUCT_IDS.yearly, (await seedAccount(stores)).id);
+  await setBillingFlags(page, { receipt, isPending: false, nextOutcome: "purchased" });
+  await findButton(page, "Restore purchases").click();
+  await captureAtText(page, "another Wheypoint account", "paywall-other-account");
+
+  await page.route("**/v1/purchases", (route) => route.abort());
+  await startPurchase(page);
+  await captureAtText(page, "Your purchase is safe", "paywall-unconfirmed");
+});
+
+test("the plan in Settings", async ({ page, signInToNewAccount }) => {
+  const account = await signInToNewAccount();
+  await openSettings(page);
+  await captureAtText(page, "Free plan", "plan-free");
+  await findButton(page, "Get or restore Pro").click();
+  await buyPlan(page, "lifetime");
+  await captureAtText(page, "Yours for good", "plan-lifetime");
+
+  await lapsePlan(page, account.id);
+  await findButton(page, "Get or restore Pro").click();
+  await buyPlan(page);
+  await captureAtText(page, "Renews on", "plan-yearly");
+  await page.goto("/paywall");
+  await captureAtText(page, "Everything is unlocked", "paywall-paid");
+});
