@@ -35,19 +35,16 @@ export function resolveWrite(
   serverNowMs: number,
 ): ServerRecord | null {
   const { deviceId, deviceSequence } = incoming;
-  const corrected = { ...incoming, updatedAt: Math.min(incoming.updatedAt, serverNowMs) };
-  if (!stored) return { record: corrected, acceptedWrites: [{ deviceId, deviceSequence }] };
-
-  const isRetry = stored.acceptedWrites.some(
+  const earlierWrites = stored?.acceptedWrites ?? [];
+  const isRetry = earlierWrites.some(
     (write) => write.deviceId === deviceId && write.deviceSequence >= deviceSequence,
   );
-  const followsOwnWrite = stored.record.deviceId === deviceId;
-  if (isRetry || !(followsOwnWrite || isNewerVersion(incoming, stored.record))) return null;
+  if (isRetry || (stored && !isNewerVersion(incoming, stored.record))) return null;
 
-  const record = isNewerVersion(corrected, stored.record)
-    ? corrected
-    : { ...corrected, updatedAt: stored.record.updatedAt + 1 };
-  const otherWrites = stored.acceptedWrites.filter((write) => write.deviceId !== deviceId);
-  const acceptedWrites = [{ deviceId, deviceSequence }, ...otherWrites];
-  return { record, acceptedWrites: acceptedWrites.slice(0, MAX_TRACKED_DEVICES) };
+  const maxUpdatedAt = getEditTimestamp(stored?.record.updatedAt, serverNowMs);
+  const otherWrites = earlierWrites.filter((write) => write.deviceId !== deviceId);
+  return {
+    record: { ...incoming, updatedAt: Math.min(incoming.updatedAt, maxUpdatedAt) },
+    acceptedWrites: [{ deviceId, deviceSequence }, ...otherWrites].slice(0, MAX_TRACKED_DEVICES),
+  };
 }
