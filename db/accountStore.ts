@@ -24,23 +24,41 @@ export type AccountStore = StoreEnvironment & {
   subscribeToChanges(listener: (change: StoreChange) => void): () => void;
 };
 
+type AccountRow = Pick<AccountStore, "accountKey" | "deviceId">;
+
+/** `undefined` unless the account's store has been opened, and not cleared since. */
+export async function findSignedInAccount(
+  database: Database,
+  accountId: string,
+): Promise<AccountRow | undefined> {
+  const [row] = await database.runQuery<AccountRow>(
+    `SELECT account_key AS accountKey, device_id AS deviceId FROM accounts
+     WHERE account_id = ? AND device_id IS NOT NULL`,
+    [accountId],
+  );
+  return row;
+}
+
+async function signInAccount(database: Database, accountId: string, deviceId: string) {
+  const [row] = await database.runQuery<AccountRow>(
+    `INSERT INTO accounts (account_id, device_id) VALUES (?, ?)
+     ON CONFLICT DO UPDATE SET device_id = excluded.device_id
+     RETURNING account_key AS accountKey, device_id AS deviceId`,
+    [accountId, deviceId],
+  );
+  if (!row) throw new Error(`No accounts row for accountId ${accountId} after INSERT`);
+  return row;
+}
+
+/** Writes nothing for an account that is signed in, so the diary also opens on a full disk. */
 export async function openAccountStore(
   database: Database,
   accountId: string,
   environment: StoreEnvironment,
 ): Promise<AccountStore> {
-  const account = await database.runTransaction(async (transaction) => {
-    await transaction.runQuery(
-      "INSERT INTO accounts (account_id, device_id) VALUES (?, ?) ON CONFLICT DO NOTHING",
-      [accountId, environment.createId()],
-    );
-    const [row] = await transaction.runQuery<{ accountKey: number; deviceId: string }>(
-      "SELECT account_key AS accountKey, device_id AS deviceId FROM accounts WHERE account_id = ?",
-      [accountId],
-    );
-    if (!row) throw new Error(`No accounts row for accountId ${accountId} after INSERT`);
-    return row;
-  });
+  const account =
+    (await findSignedInAccount(database, accountId)) ??
+    (await signInAccount(database, accountId, environment.createId()));
 
   const listeners = new Set<(change: StoreChange) => void>();
   return {
@@ -53,27 +71,4 @@ export async function openAccountStore(
       return () => listeners.delete(listener);
     },
   };
-}
-
-/**
- * Deletes the account's data from the device. With `keepUnsentRows`, rows that the server does not
- * have stay under the account's key until it signs in again.
- */
-export function clearAccountStore(
-  { database, accountKey }: AccountStore,
-  { keepUnsentRows }: { keepUnsentRows: boolean },
-): Promise<void> {
-  const statements = [
-    `DELETE FROM records WHERE account_key = ? ${keepUnsentRows ? "AND sync_state = 'synced'" : ""}`,
-    "UPDATE records SET server_record = NULL WHERE account_key = ?",
-    "DELETE FROM meal_totals WHERE account_key = ? AND entry_count = 0",
-    "DELETE FROM scanned_products WHERE account_key = ?",
-    "DELETE FROM local_values WHERE account_key = ?",
-    keepUnsentRows
-      ? "UPDATE accounts SET is_bootstrapped = 0, cursor = NULL, last_synced_at = NULL WHERE account_key = ?"
-      : "DELETE FROM accounts WHERE account_key = ?",
-  ];
-  return database.runTransaction(async (transaction) => {
-    for (const statement of statements) await transaction.runQuery(statement, [accountKey]);
-  });
 }

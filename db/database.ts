@@ -1,10 +1,9 @@
 import { applyMigrations } from "./migrations";
 import type { Queryable, SqlDriver } from "./sqlDriver";
+import { createTaskQueue } from "./taskQueue";
 
 export type Database = Queryable & {
   runTransaction<Result>(task: (transaction: SqlDriver) => Promise<Result>): Promise<Result>;
-  /** The file did not exist before this launch: the app has just been installed. */
-  isNewInstall: boolean;
 };
 
 const CONNECTION_SETTINGS = `
@@ -19,13 +18,7 @@ const CONNECTION_SETTINGS = `
  * during another caller's transaction would join that transaction.
  */
 export async function openDatabase(driver: SqlDriver): Promise<Database> {
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   function runTransaction<Result>(task: (transaction: SqlDriver) => Promise<Result>) {
     return enqueueTask(async () => {
@@ -43,11 +36,10 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
   }
 
   await driver.executeScript(CONNECTION_SETTINGS);
-  const previousVersion = await runTransaction(applyMigrations);
+  await runTransaction(applyMigrations);
 
   return {
     runQuery: (sql, parameters) => enqueueTask(() => driver.runQuery(sql, parameters)),
     runTransaction,
-    isNewInstall: previousVersion === 0,
   };
 }

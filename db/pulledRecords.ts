@@ -1,5 +1,5 @@
 import { isSameWrite } from "@/domain/sync/conflict";
-import type { PullResponse } from "@/domain/sync/protocol";
+import type { BootstrapResponse, PullResponse } from "@/domain/sync/protocol";
 import type { SyncRecord } from "@/domain/sync/record";
 import type { AccountStore, StoreChange } from "./accountStore";
 import { createSyncedRow, describeRowChange, loadRecordRows, saveRecordRows } from "./recordRows";
@@ -15,12 +15,11 @@ export type PullState = {
 
 export async function readPullState(store: AccountStore): Promise<PullState> {
   const [row] = await store.database.runQuery<{
-    is_bootstrapped: number;
     cursor: string | null;
     last_synced_at: number | null;
   }>("SELECT * FROM accounts WHERE account_key = ?", [store.accountKey]);
   return {
-    isBootstrapped: row?.is_bootstrapped === 1,
+    isBootstrapped: Boolean(row?.cursor),
     cursor: row?.cursor ?? null,
     lastSyncedAt: row?.last_synced_at ?? null,
   };
@@ -45,9 +44,13 @@ async function mergeServerRecords(
   return describeRowChange([...rows, ...rows.map((row) => findLocalRow(row.record))]);
 }
 
-export async function applyBootstrap(store: AccountStore, records: SyncRecord[]): Promise<void> {
+export async function applyBootstrap(
+  store: AccountStore,
+  { records, cursor }: BootstrapResponse,
+): Promise<void> {
   const change = await store.database.runTransaction(async (transaction) => {
-    await transaction.runQuery("UPDATE accounts SET is_bootstrapped = 1 WHERE account_key = ?", [
+    await transaction.runQuery("UPDATE accounts SET cursor = ? WHERE account_key = ?", [
+      cursor,
       store.accountKey,
     ]);
     return mergeServerRecords(transaction, store.accountKey, records);
@@ -55,15 +58,29 @@ export async function applyBootstrap(store: AccountStore, records: SyncRecord[])
   store.publishChange({ ...change, topics: [...change.topics, "bootstrap"] });
 }
 
+/** After a restore from backup, the device cannot tell which versions the server has. */
+async function markAllRowsUnsent(target: Queryable, accountKey: number): Promise<void> {
+  await target.runQuery(
+    `UPDATE records SET server_record = NULL,
+       sync_state = iif(sync_state = 'failed', 'failed', 'pending')
+     WHERE account_key = ?`,
+    [accountKey],
+  );
+}
+
+/** Marks every row unsent if `databaseEpoch` shows that the server has been restored. */
+export async function applyDatabaseEpoch(
+  store: AccountStore,
+  databaseEpoch: string,
+): Promise<void> {
+  const { cursor } = await readPullState(store);
+  if (!cursor?.startsWith(databaseEpoch)) await markAllRowsUnsent(store.database, store.accountKey);
+}
+
 /** Stores the page's records and its cursor in one transaction. */
 export async function applyPullPage(store: AccountStore, page: PullResponse): Promise<void> {
   const change = await store.database.runTransaction(async (transaction) => {
-    if (page.wasReset) {
-      await transaction.runQuery(
-        "UPDATE records SET sync_state = 'pending' WHERE account_key = ? AND sync_state = 'synced'",
-        [store.accountKey],
-      );
-    }
+    if (page.wasReset) await markAllRowsUnsent(transaction, store.accountKey);
     await transaction.runQuery(
       `UPDATE accounts SET cursor = ?, last_synced_at = coalesce(?, last_synced_at)
        WHERE account_key = ?`,

@@ -20,10 +20,9 @@ export const INITIAL_SCHEMA = `
   CREATE TABLE accounts (
     account_key INTEGER PRIMARY KEY AUTOINCREMENT,
     account_id TEXT NOT NULL UNIQUE,
-    device_id TEXT NOT NULL,
+    device_id TEXT, -- New at each sign-in; NULL while signed out
     device_sequence INTEGER NOT NULL DEFAULT 0,
-    is_bootstrapped INTEGER NOT NULL DEFAULT 0,
-    cursor TEXT,
+    cursor TEXT, -- NULL until the bootstrap
     last_synced_at INTEGER
   );
 

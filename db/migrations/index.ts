@@ -4,8 +4,7 @@ import { INITIAL_SCHEMA } from "./001InitialSchema";
 /** Append only: `PRAGMA user_version` is the number of these that a database has applied. */
 const MIGRATIONS = [INITIAL_SCHEMA];
 
-/** Returns the schema version that the database had before. */
-export async function applyMigrations(transaction: SqlDriver): Promise<number> {
+export async function applyMigrations(transaction: SqlDriver): Promise<void> {
   const [row] = await transaction.runQuery<{ user_version: number }>("PRAGMA user_version");
   const previousVersion = row?.user_version ?? 0;
   if (previousVersion > MIGRATIONS.length) {
@@ -17,5 +16,4 @@ export async function applyMigrations(transaction: SqlDriver): Promise<number> {
     if (index < previousVersion) continue;
     await transaction.executeScript(`${migration} PRAGMA user_version = ${index + 1};`);
   }
-  return previousVersion;
 }

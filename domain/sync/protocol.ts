@@ -4,6 +4,9 @@ export const MAX_PUSH_RECORDS = 500;
 export const MAX_PUSH_BYTES = 2 * 1024 * 1024;
 export const MAX_PULL_RECORDS = 2000;
 
+/** Sent with a 401. A cursor that does not start with its value predates a restore from backup. */
+export const DATABASE_EPOCH_HEADER = "database-epoch";
+
 export type PushResult =
   /** The server holds this write, under `updatedAt`, which it may have corrected. */
   | { status: "accepted"; updatedAt: number }
@@ -32,6 +35,7 @@ export type PullResponse = {
 
 /**
  * Reply to `GET /v1/sync/bootstrap`: the profile, all goals and the most recent entries, so that
- * a new device can show Today before its first pull ends.
+ * a new device can show Today before its first pull ends. `cursor` starts that pull, and reveals
+ * a restore from backup that happens before it.
  */
-export type BootstrapResponse = { records: SyncRecord[] };
+export type BootstrapResponse = { records: SyncRecord[]; cursor: string };

@@ -1,3 +1,4 @@
+import { DATABASE_EPOCH_HEADER } from "@/domain/sync/protocol";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/apiError";
 import type { HttpServer } from "../http/httpServer";
@@ -26,12 +27,17 @@ export function requireSessionByDefault(server: HttpServer, dependencies: Depend
 
   server.decorateRequest("accountId", "");
   server.decorateRequest("tokenHash", "");
-  server.addHook("onRequest", async (request) => {
+  server.addHook("onRequest", async (request, reply) => {
     if (request.routeOptions.config.isPublic) return;
     const token = request.headers.authorization?.match(BEARER_PATTERN)?.[1];
     if (!token) throw new ApiError("unauthorized");
     request.tokenHash = hashToken(token);
-    request.accountId = await resumeSession(dependencies, request.tokenHash);
-    await countRequest(request.accountId);
+    const accountId = await resumeSession(dependencies, request.tokenHash);
+    if (!accountId) {
+      reply.header(DATABASE_EPOCH_HEADER, await dependencies.stores.records.readDatabaseEpoch());
+      throw new ApiError("unauthorized");
+    }
+    request.accountId = accountId;
+    await countRequest(accountId);
   });
 }

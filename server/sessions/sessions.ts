@@ -26,14 +26,14 @@ export async function startSession(
   return { token, account: toPublicAccount(account) };
 }
 
-/** Returns the session's account id, and restarts its idle timeout at most once a day. */
+/** Returns a live session's account id, and restarts its idle timeout at most once a day. */
 export async function resumeSession(
   { stores, getNowMs }: SessionDependencies,
   tokenHash: string,
-): Promise<string> {
+): Promise<string | null> {
   const nowMs = getNowMs();
   const session = await stores.sessions.findSession(tokenHash);
-  if (!session || session.expiresAt <= nowMs) throw new ApiError("unauthorized");
+  if (!session || session.expiresAt <= nowMs) return null;
 
   const expiresAt = Math.min(nowMs + IDLE_TIMEOUT_MS, session.createdAt + ABSOLUTE_TIMEOUT_MS);
   if (expiresAt - session.expiresAt >= MIN_EXTENSION_MS) {

@@ -3,6 +3,7 @@ import { eq } from "drizzle-orm";
 import type { QueryConfig, QueryResultRow } from "pg";
 import type { RecordKey } from "@/domain/sync/record";
 import type { Database } from "../database/connection";
+import { getOnlyRow } from "../database/rows";
 import { accounts } from "../database/schema";
 import {
   COMPARE_AND_SET,
@@ -10,6 +11,7 @@ import {
   LIST_CHANGES,
   LIST_LATEST_RECORDS,
   LIST_LIVE_RECORDS,
+  READ_DATABASE_EPOCH,
 } from "./recordStatements";
 import {
   getSortDate,
@@ -69,6 +71,10 @@ export function createPostgresRecordStore(database: Database): RecordStore {
         pageCommitNumber: lastRow.commitNumber,
         records: rows.flatMap((row) => row.json ?? []),
       };
+    },
+
+    async readDatabaseEpoch() {
+      return getOnlyRow(await queryRows<{ epoch: string }>(READ_DATABASE_EPOCH, [])).epoch;
     },
 
     async rotateEpoch(accountId) {

@@ -62,12 +62,11 @@ export async function pullRecords(
   return toPullPage(await readChanges(store, accountId, 0), true);
 }
 
-export async function listBootstrapRecords(
-  store: RecordStore,
-  accountId: string,
-): Promise<RecordJson[]> {
+export async function readBootstrap(store: RecordStore, accountId: string) {
+  // Read first, so that a restore between the two reads invalidates the cursor.
+  const { epoch } = await readChanges(store, accountId, Number.MAX_SAFE_INTEGER);
   const recordsByKind = await Promise.all(
     BOOTSTRAP_LIMITS.map(([kind, limit]) => store.listLatestRecords(accountId, kind, limit)),
   );
-  return recordsByKind.flat();
+  return { records: recordsByKind.flat(), cursor: `${epoch}.0` };
 }

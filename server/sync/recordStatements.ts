@@ -41,17 +41,23 @@ export const COMPARE_AND_SET = {
 
 /**
  * Each input detects one kind of restore: into another cluster, as a copy of the database, from a
- * dump, to a point in time (the WAL timeline), declared by the operator, and seen in a cursor.
+ * dump, to a point in time (the WAL timeline), and declared by the operator.
  */
-const EPOCH = `
-  md5(concat_ws(':',
+const DATABASE_EPOCH = `
+  left(md5(concat_ws(':',
     (select system_identifier from pg_control_system()),
     (select oid from pg_database where datname = current_database()),
-    accounts.tableoid,
+    to_regclass('accounts')::oid,
     left(pg_walfile_name(pg_current_wal_lsn()), 8),
-    (select extract(epoch from max(restored_at)) from restores),
-    accounts.sync_epoch
-  ))`;
+    (select extract(epoch from max(restored_at)) from restores)
+  )), 16)`;
+
+const EPOCH = `${DATABASE_EPOCH} || left(md5(accounts.sync_epoch::text), 16)`;
+
+export const READ_DATABASE_EPOCH = {
+  name: "read_database_epoch",
+  text: `select ${DATABASE_EPOCH} as epoch`,
+};
 
 /** Returns one row per record, or a single row without a record if there are no changes. */
 export const LIST_CHANGES = {

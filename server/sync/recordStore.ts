@@ -52,6 +52,8 @@ export type RecordStore = {
    * if the account does not exist.
    */
   listChanges(accountId: string, query: ChangeQuery): Promise<ChangePage | null>;
+  /** The prefix that every account's epoch shares. It changes with a restore from backup. */
+  readDatabaseEpoch(): Promise<string>;
   rotateEpoch(accountId: string): Promise<void>;
   listLiveRecords(accountId: string, query: ListQuery): Promise<ListedRecord[]>;
   /** The live records with the latest dates, latest first. */

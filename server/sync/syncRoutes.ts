@@ -2,7 +2,7 @@ import { z } from "zod";
 import { MAX_PUSH_BYTES, MAX_PUSH_RECORDS, type PushResponse } from "@/domain/sync/protocol";
 import type { Dependencies } from "../dependencies";
 import type { HttpServer } from "../http/httpServer";
-import { cursorSchema, listBootstrapRecords, pullRecords } from "./pull";
+import { cursorSchema, pullRecords, readBootstrap } from "./pull";
 import { pushRecords } from "./push";
 import { sendRecords } from "./sendRecords";
 
@@ -29,6 +29,6 @@ export function registerSyncRoutes(server: HttpServer, dependencies: Dependencie
   );
 
   server.get("/v1/sync/bootstrap", async ({ accountId }, reply) =>
-    sendRecords(reply, { records: await listBootstrapRecords(store, accountId) }),
+    sendRecords(reply, await readBootstrap(store, accountId)),
   );
 }

@@ -1,4 +1,6 @@
 import axios, { isAxiosError, type AxiosInstance } from "axios";
+import { DATABASE_EPOCH_HEADER } from "@/domain/sync/protocol";
+import { describeApiError } from "./apiError";
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
@@ -10,12 +12,15 @@ export function createHttpClient(apiUrl: string): AxiosInstance {
 export function createAuthorizedHttpClient(
   apiUrl: string,
   token: string,
-  onUnauthorized: () => void,
+  onUnauthorized: (databaseEpoch: string | undefined) => Promise<void>,
 ): AxiosInstance {
   const httpClient = createHttpClient(apiUrl);
   httpClient.defaults.headers.common.Authorization = `Bearer ${token}`;
-  httpClient.interceptors.response.use(undefined, (error: unknown) => {
-    if (isAxiosError(error) && error.response?.status === 401) onUnauthorized();
+  httpClient.interceptors.response.use(undefined, async (error: unknown) => {
+    // A 401 without the API's error code comes from a proxy, and says nothing about the session.
+    if (isAxiosError(error) && describeApiError(error).code === "unauthorized") {
+      await onUnauthorized(error.response?.headers[DATABASE_EPOCH_HEADER]);
+    }
     throw error;
   });
   return httpClient;

@@ -35,29 +35,29 @@ async function pushPendingRecords({ store, api, signal }: SyncCycleOptions): Pro
   }
 }
 
+/** Returns the cursor for the first pull. */
+async function bootstrapStore({ store, api, signal }: SyncCycleOptions): Promise<string> {
+  const bootstrap = await api.fetchBootstrap(signal);
+  await applyBootstrap(store, bootstrap);
+  return bootstrap.cursor;
+}
+
 /**
  * Pushes every pending row and pulls to the end. Each step commits on its own, so a cycle that
  * throws loses nothing and the next one resumes from there.
  */
 export async function runSyncCycle(options: SyncCycleOptions): Promise<void> {
   const { store, api, signal, onPullProgress } = options;
-  const pullState = await readPullState(store);
-  if (!pullState.isBootstrapped) {
-    await applyBootstrap(store, (await api.fetchBootstrap(signal)).records);
-  }
-
-  let { cursor } = pullState;
+  let cursor = (await readPullState(store)).cursor ?? (await bootstrapStore(options));
   let isComplete = false;
   while (!isComplete) {
-    // Only a cursor reveals a restore from backup, so no row is marked synced before there is one.
-    const canPush = cursor !== null;
-    if (canPush) await pushPendingRecords(options);
+    await pushPendingRecords(options);
 
     const page = await api.pullPage(cursor, signal);
     await applyPullPage(store, page);
     if (page.hasMore) onPullProgress?.(page.progress);
 
     cursor = page.cursor;
-    isComplete = canPush && !page.hasMore && !page.wasReset;
+    isComplete = !page.hasMore && !page.wasReset;
   }
 }

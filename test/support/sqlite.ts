@@ -1,13 +1,14 @@
 import { randomUUID } from "node:crypto";
 import Sqlite from "better-sqlite3";
-import { openAccountStore, type AccountStore } from "@/db/accountStore";
+import { openAccountStore, type AccountStore, type StoreEnvironment } from "@/db/accountStore";
 import { openDatabase } from "@/db/database";
 import type { SqlDriver, SqlValue } from "@/db/sqlDriver";
 
 export type TestSqlDriver = SqlDriver & { connection: Sqlite.Database };
 
-export function openTestSqlDriver(filePath = ":memory:"): TestSqlDriver {
-  const connection = new Sqlite(filePath);
+/** `source` is a file path, or the result of `connection.serialize()`. */
+export function openTestSqlDriver(source: string | Buffer = ":memory:"): TestSqlDriver {
+  const connection = new Sqlite(source);
   return {
     connection,
     executeScript: async (sql) => void connection.exec(sql),
@@ -20,14 +21,14 @@ export function openTestSqlDriver(filePath = ":memory:"): TestSqlDriver {
   };
 }
 
-type TestStoreOptions = { driver?: SqlDriver; accountId?: string; getNowMs?(): number };
+type TestStoreOptions = Partial<StoreEnvironment> & { driver?: SqlDriver; accountId?: string };
 
 /** By default, a new account in a new in-memory database, on the real clock. */
 export async function openTestStore({
   driver = openTestSqlDriver(),
   accountId = randomUUID(),
   getNowMs = () => Date.now(),
+  createId = randomUUID,
 }: TestStoreOptions = {}): Promise<AccountStore> {
-  const environment = { getNowMs, createId: randomUUID };
-  return openAccountStore(await openDatabase(driver), accountId, environment);
+  return openAccountStore(await openDatabase(driver), accountId, { getNowMs, createId });
 }

@@ -9,7 +9,7 @@ import {
 import type { MemoryTables, RecordLog } from "./memoryTables";
 
 function generateEpoch(): string {
-  return randomBytes(16).toString("hex");
+  return randomBytes(8).toString("hex");
 }
 
 function isBefore(left: ListPosition, right: ListPosition): boolean {
@@ -21,6 +21,8 @@ export function createRecordLog(): RecordLog {
 }
 
 export function createMemoryRecordStore({ recordLogs }: MemoryTables): RecordStore {
+  const databaseEpoch = generateEpoch();
+
   function sortLiveRecords(accountId: string, kind: RecordKind) {
     return [...(recordLogs.get(accountId)?.rows.values() ?? [])]
       .filter(({ record }) => record.kind === kind && record.data !== null)
@@ -66,12 +68,14 @@ export function createMemoryRecordStore({ recordLogs }: MemoryTables): RecordSto
         byteCount += Buffer.byteLength(json);
       }
       return {
-        epoch: log.epoch,
+        epoch: databaseEpoch + log.epoch,
         latestCommitNumber: log.lastCommitNumber,
         pageCommitNumber: changes[records.length - 1]?.commitNumber ?? null,
         records,
       };
     },
+
+    readDatabaseEpoch: async () => databaseEpoch,
 
     async rotateEpoch(accountId) {
       const log = recordLogs.get(accountId);

@@ -4,6 +4,7 @@ import { beforeEach, expect, it } from "vitest";
 import { generateDemoDiary } from "@/dev/demoDiary";
 import { seedRecords } from "@/dev/server/seedAccount";
 import {
+  DATABASE_EPOCH_HEADER,
   MAX_PULL_RECORDS,
   MAX_PUSH_BYTES,
   MAX_PUSH_RECORDS,
@@ -216,6 +217,20 @@ describeOnBothStores("sync", (api) => {
     expect(listDates("goal")).toEqual(["2027-01-01"]);
     expect(listDates("weight")).toEqual(["2027-01-31"]);
     expect([listDates("entry").length, listDates("entry").at(-1)]).toEqual([500, "2027-01-07"]);
+  });
+
+  it("bootstraps with a cursor that pulls from the beginning", async () => {
+    const records = createSampleRecords();
+    await user.push(records);
+    const { cursor } = (await user.request("GET", "/v1/sync/bootstrap")).json<BootstrapResponse>();
+    expect(await user.pull(cursor)).toMatchObject({ records, wasReset: false });
+  });
+
+  it("tells an ended session the database epoch, which starts every cursor", async () => {
+    const { cursor } = await user.pull();
+    await user.request("POST", "/v1/auth/sign-out");
+    const { headers } = await user.request("GET", "/v1/account");
+    expect(headers[DATABASE_EPOCH_HEADER]).toBe(cursor.slice(0, 16));
   });
 
   it("refuses a batch over the record limit", async () => {
