@@ -17,7 +17,11 @@ export default function SyncScreen() {
       </RowGroup>
       <PullProgressNotice />
       {failedRows.map((row) => (
-        <FailedRowCard key={row.record.id} row={row} onDiscard={() => discardRow(row.record)} />
+        <FailedRowCard
+          key={row.record.kind + row.record.id}
+          row={row}
+          onDiscard={() => discardRow(row.record)}
+        />
       ))}
       <Button
         variant="tinted"

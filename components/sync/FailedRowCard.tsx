@@ -7,6 +7,9 @@ import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 
+/** The server starts its reason with the field's path, as in "items.0.grams: ". */
+const FIELD_PATH_PREFIX = /^[\w.]+: /;
+
 function describeRecord(record: SyncRecord): { title: string; editorHref?: Href } {
   const { id } = record;
   if (!record.data) return { title: "A deletion" };
@@ -56,7 +59,7 @@ export function FailedRowCard({ row, onDiscard }: FailedRowCardProps) {
       <View className="gap-1">
         <AppText variant="strong">{title}</AppText>
         <AppText variant="small" color="dangerText">
-          {row.syncError}
+          {row.syncError?.replace(FIELD_PATH_PREFIX, "")}
         </AppText>
       </View>
       <View className="flex-row gap-3">
