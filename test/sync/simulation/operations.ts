@@ -1,0 +1,61 @@
+import fc from "fast-check";
+import { MS_PER_DAY } from "@/domain/calendarDate";
+
+export const DEVICE_COUNT = 3;
+
+/** Every device edits these few entries, so conflicts are frequent. */
+export const SHARED_ENTRY_COUNT = 3;
+
+const TEN_YEARS_MS = 3650 * MS_PER_DAY;
+
+export type Edit = { type: "create" } | { type: "update" | "delete"; entryIndex: number };
+
+/** What happens after the server has committed a push, before the device reads the reply. */
+export type PushFault = { type: "lostReply" } | { type: "crash" } | { type: "edit"; edit: Edit };
+
+export type Action =
+  | { type: "edit"; edit: Edit; pushFault: PushFault | null }
+  | { type: "disconnect" | "reconnect" | "restart" | "signInAgain" }
+  | { type: "setClock"; offsetMs: number }
+  /** A copy of one of the device's earlier push requests reaches the server late. */
+  | { type: "duplicatePush"; pushesAgo: number };
+
+export type Operation = { deviceIndex: number; elapsedMs: number; action: Action };
+
+const editArbitrary: fc.Arbitrary<Edit> = fc.record({
+  type: fc.constantFrom("update", "update", "delete", "create"),
+  entryIndex: fc.nat(SHARED_ENTRY_COUNT - 1),
+});
+
+const pushFaultArbitrary: fc.Arbitrary<PushFault | null> = fc.oneof(
+  fc.constant(null),
+  fc.record({ type: fc.constantFrom("lostReply", "crash") }),
+  fc.record({ type: fc.constant("edit"), edit: editArbitrary }),
+);
+
+const editActionArbitrary: fc.Arbitrary<Action> = fc.record({
+  type: fc.constant("edit"),
+  edit: editArbitrary,
+  pushFault: pushFaultArbitrary,
+});
+
+const actionArbitrary: fc.Arbitrary<Action> = fc.oneof(
+  { weight: 8, arbitrary: editActionArbitrary },
+  { weight: 3, arbitrary: fc.record({ type: fc.constant("reconnect") }) },
+  {
+    weight: 2,
+    arbitrary: fc.record({ type: fc.constantFrom("disconnect", "restart", "signInAgain") }),
+  },
+  fc.record({
+    type: fc.constant("setClock"),
+    offsetMs: fc.constantFrom(0, -90_000, 90_000, -TEN_YEARS_MS, TEN_YEARS_MS),
+  }),
+  fc.record({ type: fc.constant("duplicatePush"), pushesAgo: fc.nat(3) }),
+);
+
+export const operationArbitrary: fc.Arbitrary<Operation> = fc.record({
+  deviceIndex: fc.nat(DEVICE_COUNT - 1),
+  // Steps of 0 and 1 ms produce ties.
+  elapsedMs: fc.constantFrom(0, 0, 0, 1, 60_000),
+  action: actionArbitrary,
+});
