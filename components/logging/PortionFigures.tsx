@@ -9,6 +9,7 @@ import { AppText } from "../ui/AppText";
 import { FigureRow } from "../ui/FigureRow";
 
 const UNKNOWN_VALUE = "–";
+const NO_BREAK_SPACE = "\u00a0";
 
 function formatKnownGrams(grams: number | null | undefined): string {
   return typeof grams === "number" ? formatGrams(grams) : UNKNOWN_VALUE;
@@ -55,7 +56,7 @@ export function FoodReferenceValues({ food }: FoodReferenceValuesProps) {
     `${formatGrams(food.protein100)} protein`,
     `${formatKnownGrams(food.carb100)} carbs`,
     `${formatKnownGrams(food.fat100)} fat`,
-  ];
+  ].map((value) => value.replaceAll(" ", NO_BREAK_SPACE));
   return (
     <AppText variant="small" color="subtle">
       {`Per 100 g: ${values.join(" · ")}\n`}

@@ -65,10 +65,10 @@ export function Sheet({ label, isFullHeight, hasUnsavedChanges, children }: Shee
           <ToastList />
         </KeyboardStickyView>
       )}
-      {/* A fitted sheet ends in its main button, which a toast must not cover. */}
+      {/* A fitted sheet has no room for a toast, but a failed save must still show. */}
       {isFocused && !isFullHeight && (
         <View className="absolute inset-x-0 mt-2" style={{ top: insets.top }}>
-          <ToastList />
+          <ToastList showsErrorsOnly />
         </View>
       )}
       {isFocused && <ConfirmationDialog />}

@@ -15,9 +15,12 @@ function undoToast(toast: Toast) {
   return toast.onUndo?.();
 }
 
-export function ToastList() {
+type ToastListProps = { showsErrorsOnly?: boolean };
+
+export function ToastList({ showsErrorsOnly }: ToastListProps) {
   const toasts = useToastStore((state) => state.toasts);
-  return toasts.map((toast) => (
+  const shownToasts = showsErrorsOnly ? toasts.filter(({ tone }) => tone === "error") : toasts;
+  return shownToasts.map((toast) => (
     <View
       key={toast.id}
       role="status"
