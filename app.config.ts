@@ -4,7 +4,6 @@ import { colors } from "./constants/theme";
 import { URL_SCHEME } from "./domain/glance/links";
 import { BLOCKED_PERMISSIONS } from "./plugins/blockedPermissions";
 import { PRIVACY_MANIFEST } from "./plugins/privacyManifest";
-import { parseBuildSettings } from "./services/buildSettingsSchema";
 
 const APP_ID = "app.wheypoint";
 const BUILD_NUMBER = 1;
@@ -69,13 +68,14 @@ const config: ExpoConfig = {
     "@bacons/apple-targets",
     "./plugins/withAndroidAccent.ts",
     "./plugins/withAndroidGlance.ts",
+    "./plugins/withBuildSettingsCheck.ts",
     "./plugins/withoutAndroidDataTransfer.ts",
   ],
-  extra: parseBuildSettings({
+  extra: {
     apiUrl: process.env.API_URL,
     contactEmail: process.env.CONTACT_EMAIL,
     googleWebClientId: process.env.GOOGLE_WEB_CLIENT_ID,
-  }),
+  },
 };
 
 export default config;

@@ -1,17 +1,9 @@
 import Constants from "expo-constants";
-import { z } from "zod";
+import { parseBuildSettings, type BuildSettings } from "./buildSettingsSchema";
 
-const buildSettingsSchema = z.object({
-  apiUrl: z
-    .url("Set API_URL to the server's origin when building the app")
-    .transform((url) => url.replace(/\/$/, "")),
-  contactEmail: z.email("Set CONTACT_EMAIL when building the app"),
-  googleWebClientId: z.string().optional(),
-});
-
-export type BuildSettings = z.infer<typeof buildSettingsSchema>;
+export type { BuildSettings };
 
 /** The values that `app.config.ts` took from the environment at build time. */
 export function readBuildSettings(): BuildSettings {
-  return buildSettingsSchema.parse(Constants.expoConfig?.extra);
+  return parseBuildSettings(Constants.expoConfig?.extra);
 }

@@ -13,7 +13,7 @@ const buildSettingsSchema = z.object({
 
 export type BuildSettings = z.infer<typeof buildSettingsSchema>;
 
-/** Runs in `app.config.ts`, so that a missing setting fails the build, and again in the app. */
+/** Runs in prebuild, so that a missing setting fails the build, and again in the app. */
 export function parseBuildSettings(values: unknown): BuildSettings {
   const result = buildSettingsSchema.safeParse(values);
   if (result.success) return result.data;
