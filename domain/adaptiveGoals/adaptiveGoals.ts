@@ -1,0 +1,78 @@
+import { z } from "zod";
+import type { CalendarDate } from "../calendarDate";
+import { getGoalOnDate, type Goal, type GoalHistory } from "../goal";
+import { suggestGoals } from "../goalSuggestion";
+import type { Profile } from "../profile";
+import {
+  calculateExpenditure,
+  hasRecentWeighIn,
+  type ExpenditureRecords,
+} from "../progress/expenditure";
+import { getProgressWindow } from "../progress/progressWindow";
+import { calculateWeightTrend } from "../progress/weightTrend";
+import { getWeekStart } from "../week";
+
+export const holdReasonSchema = z.enum([
+  "noRecentWeighIn",
+  "noEstimate",
+  // The reasons for low confidence in Monday's expenditure.
+  "fewLoggedDays",
+  "staleWeighIn",
+  "belowRestingRate",
+]);
+
+export type HoldReason = z.infer<typeof holdReasonSchema>;
+export type GoalAdjustment = { previousGoal: Goal; goal: Goal };
+
+export type AdaptiveDecision =
+  | { action: "none" }
+  | { action: "hold"; reason: HoldReason }
+  | ({ action: "adjust" } & GoalAdjustment);
+
+type AdaptiveInputs = {
+  records: ExpenditureRecords;
+  profile: Profile;
+  goalHistory: GoalHistory;
+  today: CalendarDate;
+};
+
+/** A week takes one adjustment, and none after a manual change. */
+export function hasGoalThisWeek(goalHistory: GoalHistory, today: CalendarDate): boolean {
+  const weekStart = getWeekStart(today);
+  return goalHistory.some(({ date }) => date >= weekStart);
+}
+
+/** This week's adjustment, unless a manual change has followed it. */
+export function findCurrentAdjustment(
+  goalHistory: GoalHistory,
+  today: CalendarDate,
+): GoalAdjustment | null {
+  const [previousGoal, goal] = [goalHistory.at(-2), goalHistory.at(-1)];
+  if (!previousGoal || goal?.source !== "adaptive") return null;
+  return goal.date >= getWeekStart(today) ? { previousGoal, goal } : null;
+}
+
+/** The new values use only the days before Monday, so every day and device of a week agrees. */
+export function decideAdaptiveGoals(inputs: AdaptiveInputs): AdaptiveDecision {
+  const { records, profile, goalHistory, today } = inputs;
+  if (!profile.adaptiveGoals || hasGoalThisWeek(goalHistory, today)) return { action: "none" };
+  if (!hasRecentWeighIn(records.weighIns, today)) {
+    return { action: "hold", reason: "noRecentWeighIn" };
+  }
+
+  const weekStart = getWeekStart(today);
+  const weighIns = records.weighIns.filter(({ date }) => date < weekStart);
+  const { estimate } = calculateExpenditure({ ...records, weighIns }, profile, weekStart);
+  const trend = calculateWeightTrend(weighIns, getProgressWindow(weekStart).to);
+  if (!estimate || !trend) return { action: "hold", reason: "noEstimate" };
+  const [reason] = estimate.lowConfidenceReasons;
+  if (reason) return { action: "hold", reason };
+
+  const body = { ...profile, weightKg: trend.currentKg };
+  const values = suggestGoals(body, weekStart, estimate.tdeeKcal);
+  const previousGoal = getGoalOnDate(goalHistory, today);
+  const isUnchanged =
+    values.kcalGoal === previousGoal.kcalGoal && values.proteinGoalG === previousGoal.proteinGoalG;
+  if (isUnchanged) return { action: "none" };
+  return { action: "adjust", previousGoal, goal: { ...values, date: today, source: "adaptive" } };
+}

@@ -1,0 +1,59 @@
+import pluralize from "pluralize";
+import { formatRelativeDay, fromEpochDay, type CalendarDate } from "../calendarDate";
+import { formatNumber, roundHalfUp } from "../numbers";
+import type { Profile } from "../profile";
+import { BODY_WEIGHT_UNITS, convertFromMetric, formatBodyWeight, type UnitSystem } from "../units";
+import type { WeighIn } from "../weighIn";
+import { formatWithOptionalYear } from "./dateText";
+import type { Projection } from "./projection";
+import type { WeightSeries } from "./weightSeries";
+
+const PROJECTION_LABELS = {
+  reached: "Target reached",
+  needsData: "Keep weighing in to get a target date",
+  notOnTrack: "Not on track for target",
+};
+
+/** "+0.4 kg" or "−0.9 lb". */
+export function formatWeightChange(kg: number, units: UnitSystem, decimalPlaces = 1): string {
+  const unit = BODY_WEIGHT_UNITS[units];
+  const value = roundHalfUp(convertFromMetric(kg, unit), decimalPlaces);
+  return `${value > 0 ? "+" : ""}${formatNumber(value, decimalPlaces)} ${unit.label}`;
+}
+
+export function formatWeeklyRate(slopeKgPerDay: number, units: UnitSystem): string {
+  return `${formatWeightChange(slopeKgPerDay * 7, units, 2)} a week`;
+}
+
+export function describeLatestWeighIn(
+  { date, kg }: WeighIn,
+  units: UnitSystem,
+  today: CalendarDate,
+): string {
+  return `Latest: ${formatBodyWeight(kg, units)} · ${formatRelativeDay(date, today)}`;
+}
+
+export function describeProjection(
+  projection: Projection,
+  { targetWeightKg, units }: Pick<Profile, "targetWeightKg" | "units">,
+  today: CalendarDate,
+): string {
+  if (projection.status !== "onTrack") return PROJECTION_LABELS[projection.status];
+  const dateText = formatWithOptionalYear(projection.date, "d MMMM", today);
+  return `${formatBodyWeight(targetWeightKg, units)} by ${dateText}`;
+}
+
+/** What a screen reader says in place of the chart. */
+export function describeWeightSeries(series: WeightSeries, units: UnitSystem): string {
+  const { weighIns, firstTrendPoint, lastTrendPoint, targetKg } = series;
+  const startText = formatWithOptionalYear(
+    fromEpochDay(firstTrendPoint.epochDay),
+    "d MMMM",
+    fromEpochDay(lastTrendPoint.epochDay),
+  );
+  const countText = `${formatNumber(weighIns.length)} ${pluralize("weigh-in", weighIns.length)}`;
+  const [from, to, target] = [firstTrendPoint.kg, lastTrendPoint.kg, targetKg].map((kg) =>
+    formatBodyWeight(kg, units),
+  );
+  return `Weight chart: ${countText} since ${startText}. Trend from ${from} to ${to}. Target ${target}.`;
+}

@@ -1,0 +1,63 @@
+import { addCalendarDays, isDateInRange, type DateRange } from "../calendarDate";
+import { calculateHitPercent, selectCountedDays, type DiaryDays } from "../progress/countedDays";
+import { calculateMean } from "../progress/statistics";
+import { calculateTrendPoints, selectPoints } from "../progress/weightTrend";
+import type { WeighIn } from "../weighIn";
+import type { Period } from "./period";
+
+export type Grade = "A" | "B" | "C" | "D" | "F";
+
+const GRADE_THRESHOLDS: { grade: Grade; minPercent: number }[] = [
+  { grade: "A", minPercent: 85 },
+  { grade: "B", minPercent: 70 },
+  { grade: "C", minPercent: 55 },
+  { grade: "D", minPercent: 40 },
+];
+
+export type Report = {
+  period: Period;
+  /** `null` with no day to count. */
+  grade: Grade | null;
+  /** The days that the grade counts; see `selectCountedDays`. */
+  daysInPeriod: number;
+  goalHitDays: number;
+  daysLogged: number;
+  /** Over the logged days that the grade counts; `null` without any. */
+  avgProteinG: number | null;
+  /** The trend's change; `null` unless the period has a weigh-in that follows another. */
+  weightChangeKg: number | null;
+};
+
+export function calculateGrade(goalHitDays: number, daysInPeriod: number): Grade | null {
+  if (daysInPeriod === 0) return null;
+  const percent = calculateHitPercent(goalHitDays, daysInPeriod);
+  return GRADE_THRESHOLDS.find(({ minPercent }) => percent >= minPercent)?.grade ?? "F";
+}
+
+/** Starts from the day before `dates`, so that the changes of consecutive periods add up. */
+function calculateWeightChange(weighIns: WeighIn[], dates: DateRange): number | null {
+  if (!weighIns.slice(1).some(({ date }) => isDateInRange(date, dates))) return null;
+  const points = selectPoints(calculateTrendPoints(weighIns, dates.to), {
+    from: addCalendarDays(dates.from, -1),
+    to: dates.to,
+  });
+  const [firstPoint, lastPoint] = [points[0], points.at(-1)];
+  return firstPoint && lastPoint ? lastPoint.kg - firstPoint.kg : null;
+}
+
+/** `weighIns` is oldest first, with the history that the trend needs. */
+export function buildReport(period: Period, diaryDays: DiaryDays, weighIns: WeighIn[]): Report {
+  const today = diaryDays.diaryDates.to;
+  const elapsedDates = { from: period.from, to: period.to < today ? period.to : today };
+  const { dates, loggedDays, hitDates } = selectCountedDays(diaryDays, period);
+  return {
+    period,
+    grade: calculateGrade(hitDates.size, dates.length),
+    daysInPeriod: dates.length,
+    goalHitDays: hitDates.size,
+    daysLogged: diaryDays.days.filter(({ date }) => isDateInRange(date, elapsedDates)).length,
+    avgProteinG:
+      loggedDays.length > 0 ? calculateMean(loggedDays.map((day) => day.proteinG)) : null,
+    weightChangeKg: calculateWeightChange(weighIns, elapsedDates),
+  };
+}
