@@ -1,3 +1,35 @@
+import { describeHold } from "@/domain/adaptiveGoals/adaptiveGoalsText";
+import { useUpdateProfile } from "@/hooks/account/useUpdateProfile";
+import { useHoldReason } from "@/hooks/adaptiveGoals/useHoldReason";
+import { useDiary, useServices } from "@/hooks/contexts";
+import { openPaywall } from "@/hooks/navigation";
+import { PaidPill } from "../billing/PaidPill";
+import { ListRow } from "../ui/ListRow";
+import { SwitchRow } from "../ui/SwitchRow";
+
 export function AdaptiveGoalsRow() {
-  return null;
+  const { tier, profile } = useDiary();
+  const { notifier } = useServices();
+  const updateProfile = useUpdateProfile();
+  const holdReason = useHoldReason();
+  const rowProps = {
+    icon: "auto-fix",
+    title: "Adaptive goals",
+    detail: holdReason ? describeHold(holdReason) : "Adjust to your expenditure and weight each Monday",
+  } as const;
+
+  async function setAdaptiveGoals(adaptiveGoals: boolean) {
+    // The first adjustment can follow at once, and its notification needs the permission.
+    if (adaptiveGoals) await notifier.requestPermission();
+    await updateProfile({ adaptiveGoals });
+  }
+
+  if (tier === "free") {
+    return (
+      <ListRow {...rowProps} onPress={() => openPaywall("adaptiveGoals")}>
+        <PaidPill />
+      </ListRow>
+    );
+  }
+  return <SwitchRow {...rowProps} isOn={profile.adaptiveGoals} onChange={setAdaptiveGoals} />;
 }

@@ -31,6 +31,12 @@ const DAY_STYLES = {
   selected: { className: "bg-brand", color: "screen", description: "selected" },
 } as const;
 
+const LEGEND_ITEMS = [
+  { status: "met", label: "Goal met" },
+  { status: "missed", label: "Under goal" },
+  { status: "empty", label: "Not logged" },
+] as const;
+
 type MonthCalendarProps = {
   month: DateRange;
   selectedDate?: CalendarDate;
@@ -104,5 +110,21 @@ export function MonthCalendar(props: MonthCalendarProps) {
         style={CALENDAR_STYLE}
       />
     </MonthContext>
+  );
+}
+
+/** Explains the heatmap's colours. Screen readers get the same from each day's name. */
+export function HeatmapLegend() {
+  return (
+    <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4 gap-y-1">
+      {LEGEND_ITEMS.map(({ status, label }) => (
+        <View key={status} className="flex-row items-center gap-1.5">
+          <View className={`h-3 w-3 rounded ${DAY_STYLES[status].className}`} />
+          <AppText variant="tiny" color="subtle">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
   );
 }

@@ -1,1 +1,3 @@
 export { PausingStack as default } from "@/components/shell/PlainStack";
+
+export const unstable_settings = { anchor: "progress" };

@@ -1,3 +1,35 @@
+import { CardList } from "@/components/progress/CardList";
+import { ConsistencyCard } from "@/components/progress/ConsistencyCard";
+import { ExpenditureCard } from "@/components/progress/ExpenditureCard";
+import { HeatmapCard } from "@/components/progress/HeatmapCard";
+import { LockedProgressCards } from "@/components/progress/LockedProgressCards";
+import { ProteinByMealCard } from "@/components/progress/ProteinByMealCard";
+import { WeightCard } from "@/components/progress/WeightCard";
+import { Button } from "@/components/ui/Button";
+import { TabScreen } from "@/components/ui/TabScreen";
+import { useDiary } from "@/hooks/contexts";
+import { openWeighIn } from "@/hooks/progress/navigation";
+
 export default function ProgressScreen() {
-  return null;
+  const { tier } = useDiary();
+  return (
+    <TabScreen
+      title="Progress"
+      actions={<Button variant="tinted" icon="plus" title="Add weight" onPress={() => openWeighIn()} />}
+    >
+      <CardList>
+        <WeightCard />
+        {tier === "paid" ? (
+          <>
+            <ExpenditureCard />
+            <HeatmapCard />
+            <ProteinByMealCard />
+            <ConsistencyCard />
+          </>
+        ) : (
+          <LockedProgressCards />
+        )}
+      </CardList>
+    </TabScreen>
+  );
 }

@@ -1,0 +1,63 @@
+import { useState } from "react";
+import { View } from "react-native";
+import type { CalendarDate } from "@/domain/calendarDate";
+import { describeLatestWeighIn } from "@/domain/progress/weightText";
+import { BODY_WEIGHT_UNITS, formatBodyWeight } from "@/domain/units";
+import { useDiary } from "@/hooks/contexts";
+import { useWeighInEditor } from "@/hooks/progress/useWeighInEditor";
+import { useLatestWeighIns, type StoredWeighIn } from "@/hooks/progress/useWeighIns";
+import { DateField } from "../diary/DateField";
+import { Button } from "../ui/Button";
+import { Notice } from "../ui/Notice";
+import { Sheet, SheetScrollView } from "../ui/Sheet";
+import { SheetHeader } from "../ui/SheetChrome";
+import { NumberField } from "../ui/TextField";
+
+type WeighInEditorProps = {
+  /** `null` adds a weigh-in. */
+  weighIn: StoredWeighIn | null;
+  initialDate: CalendarDate;
+};
+
+export function WeighInEditor({ weighIn, initialDate }: WeighInEditorProps) {
+  const { profile, today } = useDiary();
+  const { units } = profile;
+  // Moving or deleting the record makes `weighIn` null while the sheet is still closing.
+  const [original] = useState(weighIn);
+  const editor = useWeighInEditor(original, initialDate);
+  const latestWeighIn = useLatestWeighIns(1).data?.[0];
+  const title = original ? "Edit weight" : "Add weight";
+
+  return (
+    <Sheet label={title} hasUnsavedChanges={editor.hasUnsavedChanges}>
+      <SheetScrollView>
+        <SheetHeader
+          title={title}
+          subtitle={latestWeighIn && describeLatestWeighIn(latestWeighIn, units, today)}
+        />
+        {original?.syncError && <Notice tone="error" message={`Sync failed: ${original.syncError}`} />}
+        <NumberField
+          control={editor.form.control}
+          name="weight"
+          label="Weight"
+          unit={BODY_WEIGHT_UNITS[units].label}
+          autoFocus={!original}
+          returnKeyType="done"
+          onSubmitEditing={editor.submitWeighIn}
+        />
+        <DateField date={editor.date} onChange={editor.setDate} />
+        {editor.replacedWeighIn && (
+          <Notice
+            message={`Saving replaces this day’s ${formatBodyWeight(editor.replacedWeighIn.kg, units)}.`}
+          />
+        )}
+        <View className="flex-row gap-3">
+          {original && (
+            <Button variant="danger" icon="trash-can-outline" title="Delete" onPress={editor.deleteOriginal} />
+          )}
+          <Button title="Save" className="flex-1" onPress={editor.submitWeighIn} />
+        </View>
+      </SheetScrollView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import { memo } from "react";
+import Svg, { Circle, Path } from "react-native-svg";
+import { colors } from "@/constants/theme";
+import { clampToRange } from "@/domain/numbers";
+import type { WeightSeries } from "@/domain/progress/weightSeries";
+import type { WeightPoint } from "@/domain/progress/weightTrend";
+import type { UnitSystem } from "@/domain/units";
+import { DateLabels, TargetGuide, WeightRules } from "./WeightChartGuides";
+import { layOutWeightChart, WEIGHT_CHART_HEIGHT } from "./weightChartLayout";
+
+const DOT_DIAMETERS = { min: 1.2, max: 6 };
+
+/** Dots shrink as they multiply, so that together they cover about the same area. */
+function getDotDiameter(dotCount: number): number {
+  return clampToRange(32 / Math.sqrt(dotCount), DOT_DIAMETERS);
+}
+
+type WeightChartProps = { series: WeightSeries; units: UnitSystem; width: number };
+
+export const WeightChart = memo(function WeightChart({ series, units, width }: WeightChartProps) {
+  const { weighIns, trend, lastTrendPoint, projectionEnd } = series;
+  const layout = layOutWeightChart(series, units, width);
+  const { getX, getY } = layout;
+  const getCenter = ({ epochDay, kg }: WeightPoint) => ({ cx: getX(epochDay), cy: getY(kg) });
+  const formatPoint = ({ epochDay, kg }: WeightPoint) =>
+    `${getX(epochDay).toFixed(2)} ${getY(kg).toFixed(2)}`;
+  const formatLine = (points: WeightPoint[]) => `M${points.map(formatPoint).join("L")}`;
+
+  return (
+    <Svg width={width} height={WEIGHT_CHART_HEIGHT} fill="none">
+      <WeightRules layout={layout} />
+      <TargetGuide series={series} layout={layout} units={units} />
+      <DateLabels series={series} layout={layout} />
+      {/* One path draws every dot, as the round caps of very short segments. */}
+      <Path
+        d={weighIns.map((point) => `M${formatPoint(point)}h0.01`).join("")}
+        stroke={colors.decoration}
+        strokeWidth={getDotDiameter(weighIns.length)}
+        strokeLinecap="round"
+      />
+      <Path d={formatLine(trend)} stroke={colors.brand} strokeWidth={2} strokeLinejoin="round" />
+      {projectionEnd && (
+        <Path
+          d={formatLine([lastTrendPoint, projectionEnd])}
+          stroke={colors.brand}
+          strokeWidth={2}
+          strokeDasharray={[4, 5]}
+        />
+      )}
+      {projectionEnd && !projectionEnd.isClipped && (
+        <Circle {...getCenter(projectionEnd)} r={4.5} fill={colors.positive} />
+      )}
+      <Circle {...getCenter(lastTrendPoint)} r={4} fill={colors.brand} />
+    </Svg>
+  );
+});

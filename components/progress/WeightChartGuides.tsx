@@ -1,0 +1,74 @@
+import { Fragment } from "react";
+import { Line } from "react-native-svg";
+import { colors } from "@/constants/theme";
+import { formatCalendarDate, fromEpochDay } from "@/domain/calendarDate";
+import type { WeightSeries } from "@/domain/progress/weightSeries";
+import { formatBodyWeight, type UnitSystem } from "@/domain/units";
+import { ChartLabel } from "./ChartLabel";
+import { LABEL_ROW_HEIGHT, WEIGHT_CHART_HEIGHT, type WeightChartLayout } from "./weightChartLayout";
+
+/** From a label's centre to its baseline, and from its baseline to the end of its row. */
+const BASELINE_OFFSET = 4;
+
+/** Nearer to the right edge than this, "Today" would overlap the projection's date. */
+const TODAY_LABEL_CLEARANCE = 76;
+
+/** A date further from today than this is labelled with its year. */
+const MAX_DAYS_WITHOUT_YEAR = 180;
+
+type GuideProps = { series: WeightSeries; layout: WeightChartLayout };
+
+export function WeightRules({ layout }: Pick<GuideProps, "layout">) {
+  const { ticks, left, width, getY } = layout;
+  return ticks.map(({ kg, label }) => (
+    <Fragment key={label}>
+      <Line x1={left} x2={width} y1={getY(kg)} y2={getY(kg)} stroke={colors.raised} />
+      <ChartLabel x={0} y={getY(kg) + BASELINE_OFFSET}>
+        {label}
+      </ChartLabel>
+    </Fragment>
+  ));
+}
+
+/** A line at the target, or a label that points to it when it is off the axis. */
+export function TargetGuide({ series, layout, units }: GuideProps & { units: UnitSystem }) {
+  const { isTargetAbove, isTargetBelow, left, width, top, bottom, getY } = layout;
+  if (!isTargetAbove && !isTargetBelow) {
+    const y = getY(series.targetKg);
+    return <Line x1={left} x2={width} y1={y} y2={y} stroke={colors.positive} strokeOpacity={0.55} />;
+  }
+  const rowBottom = isTargetAbove ? top : bottom + LABEL_ROW_HEIGHT;
+  return (
+    <ChartLabel x={width} y={rowBottom - BASELINE_OFFSET} textAnchor="end" fill={colors.positive}>
+      {`Target ${formatBodyWeight(series.targetKg, units)} ${isTargetAbove ? "↑" : "↓"}`}
+    </ChartLabel>
+  );
+}
+
+export function DateLabels({ series, layout: { left, width, getX } }: GuideProps) {
+  const { firstDay, lastTrendPoint, projectionEnd } = series;
+  const todayX = getX(lastTrendPoint.epochDay);
+  const y = WEIGHT_CHART_HEIGHT - BASELINE_OFFSET;
+
+  function formatDay(epochDay: number): string {
+    const isFar = Math.abs(epochDay - lastTrendPoint.epochDay) > MAX_DAYS_WITHOUT_YEAR;
+    return formatCalendarDate(fromEpochDay(epochDay), isFar ? "MMM yyyy" : "d MMM");
+  }
+
+  const endsAtTarget = projectionEnd && !projectionEnd.isClipped;
+  return (
+    <>
+      <ChartLabel x={left} y={y}>
+        {formatDay(firstDay)}
+      </ChartLabel>
+      {width - todayX >= TODAY_LABEL_CLEARANCE && (
+        <ChartLabel x={todayX} y={y} textAnchor="middle">
+          Today
+        </ChartLabel>
+      )}
+      <ChartLabel x={width} y={y} textAnchor="end" fill={endsAtTarget ? colors.positive : colors.subtle}>
+        {projectionEnd ? formatDay(projectionEnd.epochDay) : "Today"}
+      </ChartLabel>
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { buildWeightAxis } from "@/domain/progress/weightAxis";
+import type { WeightSeries } from "@/domain/progress/weightSeries";
+import type { UnitSystem } from "@/domain/units";
+
+export const WEIGHT_CHART_HEIGHT = 160;
+export const LABEL_ROW_HEIGHT = 18;
+
+const TICK_LABEL_WIDTH = 34;
+
+/** Keeps a marker or a tick label on the plot's edge inside the drawing. */
+const EDGE_INSET = 6;
+
+export type WeightChartLayout = ReturnType<typeof layOutWeightChart>;
+
+/** The plot's bounds and scales, in points. A target off the axis gets a row on its side. */
+export function layOutWeightChart(series: WeightSeries, units: UnitSystem, width: number) {
+  const axis = buildWeightAxis(series, units);
+  const isTargetAbove = series.targetKg > axis.maxKg;
+  const isTargetBelow = series.targetKg < axis.minKg;
+  const [left, right] = [TICK_LABEL_WIDTH, width - EDGE_INSET];
+  const top = isTargetAbove ? LABEL_ROW_HEIGHT : EDGE_INSET;
+  const bottom = WEIGHT_CHART_HEIGHT - LABEL_ROW_HEIGHT * (isTargetBelow ? 2 : 1);
+  const dayCount = (series.projectionEnd ?? series.lastTrendPoint).epochDay - series.firstDay;
+
+  return {
+    ticks: axis.ticks,
+    isTargetAbove,
+    isTargetBelow,
+    width,
+    left,
+    top,
+    bottom,
+    getX: (epochDay: number) => left + ((right - left) * (epochDay - series.firstDay)) / dayCount,
+    getY: (kg: number) => top + ((bottom - top) * (axis.maxKg - kg)) / (axis.maxKg - axis.minKg),
+  };
+}

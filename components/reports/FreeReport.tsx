@@ -1,0 +1,39 @@
+import { getPeriod, type PeriodKind } from "@/domain/reports/period";
+import { useDiary } from "@/hooks/contexts";
+import { openPaywall } from "@/hooks/navigation";
+import { useReport } from "@/hooks/reports/useReport";
+import { LockedCard } from "../progress/LockedCard";
+import { Card } from "../ui/Card";
+import { QueryPlaceholder } from "../ui/QueryPlaceholder";
+import { GradeSummary } from "./GradeSummary";
+import { PeriodControls } from "./PeriodControls";
+
+function requestPeriodKind(kind: PeriodKind) {
+  if (kind !== "week") openPaywall("reports");
+}
+
+/** The current week's grade alone. Its ring is always full, because the hit rate is a paid figure. */
+export function FreeReport() {
+  const period = getPeriod("week", useDiary().today);
+  const query = useReport(period);
+
+  return (
+    <>
+      <PeriodControls period={period} onChangeKind={requestPeriodKind} onPrevious={() => openPaywall("reports")} />
+      <Card>
+        {query.data ? (
+          <GradeSummary
+            grade={query.data.report.grade}
+            progress={1}
+            title="This week so far"
+            detail="Graded on how often you hit your protein goal."
+          />
+        ) : (
+          <QueryPlaceholder query={query} />
+        )}
+      </Card>
+      <LockedCard icon="chart-bar" title="Full report card" description="Protein by day, your average, your weight change and how the week compares with the last." illustration="columns" reason="reports" />
+      <LockedCard icon="calendar-month" title="Longer periods" description="A report for any week, month or quarter since you started." illustration="calendar" reason="reports" />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { useState } from "react";
+import type { CalendarDate } from "@/domain/calendarDate";
+import {
+  getNextPeriod,
+  getPeriod,
+  getPreviousPeriod,
+  type Period,
+  type PeriodKind,
+} from "@/domain/reports/period";
+import { useDiary } from "@/hooks/contexts";
+import { useReport } from "@/hooks/reports/useReport";
+import { QueryPlaceholder } from "../ui/QueryPlaceholder";
+import { ObservationsCard } from "./ObservationsCard";
+import { PeriodControls } from "./PeriodControls";
+import { ProteinChartCard } from "./ProteinChartCard";
+import { ReportCard } from "./ReportCard";
+
+export function PaidReports() {
+  const { today } = useDiary();
+  const [kind, setKind] = useState<PeriodKind>("week");
+  // A day of the past period on show. `null` follows the current period across midnight.
+  const [pastDate, setPastDate] = useState<CalendarDate | null>(null);
+  const period = getPeriod(kind, pastDate ?? today);
+  const query = useReport(period);
+  const details = query.data;
+  const hasPrevious = details !== undefined && period.from > details.diaryStart;
+
+  function showPeriod({ to }: Period) {
+    setPastDate(to < today ? to : null);
+  }
+
+  return (
+    <>
+      <PeriodControls
+        period={period}
+        onChangeKind={setKind}
+        onPrevious={hasPrevious ? () => showPeriod(getPreviousPeriod(period)) : undefined}
+        onNext={period.to < today ? () => showPeriod(getNextPeriod(period)) : undefined}
+      />
+      {details ? (
+        <>
+          <ReportCard details={details} />
+          <ProteinChartCard details={details} />
+          <ObservationsCard sentences={details.observations} />
+        </>
+      ) : (
+        <QueryPlaceholder query={query} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import pluralize from "pluralize";
+import { formatNumber } from "@/domain/numbers";
+import { formatWeightChange } from "@/domain/progress/weightText";
+import { useDiary } from "@/hooks/contexts";
+import type { ReportDetails } from "@/hooks/reports/useReport";
+import { Card } from "../ui/Card";
+import { Divider } from "../ui/Divider";
+import { FigureRow } from "../ui/FigureRow";
+import { GradeSummary } from "./GradeSummary";
+
+const NO_VALUE = "–";
+
+type ReportCardProps = { details: ReportDetails };
+
+export function ReportCard({ details: { report, hitChangeText } }: ReportCardProps) {
+  const { units } = useDiary().profile;
+  const { grade, goalHitDays, daysInPeriod, avgProteinG, daysLogged, weightChangeKg } = report;
+  const proteinText = avgProteinG === null ? NO_VALUE : `${formatNumber(avgProteinG)} g`;
+  const weightText = weightChangeKg === null ? NO_VALUE : formatWeightChange(weightChangeKg, units);
+
+  return (
+    <Card>
+      <GradeSummary
+        grade={grade}
+        progress={goalHitDays / daysInPeriod}
+        title={`Goal hit on ${goalHitDays} of ${pluralize("day", daysInPeriod, true)}`}
+        detail={hitChangeText}
+      />
+      <Divider />
+      <FigureRow
+        figures={[
+          { label: "Average protein", value: proteinText, color: "brand" },
+          { label: "Days logged", value: String(daysLogged) },
+          { label: "Weight", value: weightText },
+        ]}
+      />
+    </Card>
+  );
+}
