@@ -26,7 +26,10 @@ function DatedWeighIn({ date }: DatedWeighInProps) {
       <SheetScrollView>
         <SheetHeader title="Edit weight" />
         {isHidden ? (
-          <EmptyState icon="lock-outline" message={`This day is more than ${FREE_HISTORY_DAYS} days ago.`}>
+          <EmptyState
+            icon="lock-outline"
+            message={`This day is more than ${FREE_HISTORY_DAYS} days ago.`}
+          >
             <Button title="See your full history" onPress={() => openPaywall("history")} />
           </EmptyState>
         ) : (

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { findCurrentAdjustment } from "@/domain/adaptiveGoals/adaptiveGoals";
-import { describeAdjustment, describeHold } from "@/domain/adaptiveGoals/adaptiveGoalsText";
+import { describeAdjustment, HOLD_EXPLANATIONS } from "@/domain/adaptiveGoals/adaptiveGoalsText";
+import { bindUnits } from "@/domain/progress/sentences";
 import { getWeekStart } from "@/domain/week";
 import { useHoldReason } from "@/hooks/adaptiveGoals/useHoldReason";
 import { useDiary } from "@/hooks/contexts";
@@ -17,16 +18,24 @@ export function AdaptiveGoalsNotice() {
   const holdReason = useHoldReason();
   const [dismissedId, saveDismissedId] = useLocalValue(DISMISSED_NOTICE_ID);
   const adjustment = findCurrentAdjustment(goalHistory, today);
-  const message = adjustment ? describeAdjustment(adjustment) : holdReason && describeHold(holdReason);
+  const message = adjustment
+    ? describeAdjustment(adjustment)
+    : holdReason && `Adaptive goals are on hold: ${HOLD_EXPLANATIONS[holdReason]}`;
   const noticeId = `${getWeekStart(today)}:${holdReason ?? "adjusted"}`;
   if (!message || dismissedId === undefined || dismissedId === noticeId) return null;
 
   return (
-    <Notice icon="auto-fix" message={message}>
+    <Notice icon="auto-fix" message={bindUnits(message)}>
       {holdReason === "noRecentWeighIn" && (
         <Button isCompact variant="plain" title="Add weight" onPress={() => openWeighIn()} />
       )}
-      <Button isCompact variant="plain" title="Dismiss" label="Dismiss goals notice" onPress={() => saveDismissedId(noticeId)} />
+      <Button
+        isCompact
+        variant="plain"
+        title="Dismiss"
+        label="Dismiss goals notice"
+        onPress={() => saveDismissedId(noticeId)}
+      />
     </Notice>
   );
 }

@@ -1,7 +1,8 @@
-import { describeHold } from "@/domain/adaptiveGoals/adaptiveGoalsText";
+import { HOLD_EXPLANATIONS } from "@/domain/adaptiveGoals/adaptiveGoalsText";
 import { useUpdateProfile } from "@/hooks/account/useUpdateProfile";
 import { useHoldReason } from "@/hooks/adaptiveGoals/useHoldReason";
-import { useDiary, useServices } from "@/hooks/contexts";
+import { useDiary } from "@/hooks/contexts";
+import { useRequestNotificationPermission } from "@/hooks/glance/useGlancePermissions";
 import { openPaywall } from "@/hooks/navigation";
 import { PaidPill } from "../billing/PaidPill";
 import { ListRow } from "../ui/ListRow";
@@ -9,18 +10,20 @@ import { SwitchRow } from "../ui/SwitchRow";
 
 export function AdaptiveGoalsRow() {
   const { tier, profile } = useDiary();
-  const { notifier } = useServices();
+  const requestNotificationPermission = useRequestNotificationPermission();
   const updateProfile = useUpdateProfile();
   const holdReason = useHoldReason();
   const rowProps = {
     icon: "auto-fix",
     title: "Adaptive goals",
-    detail: holdReason ? describeHold(holdReason) : "Adjust to your expenditure and weight each Monday",
+    detail: holdReason
+      ? `On hold: ${HOLD_EXPLANATIONS[holdReason]}`
+      : "Adjust to your expenditure and weight each Monday",
   } as const;
 
   async function setAdaptiveGoals(adaptiveGoals: boolean) {
     // The first adjustment can follow at once, and its notification needs the permission.
-    if (adaptiveGoals) await notifier.requestPermission();
+    if (adaptiveGoals) await requestNotificationPermission();
     await updateProfile({ adaptiveGoals });
   }
 

@@ -66,6 +66,13 @@ function getLoggedStatus(summary: DaySummary | undefined, isHeatmap = false) {
   return summary.goalHit ? "met" : "missed";
 }
 
+type GoalMetDotProps = { className?: string };
+
+/** Tells met days from missed ones without relying on colour. */
+function GoalMetDot({ className = "" }: GoalMetDotProps) {
+  return <View className={`h-1 w-1 rounded-full bg-foreground/70 ${className}`} />;
+}
+
 type DayCellProps = { date?: DateData };
 
 function DayCell({ date: dateData }: DayCellProps) {
@@ -90,6 +97,7 @@ function DayCell({ date: dateData }: DayCellProps) {
       <AppText variant="smallStrong" color={color} isNumeric>
         {dateData.day}
       </AppText>
+      {isVisible && status === "met" && <GoalMetDot className="absolute bottom-1" />}
     </Touchable>
   );
 }
@@ -119,7 +127,11 @@ export function HeatmapLegend() {
     <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4 gap-y-1">
       {LEGEND_ITEMS.map(({ status, label }) => (
         <View key={status} className="flex-row items-center gap-1.5">
-          <View className={`h-3 w-3 rounded ${DAY_STYLES[status].className}`} />
+          <View
+            className={`h-3 w-3 items-center justify-center rounded ${DAY_STYLES[status].className}`}
+          >
+            {status === "met" && <GoalMetDot />}
+          </View>
           <AppText variant="tiny" color="subtle">
             {label}
           </AppText>

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { CONSISTENCY_WEEKS, type InsightKind } from "@/domain/progress/consistency";
+import { bindUnits } from "@/domain/progress/sentences";
 import { useConsistency } from "@/hooks/progress/useConsistency";
 import { AppText } from "../ui/AppText";
 import { Card, CardHeader } from "../ui/Card";
@@ -33,7 +34,7 @@ export function ConsistencyCard() {
       {insights?.map(({ kind, text }) => (
         <View key={kind} className="flex-row gap-2">
           <Icon name={INSIGHT_ICONS[kind]} color="subtle" />
-          <AppText className="flex-1">{text}</AppText>
+          <AppText className="flex-1">{bindUnits(text)}</AppText>
         </View>
       ))}
     </Card>

@@ -26,16 +26,16 @@ export function WeighInEditor({ weighIn, initialDate }: WeighInEditorProps) {
   const [original] = useState(weighIn);
   const editor = useWeighInEditor(original, initialDate);
   const latestWeighIn = useLatestWeighIns(1).data?.[0];
+  const latestText = latestWeighIn && describeLatestWeighIn(latestWeighIn, units, today);
   const title = original ? "Edit weight" : "Add weight";
 
   return (
     <Sheet label={title} hasUnsavedChanges={editor.hasUnsavedChanges}>
       <SheetScrollView>
-        <SheetHeader
-          title={title}
-          subtitle={latestWeighIn && describeLatestWeighIn(latestWeighIn, units, today)}
-        />
-        {original?.syncError && <Notice tone="error" message={`Sync failed: ${original.syncError}`} />}
+        <SheetHeader title={title} subtitle={original ? undefined : latestText} />
+        {original?.syncError && (
+          <Notice tone="error" message={`Sync failed: ${original.syncError}`} />
+        )}
         <NumberField
           control={editor.form.control}
           name="weight"
@@ -53,7 +53,12 @@ export function WeighInEditor({ weighIn, initialDate }: WeighInEditorProps) {
         )}
         <View className="flex-row gap-3">
           {original && (
-            <Button variant="danger" icon="trash-can-outline" title="Delete" onPress={editor.deleteOriginal} />
+            <Button
+              variant="danger"
+              icon="trash-can-outline"
+              title="Delete"
+              onPress={editor.deleteOriginal}
+            />
           )}
           <Button title="Save" className="flex-1" onPress={editor.submitWeighIn} />
         </View>

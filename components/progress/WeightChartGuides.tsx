@@ -13,6 +13,8 @@ const BASELINE_OFFSET = 4;
 /** Nearer to the right edge than this, "Today" would overlap the projection's date. */
 const TODAY_LABEL_CLEARANCE = 76;
 
+const TARGET_LABEL_WIDTH = 84;
+
 /** A date further from today than this is labelled with its year. */
 const MAX_DAYS_WITHOUT_YEAR = 180;
 
@@ -30,18 +32,38 @@ export function WeightRules({ layout }: Pick<GuideProps, "layout">) {
   ));
 }
 
+function isTargetLabelCovered({ series, layout: { left, getX, getY } }: GuideProps): boolean {
+  const targetY = getY(series.targetKg);
+  return [...series.trend, ...series.weighIns].some(
+    ({ epochDay, kg }) =>
+      getX(epochDay) < left + TARGET_LABEL_WIDTH && Math.abs(getY(kg) - targetY) < LABEL_ROW_HEIGHT,
+  );
+}
+
 /** A line at the target, or a label that points to it when it is off the axis. */
 export function TargetGuide({ series, layout, units }: GuideProps & { units: UnitSystem }) {
   const { isTargetAbove, isTargetBelow, left, width, top, bottom, getY } = layout;
-  if (!isTargetAbove && !isTargetBelow) {
-    const y = getY(series.targetKg);
-    return <Line x1={left} x2={width} y1={y} y2={y} stroke={colors.positive} strokeOpacity={0.55} />;
+  const label = `Target ${formatBodyWeight(series.targetKg, units)}`;
+  if (isTargetAbove || isTargetBelow) {
+    const rowBottom = isTargetAbove ? top : bottom + LABEL_ROW_HEIGHT;
+    return (
+      <ChartLabel x={width} y={rowBottom - BASELINE_OFFSET} textAnchor="end" fill={colors.positive}>
+        {`${label} ${isTargetAbove ? "↑" : "↓"}`}
+      </ChartLabel>
+    );
   }
-  const rowBottom = isTargetAbove ? top : bottom + LABEL_ROW_HEIGHT;
+
+  const y = getY(series.targetKg);
+  const rowBottom = y < LABEL_ROW_HEIGHT ? y + LABEL_ROW_HEIGHT : y;
   return (
-    <ChartLabel x={width} y={rowBottom - BASELINE_OFFSET} textAnchor="end" fill={colors.positive}>
-      {`Target ${formatBodyWeight(series.targetKg, units)} ${isTargetAbove ? "↑" : "↓"}`}
-    </ChartLabel>
+    <>
+      <Line x1={left} x2={width} y1={y} y2={y} stroke={colors.positive} strokeOpacity={0.55} />
+      {!isTargetLabelCovered({ series, layout }) && (
+        <ChartLabel x={left} y={rowBottom - BASELINE_OFFSET} fill={colors.positive}>
+          {label}
+        </ChartLabel>
+      )}
+    </>
   );
 }
 
@@ -66,7 +88,12 @@ export function DateLabels({ series, layout: { left, width, getX } }: GuideProps
           Today
         </ChartLabel>
       )}
-      <ChartLabel x={width} y={y} textAnchor="end" fill={endsAtTarget ? colors.positive : colors.subtle}>
+      <ChartLabel
+        x={width}
+        y={y}
+        textAnchor="end"
+        fill={endsAtTarget ? colors.positive : colors.subtle}
+      >
         {projectionEnd ? formatDay(projectionEnd.epochDay) : "Today"}
       </ChartLabel>
     </>

@@ -19,7 +19,11 @@ export function FreeReport() {
 
   return (
     <>
-      <PeriodControls period={period} onChangeKind={requestPeriodKind} onPrevious={() => openPaywall("reports")} />
+      <PeriodControls
+        period={period}
+        onChangeKind={requestPeriodKind}
+        onPrevious={() => openPaywall("reports")}
+      />
       <Card>
         {query.data ? (
           <GradeSummary
@@ -32,8 +36,20 @@ export function FreeReport() {
           <QueryPlaceholder query={query} />
         )}
       </Card>
-      <LockedCard icon="chart-bar" title="Full report card" description="Protein by day, your average, your weight change and how the week compares with the last." illustration="columns" reason="reports" />
-      <LockedCard icon="calendar-month" title="Longer periods" description="A report for any week, month or quarter since you started." illustration="calendar" reason="reports" />
+      <LockedCard
+        icon="chart-bar"
+        title="Full report card"
+        description="Protein by day, your average, your weight change and how the week compares with the last."
+        illustration="columns"
+        reason="reports"
+      />
+      <LockedCard
+        icon="calendar-month"
+        title="Longer periods"
+        description="A report for any week, month or quarter since you started."
+        illustration="calendar"
+        reason="reports"
+      />
     </>
   );
 }

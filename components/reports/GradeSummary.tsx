@@ -24,12 +24,19 @@ type GradeSummaryProps = {
 export function GradeSummary({ grade, progress, title, detail }: GradeSummaryProps) {
   const isNarrow = useIsNarrowScreen();
   const color = grade ? GRADE_COLORS[grade] : "subtle";
-  const detailText = grade ? detail : "A day counts once it’s over, or as soon as you hit your goal.";
+  const detailText = grade
+    ? detail
+    : "A day counts once it’s over, or as soon as you hit your goal.";
 
   return (
     <View className="flex-row items-center gap-4">
       <View accessible role="img" aria-label={`Grade: ${grade ?? "none yet"}`}>
-        <Ring progress={grade ? progress : 0} size={isNarrow ? 84 : 104} strokeWidth={isNarrow ? 8 : 10} color={color}>
+        <Ring
+          progress={grade ? progress : 0}
+          size={isNarrow ? 84 : 104}
+          strokeWidth={isNarrow ? 8 : 10}
+          color={color}
+        >
           <AppText variant={isNarrow ? "figure" : "hero"} color={color}>
             {grade ?? "–"}
           </AppText>

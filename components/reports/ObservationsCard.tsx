@@ -1,3 +1,4 @@
+import { bindUnits } from "@/domain/progress/sentences";
 import { AppText } from "../ui/AppText";
 import { Card, CardHeader } from "../ui/Card";
 
@@ -8,7 +9,7 @@ export function ObservationsCard({ sentences }: ObservationsCardProps) {
   return (
     <Card>
       <CardHeader icon="lightbulb-outline" title="Worth knowing" />
-      <AppText color="subtle">{sentences.join(" ")}</AppText>
+      <AppText color="subtle">{bindUnits(sentences.join(" "))}</AppText>
     </Card>
   );
 }

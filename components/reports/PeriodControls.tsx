@@ -23,7 +23,12 @@ export function PeriodControls({ period, onChangeKind, onPrevious, onNext }: Per
   const { today } = useDiary();
   return (
     <View className="-mb-2 gap-1">
-      <SegmentedControl label="Report period" segments={PERIOD_SEGMENTS} value={period.kind} onChange={onChangeKind} />
+      <SegmentedControl
+        label="Report period"
+        segments={PERIOD_SEGMENTS}
+        value={period.kind}
+        onChange={onChangeKind}
+      />
       <PeriodSwitcher periodName={period.kind} onPrevious={onPrevious} onNext={onNext}>
         <AppText role="heading" variant="strong" className="text-center">
           {formatPeriod(period, today)}

@@ -60,12 +60,16 @@ function toBarItem(bar: ProteinBar, hasAxis: boolean): barDataItem {
 
 type ProteinBarChartProps = { bars: ProteinBar[]; width: number };
 
-export const ProteinBarChart = memo(function ProteinBarChart({ bars, width }: ProteinBarChartProps) {
+export const ProteinBarChart = memo(function ProteinBarChart({
+  bars,
+  width,
+}: ProteinBarChartProps) {
   const hasAxis = bars.length > MAX_LABELED_BARS;
   const axisWidth = hasAxis ? Y_AXIS_WIDTH : 0;
-  const slotWidth = (width - axisWidth) / bars.length;
+  // The last bar has no gap after it. With an axis, half a slot is left for its label instead.
+  const slotCount = bars.length - 1 + BAR_SHARE_OF_SLOT + (hasAxis ? 0.5 : 0);
+  const slotWidth = (width - axisWidth) / slotCount;
   const barWidth = slotWidth * BAR_SHARE_OF_SLOT;
-  const spacing = slotWidth - barWidth;
 
   const scaleG = Math.max(MIN_SCALE_G, ...bars.map(({ progress }) => progress?.loggedG ?? 0));
   const stepG = chooseTickStep(scaleG, MAX_RULE_COUNT);
@@ -82,8 +86,8 @@ export const ProteinBarChart = memo(function ProteinBarChart({ bars, width }: Pr
       barWidth={barWidth}
       barBorderRadius={Math.min(barWidth / 3, MAX_BAR_RADIUS)}
       minHeight={MIN_BAR_HEIGHT}
-      spacing={spacing}
-      initialSpacing={spacing / 2}
+      spacing={slotWidth - barWidth}
+      initialSpacing={0}
       endSpacing={0}
       hideRules={!hasAxis}
       rulesType="solid"

@@ -29,8 +29,15 @@ export function ProteinChartCard({ details: { report, bars, goalText } }: Protei
           renderChart={(width) => <ProteinBarChart bars={bars} width={width} />}
         />
       ) : (
-        <EmptyState icon="silverware-fork-knife" message={`Nothing is logged in this ${period.kind}.`}>
-          <Button variant="tinted" title="Open your diary" onPress={() => openDiaryDay(period.to, today)} />
+        <EmptyState
+          icon="silverware-fork-knife"
+          message={`Nothing is logged in this ${period.kind}.`}
+        >
+          <Button
+            variant="tinted"
+            title="Open your diary"
+            onPress={() => openDiaryDay(period.to, today)}
+          />
         </EmptyState>
       )}
     </Card>

@@ -3,6 +3,7 @@ import { formatNumber } from "@/domain/numbers";
 import { formatWeightChange } from "@/domain/progress/weightText";
 import { useDiary } from "@/hooks/contexts";
 import type { ReportDetails } from "@/hooks/reports/useReport";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { Card } from "../ui/Card";
 import { Divider } from "../ui/Divider";
 import { FigureRow } from "../ui/FigureRow";
@@ -15,6 +16,7 @@ type ReportCardProps = { details: ReportDetails };
 export function ReportCard({ details: { report, hitChangeText } }: ReportCardProps) {
   const { units } = useDiary().profile;
   const { grade, goalHitDays, daysInPeriod, avgProteinG, daysLogged, weightChangeKg } = report;
+  const proteinLabel = useIsNarrowScreen() ? "Avg protein" : "Average protein";
   const proteinText = avgProteinG === null ? NO_VALUE : `${formatNumber(avgProteinG)} g`;
   const weightText = weightChangeKg === null ? NO_VALUE : formatWeightChange(weightChangeKg, units);
 
@@ -29,7 +31,7 @@ export function ReportCard({ details: { report, hitChangeText } }: ReportCardPro
       <Divider />
       <FigureRow
         figures={[
-          { label: "Average protein", value: proteinText, color: "brand" },
+          { label: proteinLabel, value: proteinText, color: "brand" },
           { label: "Days logged", value: String(daysLogged) },
           { label: "Weight", value: weightText },
         ]}

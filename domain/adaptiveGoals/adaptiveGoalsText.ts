@@ -7,10 +7,11 @@ import {
 import { WINDOW_DAYS } from "../progress/progressWindow";
 import type { GoalAdjustment, HoldReason } from "./adaptiveGoals";
 
-const HOLD_EXPLANATIONS: Record<HoldReason, string> = {
+/** Each completes "On hold: …". */
+export const HOLD_EXPLANATIONS: Record<HoldReason, string> = {
   noRecentWeighIn: `there’s no weigh-in in the last ${MAX_WEIGH_IN_AGE_DAYS} days.`,
-  noEstimate: `they need ${MIN_CONFIDENT_LOGGED_DAYS} logged days and ${MIN_WEIGH_INS} weigh-ins in the ${WINDOW_DAYS} days before a Monday.`,
-  fewLoggedDays: `they need ${MIN_CONFIDENT_LOGGED_DAYS} logged days in the ${WINDOW_DAYS} days before a Monday.`,
+  noEstimate: `adjusting takes ${MIN_CONFIDENT_LOGGED_DAYS} logged days and ${MIN_WEIGH_INS} weigh-ins in the ${WINDOW_DAYS} days before a Monday.`,
+  fewLoggedDays: `adjusting takes ${MIN_CONFIDENT_LOGGED_DAYS} logged days in the ${WINDOW_DAYS} days before a Monday.`,
   staleWeighIn: "last week had no weigh-in. The next check is on Monday.",
   belowRestingRate:
     "your expenditure came out below what you burn at rest, so some food may not be logged.",
@@ -34,8 +35,4 @@ export function describeAdjustment({ previousGoal, goal }: GoalAdjustment): stri
     formatKcal(goal.kcalGoal),
   );
   return `Your goals have adapted: ${proteinText}, ${kcalText}.`;
-}
-
-export function describeHold(reason: HoldReason): string {
-  return `Adaptive goals are on hold: ${HOLD_EXPLANATIONS[reason]}`;
 }

@@ -1,13 +1,24 @@
-import { formatCalendarDate } from "../calendarDate";
+import {
+  addCalendarDays,
+  formatCalendarDate,
+  type CalendarDate,
+  type DateRange,
+} from "../calendarDate";
 import { formatNumber, roundHalfUp } from "../numbers";
 import { getProteinProgress } from "../nutrients";
 import { getWeekdayIndex } from "../week";
-import { calculateHitPercent, type CountedDays } from "./countedDays";
+import {
+  calculateHitPercent,
+  selectCountedDays,
+  type CountedDays,
+  type DiaryDays,
+} from "./countedDays";
 import { calculateMean, calculateMedian } from "./statistics";
 
 export const CONSISTENCY_WEEKS = 12;
 
 const DAYS_PER_WEEK = 7;
+const CONSISTENCY_DAYS = CONSISTENCY_WEEKS * DAYS_PER_WEEK;
 const SATURDAY_INDEX = 5;
 const MIN_STREAK_DAYS = 2;
 const MIN_WEEKS_FOR_WEEKDAY = 4;
@@ -80,8 +91,21 @@ function describeShortfall({ loggedDays }: CountedDays): Insight | null {
   return { kind: "shortfall", text };
 }
 
-/** The statements that `countedDays` supports: none before a week of diary, or with no entries. */
-export function listConsistencyInsights(countedDays: CountedDays): Insight[] {
+/** One day more than is counted, because `today` may or may not count. */
+export function getConsistencyDates(today: CalendarDate): DateRange {
+  return { from: addCalendarDays(today, -CONSISTENCY_DAYS), to: today };
+}
+
+function selectRecentDays(diaryDays: DiaryDays): CountedDays {
+  const { from, to } = getConsistencyDates(diaryDays.diaryDates.to);
+  const countedDays = selectCountedDays(diaryDays, { from, to });
+  if (countedDays.dates.length <= CONSISTENCY_DAYS) return countedDays;
+  return selectCountedDays(diaryDays, { from: addCalendarDays(from, 1), to });
+}
+
+/** The statements that the recent days support: none before a week of diary, or with no entries. */
+export function listConsistencyInsights(diaryDays: DiaryDays): Insight[] {
+  const countedDays = selectRecentDays(diaryDays);
   if (countedDays.dates.length < DAYS_PER_WEEK || countedDays.loggedDays.length === 0) return [];
   return [
     describeHitRate(countedDays),

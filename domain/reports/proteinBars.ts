@@ -7,7 +7,8 @@ import { calculateMean } from "../progress/statistics";
 import { getWeekdayIndex } from "../week";
 import { getPeriod, type Period } from "./period";
 
-const WEEKS_PER_AXIS_LABEL = 4;
+/** A week's label is wider than its bar, so the bars at either end have none. */
+const LABELED_WEEK_INDEXES = [1, 6, 11];
 
 export type ProteinBar = {
   /** For screen readers: "Monday", "4 January" or "Week of 4 January". */
@@ -44,7 +45,7 @@ function listWeekBars(period: Period, diaryDays: DiaryDays): ProteinBar[] {
     .filter((date) => date === period.from || getWeekdayIndex(date) === 0)
     .map((date, index) => ({
       name: `Week of ${formatCalendarDate(date, "d MMMM")}`,
-      axisLabel: index % WEEKS_PER_AXIS_LABEL === 0 ? formatCalendarDate(date, "d MMM") : null,
+      axisLabel: LABELED_WEEK_INDEXES.includes(index) ? formatCalendarDate(date, "d MMM") : null,
       progress: calculateProgress(loggedDays, getPeriod("week", date)),
     }));
 }

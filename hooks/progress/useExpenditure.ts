@@ -7,7 +7,11 @@ import { useStoreQuery } from "../useStoreQuery";
 
 export function useExpenditure() {
   const { profile, today } = useDiary();
-  const { data: records, isError, refetch } = useStoreQuery({
+  const {
+    data: records,
+    isError,
+    refetch,
+  } = useStoreQuery({
     key: ["expenditureRecords", today],
     topics: ["entry", "weight", "excludedDay"],
     read: (store) => readExpenditureRecords(store, getProgressWindow(today), today),

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
-import { formatRelativeDay, type CalendarDate } from "@/domain/calendarDate";
+import type { CalendarDate } from "@/domain/calendarDate";
 import { formatBodyWeightValue } from "@/domain/forms/bodyForm";
 import { listWeighInChanges } from "@/domain/progress/weighInChanges";
 import { formatBodyWeight } from "@/domain/units";
@@ -16,8 +16,7 @@ import { useDeleteWeighIn, useWeighInOnDate } from "./useWeighIns";
 
 /** Edits `original`, or adds a weigh-in when that is `null`. */
 export function useWeighInEditor(original: WeighIn | null, initialDate: CalendarDate) {
-  const { profile, today } = useDiary();
-  const { units } = profile;
+  const { units } = useDiary().profile;
   const [date, setDate] = useState(initialDate);
   const form = useForm({
     resolver: zodResolver(z.object({ weight: createBodyWeightField(units) })),
@@ -40,7 +39,7 @@ export function useWeighInEditor(original: WeighIn | null, initialDate: Calendar
     leaveAfterSave();
     showToast({
       tone: "success",
-      message: `Saved ${formatBodyWeight(kg, units)} · ${formatRelativeDay(date, today)}`,
+      message: `Saved ${formatBodyWeight(kg, units)}`,
       onUndo: () => saveChanges(listWeighInChanges(after, before)),
     });
   });

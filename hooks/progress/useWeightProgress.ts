@@ -13,7 +13,11 @@ export type WeightProgress = NonNullable<ReturnType<typeof useWeightProgress>["d
 export function useWeightProgress(dates: DateRange) {
   const { tier, profile, visibleDates } = useDiary();
   const targetKg = profile.targetWeightKg;
-  const { data: records, isError, refetch } = useStoreQuery({
+  const {
+    data: records,
+    isError,
+    refetch,
+  } = useStoreQuery({
     key: ["trendWeighIns", dates],
     topics: ["weight"],
     keepsPreviousData: tier === "paid",

@@ -25,7 +25,11 @@ async function readReportRecords(store: AccountStore, period: Period) {
 
 /** While another period loads, `data` stays that of the last one. */
 export function useReport(requestedPeriod: Period) {
-  const { data: records, isError, refetch } = useStoreQuery({
+  const {
+    data: records,
+    isError,
+    refetch,
+  } = useStoreQuery({
     key: ["reportRecords", requestedPeriod],
     topics: ["entry", "weight"],
     keepsPreviousData: true,

@@ -7,7 +7,8 @@ import { getDateDaysAgo } from "../support/seededAccount";
 import { expect, test } from "./fixtures";
 
 const LAST_SUNDAY = addCalendarDays(getWeekStart(getDateDaysAgo(0)), -1);
-const ADJUSTMENT_TEXT = "Your goals have adapted: protein from 150 g to 169 g, calories from 2,400 kcal to 2,385 kcal.";
+const ADJUSTMENT_TEXT =
+  "Your goals have adapted: protein from 150 g to 169 g, calories from 2,400 kcal to 2,385 kcal.";
 
 function listDeliveredTexts(page: Page): Promise<string[]> {
   return page.evaluate(() => {
@@ -16,7 +17,10 @@ function listDeliveredTexts(page: Page): Promise<string[]> {
   });
 }
 
-test("turning adaptive goals on adjusts them once, with a notification and a notice", async ({ page, signInToNewAccount }) => {
+test("turning adaptive goals on adjusts them once, with a notification and a notice", async ({
+  page,
+  signInToNewAccount,
+}) => {
   await signInToNewAccount({ tier: "paid", records: buildCutRecords(LAST_SUNDAY) });
   await openSettings(page);
   await page.getByRole("switch", { name: "Adaptive goals" }).click();
@@ -32,7 +36,10 @@ test("turning adaptive goals on adjusts them once, with a notification and a not
   expect(await listDeliveredTexts(page)).toEqual([ADJUSTMENT_TEXT]);
 });
 
-test("adaptive goals hold, and say why, for someone who logs only protein", async ({ page, signInToNewAccount }) => {
+test("adaptive goals hold, and say why, for someone who logs only protein", async ({
+  page,
+  signInToNewAccount,
+}) => {
   await signInToNewAccount({
     tier: "paid",
     profile: { adaptiveGoals: true },
@@ -43,7 +50,10 @@ test("adaptive goals hold, and say why, for someone who logs only protein", asyn
 });
 
 test("adaptive goals do not run on the free tier", async ({ page, signInToNewAccount }) => {
-  await signInToNewAccount({ profile: { adaptiveGoals: true }, records: buildCutRecords(LAST_SUNDAY) });
+  await signInToNewAccount({
+    profile: { adaptiveGoals: true },
+    records: buildCutRecords(LAST_SUNDAY),
+  });
   await waitUntilSynced(page);
   await expectProtein(page, 0, 150);
   await openSettings(page, /^Adaptive goals/);

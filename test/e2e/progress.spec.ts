@@ -2,7 +2,16 @@ import type { Page } from "@playwright/test";
 import { formatCalendarDate } from "@/domain/calendarDate";
 import { getMonthRange } from "@/domain/month";
 import { createWeighInChange } from "@/domain/sync/recordChanges";
-import { expectProtein, findButton, findEntryRows, findField, findSegment, openTab, signIn, swipeRow } from "../support/appActions";
+import {
+  expectProtein,
+  findButton,
+  findEntryRows,
+  findField,
+  findSegment,
+  openTab,
+  signIn,
+  swipeRow,
+} from "../support/appActions";
 import { buildCutRecords, buildIntakeDays } from "../support/progressData";
 import { buildQuickEntry, createEntryChange } from "../support/records";
 import { getDateDaysAgo } from "../support/seededAccount";
@@ -12,7 +21,10 @@ function findWeightChart(page: Page) {
   return page.getByRole("img", { name: /^Weight chart: / });
 }
 
-test("acceptance 10: 28 days of 2,500 kcal and a trend falling 0.05 kg a day show 2,885", async ({ page, signInToNewAccount }) => {
+test("acceptance 10: 28 days of 2,500 kcal and a trend falling 0.05 kg a day show 2,885", async ({
+  page,
+  signInToNewAccount,
+}) => {
   await signInToNewAccount({ tier: "paid", records: buildCutRecords(getDateDaysAgo(1)) });
   await openTab(page, "Progress");
   await expect(page.getByText("2,885", { exact: true })).toBeVisible();
@@ -20,9 +32,19 @@ test("acceptance 10: 28 days of 2,500 kcal and a trend falling 0.05 kg a day sho
   await expect(page.getByText("estimates and not medical advice")).toBeVisible();
 });
 
-test("a partly logged day left out of expenditure is left out on another device", async ({ page, signInToNewAccount, openOtherDevice }) => {
-  const days = [...buildIntakeDays(getDateDaysAgo(2), 27), ...buildIntakeDays(getDateDaysAgo(1), 1, 600)];
-  const account = await signInToNewAccount({ tier: "paid", records: buildCutRecords(getDateDaysAgo(1), { days }) });
+test("a partly logged day left out of expenditure is left out on another device", async ({
+  page,
+  signInToNewAccount,
+  openOtherDevice,
+}) => {
+  const days = [
+    ...buildIntakeDays(getDateDaysAgo(2), 27),
+    ...buildIntakeDays(getDateDaysAgo(1), 1, 600),
+  ];
+  const account = await signInToNewAccount({
+    tier: "paid",
+    records: buildCutRecords(getDateDaysAgo(1), { days }),
+  });
   await openTab(page, "Progress");
   await expect(page.getByText("2,817", { exact: true })).toBeVisible();
   await page.getByRole("checkbox", { name: /^Leave out .* 600 kcal$/ }).click();
@@ -34,7 +56,10 @@ test("a partly logged day left out of expenditure is left out on another device"
   await expect(otherPage.getByRole("checkbox", { name: /^Leave out / })).toBeChecked();
 });
 
-test("a weigh-in in pounds is backdated, edited, deleted and restored", async ({ page, signInToNewAccount }) => {
+test("a weigh-in in pounds is backdated, edited, deleted and restored", async ({
+  page,
+  signInToNewAccount,
+}) => {
   await signInToNewAccount({
     profile: { units: "imperial" },
     records: [createWeighInChange({ date: getDateDaysAgo(0), kg: 100 })],
@@ -67,17 +92,25 @@ test("a weigh-in in pounds is backdated, edited, deleted and restored", async ({
 
 test("a heatmap day opens its diary", async ({ page, signInToNewAccount }) => {
   const date = getMonthRange(getDateDaysAgo(0), -1).from;
-  await signInToNewAccount({ tier: "paid", records: [createEntryChange(buildQuickEntry(date, { proteinG: 155 }))] });
+  await signInToNewAccount({
+    tier: "paid",
+    records: [createEntryChange(buildQuickEntry(date, { proteinG: 155 }))],
+  });
   await openTab(page, "Progress");
   await findButton(page, "Previous month").click();
   await findButton(page, `${formatCalendarDate(date, "EEEE d MMMM yyyy")}, goal met`).click();
   await expectProtein(page, 155);
 });
 
-test("the free tier sees 30 days of weights and no paid figure", async ({ page, signInToNewAccount }) => {
+test("the free tier sees 30 days of weights and no paid figure", async ({
+  page,
+  signInToNewAccount,
+}) => {
   await signInToNewAccount({ records: buildCutRecords(getDateDaysAgo(1)) });
   await openTab(page, "Progress");
-  await expect(findWeightChart(page)).toHaveAccessibleName(/30 weigh-ins .* from 85.9 kg to 84.5 kg/);
+  await expect(findWeightChart(page)).toHaveAccessibleName(
+    /30 weigh-ins .* from 85.9 kg to 84.5 kg/,
+  );
   await expect(page.getByText(/2,885|75 kg by/)).toHaveCount(0);
 
   for (const control of [findSegment(page, "3M"), findButton(page, /^Expenditure/)]) {

@@ -5,9 +5,15 @@ import { buildCutRecords, buildDiaryDays } from "../support/progressData";
 import { getDateDaysAgo } from "../support/seededAccount";
 import { expect, test } from "./fixtures";
 
-test("a past week's report has its grade, figures, bars and change", async ({ page, signInToNewAccount }) => {
+test("a past week's report has its grade, figures, bars and change", async ({
+  page,
+  signInToNewAccount,
+}) => {
   const lastSunday = addCalendarDays(getWeekStart(getDateDaysAgo(0)), -1);
-  const { days } = buildDiaryDays(addCalendarDays(lastSunday, -13), [150, 150, 150, 150, 150, 100, 130, 158, 162, 151, 118, 155, 167, 153]);
+  const { days } = buildDiaryDays(
+    addCalendarDays(lastSunday, -13),
+    [150, 150, 150, 150, 150, 100, 130, 158, 162, 151, 118, 155, 167, 153],
+  );
   await signInToNewAccount({ tier: "paid", records: buildCutRecords(lastSunday, { days }) });
   await openTab(page, "Reports");
   await findButton(page, "Previous week").click();
@@ -17,7 +23,9 @@ test("a past week's report has its grade, figures, bars and change", async ({ pa
   await expect(page.getByText("1 day more than the week before")).toBeVisible();
   for (const name of ["Average protein: 152 g", "Days logged: 7", "Weight: −0.3 kg"])
     await expect(page.getByRole("group", { name })).toBeVisible();
-  await expect(page.getByRole("img", { name: /^Protein by day/ })).toHaveAccessibleName(/Wednesday: 151 g, goal met\. Thursday: 118 g\./);
+  await expect(page.getByRole("img", { name: /^Protein by day/ })).toHaveAccessibleName(
+    /Wednesday: 151 g, goal met\. Thursday: 118 g\./,
+  );
 
   await findButton(page, "Previous week").click();
   await expect(page.getByRole("img", { name: "Grade: B" })).toBeVisible();

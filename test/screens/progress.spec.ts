@@ -2,7 +2,14 @@ import type { Page } from "@playwright/test";
 import { generateDemoDiary } from "@/dev/demoDiary";
 import { createWeighInChange } from "@/domain/sync/recordChanges";
 import { test } from "../e2e/fixtures";
-import { findButton, findEntryRows, findField, findSegment, openSettings, openTab } from "../support/appActions";
+import {
+  findButton,
+  findEntryRows,
+  findField,
+  findSegment,
+  openSettings,
+  openTab,
+} from "../support/appActions";
 import { TEST_TIME_ZONE } from "../support/browserOptions";
 import { buildCutRecords, buildFallingWeighIns, buildIntakeDays } from "../support/progressData";
 import { getDateDaysAgo } from "../support/seededAccount";
@@ -16,7 +23,7 @@ async function scrollToCard(page: Page, title: string): Promise<void> {
 
 test("paid progress", async ({ page, signInToNewAccount }) => {
   const records = generateDemoDiary({ ...DEMO_OPTIONS, dayCount: 220 }).filter(
-    (record) => record.kind !== "entry" || record.data!.date > getDateDaysAgo(62),
+    (record) => record.kind !== "entry" || record.data!.date > getDateDaysAgo(90),
   );
   await signInToNewAccount({ tier: "paid", records });
   await openTab(page, "Progress");
@@ -35,9 +42,11 @@ test("paid progress", async ({ page, signInToNewAccount }) => {
 });
 
 test("free progress", async ({ page, signInToNewAccount }) => {
-  await signInToNewAccount({ records: buildCutRecords(getDateDaysAgo(1), {
-    weighIns: buildFallingWeighIns(getDateDaysAgo(1)).filter((_, index) => index % 7 === 0),
-  }) });
+  await signInToNewAccount({
+    records: buildCutRecords(getDateDaysAgo(1), {
+      weighIns: buildFallingWeighIns(getDateDaysAgo(1)).filter((_, index) => index % 7 === 0),
+    }),
+  });
   await openTab(page, "Progress");
   await captureScreen(page, "progress-free");
   await scrollDown(page);
@@ -51,10 +60,17 @@ test("free progress", async ({ page, signInToNewAccount }) => {
 
 test("low confidence, with adaptive goals on hold", async ({ page, signInToNewAccount }) => {
   const records = buildCutRecords(getDateDaysAgo(1), {
-    days: [...buildIntakeDays(getDateDaysAgo(3), 16), ...buildIntakeDays(getDateDaysAgo(1), 2, 600)],
+    days: [
+      ...buildIntakeDays(getDateDaysAgo(3), 16),
+      ...buildIntakeDays(getDateDaysAgo(1), 2, 600),
+    ],
     weighIns: buildFallingWeighIns(getDateDaysAgo(9), 20),
   });
-  await signInToNewAccount({ tier: "paid", profile: { adaptiveGoals: true, targetWeightKg: 100 }, records });
+  await signInToNewAccount({
+    tier: "paid",
+    profile: { adaptiveGoals: true, targetWeightKg: 100 },
+    records,
+  });
   await findButton(page, "Dismiss goals notice").waitFor();
   await captureScreen(page, "adaptive-goals-hold");
   await openSettings(page);
@@ -67,10 +83,16 @@ test("low confidence, with adaptive goals on hold", async ({ page, signInToNewAc
   await captureScreen(page, "progress-low-confidence");
 });
 
-test("adjusted goals", async ({ page, signInToNewAccount }) => {
-  await signInToNewAccount({ tier: "paid", profile: { adaptiveGoals: true }, records: buildCutRecords(getDateDaysAgo(1)) });
+test("adjusted goals and a far target", async ({ page, signInToNewAccount }) => {
+  await signInToNewAccount({
+    tier: "paid",
+    profile: { adaptiveGoals: true },
+    records: buildCutRecords(getDateDaysAgo(1)),
+  });
   await findButton(page, "Dismiss goals notice").waitFor();
   await captureScreen(page, "adaptive-goals-adjusted");
+  await openTab(page, "Progress");
+  await captureScreen(page, "progress-far-target");
 });
 
 test("no weigh-ins", async ({ page, signInToNewAccount }) => {
@@ -101,7 +123,9 @@ for (const { units, label, weightText } of [
   });
 
   test(`ten years of weigh-ins in ${label}`, async ({ page, signInToNewAccount }) => {
-    const records = generateDemoDiary({ ...DEMO_OPTIONS, dayCount: 3650, entriesPerDay: 0 }).filter(({ kind }) => kind === "weight");
+    const records = generateDemoDiary({ ...DEMO_OPTIONS, dayCount: 3650, entriesPerDay: 0 }).filter(
+      ({ kind }) => kind === "weight",
+    );
     await signInToNewAccount({ tier: "paid", profile: { units, targetWeightKg: 76 }, records });
     await openTab(page, "Progress");
     await findSegment(page, "All").click();

@@ -7,7 +7,11 @@ import { getDateDaysAgo } from "../support/seededAccount";
 import { captureScreen, scrollDown } from "./captureScreen";
 
 test("paid reports", async ({ page, signInToNewAccount }) => {
-  const records = generateDemoDiary({ endDate: getDateDaysAgo(0), dayCount: 110, timeZone: TEST_TIME_ZONE });
+  const records = generateDemoDiary({
+    endDate: getDateDaysAgo(0),
+    dayCount: 110,
+    timeZone: TEST_TIME_ZONE,
+  });
   await signInToNewAccount({ tier: "paid", records });
   await openTab(page, "Reports");
   await page.getByRole("img", { name: /^Protein by day/ }).waitFor();

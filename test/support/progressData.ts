@@ -21,17 +21,35 @@ export function buildFallingWeighIns(lastDate: CalendarDate, dayCount = CUT_DAYS
 }
 
 export function buildIntakeDays(lastDate: CalendarDate, dayCount = 28, kcal = 2500): DayTotals[] {
-  return listDatesEndingOn(lastDate, dayCount).map((date) => ({ date, kcal, proteinG: 150, carbG: 0, fatG: 0 }));
+  return listDatesEndingOn(lastDate, dayCount).map((date) => ({
+    date,
+    kcal,
+    proteinG: 150,
+    carbG: 0,
+    fatG: 0,
+  }));
 }
 
 /** A diary with a goal of 150 g whose last value is today's protein. `null` is a day not logged. */
-export function buildDiaryDays(startDate: CalendarDate, dailyProteinG: (number | null)[]): DiaryDays {
+export function buildDiaryDays(
+  startDate: CalendarDate,
+  dailyProteinG: (number | null)[],
+): DiaryDays {
   const days = dailyProteinG.flatMap((proteinG, index) => {
     if (proteinG === null) return [];
-    const totals = { date: addCalendarDays(startDate, index), proteinG, kcal: 0, carbG: 0, fatG: 0 };
+    const totals = {
+      date: addCalendarDays(startDate, index),
+      proteinG,
+      kcal: 0,
+      carbG: 0,
+      fatG: 0,
+    };
     return summarizeDay(totals, [buildGoal(startDate)]);
   });
-  return { days, diaryDates: { from: startDate, to: addCalendarDays(startDate, dailyProteinG.length - 1) } };
+  return {
+    days,
+    diaryDates: { from: startDate, to: addCalendarDays(startDate, dailyProteinG.length - 1) },
+  };
 }
 
 type CutOptions = { days?: DayTotals[]; weighIns?: WeighIn[] };

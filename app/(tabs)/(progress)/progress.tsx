@@ -9,13 +9,23 @@ import { Button } from "@/components/ui/Button";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { useDiary } from "@/hooks/contexts";
 import { openWeighIn } from "@/hooks/progress/navigation";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 
 export default function ProgressScreen() {
   const { tier } = useDiary();
+  const isNarrow = useIsNarrowScreen();
   return (
     <TabScreen
       title="Progress"
-      actions={<Button variant="tinted" icon="plus" title="Add weight" onPress={() => openWeighIn()} />}
+      actions={
+        <Button
+          isCompact={isNarrow}
+          variant="tinted"
+          icon="plus"
+          title="Add weight"
+          onPress={() => openWeighIn()}
+        />
+      }
     >
       <CardList>
         <WeightCard />

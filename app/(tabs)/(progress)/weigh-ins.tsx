@@ -10,7 +10,15 @@ export default function WeighInsScreen() {
     <TabScreen
       title="Weigh-ins"
       onBack={closeScreen}
-      actions={<IconButton isRound icon="plus" color="brand" label="Add weight" onPress={() => openWeighIn()} />}
+      actions={
+        <IconButton
+          isRound
+          icon="plus"
+          color="brand"
+          label="Add weight"
+          onPress={() => openWeighIn()}
+        />
+      }
     >
       <WeighInList />
     </TabScreen>

@@ -1,0 +1,89 @@
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+import { buildFallingWeighIns } from "@/test/support/progressData";
+import { addCalendarDays, toEpochDay } from "../calendarDate";
+import type { WeighIn } from "../weighIn";
+import { projectTargetDate } from "./projection";
+import { buildWeightAxis } from "./weightAxis";
+import { buildWeightSeries } from "./weightSeries";
+import { calculateWeightTrend } from "./weightTrend";
+
+const TODAY = "2027-01-08";
+const FALLING_WEIGH_INS = buildFallingWeighIns(TODAY);
+
+function buildMonthSeries(weighIns: WeighIn[], targetKg: number) {
+  const trend = calculateWeightTrend(weighIns, TODAY)!;
+  const projection = projectTargetDate(trend, targetKg, TODAY);
+  const dates = { from: addCalendarDays(TODAY, -30), to: TODAY };
+  return buildWeightSeries({ weighIns, trend, dates, targetKg, projection });
+}
+
+describe("buildWeightSeries", () => {
+  it("draws the range's weigh-ins on a trend from all history", () => {
+    const { weighIns, firstTrendPoint } = buildMonthSeries(FALLING_WEIGH_INS, 84);
+    expect(weighIns).toHaveLength(31);
+    expect(firstTrendPoint.kg - weighIns[0]!.kg).toBeCloseTo(0.45);
+  });
+
+  it("ends a near projection at the target", () => {
+    expect(buildMonthSeries(FALLING_WEIGH_INS, 84).projectionEnd).toEqual({
+      epochDay: toEpochDay(TODAY) + 10,
+      kg: 84,
+      isClipped: false,
+    });
+  });
+
+  it("clips a far projection along its slope", () => {
+    expect(buildMonthSeries(FALLING_WEIGH_INS, 60).projectionEnd).toEqual({
+      epochDay: toEpochDay(TODAY) + 22,
+      kg: expect.closeTo(83.4),
+      isClipped: true,
+    });
+  });
+
+  it("gives a single weigh-in a week of axis", () => {
+    expect(buildMonthSeries([{ date: TODAY, kg: 80 }], 75).firstDay).toBe(toEpochDay("2027-01-01"));
+  });
+});
+
+describe("buildWeightAxis", () => {
+  it("includes a near target", () => {
+    expect(buildWeightAxis(buildMonthSeries(FALLING_WEIGH_INS, 80), "metric").minKg).toBeLessThan(
+      80,
+    );
+  });
+
+  it("leaves out a target that would flatten the history", () => {
+    expect(
+      buildWeightAxis(buildMonthSeries(FALLING_WEIGH_INS, 60), "metric").minKg,
+    ).toBeGreaterThan(82);
+  });
+
+  it("puts ticks at round pounds", () => {
+    const { ticks } = buildWeightAxis(buildMonthSeries(FALLING_WEIGH_INS, 80), "imperial");
+    expect(ticks.map(({ label }) => label)).toEqual(["180", "185", "190"]);
+  });
+
+  it("contains every weigh-in and has 2 to 6 distinct ticks", () => {
+    const weightKg = fc.integer({ min: 300, max: 3000 }).map((tenths) => tenths / 10);
+    const weightsKg = fc.array(weightKg, { minLength: 1, maxLength: 5 });
+    const property = fc.property(
+      weightsKg,
+      weightKg,
+      fc.constantFrom("metric", "imperial"),
+      (values, targetKg, units) => {
+        const weighIns = values.map((kg, index) => ({
+          date: addCalendarDays(TODAY, index - 4),
+          kg,
+        }));
+        const { minKg, maxKg, ticks } = buildWeightAxis(
+          buildMonthSeries(weighIns, targetKg),
+          units,
+        );
+        expect(values.filter((kg) => kg <= minKg || kg >= maxKg)).toEqual([]);
+        expect([2, 3, 4, 5, 6]).toContain(new Set(ticks.map(({ label }) => label)).size);
+      },
+    );
+    fc.assert(property, { seed: 1, numRuns: 300 });
+  });
+});
