@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { addCalendarDays } from "@/domain/calendarDate";
 import { getWeekStart } from "@/domain/week";
 import { expectProtein, findButton, openSettings, waitUntilSynced } from "../support/appActions";
+import { findPaywall } from "../support/billingActions";
 import { buildCutRecords, buildIntakeDays } from "../support/progressData";
 import { getDateDaysAgo } from "../support/seededAccount";
 import { expect, test } from "./fixtures";
@@ -57,5 +58,5 @@ test("adaptive goals do not run on the free tier", async ({ page, signInToNewAcc
   await waitUntilSynced(page);
   await expectProtein(page, 0, 150);
   await openSettings(page, /^Adaptive goals/);
-  await expect(page).toHaveURL(/paywall/);
+  await expect(findPaywall(page)).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { openSettings, quickAdd, waitUntilSynced } from "../support/appActions";
+import { findPaywall } from "../support/billingActions";
 import {
   buildFood,
   buildQuickEntry,
@@ -48,5 +49,5 @@ test.describe(() => {
 test("export leads to the Paywall on the free tier", async ({ page, signInToNewAccount }) => {
   await signInToNewAccount();
   await openSettings(page, /^Export CSV/);
-  await expect(page).toHaveURL(/paywall/);
+  await expect(findPaywall(page)).toBeVisible();
 });

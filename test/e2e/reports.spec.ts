@@ -1,6 +1,7 @@
 import { addCalendarDays } from "@/domain/calendarDate";
 import { getWeekStart } from "@/domain/week";
 import { findButton, findSegment, openTab, quickAdd } from "../support/appActions";
+import { findPaywall } from "../support/billingActions";
 import { buildCutRecords, buildDiaryDays } from "../support/progressData";
 import { getDateDaysAgo } from "../support/seededAccount";
 import { expect, test } from "./fixtures";
@@ -43,5 +44,5 @@ test("the free tier sees the current week's grade alone", async ({ page, signInT
   await expect(page.getByRole("img", { name: "Grade: A" })).toBeVisible();
   await expect(page.getByText(/Goal hit on|Average protein/)).toHaveCount(0);
   await findSegment(page, "Month").click();
-  await expect(page).toHaveURL(/paywall/);
+  await expect(findPaywall(page)).toBeVisible();
 });
