@@ -118,7 +118,7 @@ export function getCustomFoodValues(draft: FoodDraft): CustomFoodValues {
  * that the food stays the same. A typed value is kept: it was read off the label in that basis.
  */
 export function convertLabelValues(values: CustomFoodValues, draft: FoodDraft, basis: LabelBasis) {
-  const portionG = draft.portionG ?? parseTypedNumber(values.portionG, GRAMS_RANGE).value;
+  const portionG = parseTypedNumber(values.portionG, GRAMS_RANGE).value;
 
   function formatDraftValue(value: number | null, targetBasis: LabelBasis): string {
     if (value === null || targetBasis === draft.basis) return formatFieldValue(value);

@@ -1,0 +1,211 @@
+import type { Page } from "@playwright/test";
+import { PRODUCT_FIXTURES, UNKNOWN_BARCODE } from "@/dev/standIns/productFixtures";
+import {
+  expectProtein,
+  fillFields,
+  findButton,
+  findEntryRows,
+  findField,
+  findSegment,
+} from "../support/appActions";
+import { test, toggleDevSwitch, typeBarcode } from "./cameraFixtures";
+import { expect } from "./fixtures";
+
+const { skyr, proteinPudding, withoutProtein, doubtfulCalories } = PRODUCT_FIXTURES;
+
+const findPortionSheet = (page: Page) => page.getByRole("dialog", { name: "Portion" });
+
+test.beforeEach(({ signInToNewAccount }) => signInToNewAccount());
+
+test("acceptance 2: a scanned product opens Portion, and saving adds to the rings", async ({
+  page,
+  showBarcode,
+}) => {
+  await showBarcode(skyr.code);
+  await findButton(page, "Scan").click();
+  await expect(findPortionSheet(page)).toContainText(
+    "Per 100 g: 74 kcal · 10.4 g protein · 7.5 g carbs · 0.2 g fat",
+  );
+  await findField(page, "Amount (g)").fill("250");
+  await findButton(page, "Add to Lunch").click();
+
+  await expectProtein(page, 26);
+  await expect(findEntryRows(page)).toHaveText([/Vanilla skyr.*250 g · 185 kcal/]);
+});
+
+test("acceptance 3: an unknown barcode opens Custom Food prefilled", async ({
+  page,
+  showBarcode,
+}) => {
+  await showBarcode(UNKNOWN_BARCODE);
+  await findButton(page, "Scan").click();
+
+  await expect(page.getByText("Product not found — create it?")).toBeVisible();
+  await expect(findField(page, "Barcode")).toHaveValue(UNKNOWN_BARCODE);
+});
+
+for (const { symbology, digits, name } of [
+  { symbology: "ean8", digits: proteinPudding.code, name: "Chocolate protein pudding" },
+  { symbology: "upca", digits: "042000001007", name: "Strawberry protein shake" },
+  { symbology: "upce", digits: "04210007", name: "Strawberry protein shake" },
+] as const) {
+  test(`the camera reads ${symbology}`, async ({ page, showBarcode }) => {
+    await showBarcode(digits, symbology);
+    await findButton(page, "Scan").click();
+
+    await expect(findPortionSheet(page)).toContainText(name);
+  });
+}
+
+test("a food created from a scan continues to Portion for that meal", async ({
+  page,
+  showBarcode,
+}) => {
+  await showBarcode(UNKNOWN_BARCODE);
+  await findButton(page, "Add food to Breakfast").click();
+  await findSegment(page, "Scan").click();
+  await fillFields(page, { Name: "Quark", "Protein (g)": "12", "Default portion (g)": "250" });
+  await findButton(page, "Save food").click();
+  await findButton(page, "Add to Breakfast").click();
+
+  await expect(page.getByRole("img", { name: "Breakfast: 30 g protein" })).toBeVisible();
+});
+
+test("the camera is off under Portion, and a pack still in view does not reopen it", async ({
+  page,
+  showBarcode,
+}) => {
+  await showBarcode(skyr.code);
+  await findButton(page, "Scan").click();
+  await findPortionSheet(page).waitFor();
+  await expect(page.locator("video")).toHaveCount(0);
+  await findButton(page, "Close").click();
+  await page.waitForFunction(() => (document.querySelector("video")?.currentTime ?? 0) > 1.5);
+
+  await expect(findPortionSheet(page)).toBeHidden();
+});
+
+test("a rescan makes no duplicate", async ({ page, showBarcode }) => {
+  await showBarcode(skyr.code);
+  await findButton(page, "Scan").click();
+  await findButton(page, "Close").click();
+  await findButton(page, "Open the last scan again").click();
+  await findButton(page, "Close").click();
+  await findSegment(page, "Search").click();
+  await findField(page, "Search foods").fill("vanilla skyr");
+
+  await expect(findButton(page, /^Log Vanilla skyr, Fjordvik/)).toHaveCount(1);
+});
+
+test("a corrected product wins for its barcode", async ({ page, showBarcode }) => {
+  await showBarcode(skyr.code);
+  await findButton(page, "Scan").click();
+  await findButton(page, "Correct values").click();
+  await fillFields(page, { "Protein (g)": "12" });
+  await findButton(page, "Save food").click();
+  await findButton(page, "Add to Lunch").click();
+  await expectProtein(page, 18);
+  await findButton(page, "Scan").click();
+
+  await expect(findPortionSheet(page)).toContainText("Per 100 g: 74 kcal · 12 g protein");
+});
+
+test("without camera access, the barcode can be typed", async ({ page }) => {
+  await findButton(page, "Scan").click();
+  await expect(findButton(page, "Open settings")).toBeVisible();
+  await typeBarcode(page, "0 421000 7");
+
+  await expect(findPortionSheet(page)).toContainText("Strawberry protein shake");
+});
+
+test("a product without protein opens Custom Food with what is known", async ({ page }) => {
+  await findButton(page, "Scan").click();
+  await typeBarcode(page, withoutProtein.code);
+
+  await expect(findField(page, "Name")).toHaveValue("Cloudy lemonade");
+  await expect(findField(page, "Calories (kcal)")).toHaveValue("42");
+  await expect(findField(page, "Protein (g)")).toHaveValue("");
+});
+
+test("a doubtful value is marked", async ({ page }) => {
+  await findButton(page, "Scan").click();
+  await typeBarcode(page, doubtfulCalories.code);
+
+  await expect(page.getByText("Check this value")).toHaveCount(1);
+});
+
+test("a failed lookup can be tried again", async ({ page, showBarcode }) => {
+  await toggleDevSwitch(page, "Lookups fail");
+  await showBarcode(skyr.code);
+  await findButton(page, "Scan").click();
+  await expect(page.getByText("Lookup unavailable")).toBeVisible();
+  await toggleDevSwitch(page, "Lookups fail");
+  await findButton(page, "Try again").click();
+
+  await expect(findPortionSheet(page)).toContainText("Vanilla skyr");
+});
+
+test("a lookup slower than the timeout is unavailable", async ({ page }) => {
+  await toggleDevSwitch(page, "Lookups take 10 s");
+  await findButton(page, "Scan").click();
+  await typeBarcode(page, skyr.code);
+
+  await expect(page.getByText("Lookup unavailable")).toBeVisible();
+});
+
+test.describe("offline", () => {
+  test.use({ allowsNetworkErrors: true });
+
+  test("a new barcode leads to quick add", async ({ page, context }) => {
+    await context.setOffline(true);
+    await findButton(page, "Scan").click();
+    await typeBarcode(page, skyr.code);
+    await expect(page.getByText("Offline — try quick add")).toBeVisible();
+    await findButton(page, "Use quick add").click();
+
+    await expect(findField(page, "Protein (g)")).toBeFocused();
+  });
+
+  test("a product scanned before still opens", async ({ page, context, showBarcode }) => {
+    await showBarcode(skyr.code);
+    await findButton(page, "Scan").click();
+    await findButton(page, "Add to Lunch").click();
+    await context.setOffline(true);
+    await findButton(page, "Scan").click();
+
+    await expect(findPortionSheet(page)).toContainText("Vanilla skyr");
+  });
+});
+
+test.describe("product search", () => {
+  test.beforeEach(({ page }) => findButton(page, "Search").click());
+
+  test("runs on request, and logs the amount in the query", async ({ page }) => {
+    await findField(page, "Search foods").fill("ironleaf bar 120g");
+    await findButton(page, "Search products for “ironleaf bar”").click();
+    await findButton(page, /^Log Peanut & caramel protein bar, .*, 120 g$/).click();
+
+    await expect(page.getByText("110 g protein to go")).toBeVisible();
+  });
+
+  test("shows cached results for a repeated query", async ({ page }) => {
+    await findField(page, "Search foods").fill("ironleaf");
+    await findButton(page, /^Search products/).click();
+    await expect(findButton(page, /^Log .*Ironleaf/)).toHaveCount(2);
+    await findField(page, "Search foods").fill("fjordvik");
+    await expect(findButton(page, "Search products for “fjordvik”")).toBeVisible();
+    await findField(page, "Search foods").fill("Ironleaf");
+
+    await expect(findButton(page, /^Log .*Ironleaf/)).toHaveCount(2);
+  });
+
+  test("a food created from the query continues to Portion with its amount", async ({ page }) => {
+    await findField(page, "Search foods").fill("nana's stew 350g");
+    await findButton(page, "Create a custom food").click();
+    await fillFields(page, { "Protein (g)": "9" });
+    await findButton(page, "Save food").click();
+
+    await expect(findPortionSheet(page)).toContainText("Nana's stew");
+    await expect(findField(page, "Amount (g)")).toHaveValue("350");
+  });
+});
