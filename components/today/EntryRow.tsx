@@ -21,19 +21,18 @@ export const EntryRow = memo(function EntryRow({ entry, isFirst }: EntryRowProps
     entry.type === "weighed" ? formatPortionAmount(getEntryPortion(entry), units) : null;
   const detail = [amount, formatKcal(entry.kcal)].filter(Boolean).join(" · ");
   const protein = formatGrams(entry.proteinG);
+  const labelParts = [
+    `Edit ${entry.nameSnapshot}`,
+    detail,
+    SYNC_STATE_LABELS[entry.syncState],
+    `${protein} protein`,
+  ];
 
   return (
     <View className="bg-card">
       {!isFirst && <Divider className="mx-4" />}
       <SwipeableRow
-        label={[
-          `Edit ${entry.nameSnapshot}`,
-          detail,
-          `${protein} protein`,
-          SYNC_STATE_LABELS[entry.syncState],
-        ]
-          .filter(Boolean)
-          .join(", ")}
+        label={labelParts.filter(Boolean).join(", ")}
         onEdit={() => openEntry(entry.id)}
         onDelete={() =>
           deleteWithUndo({ kind: "entry", id: entry.id, data: entry }, entry.nameSnapshot)
@@ -45,11 +44,11 @@ export const EntryRow = memo(function EntryRow({ entry, isFirst }: EntryRowProps
             {detail}
           </AppText>
         </View>
-        <View className="items-end">
+        <View className="flex-col-reverse items-end">
+          <SyncMark syncState={entry.syncState} />
           <AppText variant="strong" isNumeric>
             {protein}
           </AppText>
-          <SyncMark syncState={entry.syncState} />
         </View>
       </SwipeableRow>
     </View>
