@@ -1,6 +1,8 @@
+import { ActivityIndicator } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { FormScreen } from "@/components/ui/FormScreen";
+import { colors } from "@/constants/theme";
 import { useSignOut } from "@/hooks/account/useSignOut";
 import { useSession } from "@/hooks/contexts";
 import { useSyncStatus } from "@/hooks/sync/useSyncStatus";
@@ -23,7 +25,9 @@ export default function FirstSyncScreen() {
           <Button variant="plain" title="Sign out" onPress={signOut} />
         </EmptyState>
       ) : (
-        <EmptyState icon="cloud-download-outline" message="Fetching your diary…" />
+        <EmptyState icon="cloud-download-outline" message="Fetching your diary…">
+          <ActivityIndicator aria-hidden color={colors.brand} />
+        </EmptyState>
       )}
     </FormScreen>
   );

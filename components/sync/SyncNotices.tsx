@@ -12,7 +12,7 @@ export function PullProgressNotice() {
   if (progress === null) return null;
   return (
     <Card>
-      <AppText variant="small">Fetching your history. You can log in the meantime.</AppText>
+      <AppText variant="small">Fetching your history. You can keep logging.</AppText>
       <LinearProgress label="Fetching your history" progress={progress} />
     </Card>
   );

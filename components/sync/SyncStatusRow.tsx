@@ -19,13 +19,13 @@ function useSyncHeadline(): Pick<ListRowProps, "icon" | "title" | "isDestructive
       isDestructive: true,
     };
   }
-  if (pendingCount > 0)
-    return {
-      icon: "cloud-upload-outline",
-      title: `${pluralize("change", pendingCount, true)} waiting to sync`,
-    };
-  if (!isOnline) return { icon: "cloud-off-outline", title: "Offline" };
-  if (isUnreachable) return { icon: "cloud-off-outline", title: "Can’t sync right now" };
+  const pendingText =
+    pendingCount > 0 && `${pluralize("change", pendingCount, true)} waiting to sync`;
+  if (!isOnline || isUnreachable) {
+    const cause = isOnline ? "Can’t sync right now" : "Offline";
+    return { icon: "cloud-off-outline", title: pendingText ? `${cause} · ${pendingText}` : cause };
+  }
+  if (pendingText) return { icon: "cloud-upload-outline", title: pendingText };
   if (isSyncing) return { icon: "cloud-sync-outline", title: "Syncing…" };
   return { icon: "cloud-check-outline", title: "Everything is synced" };
 }
