@@ -26,7 +26,7 @@ export function ReminderRows() {
       <SwitchRow
         icon="bell-outline"
         title="Protein reminder"
-        detail={`Only when you’re under ${REMINDER_THRESHOLD_PERCENT}% of your goal`}
+        detail={`Only if under ${REMINDER_THRESHOLD_PERCENT}% of your goal`}
         isOn={reminderOn}
         onChange={handleChange}
       />
