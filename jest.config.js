@@ -1,0 +1,47 @@
+/** Packages that ship ES modules or uncompiled source, which Metro compiles for a phone. */
+const COMPILED_PACKAGE_PREFIXES = [
+  "@expo",
+  "@formatjs",
+  "@gorhom",
+  "@react-native",
+  "@shopify/flash-list",
+  "expo",
+  "gifted-charts-core",
+  "nativewind",
+  "react-freeze",
+  "react-native",
+  "standard-navigation",
+  "uuid",
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/test/native"],
+    resolver: "<rootDir>/test/native/support/resolver.js",
+    setupFiles: [
+      "react-native-gesture-handler/jestSetup",
+      "<rootDir>/test/native/support/setUpNativeModules.ts",
+    ],
+    setupFilesAfterEnv: ["<rootDir>/test/native/support/setUpRuntime.ts"],
+    transform: {
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        {
+          caller: { name: "metro", bundler: "jest", platform },
+          plugins: [require.resolve("./test/native/support/requireContextPlugin")],
+        },
+      ],
+      "\\.css$": ["<rootDir>/test/native/support/cssTransformer.js", { platform }],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${COMPILED_PACKAGE_PREFIXES.join("|")})`],
+  };
+}
+
+/** @type {import("jest").Config} */
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  // With an empty cache, the first test compiles every route.
+  testTimeout: 300_000,
+};

@@ -1,0 +1,150 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { Platform, StyleSheet } from "react-native";
+import { fontFamilies } from "@/constants/theme";
+import { generateDemoDiary } from "@/dev/demoDiary";
+import type { Tier } from "@/domain/entitlement";
+import {
+  advanceTime,
+  launchApp,
+  pressButton,
+  selectSegment,
+  storeAccount,
+  storeSession,
+  TODAY,
+} from "./support/app";
+import { phone, PHONE_TIME_ZONE } from "./support/phone";
+
+const DIARY = generateDemoDiary({
+  endDate: TODAY,
+  dayCount: 45,
+  timeZone: PHONE_TIME_ZONE,
+  entriesPerDay: 6,
+  customFoodCount: 2,
+});
+
+async function openRoute(path: string, tier: Tier = "paid"): Promise<void> {
+  await storeAccount(DIARY, tier);
+  await launchApp();
+  act(() => router.navigate(path));
+  await advanceTime();
+}
+
+async function expectText(text: string | RegExp): Promise<void> {
+  expect(await screen.findAllByText(text)).not.toHaveLength(0);
+}
+
+describe("before the diary", () => {
+  test("a new install shows Welcome with the platform's sign-in", async () => {
+    await launchApp();
+    await expectText("Create account");
+    expect(screen.queryAllByText(/with Google/)).toHaveLength(Platform.OS === "android" ? 1 : 0);
+  });
+
+  test("class names resolve to native styles", async () => {
+    await launchApp();
+    const style = StyleSheet.flatten(screen.getByText("Create account").props.style);
+    expect(style).toMatchObject({
+      fontFamily: fontFamilies.semibold,
+      fontSize: 15,
+      lineHeight: 20,
+    });
+  });
+
+  test("a first sync without a connection offers a retry", async () => {
+    await storeSession();
+    await launchApp();
+    await expectText("Try again");
+  });
+
+  test("onboarding suggests goals", async () => {
+    await storeAccount([]);
+    await launchApp();
+    await selectSegment("Male");
+    const valuesByLabel = {
+      "Birth year": "1994",
+      "Height (cm)": "180",
+      "Current weight (kg)": "80",
+      "Target weight (kg)": "75",
+    };
+    for (const [label, value] of Object.entries(valuesByLabel)) {
+      fireEvent.changeText(screen.getByLabelText(label), value);
+    }
+    await pressButton("Continue");
+    await expectText(/medical advice/);
+  });
+});
+
+describe("routes", () => {
+  test.each<[string, Tier, string | RegExp]>([
+    ["/", "free", "Breakfast"],
+    ["/progress", "free", "Protein by meal"],
+    ["/progress", "paid", /kcal a day/],
+    ["/weigh-ins", "paid", "Weigh-ins"],
+    ["/reports", "free", "Full report card"],
+    ["/reports", "paid", /^Goal hit on/],
+    ["/foods", "free", "New food"],
+    ["/close-gap", "free", "Close the gap"],
+    ["/pick-day", "free", "January 2027"],
+    ["/copy-meal?meal=breakfast", "free", "Copy to"],
+    ["/weigh-in", "free", "Save"],
+    ["/custom-food", "free", "Save food"],
+    ["/saved-meal", "free", "Save meal"],
+    ["/paywall", "free", "About €2.00 a month"],
+    ["/paywall", "paid", "Everything is unlocked"],
+    ["/settings", "free", "At a glance"],
+    ["/settings/goals", "free", "Daily goals"],
+    ["/settings/profile", "free", "Birth year"],
+    ["/settings/password", "free", "Current password"],
+    ["/settings/sync", "free", "Sync now"],
+    ["/settings/about", "free", "Food data"],
+    ["/delete-account", "free", "Delete everything"],
+    ["/nowhere", "free", "Open Wheypoint"],
+  ])("%s renders on the %s tier", async (path, tier, expectedText) => {
+    await openRoute(path, tier);
+    await expectText(expectedText);
+  });
+});
+
+describe("flows", () => {
+  test("a search result opens Portion", async () => {
+    await openRoute("/add");
+    fireEvent.changeText(screen.getByLabelText("Search foods"), "crème fraîche");
+    await pressButton(/^Change amount of .*(cream|crème)/i);
+    await expectText(/^Per 100 g/);
+  });
+
+  test.each([
+    ["Scan", "Type the barcode"],
+    ["Meals", "Create a meal"],
+  ])("Add Food shows its %s tab", async (tab, expectedText) => {
+    await openRoute("/add");
+    await selectSegment(tab);
+    await expectText(expectedText);
+  });
+
+  test("an entry opens its editor", async () => {
+    await openRoute("/");
+    await pressButton(/^Edit /);
+    await expectText("Delete");
+  });
+
+  test("the meal editor opens its food and amount sheets", async () => {
+    await openRoute("/saved-meal");
+    await pressButton("Add food");
+    await pressButton(/^Change amount of/);
+    await expectText(/^Per 100 g/);
+  });
+
+  test.each(["Month", "Quarter"])("Reports shows the %s", async (period) => {
+    await openRoute("/reports");
+    await selectSegment(period);
+    await expectText(/^Goal hit on \d+ of [78] days/);
+  });
+
+  test("the export reaches the share sheet", async () => {
+    await openRoute("/settings");
+    await pressButton(/Export CSV/);
+    expect(phone.sharedFileUris).toEqual([expect.stringContaining(`wheypoint-${TODAY}.csv`)]);
+  });
+});

@@ -1,0 +1,97 @@
+import { act, render, screen, userEvent } from "@testing-library/react-native";
+import { randomUUID } from "node:crypto";
+import { AppRegistry, AppState, type AppStateStatus } from "react-native";
+import { z } from "zod";
+import { writeLocalValue } from "@/db/localValues";
+import { applyPullPage } from "@/db/pulledRecords";
+import { writeRecords } from "@/db/recordWrites";
+import { FREE_ENTITLEMENT, type Tier } from "@/domain/entitlement";
+import type { Profile } from "@/domain/profile";
+import type { RecordChange } from "@/domain/sync/record";
+import { createGoalChange, createProfileChange } from "@/domain/sync/recordChanges";
+import { secureSessionStorage } from "@/services/session/secureSessionStorage";
+import { buildGoal, buildProfile } from "../../support/records";
+import { openTestStore } from "../../support/sqlite";
+import { phone, PHONE_TIME_ZONE } from "./phone";
+
+export const TODAY = "2027-01-08";
+const NOON_MS = Date.parse(`${TODAY}T12:00+05:30`);
+const LIFETIME_ENTITLEMENT = { ...FREE_ENTITLEMENT, tier: "paid", tierSource: "lifetime" };
+
+const appStateListeners = new Set<(state: AppStateStatus) => void>();
+jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
+  appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+});
+
+/** Runs `index.tsx` and returns the component that it registers. */
+function loadProductionEntry() {
+  const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
+  jest.requireActual("@/index");
+  const [, getComponent] = registerComponent.mock.calls.find(([name]) => name === "main")!;
+  return getComponent();
+}
+
+const ProductionApp = loadProductionEntry();
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOON_MS });
+});
+
+/** A profile in the phone's time zone, and goals of 150 g and 2,400 kcal. */
+export function buildOnboardingRecords(profile: Partial<Profile> = {}): RecordChange[] {
+  return [
+    createProfileChange(buildProfile({ timezone: PHONE_TIME_ZONE, ...profile })),
+    createGoalChange(buildGoal(TODAY)),
+  ];
+}
+
+/** Leaves a session on the phone, as a sign-in does before the first sync. */
+export async function storeSession() {
+  const account = { id: randomUUID(), email: "lifter@example.com", hasPassword: true };
+  await secureSessionStorage.saveSession({ token: "stored-token", account });
+  return openTestStore({ driver: phone.sqlDriver, accountId: account.id });
+}
+
+export async function storeAccount(records: RecordChange[], tier: Tier = "free"): Promise<void> {
+  const store = await storeSession();
+  await applyPullPage(store, {
+    records: [],
+    cursor: "end",
+    hasMore: false,
+    progress: 1,
+    wasReset: false,
+  });
+  await writeRecords(store, records);
+  if (tier === "paid") {
+    const cachedEntitlement = { entitlement: LIFETIME_ENTITLEMENT, checkedAt: NOON_MS };
+    await writeLocalValue(store, { name: "entitlement", schema: z.unknown() }, cachedEntitlement);
+  }
+}
+
+/** Lets pending queries, effects and animations finish. */
+export async function advanceTime(durationMs = 500): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function launchApp(): Promise<void> {
+  render(<ProductionApp />);
+  await screen.findAllByRole("button");
+  await advanceTime();
+}
+
+export async function returnToForeground(): Promise<void> {
+  for (const state of ["background", "active"] as const) {
+    act(() => [...appStateListeners].forEach((listener) => listener(state)));
+  }
+  await advanceTime();
+}
+
+async function pressFirstMatch(role: string, name: string | RegExp): Promise<void> {
+  const [control] = await screen.findAllByRole(role, { name });
+  await userEvent.press(control!);
+  await advanceTime();
+}
+
+export const pressButton = (name: string | RegExp) => pressFirstMatch("button", name);
+export const selectSegment = (name: string) => pressFirstMatch("radio", name);

@@ -1,0 +1,63 @@
+import { randomUUID } from "node:crypto";
+import { NativeModule } from "expo-modules-core";
+import { URL_SCHEME } from "@/domain/glance/links";
+import { notificationModules } from "./notificationModules";
+import { phone, PHONE_TIME_ZONE } from "./phone";
+import { sqliteModule } from "./sqliteModule";
+
+const GRANTED = { status: "granted", granted: true, canAskAgain: true };
+
+const MODULE_MEMBERS = {
+  ...notificationModules,
+  ExpoSQLite: sqliteModule,
+  ExponentConstants: {
+    executionEnvironment: "bare",
+    manifest: {
+      scheme: URL_SCHEME,
+      version: "1.0.0",
+      extra: {
+        apiUrl: "https://api.wheypoint.invalid",
+        contactEmail: "contact@wheypoint.invalid",
+        googleWebClientId: "client-id",
+      },
+    },
+  },
+  ExpoCamera: {
+    getCameraPermissionsAsync: async () => GRANTED,
+    requestCameraPermissionsAsync: async () => GRANTED,
+  },
+  ExpoCrypto: { randomUUID },
+  ExpoLinking: { getLinkingURL: () => phone.launchUrl },
+  ExpoLocalization: {
+    getCalendars: () => [{ timeZone: PHONE_TIME_ZONE }],
+    getLocales: () => [{ languageTag: "en-IN", languageCode: "en", measurementSystem: "metric" }],
+  },
+  ExpoNetwork: { getNetworkStateAsync: async () => ({ isConnected: true }) },
+  ExpoSecureStore: {
+    getValueWithKeyAsync: async (key: string) => phone.keychain.get(key) ?? null,
+    setValueWithKeyAsync: async (value: string, key: string) => phone.keychain.set(key, value),
+    deleteValueWithKeyAsync: async (key: string) => phone.keychain.delete(key),
+  },
+  ExpoSharing: { shareAsync: async (uri: string) => phone.sharedFileUris.push(uri) },
+  Glance: {
+    updateWidgets: async (json: string) => void (phone.widgetSnapshot = JSON.parse(json)),
+    clearWidgets: async () => void (phone.widgetSnapshot = null),
+    showLiveActivity: async (json: string) => void (phone.liveActivitySnapshot = JSON.parse(json)),
+    endLiveActivity: async () => void (phone.liveActivitySnapshot = null),
+    isLiveActivityAllowed: async () =>
+      process.env.EXPO_OS === "ios" || phone.notificationStatus === "granted",
+  },
+  StoreBilling: {
+    getProducts: async (productIds: string[]) =>
+      productIds.map((id) => ({ id, displayPrice: "€24.00", price: 24, currencyCode: "EUR" })),
+    getPurchases: async () => [],
+  },
+};
+
+/** The native modules that read or change `phone`. jest-expo's inert mocks cover the others. */
+export const nativeModules = Object.fromEntries(
+  Object.entries(MODULE_MEMBERS).map(([name, members]) => [
+    name,
+    Object.assign(new NativeModule(), { __expo_module_name__: name }, members),
+  ]),
+);
