@@ -67,7 +67,7 @@ export function RecordList<Item extends NamedItem & { id: string }>(props: Recor
             <CardHeader icon={icon} title={listTitle}>
               <Pill
                 text={
-                  tier === "free" ? `${countText} of ${FREE_RECORD_LIMITS[kind]} free` : countText
+                  tier === "free" ? `${countText} of ${FREE_RECORD_LIMITS[kind]} used` : countText
                 }
               />
             </CardHeader>

@@ -1,10 +1,9 @@
 import { View } from "react-native";
 import type { Portion } from "@/domain/food";
 import { calculateNutrients, formatGrams, formatKcal, type Nutrients } from "@/domain/nutrients";
-import { formatPortionAmount } from "@/domain/portionLabel";
 import { sumPortions } from "@/domain/portionTotals";
 import type { SavedMeal } from "@/domain/savedMeal";
-import type { UnitSystem } from "@/domain/units";
+import { formatFoodWeight, type UnitSystem } from "@/domain/units";
 import { NutrientLine } from "../logging/NutrientLine";
 import { AppText } from "../ui/AppText";
 
@@ -15,12 +14,11 @@ export type RowSummaryProps = {
   detail: string | null;
 };
 
-export function summarizePortion(portion: Portion, units: UnitSystem): RowSummaryProps {
-  const { food, grams } = portion;
+export function summarizePortion({ food, grams }: Portion, units: UnitSystem): RowSummaryProps {
   return {
     name: food.name,
     nutrients: calculateNutrients(food, grams),
-    amount: formatPortionAmount(portion, units),
+    amount: formatFoodWeight(grams, units),
     detail: food.brand,
   };
 }

@@ -11,17 +11,18 @@ type ProductFooterProps = { food: Food; slot: DiarySlot };
 
 /** Ends the Portion sheet of a product. */
 export function ProductFooter({ food, slot }: ProductFooterProps) {
-  const returnsToToday = usePortionDraftStore((state) => state.draft?.returnsToToday);
+  const draft = usePortionDraftStore((state) => state.draft);
 
   function showCorrectedFood(correctedFood: Food) {
-    const portion = { food: correctedFood, grams: correctedFood.defaultPortionG };
-    setPortionDraft({ portion, slot, returnsToToday });
+    const hasOwnAmount = draft && draft.portion.grams !== food.defaultPortionG;
+    const grams = hasOwnAmount ? draft.portion.grams : correctedFood.defaultPortionG;
+    setPortionDraft({ ...draft, portion: { food: correctedFood, grams }, slot });
   }
 
   function correctProduct() {
     openPrefilledFood({
       draft: createFoodDraft(food),
-      notice: "Your version is saved in My foods and used for this barcode from now on.",
+      notice: "Fix what’s wrong, and this barcode will open your version from now on.",
       onSaved: showCorrectedFood,
     });
   }

@@ -18,6 +18,6 @@ export function describeLookupFailure(error: unknown, isOnline: boolean): Failur
     detail:
       error instanceof RateLimitError
         ? "That was a lot of lookups at once. Try again in a minute."
-        : "Open Food Facts didn’t answer.",
+        : "Open Food Facts couldn’t be reached.",
   };
 }

@@ -1,13 +1,17 @@
 import { CameraView, type BarcodeSettings } from "expo-camera";
 import { useState } from "react";
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors } from "@/constants/theme";
 import { AppText } from "../ui/AppText";
 import { CONTINUOUS_CORNERS } from "../ui/Card";
 import { IconButton } from "../ui/IconButton";
 
 const SCANNER_SETTINGS: BarcodeSettings = { barcodeTypes: ["ean8", "ean13", "upc_a", "upc_e"] };
-const SHARE_OF_WINDOW_HEIGHT = 0.46;
+
+/** The sheet's header and tabs above the viewfinder, and two buttons below it. */
+const SURROUNDING_HEIGHT = 290;
+const MIN_HEIGHT = 220;
 
 const FRAME_CORNER_CLASSES = [
   "left-0 top-0 rounded-tl-control border-l-4 border-t-4",
@@ -26,7 +30,9 @@ type ViewfinderProps = {
 
 export function Viewfinder({ isCameraOn, isLookingUp, onDecode, onCameraError }: ViewfinderProps) {
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const height = useWindowDimensions().height * SHARE_OF_WINDOW_HEIGHT;
+  const insets = useSafeAreaInsets();
+  const safeHeight = useSafeAreaFrame().height - insets.top - insets.bottom;
+  const height = Math.max(MIN_HEIGHT, safeHeight - SURROUNDING_HEIGHT);
 
   return (
     <View
@@ -43,7 +49,7 @@ export function Viewfinder({ isCameraOn, isLookingUp, onDecode, onCameraError }:
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View className="h-[44%] w-4/5">
+      <View className="aspect-video w-4/5">
         {FRAME_CORNER_CLASSES.map((cornerClasses) => (
           <View key={cornerClasses} className={`absolute h-8 w-8 border-brand ${cornerClasses}`} />
         ))}

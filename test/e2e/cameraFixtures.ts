@@ -1,10 +1,8 @@
-import { rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import type { Page } from "@playwright/test";
 import { findButton, findField } from "../support/appActions";
 import {
   createCameraLaunchOptions,
+  createVideoPath,
   writeBarcodeVideo,
   type Symbology,
 } from "../support/barcodeVideo";
@@ -18,10 +16,9 @@ type CameraFixtures = {
 export const test = base.extend<CameraFixtures, { videoPath: string }>({
   videoPath: [
     async ({}, provide) => {
-      const videoPath = path.join(tmpdir(), `wheypoint-camera-${process.pid}.y4m`);
+      const videoPath = createVideoPath();
       writeBarcodeVideo(videoPath, null);
       await provide(videoPath);
-      rmSync(videoPath);
     },
     { scope: "worker" },
   ],

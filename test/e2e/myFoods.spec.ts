@@ -6,7 +6,8 @@ import {
   openTab,
   swipeRow,
 } from "../support/appActions";
-import { createNumberedFoodChanges } from "../support/myFoodsRecords";
+import { buyPlan, findPaywall } from "../support/billingActions";
+import { createNumberedFoodChanges, createSavedMealChange } from "../support/myFoodsRecords";
 import { buildFood, createFoodChange } from "../support/records";
 import { expect, test } from "./fixtures";
 
@@ -28,7 +29,7 @@ test.describe("with one food", () => {
       "Portion name": "bar",
     });
     await findButton(page, "Save food").click();
-    await findButton(page, /^Edit Crunch bar, 20.5 g protein, 214 kcal, 1 bar, 60 g/).click();
+    await findButton(page, /^Edit Crunch bar, 20.5 g protein, 214 kcal, 60 g/).click();
 
     await expect(findField(page, "Protein (g)")).toHaveValue("20.5");
   });
@@ -46,7 +47,7 @@ test.describe("with one food", () => {
     await expect(findButton(page, "Create a food")).toBeVisible();
     await findButton(page, "Undo").click();
 
-    await expect(page.getByText("1 of 10 free")).toBeVisible();
+    await expect(page.getByText("1 of 10 used")).toBeVisible();
   });
 
   test("two foods cannot share a barcode", async ({ page }) => {
@@ -95,8 +96,45 @@ test.describe("with 500 foods", () => {
 
 test.describe("at the free limit", () => {
   test.beforeEach(async ({ page, signInToNewAccount }) => {
-    await signInToNewAccount({ records: createNumberedFoodChanges(10) });
+    const savedMeals = Array.from({ length: 5 }, (_, index) =>
+      createSavedMealChange(`Meal ${index + 1}`, [{ food: buildFood(), grams: 100 }]),
+    );
+    await signInToNewAccount({ records: [...createNumberedFoodChanges(10), ...savedMeals] });
     await openTab(page, "My foods");
+  });
+
+  test("acceptance 7: an 11th custom food opens the Paywall", async ({ page }) => {
+    await findButton(page, "New food").click();
+    await fillFields(page, { Name: "Almond quark", "Protein (g)": "11" });
+    await findButton(page, "Save food").click();
+    await expect(findPaywall(page)).toBeVisible();
+    await page.goto("/foods");
+
+    await expect(page.getByText("10 of 10 used")).toBeVisible();
+  });
+
+  test("a purchase returns to the food's draft, which then saves", async ({ page }) => {
+    await findButton(page, "New food").click();
+    await fillFields(page, { Name: "Almond quark", "Protein (g)": "11" });
+    await findButton(page, "Save food").click();
+    await buyPlan(page);
+    await findButton(page, "Save food").click();
+
+    await expect(findButton(page, /^Edit Almond quark, 11 g protein/)).toBeVisible();
+  });
+
+  test("a purchase returns to the 6th meal's draft, which then saves", async ({ page }) => {
+    await findSegment(page, "Meals").click();
+    await findButton(page, "New meal").click();
+    await fillFields(page, { Name: "Brunch" });
+    await findButton(page, "Add food").click();
+    await findButton(page, /^Add Food 3,/).click();
+    await findButton(page, "Done").click();
+    await findButton(page, "Save meal").click();
+    await buyPlan(page);
+    await findButton(page, "Save meal").click();
+
+    await expect(findButton(page, /^Edit Brunch, Food 3,/)).toBeVisible();
   });
 
   test("existing foods can still be edited", async ({ page }) => {

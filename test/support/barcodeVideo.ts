@@ -1,4 +1,6 @@
-import { renameSync, writeFileSync } from "node:fs";
+import { renameSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
 import type { LaunchOptions } from "@playwright/test";
 import bwip from "bwip-js/node";
 import { LAUNCH_OPTIONS } from "./browserOptions";
@@ -12,6 +14,13 @@ const BAR_HEIGHT = 140;
 const BAR_LUMA = 16;
 const BACKGROUND_LUMA = 190;
 const NEUTRAL_CHROMA = 128;
+
+/** A temporary path for this process's video. The file is deleted on exit. */
+export function createVideoPath(): string {
+  const videoPath = path.join(tmpdir(), `wheypoint-camera-${process.pid}.y4m`);
+  process.once("exit", () => rmSync(videoPath, { force: true }));
+  return videoPath;
+}
 
 /** Launch options under which Chromium's camera plays the video at `videoPath`. */
 export function createCameraLaunchOptions(videoPath: string): LaunchOptions {
