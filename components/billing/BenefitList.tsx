@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { AppText } from "../ui/AppText";
 import { Icon, type IconName } from "../ui/Icon";
 
@@ -12,13 +13,18 @@ const BENEFITS: { icon: IconName; name: string; detail: string }[] = [
 ];
 
 export function BenefitList() {
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View role="list" className="gap-2 px-1">
       {BENEFITS.map(({ icon, name, detail }) => (
         <View key={name} role="listitem" className="flex-row gap-2.5">
           <Icon name={icon} />
-          <AppText color="subtle" className="flex-1">
-            <AppText variant="strong">{name}</AppText> {detail}
+          <AppText
+            variant={isNarrowScreen ? "small" : "normal"}
+            color="subtle"
+            className="flex-1 self-center"
+          >
+            <AppText variant={isNarrowScreen ? "smallStrong" : "strong"}>{name}</AppText> {detail}
           </AppText>
         </View>
       ))}

@@ -5,7 +5,6 @@ import { AppText } from "@/components/ui/AppText";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { SwitchRow } from "@/components/ui/SwitchRow";
 import { devHttpClient } from "../devApi";
 import { browserSessionStorage } from "../standIns/browserSessionStorage";
 import {
@@ -22,6 +21,12 @@ const OUTCOME_SEGMENTS = [
   { value: "pending", label: "Pending" },
 ] as const;
 
+const STATE_SEGMENTS = [
+  { value: "up", label: "Up" },
+  { value: "slow", label: "Slow" },
+  { value: "down", label: "Down" },
+] as const;
+
 function useBillingFlag<Name extends Exclude<keyof BillingFlags, "receipt">>(name: Name) {
   return useSyncExternalStore(subscribeToBillingFlags, () => readBillingFlags()[name]);
 }
@@ -36,7 +41,7 @@ async function lapsePlan(): Promise<void> {
 
 export function BillingControls() {
   const nextOutcome = useBillingFlag("nextOutcome");
-  const isStoreDown = useBillingFlag("isStoreDown");
+  const storeState = useBillingFlag("storeState");
   const isPending = useBillingFlag("isPending");
 
   return (
@@ -49,12 +54,14 @@ export function BillingControls() {
           value={nextOutcome}
           onChange={(outcome) => updateBillingFlags({ nextOutcome: outcome })}
         />
+        <AppText>Store connection</AppText>
+        <SegmentedControl
+          label="Store connection"
+          segments={STATE_SEGMENTS}
+          value={storeState}
+          onChange={(state) => updateBillingFlags({ storeState: state })}
+        />
       </View>
-      <SwitchRow
-        title="Store is down"
-        isOn={isStoreDown}
-        onChange={(isOn) => updateBillingFlags({ isStoreDown: isOn })}
-      />
       {isPending && (
         <ListRow
           title="Approve the pending purchase"

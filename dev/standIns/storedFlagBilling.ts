@@ -5,11 +5,12 @@ import type { Billing, StorePurchase } from "@/services/billing/billing";
 
 export const BILLING_STORAGE_KEY = "wheypoint.billing";
 
+const SLOW_DELAY_MS = 5000;
 const PRICES: Record<Plan, number> = { monthly: 4.99, yearly: 29.99, lifetime: 79.99 };
 
 const billingFlagsSchema = z.object({
   nextOutcome: z.enum(["purchased", "cancelled", "failed", "pending"]).default("purchased"),
-  isStoreDown: z.boolean().default(false),
+  storeState: z.enum(["up", "slow", "down"]).default("up"),
   /** The purchase that this browser's store account owns. Only the dev server accepts it. */
   receipt: receiptSchema.nullable().default(null),
   isPending: z.boolean().default(false),
@@ -42,11 +43,18 @@ function listPurchases(): StorePurchase[] {
   return receipt && !isPending && !needsRestore ? [{ receipt, finish: async () => undefined }] : [];
 }
 
+/** Resolves to whether the store answers. */
+async function connectToStore(): Promise<boolean> {
+  const { storeState } = readBillingFlags();
+  if (storeState === "slow") await new Promise((resolve) => setTimeout(resolve, SLOW_DELAY_MS));
+  return storeState !== "down";
+}
+
 export function createStoredFlagBilling(): Billing {
   return {
     storeName: "app store",
     async products() {
-      if (readBillingFlags().isStoreDown) throw new Error("isStoreDown is set");
+      if (!(await connectToStore())) throw new Error('storeState is "down"');
       return PLANS.map((plan) => ({
         id: PRODUCT_IDS[plan],
         displayPrice: `€${PRICES[plan]}`,
@@ -55,15 +63,15 @@ export function createStoredFlagBilling(): Billing {
       }));
     },
     async purchase(productId, accountId) {
-      const { nextOutcome, isStoreDown } = readBillingFlags();
-      const type = isStoreDown ? "failed" : nextOutcome;
+      const type = (await connectToStore()) ? readBillingFlags().nextOutcome : "failed";
       if (type === "cancelled" || type === "failed") return { type };
       const receipt = createDevReceipt(productId, accountId);
       updateBillingFlags({ receipt, isPending: type === "pending", needsRestore: false });
       return { type, purchases: listPurchases() };
     },
     async restore() {
-      if (readBillingFlags().isStoreDown) return { type: "failed" };
+      if (!(await connectToStore())) return { type: "failed" };
+      if (readBillingFlags().nextOutcome === "cancelled") return { type: "cancelled" };
       updateBillingFlags({ needsRestore: false });
       return { type: "restored", purchases: listPurchases() };
     },
