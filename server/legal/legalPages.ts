@@ -22,7 +22,7 @@ export const LEGAL_PAGES: LegalPage[] = [
       ],
       [
         "Who else is involved",
-        "Our hosting and email providers process data on our behalf. When you scan or search for a packaged product, your phone sends the barcode or search words straight to Open Food Facts, which also sees your network address. Apple or Google handle payments, and we never see your card.",
+        "Our hosting and email providers process data on our behalf. When you scan or search for a packaged product, your phone sends the barcode or search words straight to Open Food Facts, which also sees your network address. Apple or Google handle payments, and get a random identifier of your account with each purchase. We never see your card.",
       ],
       [
         "How long we keep it",
