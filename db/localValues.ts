@@ -4,6 +4,7 @@ import type { AccountStore } from "./accountStore";
 /** A value that belongs to one account on one device, and is not synced. */
 export type LocalValueKey<Value> = { name: string; schema: z.ZodType<Value> };
 
+/** `null` if the value was never set, or if an earlier release stored one that fails `key.schema`. */
 export async function readLocalValue<Value>(
   store: AccountStore,
   key: LocalValueKey<Value>,
@@ -12,7 +13,7 @@ export async function readLocalValue<Value>(
     "SELECT value FROM local_values WHERE account_key = ? AND name = ?",
     [store.accountKey, key.name],
   );
-  return row ? key.schema.parse(JSON.parse(row.value)) : null;
+  return row ? (key.schema.safeParse(JSON.parse(row.value)).data ?? null) : null;
 }
 
 export async function writeLocalValue<Value>(

@@ -2,8 +2,10 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { expect, it, onTestFinished, vi } from "vitest";
+import { z } from "zod";
 import { clearAccountStore } from "@/db/accountCleanup";
 import { listDayTotals } from "@/db/dayTotals";
+import { readLocalValue, writeLocalValue } from "@/db/localValues";
 import { writeRecords } from "@/db/recordWrites";
 import { SUPPORTED_DATES } from "@/domain/calendarDate";
 import { buildQuickEntry, createEntryChange } from "../support/records";
@@ -66,6 +68,12 @@ it("reports both dates of an entry that moves", async () => {
   store.subscribeToChanges(listener);
   await writeRecords(store, [createEntryChange(buildQuickEntry("2026-12-30"), id)]);
   expect(listener.mock.calls).toMatchObject([[{ dates: { from: "2026-12-30", to: DIARY_DATE } }]]);
+});
+
+it("reads a local value that fails its schema as null", async () => {
+  const store = await openTestStore();
+  await writeLocalValue(store, { name: "setting", schema: z.string() }, "on");
+  expect(await readLocalValue(store, { name: "setting", schema: z.boolean() })).toBeNull();
 });
 
 it("refuses a write to a cleared account", async () => {
