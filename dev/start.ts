@@ -32,7 +32,8 @@ async function main(): Promise<void> {
   }
   console.log("Press Ctrl-C to stop.\n");
 
-  const expo = spawnExpo(["start", "dev", "--web", "--localhost", "--port", String(appPort)], {
+  const expo = spawnExpo(["start", "--web", "--localhost", "--port", String(appPort)], {
+    cwd: __dirname,
     stdio: ["ignore", "inherit", "inherit"],
     env: {
       BROWSER: "none",

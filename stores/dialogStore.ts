@@ -1,6 +1,6 @@
 import { create } from "zustand";
 
-type Confirmation = {
+export type Confirmation = {
   title: string;
   message: string;
   confirmLabel: string;

@@ -1,7 +1,7 @@
-import { useEffect, useState } from "react";
-import { BackHandler, Platform } from "react-native";
+import { useState } from "react";
 import { ESTIMATE_DISCLAIMER } from "@/domain/disclaimer";
 import type { GoalValues } from "@/domain/goal";
+import { useBackButton } from "@/hooks/useBackButton";
 import { useSubmit } from "@/hooks/useSubmit";
 import { LegalLinks } from "../account/LegalLinks";
 import { AppText } from "../ui/AppText";
@@ -24,14 +24,7 @@ export function OnboardingGoalsStep({ suggestedGoal, onBack, onFinish }: Onboard
   const submitGoal = useSubmit(form, (goal) => hasConsented && onFinish(goal));
   const isConsentMissing = form.formState.isSubmitted && !hasConsented;
 
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  useBackButton(onBack);
 
   const footer = (
     <>

@@ -4,8 +4,9 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboa
 import { SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { AppText } from "./AppText";
+import { ConfirmationDialog } from "./ConfirmationDialog";
 import { IconButton } from "./IconButton";
-import { Overlays } from "./Overlays";
+import { BottomToasts } from "./ToastList";
 
 const EXIT_BUTTONS = {
   back: { icon: "chevron-left", label: "Back" },
@@ -50,7 +51,7 @@ export function FormScreen({ title, exit, onExit, footer, children }: FormScreen
         >
           <View className="gap-4 px-4 pb-6 pt-2">{children}</View>
         </KeyboardAwareScrollView>
-        <Overlays />
+        <BottomToasts />
       </View>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
@@ -62,6 +63,7 @@ export function FormScreen({ title, exit, onExit, footer, children }: FormScreen
           </View>
         </KeyboardStickyView>
       )}
+      <ConfirmationDialog />
     </SafeAreaView>
   );
 }

@@ -1,5 +1,4 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -33,7 +32,6 @@ type SheetProps = {
 export function Sheet({ label, isFullHeight, hasUnsavedChanges, children }: SheetProps) {
   const closeScreen = useCloseScreen();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
 
   return (
     <GestureHandlerRootView role="dialog" aria-modal aria-label={label}>
@@ -60,18 +58,18 @@ export function Sheet({ label, isFullHeight, hasUnsavedChanges, children }: Shee
       >
         <IsInSheetContext value>{children}</IsInSheetContext>
       </BottomSheet>
-      {isFocused && isFullHeight && (
+      {isFullHeight && (
         <KeyboardStickyView offset={{ closed: -insets.bottom }} style={styles.bottomToasts}>
           <ToastList />
         </KeyboardStickyView>
       )}
       {/* A fitted sheet has no room for a toast, but a failed save must still show. */}
-      {isFocused && !isFullHeight && (
+      {!isFullHeight && (
         <View className="absolute inset-x-0 mt-2" style={{ top: insets.top }}>
           <ToastList showsErrorsOnly />
         </View>
       )}
-      {isFocused && <ConfirmationDialog />}
+      <ConfirmationDialog />
     </GestureHandlerRootView>
   );
 }

@@ -2,8 +2,9 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { AppText } from "./AppText";
+import { ConfirmationDialog } from "./ConfirmationDialog";
 import { IconButton } from "./IconButton";
-import { Overlays } from "./Overlays";
+import { BottomToasts } from "./ToastList";
 
 type TabScreenProps = {
   title: string;
@@ -34,7 +35,8 @@ export function TabScreen({ title, actions, onBack, children }: TabScreenProps) 
         {actions}
       </View>
       <View className="flex-1">{children}</View>
-      <Overlays />
+      <BottomToasts />
+      <ConfirmationDialog />
     </SafeAreaView>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { View } from "react-native";
 import { dismissToast, useToastStore, type Toast } from "@/stores/toastStore";
 import { AppText } from "./AppText";
@@ -17,8 +18,10 @@ function undoToast(toast: Toast) {
 
 type ToastListProps = { showsErrorsOnly?: boolean };
 
+/** The focused screen draws the toasts, because a native modal covers anything drawn at the root. */
 export function ToastList({ showsErrorsOnly }: ToastListProps) {
   const toasts = useToastStore((state) => state.toasts);
+  if (!useIsFocused()) return null;
   const shownToasts = showsErrorsOnly ? toasts.filter(({ tone }) => tone === "error") : toasts;
   return shownToasts.map((toast) => (
     <View
@@ -33,4 +36,13 @@ export function ToastList({ showsErrorsOnly }: ToastListProps) {
       {toast.onUndo && <Button variant="plain" title="Undo" onPress={() => undoToast(toast)} />}
     </View>
   ));
+}
+
+/** The toasts, over the bottom of the parent view. */
+export function BottomToasts() {
+  return (
+    <View className="absolute inset-x-0 bottom-0">
+      <ToastList />
+    </View>
+  );
 }
