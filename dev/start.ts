@@ -32,8 +32,7 @@ async function main(): Promise<void> {
   }
   console.log("Press Ctrl-C to stop.\n");
 
-  const expo = spawnExpo(["start", "--web", "--localhost", "--port", String(appPort)], {
-    cwd: __dirname,
+  const expo = spawnExpo(["start", "dev", "--web", "--localhost", "--port", String(appPort)], {
     stdio: ["ignore", "inherit", "inherit"],
     env: {
       BROWSER: "none",

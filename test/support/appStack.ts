@@ -17,8 +17,7 @@ export type AppStack = { appUrl: string; databaseUrl: string; close(): Promise<v
 
 /** Writes a minified web build of the dev entry to `dev/dist`. */
 async function exportWebApp(): Promise<void> {
-  const expo = spawnExpo(["export", "-p", "web"], {
-    cwd: "dev",
+  const expo = spawnExpo(["export", "-p", "web", "--output-dir", "dist", "dev"], {
     stdio: ["ignore", "ignore", "inherit"],
   });
   const [exitCode] = await once(expo, "exit");
