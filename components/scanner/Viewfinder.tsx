@@ -1,8 +1,9 @@
 import { CameraView, type BarcodeSettings } from "expo-camera";
 import { useState } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors } from "@/constants/theme";
+import { clampToRange } from "@/domain/numbers";
 import { AppText } from "../ui/AppText";
 import { CONTINUOUS_CORNERS } from "../ui/Card";
 import { IconButton } from "../ui/IconButton";
@@ -11,7 +12,7 @@ const SCANNER_SETTINGS: BarcodeSettings = { barcodeTypes: ["ean8", "ean13", "upc
 
 /** The sheet's header and tabs above the viewfinder, and two buttons below it. */
 const SURROUNDING_HEIGHT = 290;
-const MIN_HEIGHT = 220;
+const HEIGHT_RANGE = { min: 220, max: 440 };
 
 const FRAME_CORNER_CLASSES = [
   "left-0 top-0 rounded-tl-control border-l-4 border-t-4",
@@ -31,8 +32,8 @@ type ViewfinderProps = {
 export function Viewfinder({ isCameraOn, isLookingUp, onDecode, onCameraError }: ViewfinderProps) {
   const [isTorchOn, setIsTorchOn] = useState(false);
   const insets = useSafeAreaInsets();
-  const safeHeight = useSafeAreaFrame().height - insets.top - insets.bottom;
-  const height = Math.max(MIN_HEIGHT, safeHeight - SURROUNDING_HEIGHT);
+  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  const height = clampToRange(safeHeight - SURROUNDING_HEIGHT, HEIGHT_RANGE);
 
   return (
     <View
