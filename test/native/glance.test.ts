@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { Linking, Platform } from "react-native";
+import { Linking, NativeModules, Platform } from "react-native";
 import { LOGGING_URL } from "@/domain/glance/links";
 import { createDeviceNotifier } from "@/services/notifier/deviceNotifier";
 import { buildQuickEntry, createEntryChange } from "../support/records";
@@ -36,6 +36,17 @@ async function turnOnSetting(label: string): Promise<void> {
   await pressButton("Settings");
   fireEvent(await screen.findByLabelText(label), "valueChange", true);
   await advanceTime();
+}
+
+/** Answers as the platform's picker does: with an instant at that time on the system's clock. */
+async function pickReminderTime(hours: number, minutes: number): Promise<void> {
+  const timestamp = new Date(2024, 0, 15, hours, minutes).getTime();
+  if (Platform.OS === "android") {
+    NativeModules.RNCTimePicker.open.mockResolvedValueOnce({ action: "timeSetAction", timestamp });
+    await pressButton("Reminder time, 18:00");
+  } else {
+    fireEvent(screen.getByLabelText("Reminder time"), "change", { nativeEvent: { timestamp } });
+  }
 }
 
 function buildResponse(identifier: string) {
@@ -89,6 +100,14 @@ describe("the reminder", () => {
     await waitFor(() =>
       expect(phone.scheduledNotifications[0]?.body).toBe("31 g protein left today"),
     );
+  });
+
+  test("moves to the time chosen in the platform's picker", async () => {
+    await launchDiary({ reminderOn: true });
+    await pressButton("Settings");
+    await pickReminderTime(20, 30);
+    const expectedMs = Date.parse(`${TODAY}T20:30+05:30`);
+    await waitFor(() => expect(phone.scheduledNotifications[0]?.timestamp).toBe(expectedMs));
   });
 
   test("starts after a refusal is reversed in the system's settings", async () => {

@@ -30,6 +30,8 @@ export const notificationModules = {
   ExpoNotificationChannelManager: {
     setNotificationChannelAsync: async (id: string) => phone.notificationChannelIds.add(id),
   },
+  ExpoNotificationChannelGroupManager: {},
+  ExpoTopicSubscriptionModule: {},
   ExpoNotificationsEmitter: {
     getLastNotificationResponse: () => phone.lastNotificationResponse,
     clearLastNotificationResponse() {

@@ -1,3 +1,4 @@
+import { NativeModules } from "react-native";
 import { nativeModules } from "./nativeModules";
 
 // jest-expo provides the ExpoGo module, which a build of the app does not have.
@@ -8,6 +9,10 @@ for (const loaderName of ["requireNativeModule", "requireOptionalNativeModule"])
   const loadDefaultMock = modulesCore[loaderName];
   modulesCore[loaderName] = (name: string) =>
     name in overrides ? overrides[name] : loadDefaultMock(name);
+}
+
+for (const dialogName of ["DatePicker", "TimePicker", "MaterialDatePicker", "MaterialTimePicker"]) {
+  NativeModules[`RNC${dialogName}`] = { open: jest.fn(), dismiss: jest.fn() };
 }
 
 jest.mock("expo/devtools", () => ({ getDevToolsPluginClientAsync: async () => null }));
