@@ -6,7 +6,14 @@ type ExpoOptions = Omit<SpawnOptions, "env"> & { env?: Record<string, string> };
 export function spawnExpo(args: string[], { env, ...options }: ExpoOptions = {}): ChildProcess {
   return spawn(process.execPath, [require.resolve("expo/bin/cli"), ...args], {
     stdio: "inherit",
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env },
+    // The root app config is read for every build, and its widget plugin warns without a team.
+    env: {
+      APPLE_TEAM_ID: "UNSIGNED",
+      ...process.env,
+      EXPO_OFFLINE: "1",
+      EXPO_NO_TELEMETRY: "1",
+      ...env,
+    },
     ...options,
   });
 }
