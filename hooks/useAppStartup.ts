@@ -28,13 +28,18 @@ async function startApp(services: Services): Promise<SessionManager> {
   });
 }
 
+// Android remounts the root in the same JavaScript runtime when it recreates the activity. A second
+// start would put two transaction queues and two sync engines on one connection.
+let startup: Promise<SessionManager> | undefined;
+
 /** Loads the fonts, opens the local store and restores the session. Needs no network. */
 export function useAppStartup(services: Services): StartupState {
   const areFontsReady = useAppFonts();
   const [state, setState] = useState<StartupState>({ status: "loading" });
 
   useEffect(() => {
-    startApp(services).then(
+    startup ??= startApp(services);
+    startup.then(
       (sessionManager) => setState({ status: "ready", sessionManager }),
       (error: unknown) => {
         console.error("Opening the local store or the session failed", error);
