@@ -70,6 +70,7 @@ const config: ExpoConfig = {
     "./plugins/withAndroidGlance.ts",
     "./plugins/withBuildSettingsCheck.ts",
     "./plugins/withoutAndroidDataTransfer.ts",
+    "./plugins/withoutFirebaseAutoInit.ts",
   ],
   extra: {
     apiUrl: process.env.API_URL,

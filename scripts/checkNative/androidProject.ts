@@ -61,6 +61,14 @@ function findBackupFaults(manifest: Manifest): string[] {
   return isBackupOff ? [] : ["The manifest allows backups of the diary"];
 }
 
+function findFirebaseFaults(manifest: Manifest): string[] {
+  const autoInitValue = AndroidConfig.Manifest.getMainApplicationMetaDataValue(
+    manifest,
+    "firebase_messaging_auto_init_enabled",
+  );
+  return autoInitValue === "false" ? [] : ["The manifest lets Firebase register at launch"];
+}
+
 /** Each resource as `type/name`, whether a file, a value or a view id defines it. */
 function listResources(files: ProjectFiles): string[] {
   return selectFiles(files, /^modules\/.*\/res\/.*\.xml$/).flatMap(([filePath, xml]) =>
@@ -93,6 +101,7 @@ export async function findAndroidProjectFaults(files: ProjectFiles): Promise<str
     ...findReceiverFaults(manifest, files),
     ...findPermissionFaults(manifest),
     ...findBackupFaults(manifest),
+    ...findFirebaseFaults(manifest),
     ...findResourceFaults(files),
   ];
 }

@@ -134,6 +134,7 @@ describe("prebuild", () => {
       ["a needless permission", manifest, 'AUDIO" tools:node="remove"', 'AUDIO"', "RECORD_AUDIO"],
       ["a missing permission", manifest, /<uses-permission.*CAMERA.*/, "", "CAMERA"],
       ["enabled backups", manifest, 'allowBackup="false"', 'allowBackup="true"', "backups"],
+      ["Firebase auto-init", manifest, /<meta-data.*auto_init.*/, "", "Firebase"],
       ["an unknown view id", WIDGET_LAYOUT, "glance_kcal_text", "kcal", "id/glance_kcal_text"],
       ["a color without a value", APP_COLORS_PATH, "theme_card", "card", "color/theme_card"],
     ]);
