@@ -4,6 +4,11 @@ export const BLOCKED_PERMISSIONS = [
   "android.permission.SYSTEM_ALERT_WINDOW",
   "android.permission.READ_EXTERNAL_STORAGE",
   "android.permission.WRITE_EXTERNAL_STORAGE",
+  // From expo-secure-store, for its `requireAuthentication` option.
+  "android.permission.USE_BIOMETRIC",
+  "android.permission.USE_FINGERPRINT",
+  // Install attribution, from expo-application inside expo-notifications.
+  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
   // Launcher badges, from the ShortcutBadger library inside expo-notifications.
   "android.permission.READ_APP_BADGE",
   "com.anddoes.launcher.permission.UPDATE_COUNT",
