@@ -16,6 +16,7 @@ const MISSING_INTL_APIS = [
 
 for (const name of MISSING_INTL_APIS) Reflect.deleteProperty(Intl, name);
 Reflect.deleteProperty(globalThis, "crypto");
+Reflect.deleteProperty(Array.prototype, "toSorted");
 
 /** Every request fails as it does when the server is unreachable. */
 class FailingRequest {
