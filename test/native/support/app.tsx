@@ -1,6 +1,8 @@
 import { act, render, screen, userEvent } from "@testing-library/react-native";
+import { registerRootComponent } from "expo";
 import { randomUUID } from "node:crypto";
-import { AppRegistry, AppState, type AppStateStatus } from "react-native";
+import { cloneElement, type ReactElement } from "react";
+import { AppState, type AppStateStatus } from "react-native";
 import { z } from "zod";
 import { writeLocalValue } from "@/db/localValues";
 import { applyPullPage } from "@/db/pulledRecords";
@@ -9,6 +11,7 @@ import { FREE_ENTITLEMENT, type Tier } from "@/domain/entitlement";
 import type { Profile } from "@/domain/profile";
 import type { RecordChange } from "@/domain/sync/record";
 import { createGoalChange, createProfileChange } from "@/domain/sync/recordChanges";
+import type { Services } from "@/services/services";
 import { secureSessionStorage } from "@/services/session/secureSessionStorage";
 import { buildGoal, buildProfile } from "../../support/records";
 import { openTestStore } from "../../support/sqlite";
@@ -24,15 +27,16 @@ jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
   return { remove: () => appStateListeners.delete(listener) };
 });
 
-/** Runs `index.tsx` and returns the component that it registers. */
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
+
+/** Runs `index.tsx` and returns the element that its root component renders. */
 function loadProductionEntry() {
-  const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
   jest.requireActual("@/index");
-  const [, getComponent] = registerComponent.mock.calls.find(([name]) => name === "main")!;
-  return getComponent();
+  const [renderRoot] = jest.mocked(registerRootComponent).mock.calls[0]!;
+  return (renderRoot as () => ReactElement<{ services: Services }>)();
 }
 
-const ProductionApp = loadProductionEntry();
+const productionRoot = loadProductionEntry();
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOON_MS });
@@ -75,7 +79,8 @@ export async function advanceTime(durationMs = 500): Promise<void> {
 }
 
 export async function launchApp(): Promise<void> {
-  render(<ProductionApp />);
+  // The app starts once per `services` object, so a copy gives each test a cold start.
+  render(cloneElement(productionRoot, { services: { ...productionRoot.props.services } }));
   await screen.findAllByRole("button");
   await advanceTime();
 }
