@@ -14,7 +14,7 @@ export type BodyMeasurements = Pick<
 const MIFFLIN_SEX_CONSTANTS = { m: 5, f: -161, other: -78 };
 const ACTIVITY_FACTOR = 1.55;
 const PROTEIN_G_PER_KG = 2;
-const FAT_SHARE_OF_KCAL = 0.25;
+const DEFAULT_FAT_SHARE = 0.25;
 const STEP_KCAL = 500;
 const MAINTENANCE_TOLERANCE_KG = 1;
 const MIN_DEFICIT_AGE_YEARS = 18;
@@ -37,9 +37,13 @@ function calculateStepKcal(body: BodyMeasurements, today: CalendarDate): number 
   return ageYears < MIN_DEFICIT_AGE_YEARS || bmi < MIN_DEFICIT_BMI ? 0 : -STEP_KCAL;
 }
 
-/** Fat gets a quarter of `kcalGoal` and carbs the rest. */
-export function suggestCarbAndFatGoals(kcalGoal: number, proteinGoalG: number) {
-  const fatKcal = kcalGoal * FAT_SHARE_OF_KCAL;
+/** Fat gets `fatShare` (0 to 1) of `kcalGoal`, and carbs the rest. */
+export function suggestCarbAndFatGoals(
+  kcalGoal: number,
+  proteinGoalG: number,
+  fatShare = DEFAULT_FAT_SHARE,
+) {
+  const fatKcal = kcalGoal * fatShare;
   const carbKcal = kcalGoal - fatKcal - proteinGoalG * KCAL_PER_GRAM.protein;
   return {
     carbGoalG: Math.max(0, roundHalfUp(carbKcal / KCAL_PER_GRAM.carb)),
@@ -47,11 +51,18 @@ export function suggestCarbAndFatGoals(kcalGoal: number, proteinGoalG: number) {
   };
 }
 
+/** The share of the calories that is fat. A suggested fat goal gives the exact default. */
+export function calculateFatShare({ kcalGoal, proteinGoalG, fatGoalG }: GoalValues): number {
+  const isSuggested = fatGoalG === suggestCarbAndFatGoals(kcalGoal, proteinGoalG).fatGoalG;
+  return isSuggested ? DEFAULT_FAT_SHARE : Math.min(1, (fatGoalG * KCAL_PER_GRAM.fat) / kcalGoal);
+}
+
 /** Goals one step from `expenditureKcal` toward the target weight. */
 export function suggestGoals(
   body: BodyMeasurements,
   today: CalendarDate,
   expenditureKcal: number,
+  fatShare = DEFAULT_FAT_SHARE,
 ): GoalValues {
   const kcalGoal = clampToRange(roundHalfUp(expenditureKcal + calculateStepKcal(body, today)), {
     min: MIN_SUGGESTED_KCAL,
@@ -61,7 +72,7 @@ export function suggestGoals(
     roundHalfUp(body.weightKg * PROTEIN_G_PER_KG),
     GOAL_RANGES.proteinGoalG,
   );
-  return { kcalGoal, proteinGoalG, ...suggestCarbAndFatGoals(kcalGoal, proteinGoalG) };
+  return { kcalGoal, proteinGoalG, ...suggestCarbAndFatGoals(kcalGoal, proteinGoalG, fatShare) };
 }
 
 /** Goals from the formula, for an account with no measured expenditure. */

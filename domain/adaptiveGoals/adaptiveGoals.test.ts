@@ -49,6 +49,22 @@ describe("decideAdaptiveGoals", () => {
     },
   );
 
+  it.each([
+    { fatGoalG: 160, expected: { fatGoalG: 159, carbGoalG: 70 } },
+    { fatGoalG: 0, expected: { fatGoalG: 0, carbGoalG: 427 } },
+    { fatGoalG: 700, expected: { fatGoalG: 265, carbGoalG: 0 } },
+  ])("keeps the share of calories of an edited $fatGoalG g fat goal", ({ fatGoalG, expected }) => {
+    const editedGoal = buildGoal("2026-10-01", { kcalGoal: 2400, fatGoalG });
+    expect(decideWith({ goalHistory: [FIRST_GOAL, editedGoal] })).toMatchObject({ goal: expected });
+  });
+
+  it("takes the fat share from the last manual goal, not from an adjustment", () => {
+    const lastAdjustment = buildGoal("2026-12-28", { source: "adaptive", fatGoalG: 70 });
+    expect(decideWith({ goalHistory: [FIRST_GOAL, lastAdjustment] })).toMatchObject({
+      goal: ADJUSTED_VALUES,
+    });
+  });
+
   it.each(["manual", "adaptive"] as const)("leaves this week's %s goal standing", (source) => {
     const decision = decideWith({
       goalHistory: [FIRST_GOAL, buildGoal(MONDAY, { source })],

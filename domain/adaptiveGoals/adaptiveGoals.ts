@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { CalendarDate } from "../calendarDate";
 import { getGoalOnDate, type Goal, type GoalHistory } from "../goal";
-import { suggestGoals } from "../goalSuggestion";
+import { calculateFatShare, suggestGoals } from "../goalSuggestion";
 import type { Profile } from "../profile";
 import {
   calculateExpenditure,
@@ -69,7 +69,9 @@ export function decideAdaptiveGoals(inputs: AdaptiveInputs): AdaptiveDecision {
   if (reason) return { action: "hold", reason };
 
   const body = { ...profile, weightKg: trend.currentKg };
-  const values = suggestGoals(body, weekStart, estimate.tdeeKcal);
+  // The share of an adaptive goal would accumulate rounding error week by week.
+  const manualGoal = goalHistory.findLast(({ source }) => source === "manual") ?? goalHistory[0];
+  const values = suggestGoals(body, weekStart, estimate.tdeeKcal, calculateFatShare(manualGoal));
   const previousGoal = getGoalOnDate(goalHistory, today);
   const isUnchanged =
     values.kcalGoal === previousGoal.kcalGoal && values.proteinGoalG === previousGoal.proteinGoalG;
