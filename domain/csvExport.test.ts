@@ -1,18 +1,20 @@
 import Papa from "papaparse";
 import { expect, it } from "vitest";
 import { createEntryRecord, SAMPLE_FOOD, SAMPLE_ID } from "@/test/server/support/recordFixtures";
-import { formatCsvRows, formatEntriesCsv } from "./csvExport";
+import { CSV_HEADER, formatCsvRows } from "./csvExport";
 import { createWeighedContent, type Entry } from "./entry";
 
 function readExportedNames(entries: Entry[]): string[] {
   const options = { header: true, skipEmptyLines: true };
-  return Papa.parse<{ name: string }>(formatEntriesCsv(entries), options).data.map(
+  return Papa.parse<{ name: string }>(CSV_HEADER + formatCsvRows(entries), options).data.map(
     (row) => row.name,
   );
 }
 
 it("writes only the byte order mark and header for an empty diary", () => {
-  expect(formatEntriesCsv([])).toBe("\uFEFFdate,meal,name,grams,kcal,protein,carbs,fat\r\n");
+  expect(CSV_HEADER + formatCsvRows([])).toBe(
+    "\uFEFFdate,meal,name,grams,kcal,protein,carbs,fat\r\n",
+  );
 });
 
 it("writes a weighed entry with its grams", () => {
@@ -38,6 +40,13 @@ it.each(["=1+1", "+1", "-1", "@SUM(A1)"])("keeps the name %s as text", (nameSnap
   expect(readExportedNames([createEntryRecord({ nameSnapshot }).data])).toEqual([
     `'${nameSnapshot}`,
   ]);
+});
+
+it.each([
+  ["Bar;=1+1;", "Bar;'=1+1;"],
+  ["Rice; cooked", "Rice; cooked"],
+])("keeps %s as text where a semicolon separates cells", (nameSnapshot, expected) => {
+  expect(readExportedNames([createEntryRecord({ nameSnapshot }).data])).toEqual([expected]);
 });
 
 it("orders rows by date, meal and creation time", () => {

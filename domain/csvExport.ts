@@ -7,6 +7,9 @@ const LINE_BREAK = "\r\n";
 /** The byte order mark makes Excel read the file as UTF-8. */
 export const CSV_HEADER = `\uFEFFdate,meal,name,grams,kcal,protein,carbs,fat${LINE_BREAK}`;
 
+/** In many European locales a spreadsheet starts a new cell at each semicolon. */
+const SEMICOLON_BEFORE_FORMULA = /;(?="*[=+@-])/g;
+
 function compareEntries(left: Entry, right: Entry): number {
   if (left.date !== right.date) return left.date < right.date ? -1 : 1;
   return MEALS.indexOf(left.meal) - MEALS.indexOf(right.meal) || left.createdAt - right.createdAt;
@@ -15,7 +18,8 @@ function compareEntries(left: Entry, right: Entry): number {
 function toCsvRow(entry: Entry) {
   const { date, meal, nameSnapshot, kcal, proteinG, carbG, fatG } = entry;
   const grams = entry.type === "weighed" ? entry.grams : null;
-  return [date, meal, nameSnapshot, grams, kcal, proteinG, carbG, fatG];
+  const name = nameSnapshot.replace(SEMICOLON_BEFORE_FORMULA, ";'");
+  return [date, meal, name, grams, kcal, proteinG, carbG, fatG];
 }
 
 /** One line per entry, in diary order. A name that looks like a formula gets a leading `'`. */
@@ -23,9 +27,4 @@ export function formatCsvRows(entries: Entry[]): string {
   if (entries.length === 0) return "";
   const rows = [...entries].sort(compareEntries).map(toCsvRow);
   return Papa.unparse(rows, { escapeFormulae: true, newline: LINE_BREAK }) + LINE_BREAK;
-}
-
-/** The whole export file. */
-export function formatEntriesCsv(entries: Entry[]): string {
-  return CSV_HEADER + formatCsvRows(entries);
 }

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { beforeEach, expect, it } from "vitest";
 import { generateDemoDiary } from "@/dev/demoDiary";
 import { seedRecords } from "@/dev/server/seedAccount";
-import { formatEntriesCsv } from "@/domain/csvExport";
+import { CSV_HEADER, formatCsvRows } from "@/domain/csvExport";
 import { FREE_ENTITLEMENT } from "@/domain/entitlement";
 import type { Purchase } from "@/server/billing/purchaseStore";
 import { expectApiError } from "../support/assertions";
@@ -68,6 +68,6 @@ describeOnBothStores("entitlement and export", (api) => {
     const response = await user.request("GET", "/v1/export");
     const entries = diary.flatMap(({ kind, data }) => (kind === "entry" && data ? [data] : []));
     expect(response.headers["content-type"]).toBe("text/csv; charset=utf-8");
-    expect(response.body).toBe(formatEntriesCsv(entries));
+    expect(response.body).toBe(CSV_HEADER + formatCsvRows(entries));
   });
 });
