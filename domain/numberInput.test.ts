@@ -54,3 +54,11 @@ describe("a whole-number field", () => {
     expect(parseTypedNumber("2,4", INTEGER_RULES).error).toBe("Enter a whole number");
   });
 });
+
+test.each([
+  ["180 lbs", "lb", 180],
+  ["82,5 Kgs", "kg", 82.5],
+  ["1 serving", "servings", 1],
+])("reads %s, with the singular or plural of the unit %s", (text, unit, value) => {
+  expect(parseTypedNumber(text, { min: 1, max: 500, unit })).toEqual({ value });
+});

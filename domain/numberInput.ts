@@ -20,7 +20,10 @@ function stripDecoration(text: string, unit: string): string {
     .normalize("NFKC")
     .toLowerCase()
     .replace(/[\s'’]/g, "");
-  return unit && compactText.endsWith(unit) ? compactText.slice(0, -unit.length) : compactText;
+  if (!unit) return compactText;
+  const singularUnit = unit.replace(/s$/, "");
+  const suffix = [`${singularUnit}s`, singularUnit].find((form) => compactText.endsWith(form));
+  return suffix ? compactText.slice(0, -suffix.length) : compactText;
 }
 
 function parseDigits(digits: string, isInteger: boolean): NumberParseResult {
