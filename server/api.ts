@@ -8,7 +8,7 @@ import { registerLegalRoutes } from "./legal/legalRoutes";
 import { registerHealthRoutes } from "./operations/healthRoutes";
 import { scheduleMaintenance } from "./operations/maintenance";
 import { registerPlatformSignInRoutes } from "./platformSignIn/platformSignInRoutes";
-import { limitRequestsByClient } from "./rateLimits/rateLimits";
+import { limitRequestsByClient } from "./rateLimits/clientLimits";
 import { registerRecordRoutes } from "./records/recordRoutes";
 import { requireSessionByDefault } from "./sessions/authentication";
 import { registerSessionRoutes } from "./sessions/sessionRoutes";

@@ -35,6 +35,7 @@ export type Dependencies = {
   appleTokenClient: AppleTokenClient | null;
   billingClients: BillingClients;
   rateLimitRules: RateLimitRules;
+  concurrentRequestLimit: number;
   operator: Operator;
   /** The HMAC key for mailed codes and rate limit subjects. */
   secret: string;

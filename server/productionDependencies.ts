@@ -3,7 +3,7 @@ import type { Dependencies, Stores } from "./dependencies";
 import { createSmtpMailer } from "./mail/smtpMailer";
 import { createAppleTokenClient, type AppleCredentials } from "./platformSignIn/appleTokenClient";
 import { createIdentityProvider } from "./platformSignIn/identityTokens";
-import { DEFAULT_RATE_LIMIT_RULES } from "./rateLimits/rateLimitRules";
+import { CONCURRENT_REQUEST_LIMIT, DEFAULT_RATE_LIMIT_RULES } from "./rateLimits/rateLimitRules";
 import type { Settings } from "./settings";
 
 function getAppleCredentials({
@@ -35,6 +35,7 @@ export function createProductionDependencies(settings: Settings, stores: Stores)
       accountRequests: { ...accountRequests, limit: settings.ACCOUNT_REQUEST_LIMIT },
       signInRequests: { ...signInRequests, limit: settings.SIGN_IN_REQUEST_LIMIT },
     },
+    concurrentRequestLimit: CONCURRENT_REQUEST_LIMIT,
     operator: {
       name: settings.OPERATOR_NAME,
       postalAddress: settings.OPERATOR_ADDRESS,

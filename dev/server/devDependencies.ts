@@ -1,6 +1,10 @@
 import type { Dependencies } from "@/server/dependencies";
 import type { HttpServer } from "@/server/http/httpServer";
-import { DEFAULT_RATE_LIMIT_RULES, type RateLimitRules } from "@/server/rateLimits/rateLimitRules";
+import {
+  CONCURRENT_REQUEST_LIMIT,
+  DEFAULT_RATE_LIMIT_RULES,
+  type RateLimitRules,
+} from "@/server/rateLimits/rateLimitRules";
 import { createDevAppStore } from "./devAppStore";
 import { openDevStores } from "./devStores";
 import { startIdentityServer } from "./identityServer";
@@ -38,6 +42,7 @@ export async function createDevDependencies(
     appleTokenClient: identityServer.appleTokenClient,
     billingClients: new Map([["dev", appStore.client]]),
     rateLimitRules: createRelaxedRateLimitRules(),
+    concurrentRequestLimit: CONCURRENT_REQUEST_LIMIT * RATE_LIMIT_MULTIPLIER,
     operator: {
       name: "Wheypoint development server",
       postalAddress: "this computer",

@@ -8,7 +8,7 @@ import {
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/apiError";
 import type { HttpServer } from "../http/httpServer";
-import { enforceRateLimit } from "../rateLimits/rateLimits";
+import { enforcePasswordLimits } from "../rateLimits/clientLimits";
 import { PUBLIC_ROUTE } from "../sessions/authentication";
 import { startSession } from "../sessions/sessions";
 import { issueChallenge, redeemChallenge } from "./challenges";
@@ -25,9 +25,13 @@ export function registerAuthRoutes(server: HttpServer, dependencies: Dependencie
   server.post(
     "/v1/auth/sign-up",
     { config: PUBLIC_ROUTE, schema: { body: signUpRequestSchema } },
-    async ({ body, log }, reply) => {
+    async ({ body, ip, log }, reply) => {
       assertUncommonPassword(body.password);
-      const challenge = await issueChallenge(dependencies, { ...body, purpose: "signUp" }, log);
+      const challenge = await issueChallenge(
+        dependencies,
+        { ...body, purpose: "signUp" },
+        { ip, log },
+      );
       return reply.code(202).send(challenge);
     },
   );
@@ -36,8 +40,8 @@ export function registerAuthRoutes(server: HttpServer, dependencies: Dependencie
     server.post(
       url,
       { config: PUBLIC_ROUTE, schema: { body: codeRequestSchema } },
-      async ({ body, log }, reply) => {
-        const challenge = await issueChallenge(dependencies, { ...body, purpose }, log);
+      async ({ body, ip, log }, reply) => {
+        const challenge = await issueChallenge(dependencies, { ...body, purpose }, { ip, log });
         return reply.code(202).send(challenge);
       },
     );
@@ -60,8 +64,8 @@ export function registerAuthRoutes(server: HttpServer, dependencies: Dependencie
   server.post(
     "/v1/auth/sign-in",
     { config: PUBLIC_ROUTE, schema: { body: signInRequestSchema } },
-    async ({ body }) => {
-      await enforceRateLimit(dependencies, "passwordAttempts", body.email);
+    async ({ body, ip }) => {
+      await enforcePasswordLimits(dependencies, body.email, ip);
       const account = await accounts.findByEmail(body.email);
       const isCorrect = await verifyPassword(account?.passwordHash ?? null, body.password);
       if (!account || !isCorrect) throw new ApiError("invalid_credentials");

@@ -1,10 +1,10 @@
 import { randomInt, randomUUID, timingSafeEqual } from "node:crypto";
 import { minutesToMilliseconds } from "date-fns/minutesToMilliseconds";
-import type { FastifyBaseLogger } from "fastify";
+import type { FastifyRequest } from "fastify";
 import { CODE_LENGTH } from "@/domain/account";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/apiError";
-import { enforceRateLimit } from "../rateLimits/rateLimits";
+import { enforceMailLimits } from "../rateLimits/clientLimits";
 import { hashWithSecret } from "../tokens";
 import { CODE_LIFETIME_MINUTES, composeChallengeMail } from "./challengeMail";
 import type { Challenge, ChallengePurpose } from "./challengeStore";
@@ -22,11 +22,10 @@ function hashCode(secret: string, challengeId: string, code: string): string {
 export async function issueChallenge(
   dependencies: Dependencies,
   { purpose, email, password }: ChallengeRequest,
-  log: FastifyBaseLogger,
+  { ip, log }: Pick<FastifyRequest, "ip" | "log">,
 ): Promise<{ challengeId: string }> {
   const { stores, mailer, secret, getNowMs } = dependencies;
-  await enforceRateLimit(dependencies, "mailBurst", email);
-  await enforceRateLimit(dependencies, "mailDaily", email);
+  await enforceMailLimits(dependencies, email, ip);
 
   const challengeId = randomUUID();
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");

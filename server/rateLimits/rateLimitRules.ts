@@ -1,16 +1,31 @@
 export type RateLimitRule = { limit: number; windowMinutes: number };
 
+const MINUTES_PER_DAY = 24 * 60;
+
+/** Requests of one account that one process handles at a time. This bounds its memory. */
+export const CONCURRENT_REQUEST_LIMIT = 32;
+
+/**
+ * A client is an IPv4 address or an IPv6 /64 network. Each limit on an email address has a lower
+ * one per client in front of it, so that one client cannot lock out the owner of the address.
+ */
 export const DEFAULT_RATE_LIMIT_RULES = {
-  /** Calls to the public sign-in routes, per IPv4 address or IPv6 /64 network. */
+  /** Calls to the public sign-in routes, per client. */
   signInRequests: { limit: 300, windowMinutes: 15 },
-  /** Per email address on sign-in, and per account on a password change. */
+  /** Per email address and client on sign-in, and per account on a password change. */
   passwordAttempts: { limit: 10, windowMinutes: 15 },
-  /** Per email address. */
+  passwordAttemptsPerEmail: { limit: 100, windowMinutes: 60 },
+  /** Per email address and client. */
   mailBurst: { limit: 5, windowMinutes: 15 },
-  /** Per email address. This also bounds the number of guesses at mailed codes. */
-  mailDaily: { limit: 20, windowMinutes: 24 * 60 },
+  /** Per email address and client. */
+  mailDaily: { limit: 10, windowMinutes: MINUTES_PER_DAY },
+  mailPerClient: { limit: 100, windowMinutes: 60 },
+  /** This also bounds the number of guesses at mailed codes. */
+  mailPerEmail: { limit: 30, windowMinutes: MINUTES_PER_DAY },
   /** Authenticated calls, per account. */
   accountRequests: { limit: 1200, windowMinutes: 1 },
+  /** Bytes of valid records, per account. */
+  uploadedBytes: { limit: 256 * 1024 * 1024, windowMinutes: MINUTES_PER_DAY },
   /** Per account. */
   exports: { limit: 20, windowMinutes: 60 },
   /** Per account. Each one is a request to an app store. */

@@ -5,6 +5,7 @@ import type { RecordKey } from "@/domain/sync/record";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/apiError";
 import type { HttpServer } from "../http/httpServer";
+import { createUploadLimiter } from "../rateLimits/accountLimits";
 import { pushRecords } from "../sync/push";
 import { sendRecords } from "../sync/sendRecords";
 import { formatPageToken, pageTokenSchema, readRecordPage } from "./recordPages";
@@ -46,6 +47,7 @@ const putBodySchema = z.looseObject({});
 
 export function registerRecordRoutes(server: HttpServer, dependencies: Dependencies): void {
   const store = dependencies.stores.records;
+  const countUpload = createUploadLimiter(dependencies);
 
   async function getRecord(accountId: string, key: RecordKey) {
     const [stored] = await store.findRecords(accountId, [key]);
@@ -54,7 +56,7 @@ export function registerRecordRoutes(server: HttpServer, dependencies: Dependenc
   }
 
   async function putRecord(accountId: string, key: RecordKey, body: object) {
-    const [result] = await pushRecords(dependencies, accountId, [{ ...body, ...key }]);
+    const [result] = await pushRecords(dependencies, accountId, [{ ...body, ...key }], countUpload);
     if (result?.status === "rejected") {
       throw new ApiError("invalid_record", { message: result.reason });
     }

@@ -2,7 +2,7 @@ import { DATABASE_EPOCH_HEADER } from "@/domain/sync/protocol";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/apiError";
 import type { HttpServer } from "../http/httpServer";
-import { createAccountRequestLimiter } from "../rateLimits/rateLimits";
+import { createAccountRequestLimiter } from "../rateLimits/accountLimits";
 import { hashToken } from "../tokens";
 import { resumeSession } from "./sessions";
 
@@ -38,6 +38,6 @@ export function requireSessionByDefault(server: HttpServer, dependencies: Depend
       throw new ApiError("unauthorized");
     }
     request.accountId = accountId;
-    await countRequest(accountId);
+    await countRequest(accountId, reply);
   });
 }

@@ -3,6 +3,7 @@ import type { PushResult } from "@/domain/sync/protocol";
 import { parseSyncRecord, type SyncRecord } from "@/domain/sync/record";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/apiError";
+import type { UploadLimiter } from "../rateLimits/accountLimits";
 import { formatRecordKey, type RecordStore, type StoredRecord } from "./recordStore";
 
 type RecordsByKey = Map<string, StoredRecord>;
@@ -62,14 +63,19 @@ function getPushResult(pushed: SyncRecord, merged: RecordsByKey): PushResult {
     : { status: "superseded", record };
 }
 
-/** Validates and stores `inputs`. Returns one result per input, in the same order. */
+/**
+ * Validates and stores `inputs`. Returns one result per input, in the same order. Nothing is
+ * stored if `countUpload` rejects.
+ */
 export async function pushRecords(
   { stores, getNowMs }: Pick<Dependencies, "stores" | "getNowMs">,
   accountId: string,
   inputs: unknown[],
+  countUpload?: UploadLimiter,
 ): Promise<PushResult[]> {
   const parsedInputs = inputs.map(parseSyncRecord);
   const validRecords = parsedInputs.flatMap(({ record }) => record ?? []);
+  await countUpload?.(accountId, validRecords);
   const merged = await mergeRecords(stores.records, accountId, validRecords, getNowMs());
   return parsedInputs.map((parsed) =>
     parsed.record

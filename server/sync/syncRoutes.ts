@@ -2,6 +2,7 @@ import { z } from "zod";
 import { MAX_PUSH_BYTES, MAX_PUSH_RECORDS, type PushResponse } from "@/domain/sync/protocol";
 import type { Dependencies } from "../dependencies";
 import type { HttpServer } from "../http/httpServer";
+import { createUploadLimiter } from "../rateLimits/accountLimits";
 import { cursorSchema, pullRecords, readBootstrap } from "./pull";
 import { pushRecords } from "./push";
 import { sendRecords } from "./sendRecords";
@@ -12,12 +13,13 @@ const pushRequestSchema = z.object({
 
 export function registerSyncRoutes(server: HttpServer, dependencies: Dependencies): void {
   const store = dependencies.stores.records;
+  const countUpload = createUploadLimiter(dependencies);
 
   server.post(
     "/v1/sync/push",
     { bodyLimit: MAX_PUSH_BYTES, schema: { body: pushRequestSchema } },
     async ({ accountId, body }): Promise<PushResponse> => ({
-      results: await pushRecords(dependencies, accountId, body.records),
+      results: await pushRecords(dependencies, accountId, body.records, countUpload),
     }),
   );
 

@@ -3,7 +3,8 @@ import { beforeEach, expect, it } from "vitest";
 import { MS_PER_DAY } from "@/domain/calendarDate";
 import { DEFAULT_RATE_LIMIT_RULES } from "@/server/rateLimits/rateLimitRules";
 import { describeOnBothStores } from "../support/contractSuite";
-import { generateEmail, type TestApi } from "../support/testApi";
+import { createEntryRecord } from "../support/recordFixtures";
+import { generateEmail, TEST_PASSWORD, type TestApi } from "../support/testApi";
 
 const MAX_ATTEMPTS = 200;
 
@@ -11,6 +12,9 @@ const rateLimitRules = {
   ...DEFAULT_RATE_LIMIT_RULES,
   signInRequests: { limit: 40, windowMinutes: 15 },
   accountRequests: { limit: 120, windowMinutes: 1 },
+  passwordAttemptsPerEmail: { limit: 15, windowMinutes: 60 },
+  mailPerClient: { limit: 25, windowMinutes: 60 },
+  uploadedBytes: { limit: 3 * JSON.stringify([createEntryRecord()]).length, windowMinutes: 60 },
 };
 
 async function countAllowedRequests(
@@ -28,6 +32,8 @@ function defineTests(api: TestApi) {
   const requestCode = (email: string) => api.request("POST", "/v1/auth/code", { email });
   const requestNonce = (remoteAddress: string, headers = {}) =>
     api.server.inject({ method: "POST", url: "/v1/auth/nonce", remoteAddress, headers });
+  const postFrom = (remoteAddress: string, route: string, payload: object) =>
+    api.server.inject({ method: "POST", url: `/v1/auth/${route}`, remoteAddress, payload });
 
   beforeEach(startNextDay);
 
@@ -44,13 +50,64 @@ function defineTests(api: TestApi) {
       expect(await countAllowedRequests(() => requestCode(email))).toBe(5);
   });
 
-  it("limits mail to 20 a day", async () => {
+  it("limits the mail of one client to an address to 10 a day", async () => {
     const email = generateEmail();
     for (let windowIndex = 0; windowIndex < 6; windowIndex += 1) {
       await countAllowedRequests(() => requestCode(email));
       api.clock.nowMs += 15 * 60_000;
     }
-    expect(api.mailbox.listMail(email)).toHaveLength(20);
+    expect(api.mailbox.listMail(email)).toHaveLength(10);
+  });
+
+  it.each([
+    { route: "sign-in", statusCode: 200 },
+    { route: "code", statusCode: 202 },
+  ])(
+    "lets the owner use $route after another client has reached its limit",
+    async ({ route, statusCode }) => {
+      const { email } = await api.signUp();
+      for (let index = 0; index < 35; index += 1) {
+        await postFrom("192.0.2.1", route, { email, password: "wrong" });
+      }
+      const response = await postFrom("192.0.2.2", route, { email, password: TEST_PASSWORD });
+      expect(response.statusCode).toBe(statusCode);
+    },
+  );
+
+  it.each([
+    { route: "sign-in", limit: 15 },
+    { route: "code", limit: 30 },
+  ])("limits $route for one address across clients", async ({ route, limit }) => {
+    const payload = { email: generateEmail(), password: "wrong" };
+    expect(
+      await countAllowedRequests((index) => postFrom(`192.0.2.${index}`, route, payload)),
+    ).toBe(limit);
+  });
+
+  it("limits the mail of one client across addresses", async () => {
+    expect(await countAllowedRequests(() => requestCode(generateEmail()))).toBe(25);
+  });
+
+  it("stores no push past the account's upload limit", async () => {
+    const user = await api.signUp();
+    await countAllowedRequests(() =>
+      user.request("POST", "/v1/sync/push", { records: [createEntryRecord()] }),
+    );
+    expect((await user.pull()).records).toHaveLength(3);
+  });
+
+  it("counts single records against the upload limit", async () => {
+    const user = await api.signUp();
+    const record = createEntryRecord();
+    expect(
+      await countAllowedRequests(() => user.request("PUT", `/v1/entries/${record.id}`, record)),
+    ).toBe(3);
+  });
+
+  it("counts the possible reply to a saved meal against the upload limit", async () => {
+    const user = await api.signUp();
+    const records = [{ ...createEntryRecord(), kind: "savedMeal", data: null }];
+    expect((await user.request("POST", "/v1/sync/push", { records })).statusCode).toBe(429);
   });
 
   it("says when to try again", async () => {

@@ -1,0 +1,52 @@
+import { request as createHttpRequest } from "node:http";
+import { beforeEach, expect, it } from "vitest";
+import { startTestApi, type TestApi, type TestUser } from "./support/testApi";
+
+let api: TestApi;
+let user: TestUser;
+
+const getAccountStatus = async () => (await user.request("GET", "/v1/account")).statusCode;
+
+/** Starts a push whose body never arrives, and waits until the server has authenticated it. */
+async function startUnfinishedPush() {
+  const origin = await api.server.listen({ host: "127.0.0.1", port: 0 });
+  const bodyRead = new Promise((resolve) =>
+    api.server.server.once("request", (incoming) => incoming.once("resume", resolve)),
+  );
+  const headers = { ...user.headers, "content-type": "application/json", "content-length": 100 };
+  const push = createHttpRequest(`${origin}/v1/sync/push`, { method: "POST", headers });
+  // `destroy` emits an error.
+  push.on("error", () => {});
+  push.flushHeaders();
+  await bodyRead;
+  return push;
+}
+
+beforeEach(async () => {
+  api = await startTestApi("memory", { concurrentRequestLimit: 1 });
+  user = await api.signUp();
+  return async () => {
+    api.server.server.closeAllConnections();
+    await api.close();
+  };
+});
+
+it("refuses a request while the account is at its limit", async () => {
+  await startUnfinishedPush();
+  expect(await getAccountStatus()).toBe(429);
+});
+
+it("serves another account meanwhile", async () => {
+  await startUnfinishedPush();
+  const otherUser = await api.signUp();
+  expect((await otherUser.request("GET", "/v1/account")).statusCode).toBe(200);
+});
+
+it("stops counting a request that has its reply", async () => {
+  expect([await getAccountStatus(), await getAccountStatus()]).toEqual([200, 200]);
+});
+
+it("stops counting a request whose client has disconnected", async () => {
+  (await startUnfinishedPush()).destroy();
+  await expect.poll(getAccountStatus, { timeout: 20_000 }).toBe(200);
+});
