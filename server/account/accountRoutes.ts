@@ -26,8 +26,17 @@ export function registerAccountRoutes(server: HttpServer, dependencies: Dependen
       await enforceRateLimit(dependencies, "passwordAttempts", accountId);
       const { passwordHash } = await getAccount(accountId);
       const isCorrect = await verifyPassword(passwordHash, body.currentPassword);
-      if (!isCorrect) throw new ApiError("wrong_password");
-      await accounts.setPassword(accountId, await hashPassword(body.newPassword), tokenHash);
+      if (passwordHash === null || !isCorrect) throw new ApiError("wrong_password");
+
+      const wasChanged = await accounts.setPassword(
+        accountId,
+        await hashPassword(body.newPassword),
+        {
+          keptTokenHash: tokenHash,
+          expectedPasswordHash: passwordHash,
+        },
+      );
+      if (!wasChanged) throw new ApiError("wrong_password");
       return reply.code(204).send();
     },
   );

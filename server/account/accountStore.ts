@@ -2,13 +2,19 @@ import type { Account } from "@/domain/account";
 
 export type StoredAccount = { id: string; email: string | null; passwordHash: string | null };
 
+/** A change by the session `keptTokenHash`, which proved the password `expectedPasswordHash`. */
+type PasswordChange = { keptTokenHash: string; expectedPasswordHash: string };
+
 export type AccountStore = {
   findById(accountId: string): Promise<StoredAccount | undefined>;
   findByEmail(email: string): Promise<StoredAccount | undefined>;
   /** `email` must be verified. An existing account takes `passwordHash` only if it has none. */
   findOrCreate(email: string, passwordHash: string | null): Promise<StoredAccount>;
-  /** Atomically also deletes the account's challenges and every session but `keptTokenHash`. */
-  setPassword(accountId: string, passwordHash: string, keptTokenHash?: string): Promise<void>;
+  /**
+   * Atomically also deletes the account's challenges and every session but the one of `change`.
+   * Does nothing and returns `false` if the account is gone or `change` is out of date.
+   */
+  setPassword(accountId: string, passwordHash: string, change?: PasswordChange): Promise<boolean>;
   /**
    * Atomically deletes the account, its rows, its challenges and the rate limit counters of
    * `subjectHashes`, and queues its Apple refresh tokens for revocation. Returns those tokens.

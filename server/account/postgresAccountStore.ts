@@ -52,14 +52,22 @@ export function createPostgresAccountStore(database: Database): AccountStore {
     findByEmail: (email) => findAccount(eq(accounts.email, email)),
     findOrCreate: (email, passwordHash) => upsertAccount(database, email, passwordHash),
 
-    setPassword: (accountId, passwordHash, keptTokenHash) =>
+    setPassword: (accountId, passwordHash, change) =>
       database.transaction(async (transaction) => {
-        await transaction.update(accounts).set({ passwordHash }).where(eq(accounts.id, accountId));
+        const hasExpectedPassword =
+          change && eq(accounts.passwordHash, change.expectedPasswordHash);
+        const { rowCount } = await transaction
+          .update(accounts)
+          .set({ passwordHash })
+          .where(and(eq(accounts.id, accountId), hasExpectedPassword));
+        if (rowCount === 0) return false;
+
         await transaction.delete(challenges).where(matchChallengesOf(accountId));
-        const isOtherSession = keptTokenHash ? ne(sessions.tokenHash, keptTokenHash) : undefined;
+        const isOtherSession = change && ne(sessions.tokenHash, change.keptTokenHash);
         await transaction
           .delete(sessions)
           .where(and(eq(sessions.accountId, accountId), isOtherSession));
+        return true;
       }),
 
     deleteAccount: (accountId, subjectHashes) =>

@@ -34,13 +34,18 @@ export function createMemoryAccountStore(tables: MemoryTables): AccountStore {
     findByEmail: async (email) => findAccountByEmail(tables, email),
     findOrCreate: async (email, passwordHash) => upsertAccount(tables, email, passwordHash),
 
-    async setPassword(accountId, passwordHash, keptTokenHash) {
+    async setPassword(accountId, passwordHash, change) {
+      const account = tables.accounts.get(accountId);
+      if (!account || (change && account.passwordHash !== change.expectedPasswordHash))
+        return false;
       updateRow(tables.accounts, accountId, { passwordHash });
       deleteChallenges(accountId);
       deleteRows(
         tables.sessions,
-        (session, tokenHash) => session.accountId === accountId && tokenHash !== keptTokenHash,
+        (session, tokenHash) =>
+          session.accountId === accountId && tokenHash !== change?.keptTokenHash,
       );
+      return true;
     },
 
     async deleteAccount(accountId, subjectHashes) {

@@ -1,4 +1,4 @@
-import { expect, it } from "vitest";
+import { expect, it, onTestFinished, vi } from "vitest";
 import { MS_PER_DAY } from "@/domain/calendarDate";
 import { startSession } from "@/server/sessions/sessions";
 import { expectApiError } from "../support/assertions";
@@ -78,6 +78,22 @@ describeOnBothStores("sessions and password changes", (api) => {
     await expect(startSession(api.dependencies, staleAccount!)).rejects.toMatchObject({
       code: "invalid_credentials",
     });
+  });
+
+  it("keeps a reset that completes while a password change is in flight", async () => {
+    const user = await api.signUp();
+    const { accounts } = api.dependencies.stores;
+    const findSpy = vi.spyOn(accounts, "findById").mockImplementationOnce(async () => {
+      const staleAccount = await accounts.findByEmail(user.email);
+      await resetPassword(
+        await api.requestCode("password-reset", user.email),
+        "the reset passphrase",
+      );
+      return staleAccount;
+    });
+    onTestFinished(() => findSpy.mockRestore());
+    expectApiError(await changePassword(user), 403, "wrong_password");
+    expect((await api.signIn(user.email, "the reset passphrase")).statusCode).toBe(200);
   });
 
   it("replaces the password and every session on a reset", async () => {
