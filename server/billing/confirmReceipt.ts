@@ -35,6 +35,8 @@ export async function confirmReceipt(
 
   const claim = { store, purchaseKey, accountId };
   const ownerId = await recordPurchase(dependencies, claim, fetched, log);
+  // Not a 401: the deleted account may be the buyer's, and a retry then succeeds.
+  if (ownerId === null) throw new ApiError("unavailable");
   if (ownerId !== accountId) throw new ApiError("purchase_in_use");
   return fetched.status;
 }

@@ -1,7 +1,7 @@
 import { and, eq, lte } from "drizzle-orm";
 import type { Database } from "../database/connection";
 import { getOnlyRow } from "../database/rows";
-import { purchases } from "../database/schema";
+import { accounts, purchases } from "../database/schema";
 import type { PurchaseStore } from "./purchaseStore";
 
 export function createPostgresPurchaseStore(database: Database): PurchaseStore {
@@ -10,17 +10,26 @@ export function createPostgresPurchaseStore(database: Database): PurchaseStore {
       return database.select().from(purchases).where(eq(purchases.accountId, accountId));
     },
 
-    async savePurchase(purchase, options) {
-      const rows = await database
-        .insert(purchases)
-        .values(purchase)
-        .onConflictDoUpdate({
-          target: [purchases.store, purchases.purchaseKey],
-          set: options?.replacesOwner ? purchase : { ...purchase, accountId: undefined },
-        })
-        .returning({ accountId: purchases.accountId });
-      return getOnlyRow(rows).accountId;
-    },
+    savePurchase: (purchase, options) =>
+      database.transaction(async (transaction) => {
+        // The lock waits for a deletion in progress, and delays one that starts later.
+        const [account] = await transaction
+          .select({ id: accounts.id })
+          .from(accounts)
+          .where(eq(accounts.id, purchase.accountId))
+          .for("key share");
+        if (!account) return null;
+
+        const rows = await transaction
+          .insert(purchases)
+          .values(purchase)
+          .onConflictDoUpdate({
+            target: [purchases.store, purchases.purchaseKey],
+            set: options?.replacesOwner ? purchase : { ...purchase, accountId: undefined },
+          })
+          .returning({ accountId: purchases.accountId });
+        return getOnlyRow(rows).accountId;
+      }),
 
     async listDuePurchases(nowMs, limit) {
       return database

@@ -24,9 +24,10 @@ export type PurchaseStore = {
   listPurchases(accountId: string): Promise<Purchase[]>;
   /**
    * Inserts or updates, and returns the id of the owning account. A stored purchase keeps its
-   * owner unless `replacesOwner` is set.
+   * owner unless `replacesOwner` is set. Stores nothing and returns `null` if the account
+   * `purchase.accountId` does not exist.
    */
-  savePurchase(purchase: Purchase, options?: { replacesOwner: boolean }): Promise<string>;
+  savePurchase(purchase: Purchase, options?: { replacesOwner: boolean }): Promise<string | null>;
   /** At most `limit` purchases whose `nextCheckAt` has passed. */
   listDuePurchases(nowMs: number, limit: number): Promise<Purchase[]>;
   /** Atomically moves a due `nextCheckAt` to `retryAt`. Returns `false` if it is no longer due. */

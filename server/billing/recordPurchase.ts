@@ -8,13 +8,14 @@ import type { Purchase } from "./purchaseStore";
 /**
  * Saves a store's answer, acknowledges the purchase and returns the id of its owner. That is the
  * account that paid or, if it is unknown or deleted, the first account to claim the purchase.
+ * Does nothing and returns `null` if that account is deleted meanwhile.
  */
 export async function recordPurchase(
   { stores, getNowMs }: Dependencies,
   claim: Pick<Purchase, "store" | "purchaseKey" | "accountId">,
   fetched: FetchedPurchase,
   log: FastifyBaseLogger,
-): Promise<string> {
+): Promise<string | null> {
   const { buyerAccountId, acknowledge, ...state } = fetched;
   const buyerId = idSchema.safeParse(buyerAccountId).data;
   const buyer = buyerId ? await stores.accounts.findById(buyerId) : undefined;
@@ -29,6 +30,8 @@ export async function recordPurchase(
     // Apple keeps the purchase key when a lapsed subscriber pays again from another account.
     { replacesOwner: buyer !== undefined },
   );
+  if (ownerId === null) return null;
+
   await acknowledge?.().catch((error: unknown) =>
     log.error({ err: error, store: claim.store }, "A purchase could not be acknowledged"),
   );

@@ -1,11 +1,12 @@
 import { beforeEach, expect, it } from "vitest";
 import { seedLifetimePurchase } from "@/dev/server/seedAccount";
+import { PRODUCT_IDS } from "@/domain/billing/plans";
 import { MS_PER_DAY } from "@/domain/calendarDate";
 import { withConnection } from "@/server/database/connection";
 import { runMaintenance } from "@/server/operations/maintenance";
 import { expectApiError } from "./support/assertions";
 import { readAllTables, waitForBlockedQueries } from "./support/databaseInspection";
-import { createEntryRecord, createSampleRecords } from "./support/recordFixtures";
+import { createEntryRecord, createSampleRecords, SAMPLE_ID } from "./support/recordFixtures";
 import { startTestApi, TEST_PASSWORD, type TestApi } from "./support/testApi";
 
 const PUSH_ID = "stored-push-id";
@@ -42,10 +43,10 @@ it("leaves no row of a deleted account in any table", async () => {
     "sessions",
   ]);
   expect((await user.request("DELETE", "/v1/account")).statusCode).toBe(204);
-  // The remaining counter belongs to the client's network, not to an account.
-  expect(await readAllTables(databaseUrl)).toEqual({
-    rate_limits: [expect.objectContaining({ rule: "signInRequests" })],
-  });
+  const { rate_limits: counters = [], ...otherTables } = await readAllTables(databaseUrl);
+  expect(otherTables).toEqual({});
+  // The remaining counters belong to the client's network, not to an account.
+  expect(counters.map(({ rule }) => rule).sort()).toEqual(["mailPerClient", "signInRequests"]);
 });
 
 it("refuses the credentials of a deleted account", async () => {
@@ -53,18 +54,23 @@ it("refuses the credentials of a deleted account", async () => {
   expectApiError(await api.signIn(user.email), 401, "invalid_credentials");
 });
 
-it("stores nothing from a push that is in flight during the deletion", async () => {
+it.each([
+  { url: "/v1/sync/push", body: { records: [createEntryRecord()] }, statusCode: 401 },
+  {
+    url: "/v1/purchases",
+    body: { store: "dev", productId: PRODUCT_IDS.monthly, token: `${SAMPLE_ID}:0` },
+    statusCode: 503,
+  },
+])("stores nothing from $url in flight during the deletion", async ({ url, body, statusCode }) => {
   await withConnection(databaseUrl, async (client) => {
     // Pauses the deletion after it has locked the account.
     await client.query("begin; lock table identities");
     const deletion = user.request("DELETE", "/v1/account").then((response) => response.statusCode);
     await waitForBlockedQueries(databaseUrl, 1);
-    const push = user
-      .request("POST", "/v1/sync/push", { records: [createEntryRecord()] })
-      .then((response) => response.statusCode);
+    const write = user.request("POST", url, body).then((response) => response.statusCode);
     await waitForBlockedQueries(databaseUrl, 2);
     await client.query("commit");
-    expect([await deletion, await push]).toEqual([204, 401]);
+    expect([await deletion, await write]).toEqual([204, statusCode]);
   });
   expect(await listUsedTables()).toEqual(["rate_limits"]);
 });

@@ -5,13 +5,14 @@ function getRowKey({ store, purchaseKey }: Purchase): string {
   return `${store}:${purchaseKey}`;
 }
 
-export function createMemoryPurchaseStore({ purchases }: MemoryTables): PurchaseStore {
+export function createMemoryPurchaseStore({ accounts, purchases }: MemoryTables): PurchaseStore {
   return {
     async listPurchases(accountId) {
       return [...purchases.values()].filter((purchase) => purchase.accountId === accountId);
     },
 
     async savePurchase(purchase, options) {
+      if (!accounts.has(purchase.accountId)) return null;
       const stored = options?.replacesOwner ? undefined : purchases.get(getRowKey(purchase));
       const { accountId } = stored ?? purchase;
       purchases.set(getRowKey(purchase), { ...purchase, accountId });
