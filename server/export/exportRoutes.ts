@@ -10,6 +10,9 @@ import { enforceRateLimit } from "../rateLimits/rateLimits";
 import { readRecordPage } from "../records/recordPages";
 import type { ListPosition, RecordStore } from "../sync/recordStore";
 
+/** Bounds the memory of an export. A day with more entries is sorted in parts. */
+const MAX_HELD_ENTRIES = 2000;
+
 /** Yields the file page by page. A day that continues on the next page is held back for sorting. */
 async function* generateCsvChunks(store: RecordStore, accountId: string): AsyncGenerator<string> {
   yield CSV_HEADER;
@@ -22,7 +25,8 @@ async function* generateCsvChunks(store: RecordStore, accountId: string): AsyncG
       start,
     });
     const entries = heldEntries.concat(page.records.map((json): Entry => JSON.parse(json).data));
-    const incompleteDate = page.nextStart?.sortDate;
+    const incompleteDate =
+      heldEntries.length < MAX_HELD_ENTRIES ? page.nextStart?.sortDate : undefined;
     yield formatCsvRows(entries.filter((entry) => entry.date !== incompleteDate));
     heldEntries = entries.filter((entry) => entry.date === incompleteDate);
     start = page.nextStart;

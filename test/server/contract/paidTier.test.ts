@@ -7,7 +7,7 @@ import { FREE_ENTITLEMENT } from "@/domain/entitlement";
 import type { Purchase } from "@/server/billing/purchaseStore";
 import { expectApiError } from "../support/assertions";
 import { describeOnBothStores } from "../support/contractSuite";
-import { createSampleRecords } from "../support/recordFixtures";
+import { createEntryRecord, createSampleRecords } from "../support/recordFixtures";
 import type { TestUser } from "../support/testApi";
 
 describeOnBothStores("entitlement and export", (api) => {
@@ -54,6 +54,17 @@ describeOnBothStores("entitlement and export", (api) => {
 
   it("refuses the export to a free account", async () => {
     expectApiError(await user.request("GET", "/v1/export"), 403, "paid_plan_required");
+  });
+
+  it("exports each entry once from a day that is too large to sort at once", async () => {
+    const records = Array.from({ length: 2600 }, (_, index) =>
+      createEntryRecord({ nameSnapshot: `Shake ${index}` }),
+    );
+    await seedRecords(api.dependencies.stores, user.account.id, records);
+    await savePurchase();
+    const { body } = await user.request("GET", "/v1/export");
+    const expectedCsv = CSV_HEADER + formatCsvRows(records.map(({ data }) => data));
+    expect(body.split("\n").sort()).toEqual(expectedCsv.split("\n").sort());
   });
 
   it("exports the same file as the app, across page boundaries", async () => {
