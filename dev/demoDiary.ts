@@ -5,11 +5,15 @@ import { addCalendarDays, listDates, type CalendarDate } from "@/domain/calendar
 import { createWeighedContent } from "@/domain/entry";
 import { GRAMS_RANGE, type Portion } from "@/domain/food";
 import { suggestCarbAndFatGoals } from "@/domain/goalSuggestion";
-import { deriveDatedId, PROFILE_ID } from "@/domain/ids";
 import { MEALS, type Meal } from "@/domain/meal";
 import { clampToRange, roundHalfUp } from "@/domain/numbers";
 import { DEFAULT_REMINDER_TIME, type Profile } from "@/domain/profile";
 import type { RecordChange } from "@/domain/sync/record";
+import {
+  createGoalChange,
+  createProfileChange,
+  createWeighInChange,
+} from "@/domain/sync/recordChanges";
 import { getInstantInZone } from "@/domain/timeZone";
 import { getWeekdayIndex } from "@/domain/week";
 import { getMenuPortions, WEEKDAY_MENUS, WEEKEND_MENUS } from "./demoMenus";
@@ -71,12 +75,8 @@ function generateOnboardingRecords({ startDate, timeZone }: DiaryContext): Recor
     ...suggestCarbAndFatGoals(KCAL_GOAL, PROTEIN_GOAL_G),
   };
   return [
-    { kind: "profile", id: PROFILE_ID, data: profile },
-    {
-      kind: "goal",
-      id: deriveDatedId("goal", startDate),
-      data: { date: startDate, source: "manual", ...goalValues },
-    },
+    createProfileChange(profile),
+    createGoalChange({ date: startDate, source: "manual", ...goalValues }),
   ];
 }
 
@@ -103,11 +103,7 @@ function generateWeighIn(
   const trendKg = finalKg + totalLossKg * Math.exp(-dayIndex / timeConstantDays);
   const noiseKg =
     unsafeUniformIntDistribution(-45, 45, createRandom(context, `weight:${date}`)) / 100;
-  return {
-    kind: "weight",
-    id: deriveDatedId("weight", date),
-    data: { date, kg: roundHalfUp(trendKg + noiseKg, 1) },
-  };
+  return createWeighInChange({ date, kg: roundHalfUp(trendKg + noiseKg, 1) });
 }
 
 function chooseDayPortions(context: DiaryContext, date: CalendarDate): MealPortion[] {

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { idSchema } from "./ids";
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
+const MAX_PASSWORD_LENGTH = 128;
 export const CODE_LENGTH = 6;
 
 const EMAIL_MESSAGE = "Enter an email address, such as name@example.com";
@@ -18,7 +18,7 @@ const passwordSchema = z
   .string()
   .max(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer`);
 
-export const currentPasswordSchema = passwordSchema.min(1, "Enter your password");
+const currentPasswordSchema = passwordSchema.min(1, "Enter your password");
 
 /** The server also refuses the commonest passwords, with the error code `common_password`. */
 export const newPasswordSchema = passwordSchema.min(
@@ -62,7 +62,7 @@ export const deviceTokenSchema = z.object({
   platform: z.enum(["ios", "android"]),
 });
 
-export const accountSchema = z.object({
+const accountSchema = z.object({
   id: idSchema,
   /** `null` when a platform sign-in supplied no verified address. */
   email: z.string().nullable(),

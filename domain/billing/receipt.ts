@@ -13,7 +13,7 @@ export const receiptSchema = z.object({
 });
 
 /** `ended` covers expiry, refund, pause and a failed renewal past its grace period. */
-export const purchaseStatusSchema = z.enum(["pending", "active", "ended"]);
+const purchaseStatusSchema = z.enum(["pending", "active", "ended"]);
 
 export const receiptResponseSchema = z.object({
   status: purchaseStatusSchema,

@@ -7,7 +7,7 @@ import type { GlanceDiary } from "./snapshot";
 export const REMINDER_THRESHOLD_PERCENT = 80;
 
 /** Reminders stop this many days after the app was last used. iOS keeps at most 64 pending. */
-export const PLANNED_DAY_COUNT = 14;
+const PLANNED_DAY_COUNT = 14;
 
 export type ReminderSlot = { date: CalendarDate; timeMs: number };
 export type Reminder = { timeMs: number; text: string };

@@ -22,7 +22,7 @@ export const recordDataSchemas = {
 export type RecordKind = keyof typeof recordDataSchemas;
 export type RecordData = { [Kind in RecordKind]: z.infer<(typeof recordDataSchemas)[Kind]> };
 
-export const recordKindSchema = z.keyof(z.object(recordDataSchemas));
+const recordKindSchema = z.keyof(z.object(recordDataSchemas));
 
 const recordVersionSchema = z.object({
   /** Epoch milliseconds. The highest value wins. */

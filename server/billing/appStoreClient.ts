@@ -7,13 +7,14 @@ import {
 } from "@apple/app-store-server-library";
 import { findPlan } from "@/domain/billing/plans";
 import { ApiError } from "../http/apiError";
+import { createUpstreamError } from "../http/upstreamError";
 import {
   APP_STORE_ORIGINS,
   createAppStoreApi,
   type AppStoreApi,
   type AppStoreCredentials,
 } from "./appStoreApi";
-import { createStoreError, type BillingClient, type FetchedPurchase } from "./billingClient";
+import { type BillingClient, type FetchedPurchase } from "./billingClient";
 
 /** App Review and TestFlight buy in the sandbox, whose transaction ids are separate. */
 const SANDBOX_KEY_PREFIX = "sandbox:";
@@ -89,7 +90,7 @@ export function createAppStoreClient(
       } catch (error) {
         if (!(error instanceof APIException)) throw error;
         if (error.apiError === APIError.TRANSACTION_ID_NOT_FOUND) return null;
-        throw createStoreError("The App Store", error.httpStatusCode);
+        throw createUpstreamError("The App Store", error.httpStatusCode);
       }
     },
 

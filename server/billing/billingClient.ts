@@ -24,9 +24,3 @@ export type BillingClient = {
 
 /** By the `store` of a receipt. */
 export type BillingClients = ReadonlyMap<string, BillingClient>;
-
-/** The log omits error messages, so the status goes in `code`. */
-export function createStoreError(storeName: string, statusCode: number): Error {
-  const error = new Error(`${storeName} answered with status ${statusCode}`);
-  return Object.assign(error, { code: `HTTP_${statusCode}` });
-}

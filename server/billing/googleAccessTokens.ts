@@ -2,7 +2,8 @@ import type { KeyObject } from "node:crypto";
 import { secondsToMilliseconds } from "date-fns/secondsToMilliseconds";
 import { SignJWT } from "jose";
 import { z } from "zod";
-import { createStoreError, STORE_REQUEST_TIMEOUT_MS } from "./billingClient";
+import { createUpstreamError } from "../http/upstreamError";
+import { STORE_REQUEST_TIMEOUT_MS } from "./billingClient";
 
 const PUBLISHER_SCOPE = "https://www.googleapis.com/auth/androidpublisher";
 const EXPIRY_MARGIN_SECONDS = 300;
@@ -36,7 +37,7 @@ export function createAccessTokenProvider(
       signal: AbortSignal.timeout(STORE_REQUEST_TIMEOUT_MS),
     });
     const body = await response.text();
-    if (!response.ok) throw createStoreError("Google's token endpoint", response.status);
+    if (!response.ok) throw createUpstreamError("Google's token endpoint", response.status);
 
     const token = tokenResponseSchema.parse(JSON.parse(body));
     const lifetimeMs = secondsToMilliseconds(token.expires_in - EXPIRY_MARGIN_SECONDS);

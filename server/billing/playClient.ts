@@ -1,7 +1,7 @@
 import { PRODUCT_IDS } from "@/domain/billing/plans";
 import { ApiError } from "../http/apiError";
+import { createUpstreamError } from "../http/upstreamError";
 import {
-  createStoreError,
   STORE_REQUEST_TIMEOUT_MS,
   type BillingClient,
   type PurchaseReference,
@@ -43,7 +43,7 @@ export function createPlayClient(
     const collection = `${plan === "lifetime" ? "products" : "subscriptions"}/${PRODUCT_IDS[plan]}`;
     const url = `${getPurchaseUrl(collection, purchaseKey)}:acknowledge`;
     const { isOk, statusCode } = await sendRequest(url, { method: "POST", body: "{}" });
-    if (!isOk) throw createStoreError("Google Play", statusCode);
+    if (!isOk) throw createUpstreamError("Google Play", statusCode);
   }
 
   return {
@@ -56,7 +56,7 @@ export function createPlayClient(
       if (statusCode === 410) return null;
       // A wrong package name gives these too, so they refuse a receipt but end no stored purchase.
       if (statusCode === 400 || statusCode === 404) throw new ApiError("invalid_receipt");
-      if (!isOk) throw createStoreError("Google Play", statusCode);
+      if (!isOk) throw createUpstreamError("Google Play", statusCode);
 
       const { isAcknowledged, ...purchase } = isLifetime
         ? parseLifetimePurchase(JSON.parse(body))

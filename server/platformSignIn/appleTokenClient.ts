@@ -1,6 +1,7 @@
 import type { KeyObject } from "node:crypto";
 import { decodeJwt, SignJWT } from "jose";
 import { z } from "zod";
+import { createUpstreamError } from "../http/upstreamError";
 
 const APPLE_ORIGIN = "https://appleid.apple.com";
 const REQUEST_TIMEOUT_MS = 5000;
@@ -36,9 +37,8 @@ export function createAppleTokenClient(
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
     const body = await response.text();
-    if (response.ok) return body;
-    const error = new Error(`Apple answered POST ${path} with status ${response.status}`);
-    throw Object.assign(error, { code: `HTTP_${response.status}` });
+    if (!response.ok) throw createUpstreamError(`Apple's ${path}`, response.status);
+    return body;
   }
 
   return {
