@@ -6,9 +6,12 @@ export type Database = Queryable & {
   runTransaction<Result>(task: (transaction: SqlDriver) => Promise<Result>): Promise<Result>;
 };
 
+// The app is the file's only user, so it keeps the lock instead of taking it for every statement.
 const CONNECTION_SETTINGS = `
+  PRAGMA locking_mode = EXCLUSIVE;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -16000; -- KiB; holds the id index of a ten-year diary during its first sync
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
 `;

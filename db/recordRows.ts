@@ -88,17 +88,19 @@ export async function saveRecordRows(
     record.data,
     serverRecord,
   ]);
+  // json_each serialises `value` again for each column that reads it, unless it is materialised.
   await transaction.runQuery(
-    `INSERT INTO records (account_key, kind, id, date, updated_at, device_id, device_sequence,
+    `WITH new_rows AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+     INSERT INTO records (account_key, kind, id, date, updated_at, device_id, device_sequence,
        sync_state, sync_error, data, server_record)
      SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
        value ->> 6, value ->> 7, value ->> 8, value ->> 9
-     FROM json_each(?) WHERE true
+     FROM new_rows WHERE true
      ON CONFLICT DO UPDATE SET date = excluded.date, updated_at = excluded.updated_at,
        device_id = excluded.device_id, device_sequence = excluded.device_sequence,
        sync_state = excluded.sync_state, sync_error = excluded.sync_error,
        data = excluded.data, server_record = excluded.server_record`,
-    [accountKey, JSON.stringify(columnValues)],
+    [JSON.stringify(columnValues), accountKey],
   );
 }
 

@@ -10,7 +10,6 @@ import { sumNutrients } from "@/domain/nutrients";
 import { useDiary } from "@/hooks/contexts";
 import { useCurrentMeal } from "@/hooks/diary/useCurrentMeal";
 import type { DiaryDay, DiaryEntry } from "@/hooks/diary/useDayEntries";
-import { useFoodHabits } from "@/hooks/diary/useFoodHabits";
 import { EmptyState } from "../ui/EmptyState";
 import { SectionLabel } from "../ui/SectionLabel";
 import { EntryRow } from "./EntryRow";
@@ -80,11 +79,10 @@ function renderDayItem({ item }: { item: DayItem }) {
   }
 }
 
-type DayListProps = { day: DiaryDay };
+type DayListProps = { day: DiaryDay; habits?: FoodHabit[] };
 
-export const DayList = memo(function DayList({ day }: DayListProps) {
+export const DayList = memo(function DayList({ day, habits = [] }: DayListProps) {
   const { today } = useDiary();
-  const habits = useFoodHabits() ?? [];
   const currentSlot = { date: day.date, meal: useCurrentMeal() };
   const featuredMeal = day.date === today ? currentSlot.meal : null;
   const featuredPortions = featuredMeal
@@ -103,7 +101,7 @@ export const DayList = memo(function DayList({ day }: DayListProps) {
       ListHeaderComponent={
         <View className="gap-3">
           <TodayNotices />
-          <RingsCard date={day.date} totals={day.totals} />
+          <RingsCard />
           <LogShortcuts {...currentSlot} />
           {featuredPortions.length > 0 && (
             <View className="gap-2 pt-1">

@@ -2,10 +2,10 @@ import { router } from "expo-router";
 import { memo } from "react";
 import { View } from "react-native";
 import type { ColorName } from "@/constants/theme";
-import type { CalendarDate } from "@/domain/calendarDate";
 import { formatNumber } from "@/domain/numbers";
-import { getProteinProgress, type Nutrients } from "@/domain/nutrients";
-import { useGoalOnDate } from "@/hooks/diary/useDayEntries";
+import { getProteinProgress, sumNutrients } from "@/domain/nutrients";
+import { useDayEntries, useGoalOnDate } from "@/hooks/diary/useDayEntries";
+import { useSelectedDate } from "@/hooks/diary/useSelectedDate";
 import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
@@ -53,9 +53,12 @@ function SmallRing({ label, value, goal, unit, color }: SmallRingProps) {
   );
 }
 
-type RingsCardProps = { date: CalendarDate; totals: Nutrients };
+const NO_NUTRIENTS = sumNutrients([]);
 
-export const RingsCard = memo(function RingsCard({ date, totals }: RingsCardProps) {
+/** Reads the selected day itself, so that the totals do not wait for the list around them. */
+export const RingsCard = memo(function RingsCard() {
+  const selectedDate = useSelectedDate();
+  const { date = selectedDate, totals = NO_NUTRIENTS } = useDayEntries(selectedDate).data ?? {};
   const goal = useGoalOnDate(date);
   const isNarrow = useIsNarrowScreen();
   const { loggedG, remainingG, isGoalMet } = getProteinProgress(totals.proteinG, goal.proteinGoalG);

@@ -1,18 +1,23 @@
+import { useDeferredValue } from "react";
 import { DayList } from "@/components/today/DayList";
 import { DaySwitcher } from "@/components/today/DaySwitcher";
 import { TodayActions } from "@/components/today/TodayActions";
 import { QueryPlaceholder } from "@/components/ui/QueryPlaceholder";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { useDayEntries } from "@/hooks/diary/useDayEntries";
+import { useFoodHabits } from "@/hooks/diary/useFoodHabits";
 import { useSelectedDate } from "@/hooks/diary/useSelectedDate";
 
 export default function TodayScreen() {
   const date = useSelectedDate();
   const dayQuery = useDayEntries(date);
+  // Deferred, so that the rings start to move before the list has rendered its new rows.
+  const day = useDeferredValue(dayQuery.data);
+  const habits = useDeferredValue(useFoodHabits());
   return (
     <TabScreen title="Today" actions={<TodayActions />}>
       <DaySwitcher date={date} />
-      {dayQuery.data ? <DayList day={dayQuery.data} /> : <QueryPlaceholder query={dayQuery} />}
+      {day ? <DayList day={day} habits={habits} /> : <QueryPlaceholder query={dayQuery} />}
     </TabScreen>
   );
 }
