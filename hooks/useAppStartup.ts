@@ -30,7 +30,7 @@ async function startApp(services: Services): Promise<SessionManager> {
 
 // Android remounts the root in the same JavaScript runtime when it recreates the activity. A second
 // start would put two transaction queues and two sync engines on one connection.
-let startup: Promise<SessionManager> | undefined;
+const startupsByServices = new WeakMap<Services, Promise<SessionManager>>();
 
 /** Loads the fonts, opens the local store and restores the session. Needs no network. */
 export function useAppStartup(services: Services): StartupState {
@@ -38,7 +38,8 @@ export function useAppStartup(services: Services): StartupState {
   const [state, setState] = useState<StartupState>({ status: "loading" });
 
   useEffect(() => {
-    startup ??= startApp(services);
+    const startup = startupsByServices.get(services) ?? startApp(services);
+    startupsByServices.set(services, startup);
     startup.then(
       (sessionManager) => setState({ status: "ready", sessionManager }),
       (error: unknown) => {

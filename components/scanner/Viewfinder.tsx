@@ -45,7 +45,8 @@ export function Viewfinder({ isCameraOn, isLookingUp, onDecode, onCameraError }:
           facing="back"
           enableTorch={isTorchOn}
           barcodeScannerSettings={SCANNER_SETTINGS}
-          onBarcodeScanned={isLookingUp ? undefined : ({ data }) => onDecode(data)}
+          // Removing the handler during a lookup would restart the camera on Android.
+          onBarcodeScanned={({ data }) => !isLookingUp && onDecode(data)}
           onMountError={onCameraError}
           style={StyleSheet.absoluteFill}
         />

@@ -1,6 +1,12 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { createContext, use, type ComponentType, type Ref } from "react";
-import { Platform, StyleSheet, TextInput, type TextInputProps } from "react-native";
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type FocusEvent,
+  type TextInputProps,
+} from "react-native";
 import { colors, fontFamilies, MIN_TOUCH_SIZE, textSizes } from "@/constants/theme";
 import { MAX_FONT_SCALE } from "./AppText";
 
@@ -29,8 +35,17 @@ const styles = StyleSheet.create({
 });
 
 /** An unframed text input in the app's type and colours. */
-export function BaseInput({ style, ...inputProps }: BaseInputProps) {
+export function BaseInput({ style, onFocus, ...inputProps }: BaseInputProps) {
   const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
+
+  function handleFocus(event: FocusEvent) {
+    // iOS applies `selectTextOnFocus` only in the `focus()` command, which `autoFocus` bypasses.
+    if (Platform.OS === "ios" && inputProps.selectTextOnFocus && inputProps.value) {
+      (event.currentTarget as TextInput).setSelection(0, inputProps.value.length);
+    }
+    onFocus?.(event);
+  }
+
   return (
     <Input
       keyboardAppearance="dark"
@@ -38,6 +53,7 @@ export function BaseInput({ style, ...inputProps }: BaseInputProps) {
       placeholderTextColor={colors.subtle}
       cursorColor={colors.brand}
       style={[styles.input, style]}
+      onFocus={handleFocus}
       {...inputProps}
     />
   );

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
-import { SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
+import { SafeAreaProvider, SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { AppText } from "./AppText";
 import { ConfirmationDialog } from "./ConfirmationDialog";
@@ -33,37 +33,40 @@ export function FormScreen({ title, exit, onExit, footer, children }: FormScreen
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
-    <SafeAreaView className="flex-1 bg-screen">
-      <View className="min-h-14 flex-row items-center px-2.5">
-        <View className="w-touch">
-          {exit !== "none" && (
-            <IconButton isRound {...EXIT_BUTTONS[exit]} onPress={onExit ?? closeScreen} />
-          )}
-        </View>
-        <AppText role="heading" variant="barTitle" className="mr-touch flex-1 text-center">
-          {title}
-        </AppText>
-      </View>
-      <View className="flex-1">
-        <KeyboardAwareScrollView
-          bottomOffset={footerHeight + FIELD_CLEARANCE}
-          keyboardShouldPersistTaps="handled"
-        >
-          <View className="gap-4 px-4 pb-6 pt-2">{children}</View>
-        </KeyboardAwareScrollView>
-        <BottomToasts />
-      </View>
-      {footer && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            className="gap-2 bg-screen px-4 py-3"
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          >
-            {footer}
+    // An iOS modal is outside the root provider's native view, where SafeAreaView gets no insets.
+    <SafeAreaProvider>
+      <SafeAreaView className="flex-1 bg-screen">
+        <View className="min-h-14 flex-row items-center px-2.5">
+          <View className="w-touch">
+            {exit !== "none" && (
+              <IconButton isRound {...EXIT_BUTTONS[exit]} onPress={onExit ?? closeScreen} />
+            )}
           </View>
-        </KeyboardStickyView>
-      )}
-      <ConfirmationDialog />
-    </SafeAreaView>
+          <AppText role="heading" variant="barTitle" className="mr-touch flex-1 text-center">
+            {title}
+          </AppText>
+        </View>
+        <View className="flex-1">
+          <KeyboardAwareScrollView
+            bottomOffset={footerHeight + FIELD_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+          >
+            <View className="gap-4 px-4 pb-6 pt-2">{children}</View>
+          </KeyboardAwareScrollView>
+          <BottomToasts />
+        </View>
+        {footer && (
+          <KeyboardStickyView offset={{ opened: insets.bottom }}>
+            <View
+              className="gap-2 bg-screen px-4 py-3"
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            >
+              {footer}
+            </View>
+          </KeyboardStickyView>
+        )}
+        <ConfirmationDialog />
+      </SafeAreaView>
+    </SafeAreaProvider>
   );
 }

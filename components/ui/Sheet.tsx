@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
+import { useKeyboardReset } from "@/hooks/useKeyboardReset";
 import { IsInSheetContext } from "./BaseInput";
 import { ConfirmationDialog } from "./ConfirmationDialog";
 import { SheetBackground, SheetHandle } from "./SheetChrome";
@@ -32,6 +33,8 @@ type SheetProps = {
 export function Sheet({ label, isFullHeight, hasUnsavedChanges, children }: SheetProps) {
   const closeScreen = useCloseScreen();
   const insets = useSafeAreaInsets();
+  const isKeyboardClosing = useKeyboardReset();
+  if (isKeyboardClosing) return null;
 
   return (
     <GestureHandlerRootView role="dialog" aria-modal aria-label={label}>
