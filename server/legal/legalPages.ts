@@ -29,6 +29,10 @@ export const LEGAL_PAGES: LegalPage[] = [
         "Until you delete your account. Copies in backups are gone within 30 days after that.",
       ],
       [
+        "Scanning and notifications",
+        "On Android, Google's ML Kit reads barcodes on your phone. No picture and nothing from your diary leaves it, but ML Kit sends Google diagnostics: your phone's model and system version, the app's name and version, identifiers of the device or installation, timings and errors. Google also sees your network address, and may process this outside the EU. Turning on the reminder registers your phone with Apple's or Google's notification service.",
+      ],
+      [
         "Your rights",
         "On any plan, you can ask for a copy of your data, have it corrected or erased, or object to or restrict its use, by writing to the address below. You can also complain to your data protection authority.",
       ],
