@@ -1,7 +1,8 @@
 import { View } from "react-native";
 import { formatCalendarDate } from "@/domain/calendarDate";
 import { formatKcal } from "@/domain/nutrients";
-import { createExcludedDayChange, type LowIntakeDay } from "@/domain/progress/expenditure";
+import type { LowIntakeDay } from "@/domain/progress/expenditure";
+import { createExcludedDayChange } from "@/domain/sync/recordChanges";
 import { useSaveChanges } from "@/hooks/useSaveChanges";
 import { AppText } from "../ui/AppText";
 import { Checkbox } from "../ui/Checkbox";

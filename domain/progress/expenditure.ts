@@ -1,10 +1,8 @@
 import { addCalendarDays, isDateInRange, type CalendarDate } from "../calendarDate";
 import type { DayTotals } from "../daySummary";
 import { calculateRestingKcal } from "../goalSuggestion";
-import { deriveDatedId } from "../ids";
 import { roundHalfUp } from "../numbers";
 import type { Profile } from "../profile";
-import type { RecordChange } from "../sync/record";
 import type { WeighIn } from "../weighIn";
 import { getProgressWindow } from "./progressWindow";
 import { calculateMean, calculateMedian } from "./statistics";
@@ -45,11 +43,6 @@ export type Expenditure = {
   /** `null` below `MIN_LOGGED_DAYS` or `MIN_WEIGH_INS`. */
   estimate: ExpenditureEstimate | null;
 };
-
-export function createExcludedDayChange(date: CalendarDate, isExcluded: boolean): RecordChange {
-  const id = deriveDatedId("excludedDay", date);
-  return { kind: "excludedDay", id, data: isExcluded ? { date } : null };
-}
 
 export function hasRecentWeighIn(weighIns: WeighIn[], today: CalendarDate): boolean {
   const recentDates = { from: addCalendarDays(today, -MAX_WEIGH_IN_AGE_DAYS), to: today };

@@ -1,3 +1,4 @@
+import type { CalendarDate } from "../calendarDate";
 import type { Goal } from "../goal";
 import { deriveDatedId, PROFILE_ID } from "../ids";
 import type { Profile } from "../profile";
@@ -14,4 +15,9 @@ export function createGoalChange(goal: Goal): RecordChange {
 
 export function createWeighInChange(weighIn: WeighIn): RecordChange {
   return { kind: "weight", id: deriveDatedId("weight", weighIn.date), data: weighIn };
+}
+
+export function createExcludedDayChange(date: CalendarDate, isExcluded: boolean): RecordChange {
+  const id = deriveDatedId("excludedDay", date);
+  return { kind: "excludedDay", id, data: isExcluded ? { date } : null };
 }
