@@ -46,7 +46,10 @@ export async function writeRecords(
     });
 
     await saveRecordRows(transaction, store.accountKey, rows);
-    return describeRowChange([...rows, ...changes.map(findPreviousRow)]);
+    return {
+      ...describeRowChange([...rows, ...changes.map(findPreviousRow)]),
+      writtenRecords: rows.map((row) => row.record),
+    };
   });
   store.publishChange({ ...change, isLocalWrite: true });
 }

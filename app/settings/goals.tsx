@@ -4,7 +4,7 @@ import { Button } from "@/components/ui/Button";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { createGoalChange } from "@/domain/sync/recordChanges";
 import { useDiary } from "@/hooks/contexts";
-import { useGoalOnDate } from "@/hooks/diary/useDayEntries";
+import { useGoalOnDate } from "@/hooks/diary/useGoalOnDate";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useSaveChanges } from "@/hooks/useSaveChanges";
 import { useSubmit } from "@/hooks/useSubmit";

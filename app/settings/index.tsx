@@ -14,7 +14,7 @@ import { formatKcal } from "@/domain/nutrients";
 import { formatBodyWeight } from "@/domain/units";
 import { useUpdateProfile } from "@/hooks/account/useUpdateProfile";
 import { useDiary } from "@/hooks/contexts";
-import { useGoalOnDate } from "@/hooks/diary/useDayEntries";
+import { useGoalOnDate } from "@/hooks/diary/useGoalOnDate";
 
 export default function SettingsScreen() {
   const { profile, today } = useDiary();

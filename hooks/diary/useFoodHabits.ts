@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { listLatestRecords } from "@/db/recordReads";
 import { listScannedProducts } from "@/db/scannedProducts";
 import { addCalendarDays, SUPPORTED_DATES } from "@/domain/calendarDate";
@@ -17,7 +17,7 @@ export function useFoodHabits(): FoodHabit[] | undefined {
   const { today } = useDiary();
   const pastDates = { from: SUPPORTED_DATES.from, to: addCalendarDays(today, -1) };
 
-  const todayEntries = useDayEntries(today).data?.entries;
+  const todayEntries = useDeferredValue(useDayEntries(today).data?.entries);
   const { data: pastEntries } = useStoreQuery({
     key: ["latestEntries"],
     topics: ["entry"],

@@ -3,7 +3,8 @@ import type { CalendarDate } from "@/domain/calendarDate";
 import { suggestGapPortions } from "@/domain/habits/gapSuggestions";
 import { getHabitPortion } from "@/domain/habits/usualFoods";
 import { sumGrams } from "@/domain/nutrients";
-import { useDayEntries, useGoalOnDate } from "./useDayEntries";
+import { useDayEntries } from "./useDayEntries";
+import { useGoalOnDate } from "./useGoalOnDate";
 import { useFoodHabits } from "./useFoodHabits";
 
 /** `undefined` while loading. */
