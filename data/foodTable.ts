@@ -1,7 +1,5 @@
 import { createFoodTable, type FoodTable } from "@/domain/search/foodTable";
 
-export type { FoodTable };
-
 let foodTable: FoodTable | undefined;
 
 /** Returns the bundled food table, evaluating its JSON on the first call only. */
