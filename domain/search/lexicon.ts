@@ -1,4 +1,4 @@
-// Words here are lower-case singulars without accents.
+// Words here are lower-case singulars without accents, with a final "ie" as "y" ("cooky").
 
 export const STOP_WORDS = new Set([
   "a",
@@ -141,4 +141,36 @@ export const FORM_TERMS = new Set([
   "tenderloin",
   "thigh",
   "wing",
+]);
+
+/** Terms that name a dish, which outranks its ingredient: "lamb curry" is a curry, not lamb. */
+export const DISH_TERMS = new Set([
+  "bagel",
+  "bar",
+  "bread",
+  "burger",
+  "burrito",
+  "cake",
+  "chili",
+  "cooky",
+  "curry",
+  "jerky",
+  "latte",
+  "meatball",
+  "muffin",
+  "omelette",
+  "pancake",
+  "pasta",
+  "pie",
+  "pizza",
+  "pudding",
+  "salad",
+  "sandwich",
+  "sauce",
+  "smoothy",
+  "soup",
+  "stew",
+  "taco",
+  "waffle",
+  "wrap",
 ]);

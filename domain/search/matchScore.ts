@@ -4,7 +4,11 @@ import type { MatchKind } from "./vocabulary";
 /** A name or alias as terms. `headTerms` precede its first comma and say what the food is. */
 export type Label = { terms: string[]; headTerms: string[] };
 
-export type QueryWord = { kindsByTerm: Map<string, MatchKind>; isOptional: boolean };
+export type QueryWord = {
+  kindsByTerm: Map<string, MatchKind>;
+  isOptional: boolean;
+  isDish: boolean;
+};
 
 export type MatchScore = {
   textScore: number;
@@ -23,6 +27,7 @@ const WORD_COSTS = {
   typo: { penalty: 3, errorLevel: 1 },
   distantTypo: { penalty: 4, errorLevel: 1 },
   absent: { penalty: 7, errorLevel: 2 },
+  absentDish: { penalty: 8, errorLevel: 2 },
 };
 const HEAD_COVERAGE_WEIGHT = 3;
 const COMPLETE_HEAD_BONUS = 1;
@@ -32,11 +37,16 @@ const WHOLE_PHRASE_BONUS = 0.5;
 /** For a word that only another of the food's labels has. */
 const OTHER_LABEL_PENALTY = 1;
 
-function getWordCost({ kindsByTerm, isOptional }: QueryWord, labels: Label[]) {
-  let cost = isOptional ? WORD_COSTS.omitted : WORD_COSTS.absent;
+function getAbsenceCost({ isOptional, isDish }: QueryWord) {
+  if (isOptional) return WORD_COSTS.omitted;
+  return isDish ? WORD_COSTS.absentDish : WORD_COSTS.absent;
+}
+
+function getWordCost(word: QueryWord, labels: Label[]) {
+  let cost = getAbsenceCost(word);
   for (const label of labels) {
     for (const term of label.terms) {
-      const kind = kindsByTerm.get(term);
+      const kind = word.kindsByTerm.get(term);
       if (kind && WORD_COSTS[kind].penalty < cost.penalty) cost = WORD_COSTS[kind];
     }
   }

@@ -1,5 +1,5 @@
 import { listRespacings } from "./compoundWords";
-import { DESCRIPTIVE_TERMS } from "./lexicon";
+import { DESCRIPTIVE_TERMS, DISH_TERMS } from "./lexicon";
 import { scoreMatch, type Label, type MatchScore, type QueryWord } from "./matchScore";
 import { convertToTerm, getHead, splitWords } from "./terms";
 import { createVocabulary } from "./vocabulary";
@@ -94,6 +94,7 @@ export function createNameIndex<Item>({
     const queryWords = words.map((word) => ({
       kindsByTerm: vocabulary.expandWord(word),
       isOptional: isDescriptive(word) && !words.every(isDescriptive),
+      isDish: DISH_TERMS.has(convertToTerm(word)),
     }));
     return findCandidates(queryWords)
       .map((item) => {

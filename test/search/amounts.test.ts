@@ -35,6 +35,7 @@ describe("an amount in the query", () => {
     ["2 slices of bread", "bread", 70],
     ["a slice of pizza", "pizza", 100],
     ["200ml milk", "milk", 200],
+    ["pint of milk", "milk", 568],
     ["8 fl oz milk", "milk", 240],
     ["10 ml olive oil", "olive oil", 9],
     ["20 almonds", "almonds", 24],
@@ -57,6 +58,7 @@ describe("an amount in the query", () => {
     "7 up",
     "93/7 beef",
     "half and half",
+    "chicken leg quarter",
     "4 cheese pizza",
     "pound cake",
   ])("is absent from the food name %j", (query) => {

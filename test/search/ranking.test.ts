@@ -19,6 +19,8 @@ describe("table ranking", () => {
     ["an uncooked food", "raw rice", "White rice, dry"],
     ["a descriptive word", "organic banana", "Banana, raw"],
     ["a word that prefixes another", "lard", "Lard or pork fat"],
+    ["a dish with an ingredient that its name lacks", "banana pancakes", "Pancakes"],
+    ["a brand used as a food's name", "quest bar", "Protein bar"],
   ])("handles %s: %j", (_case, query, expectedName) => {
     expect(listNames(searchFoods(query).table)[0]).toBe(expectedName);
   });
