@@ -42,6 +42,8 @@ function createProject(platform) {
 /** @type {import("jest").Config} */
 module.exports = {
   projects: ["ios", "android"].map(createProject),
+  // One for each platform: a third would compile the same modules again.
+  maxWorkers: 2,
   // With an empty cache, the first test compiles every route.
   testTimeout: 300_000,
 };

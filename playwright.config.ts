@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { LAUNCH_OPTIONS, PHONE_OPTIONS } from "./test/support/browserOptions";
 
@@ -13,6 +14,7 @@ export default defineConfig({
   ],
   globalSetup: require.resolve("./test/e2e/globalSetup"),
   fullyParallel: true,
+  workers: Math.max(2, availableParallelism() - 1),
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 90_000,
