@@ -8,10 +8,12 @@ import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useKeyboardReset } from "@/hooks/useKeyboardReset";
 import { IsInSheetContext } from "./BaseInput";
 import { ConfirmationDialog } from "./ConfirmationDialog";
+import { useTapFilter } from "./doubleTap";
 import { SheetBackground, SheetHandle } from "./SheetChrome";
 import { ToastList } from "./ToastList";
 
-const TOP_GAP = 24;
+/** Less than the space above a screen's title, so that a full-height sheet covers the title. */
+const TOP_GAP = 10;
 const FULL_HEIGHT = ["100%"];
 const SLIDE_TIMING = { duration: 200 };
 
@@ -33,6 +35,7 @@ type SheetProps = {
 export function Sheet({ label, isFullHeight, hasUnsavedChanges, children }: SheetProps) {
   const closeScreen = useCloseScreen();
   const insets = useSafeAreaInsets();
+  const acceptTap = useTapFilter();
   const isKeyboardClosing = useKeyboardReset();
   if (isKeyboardClosing) return null;
 
@@ -41,7 +44,7 @@ export function Sheet({ label, isFullHeight, hasUnsavedChanges, children }: Shee
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={closeScreen}
+        onPress={(event) => acceptTap(event) && closeScreen()}
         className="absolute inset-0 bg-scrim/60"
       />
       <BottomSheet

@@ -1,10 +1,10 @@
 import { Pressable, type GestureResponderEvent, type PressableProps } from "react-native";
 import { playLightHaptic } from "@/services/haptics";
-import { isDoubleTap } from "./doubleTap";
+import { useTapFilter } from "./doubleTap";
 
 export type TouchableProps = Omit<PressableProps, "onPress"> & {
   onPress(): unknown;
-  /** For one-tap writes, where the second tap would hit whichever row moved under the finger. */
+  /** For one-tap writes, which a double tap must not repeat. */
   ignoresDoubleTap?: boolean;
 };
 
@@ -15,8 +15,10 @@ export function Touchable({
   className = "",
   ...pressableProps
 }: TouchableProps) {
+  const acceptTap = useTapFilter(ignoresDoubleTap);
+
   function handlePress(event: GestureResponderEvent) {
-    if (ignoresDoubleTap && isDoubleTap(event)) return;
+    if (!acceptTap(event)) return;
     playLightHaptic();
     onPress();
   }

@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
+const DOUBLE_TAP_GAP_MS = 250;
+
 export function findButton(scope: Page | Locator, name: string | RegExp): Locator {
   return scope.getByRole("button", { name, exact: true });
 }
@@ -72,6 +74,20 @@ export async function quickAdd(page: Page, valuesByLabel: Record<string, string>
 export async function fillFields(page: Page, valuesByLabel: Record<string, string>): Promise<void> {
   for (const [label, value] of Object.entries(valuesByLabel))
     await findField(page, label).fill(value);
+}
+
+/** Two taps on one point, with time between them for the first one to change the screen. */
+export async function doubleTap(
+  control: Locator,
+  position?: { x: number; y: number },
+): Promise<void> {
+  const page = control.page();
+  await control.hover({ position });
+  for (const clickCount of [1, 2]) {
+    await page.mouse.down({ clickCount });
+    await page.mouse.up({ clickCount });
+    await page.waitForTimeout(DOUBLE_TAP_GAP_MS);
+  }
 }
 
 export async function swipeRow(row: Locator, direction: "left" | "right"): Promise<void> {
