@@ -32,7 +32,7 @@ export default function MealFoodSheet() {
         meal={currentMeal}
         actionVerb="Add"
         onPick={addMealItem}
-        onAdjust={(portion) => openMealAmount({ portion, itemIndex: null })}
+        onAdjust={(portion, onSaved) => openMealAmount({ portion, itemIndex: null, onSaved })}
       />
     </Sheet>
   );

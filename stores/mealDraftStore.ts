@@ -2,7 +2,7 @@ import { create } from "zustand";
 import type { Portion } from "@/domain/food";
 
 /** The portion in the amount sheet. `itemIndex` is `null` for a food not yet in the meal. */
-export type MealAmountDraft = { portion: Portion; itemIndex: number | null };
+export type MealAmountDraft = { portion: Portion; itemIndex: number | null; onSaved?(): void };
 
 type MealDraft = { items: Portion[] | null; amountDraft: MealAmountDraft | null };
 

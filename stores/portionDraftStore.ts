@@ -7,6 +7,7 @@ export type PortionDraft = {
   slot: DiarySlot;
   /** After saving, return to Today instead of the sheet that opened Portion. */
   returnsToToday?: boolean;
+  onSaved?(): void;
 };
 
 /** What the Portion sheet opens with. */

@@ -14,12 +14,15 @@ import { UsualFoodSections } from "./UsualFoodSections";
 
 const NO_HABITS: FoodHabit[] = [];
 
-type FoodPickerProps = FoodRowActions & {
-  /** Whose usual foods an empty search lists. */ meal: Meal;
+type FoodPickerProps = Omit<FoodRowActions, "onAdjust"> & {
+  /** Whose usual foods an empty search lists. */
+  meal: Meal;
+  /** Opens the amount editor, which calls `onSaved` unless the user cancels. */
+  onAdjust(portion: Portion, onSaved: () => void): unknown;
 };
 
 /** The search field and its results, for a full-height sheet. */
-export function FoodPicker({ meal, ...actions }: FoodPickerProps) {
+export function FoodPicker({ meal, actionVerb, onPick, onAdjust }: FoodPickerProps) {
   const [query, setQuery] = useState("");
   const habits = useFoodHabits();
   const result = useFoodSearch(query, habits ?? NO_HABITS);
@@ -31,8 +34,14 @@ export function FoodPicker({ meal, ...actions }: FoodPickerProps) {
 
   function pickAndClearQuery(portion: Portion) {
     setQuery("");
-    return actions.onPick(portion);
+    return onPick(portion);
   }
+
+  const actions: FoodRowActions = {
+    actionVerb,
+    onPick: pickAndClearQuery,
+    onAdjust: (portion) => onAdjust(portion, () => setQuery("")),
+  };
 
   return (
     <>
@@ -46,9 +55,7 @@ export function FoodPicker({ meal, ...actions }: FoodPickerProps) {
         />
       </View>
       <SheetScrollView key={result ? "results" : "usual"} className="gap-3 pb-20">
-        {result && (
-          <SearchResults result={result} actions={{ ...actions, onPick: pickAndClearQuery }} />
-        )}
+        {result && <SearchResults result={result} actions={actions} />}
         {!result && habits && <UsualFoodSections meal={meal} habits={habits} actions={actions} />}
       </SheetScrollView>
     </>

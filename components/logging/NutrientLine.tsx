@@ -11,7 +11,8 @@ export function NutrientLine({ nutrients, suffix }: NutrientLineProps) {
         {formatGrams(nutrients.proteinG)} protein
       </AppText>
       {` · ${formatKcal(nutrients.kcal)}`}
-      {suffix ? ` · ${suffix}` : null}
+      {/* A no-break space keeps "3 eggs" on one line. */}
+      {suffix ? ` · ${suffix.replace(" ", "\u00a0")}` : null}
     </AppText>
   );
 }

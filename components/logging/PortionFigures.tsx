@@ -54,9 +54,11 @@ export function FoodReferenceValues({ food }: FoodReferenceValuesProps) {
   const values = [
     formatKcal(food.kcal100),
     `${formatGrams(food.protein100)} protein`,
-    `${formatKnownGrams(food.carb100)} carbs`,
-    `${formatKnownGrams(food.fat100)} fat`,
-  ].map((value) => value.replaceAll(" ", NO_BREAK_SPACE));
+    food.carb100 === null ? null : `${formatGrams(food.carb100)} carbs`,
+    food.fat100 === null ? null : `${formatGrams(food.fat100)} fat`,
+  ]
+    .filter((value) => value !== null)
+    .map((value) => value.replaceAll(" ", NO_BREAK_SPACE));
   return (
     <AppText variant="small" color="subtle">
       {`Per 100 g: ${values.join(" · ")}\n`}

@@ -29,7 +29,9 @@ export function PortionSheet({ draft }: PortionSheetProps) {
   const leaveSheet = draft.returnsToToday ? returnToToday : closeScreen;
 
   const submitPortion = useSubmit(form, async ({ amount }) => {
-    if (await logPortion({ food, grams: amount }, { date, meal })) leaveSheet();
+    if (!(await logPortion({ food, grams: amount }, { date, meal }))) return;
+    draft.onSaved?.();
+    leaveSheet();
   });
   const daySuffix = date === today ? "" : ` · ${formatRelativeDay(date, today)}`;
 

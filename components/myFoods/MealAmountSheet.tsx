@@ -11,7 +11,7 @@ import { SheetHeader } from "../ui/SheetChrome";
 
 type MealAmountSheetProps = { draft: MealAmountDraft };
 
-export function MealAmountSheet({ draft: { portion, itemIndex } }: MealAmountSheetProps) {
+export function MealAmountSheet({ draft: { portion, itemIndex, onSaved } }: MealAmountSheetProps) {
   const { food } = portion;
   const form = useAmountForm(portion);
   const closeScreen = useCloseScreen();
@@ -19,6 +19,7 @@ export function MealAmountSheet({ draft: { portion, itemIndex } }: MealAmountShe
   const submitAmount = useSubmit(form, ({ amount: grams }) => {
     if (itemIndex === null) addMealItem({ food, grams });
     else replaceMealItem(itemIndex, { food, grams });
+    onSaved?.();
     closeScreen();
   });
 

@@ -64,6 +64,22 @@ test.describe("search", () => {
     await expect(page.getByText("137 g protein to go")).toBeVisible();
   });
 
+  test("logging through Portion clears the search for the next food", async ({ page }) => {
+    await findField(page, "Search foods").fill("whey");
+    await findButton(page, /^Change amount of Whey protein powder/).click();
+    await findButton(page, "Add to Breakfast").click();
+
+    await expect(findField(page, "Search foods")).toHaveValue("");
+  });
+
+  test("a long list of results is collapsed above the product search", async ({ page }) => {
+    await findField(page, "Search foods").fill("chicken");
+    await expect(findButton(page, /^Search products/)).toBeInViewport();
+    await findButton(page, "Show 15 more").click();
+
+    await expect(findButton(page, /^Log /)).toHaveCount(20);
+  });
+
   test("Portion refuses an amount out of range", async ({ page }) => {
     await findButton(page, /^Change amount of /)
       .first()
