@@ -7,10 +7,12 @@ import { Divider } from "@/components/ui/Divider";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Sheet, SheetScrollView } from "@/components/ui/Sheet";
 import { SheetHeader } from "@/components/ui/SheetChrome";
+import { formatRelativeDay } from "@/domain/calendarDate";
 import type { Portion } from "@/domain/food";
 import type { Gap } from "@/domain/habits/gapSuggestions";
 import { MEAL_LABELS } from "@/domain/meal";
 import { formatKcal } from "@/domain/nutrients";
+import { useDiary } from "@/hooks/contexts";
 import { useGapSuggestions } from "@/hooks/diary/useGapSuggestions";
 import { useLogFood } from "@/hooks/diary/useLogFood";
 import { useSlotParams } from "@/hooks/diary/useSlotParams";
@@ -24,11 +26,13 @@ function describeGap({ proteinG, kcal }: Gap): string {
 
 export default function CloseGapSheet() {
   const slot = useSlotParams();
+  const { today } = useDiary();
   const result = useGapSuggestions(slot.date);
   const { logPortion } = useLogFood();
   const closeScreen = useCloseScreen();
   if (!result) return null;
   const { gap, suggestions } = result;
+  const dayPrefix = slot.date === today ? "" : `${formatRelativeDay(slot.date, today)} · `;
 
   async function logAndClose(portion: Portion) {
     if (await logPortion(portion, slot)) closeScreen();
@@ -42,7 +46,7 @@ export default function CloseGapSheet() {
   return (
     <Sheet label="Close the gap">
       <SheetScrollView>
-        <SheetHeader title="Close the gap" subtitle={describeGap(gap)} />
+        <SheetHeader title="Close the gap" subtitle={dayPrefix + describeGap(gap)} />
         {gap.proteinG <= 0 && (
           <EmptyState
             icon="check-circle-outline"

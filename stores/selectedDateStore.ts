@@ -1,15 +1,17 @@
 import { create } from "zustand";
 import type { CalendarDate } from "@/domain/calendarDate";
 
-/** The past day that Today shows. `null` follows the current day across midnight. */
-export const useSelectedDateStore = create<{ pastDate: CalendarDate | null }>(() => ({
-  pastDate: null,
+type DateSelection = { date: CalendarDate; selectedOn: CalendarDate };
+
+/** The day that the user chose for Today to show. `null` follows the current day. */
+export const useSelectedDateStore = create<{ selection: DateSelection | null }>(() => ({
+  selection: null,
 }));
 
 export function selectDate(date: CalendarDate, today: CalendarDate): void {
-  useSelectedDateStore.setState({ pastDate: date < today ? date : null });
+  useSelectedDateStore.setState({ selection: { date, selectedOn: today } });
 }
 
 export function selectToday(): void {
-  useSelectedDateStore.setState({ pastDate: null });
+  useSelectedDateStore.setState({ selection: null });
 }

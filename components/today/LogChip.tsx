@@ -19,17 +19,17 @@ export function LogChip({ icon, title, detail, meal, onPress, className = "" }: 
       ignoresDoubleTap
       aria-label={`${MEAL_LABELS[meal]}: add ${title}, ${detail}`}
       onPress={onPress}
-      className={`min-h-12 min-w-0 flex-row items-center gap-1.5 rounded-control bg-raised px-2 py-1.5 ${className}`}
+      className={`min-h-12 min-w-0 justify-center rounded-control bg-raised px-2 py-1.5 ${className}`}
     >
-      <Icon name={icon} size={16} />
-      <View className="flex-1">
-        <AppText variant="smallStrong" numberOfLines={1}>
+      <View className="flex-row items-center gap-1">
+        <AppText variant="smallStrong" numberOfLines={1} className="flex-1">
           {title}
         </AppText>
-        <AppText variant="tiny" color="subtle" numberOfLines={1}>
-          {detail}
-        </AppText>
+        <Icon name={icon} size={16} />
       </View>
+      <AppText variant="tiny" color="subtle" numberOfLines={1}>
+        {detail}
+      </AppText>
     </Touchable>
   );
 }

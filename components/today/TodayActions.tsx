@@ -1,15 +1,32 @@
 import { router } from "expo-router";
+import { useDiary } from "@/hooks/contexts";
+import { useSelectedDate } from "@/hooks/diary/useSelectedDate";
 import { useStreak } from "@/hooks/diary/useStreak";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { selectToday } from "@/stores/selectedDateStore";
 import { IconButton } from "../ui/IconButton";
 import { Pill } from "../ui/Pill";
 
 export function TodayActions() {
   const streak = useStreak();
   const isOnline = useIsOnline();
+  const { today } = useDiary();
+  const isPastDay = useSelectedDate() < today;
+  const isNarrowScreen = useIsNarrowScreen();
+  const hasRoomForStatus = !isNarrowScreen || !isPastDay;
   return (
     <>
-      {!isOnline && (
+      {isPastDay && (
+        <IconButton
+          isRound
+          icon="calendar-arrow-right"
+          color="brand"
+          label="Back to today"
+          onPress={selectToday}
+        />
+      )}
+      {!isOnline && hasRoomForStatus && (
         <IconButton
           icon="cloud-off-outline"
           label="Offline. Show sync status"

@@ -183,6 +183,30 @@ test("an open app rolls over at midnight", async ({ page, signInToNewAccount }) 
   await expectProtein(page, 0);
 });
 
+test("a past day left open overnight gives way to the new day", async ({
+  page,
+  signInToNewAccount,
+}) => {
+  await page.clock.install({ time: getNextMidnight(Date.now(), TEST_TIME_ZONE) - 300_000 });
+  await signInToNewAccount({ records: [createQuickChange(1, "Food", 30)] });
+  await findButton(page, "Previous day").click();
+  await expectProtein(page, 30);
+  await page.clock.fastForward("06:00");
+
+  await expectProtein(page, 0);
+});
+
+test("one tap returns from a past day to today", async ({ page, signInToNewAccount }) => {
+  await signInToNewAccount({
+    records: [createQuickChange(0, "Food", 30), createQuickChange(2, "Food", 80)],
+  });
+  await findButton(page, "Previous day").dblclick();
+  await expectProtein(page, 80);
+  await findButton(page, "Back to today").click();
+
+  await expectProtein(page, 30);
+});
+
 test("a device in another time zone is offered the change", async ({
   signInToNewAccount,
   openOtherDevice,
