@@ -36,6 +36,7 @@ export default function OnboardingScreen() {
       saveChanges(createOnboardingChanges({ body, goal, units, timezone }, Date.now()));
     return (
       <OnboardingGoalsStep
+        units={units}
         suggestedGoal={suggestStartingGoals(body, today)}
         onBack={() => setBody(null)}
         onFinish={finishOnboarding}

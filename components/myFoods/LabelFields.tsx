@@ -3,11 +3,13 @@ import { View } from "react-native";
 import type { CustomFood } from "@/domain/food";
 import {
   convertLabelValues,
+  convertPortionSize,
   customFoodFormSchema,
+  formatPortionSize,
   type CustomFoodValues,
 } from "@/domain/forms/customFoodForm";
 import { formatNumber } from "@/domain/numbers";
-import { calculateNutrients, formatGrams } from "@/domain/nutrients";
+import { calculateNutrients } from "@/domain/nutrients";
 import {
   FALLBACK_PORTION_G,
   LABEL_NUTRIENTS,
@@ -15,6 +17,8 @@ import {
   type LabelBasis,
   type LabelNutrient,
 } from "@/domain/products/foodDraft";
+import { FOOD_WEIGHT_UNITS, formatFoodWeight, type UnitSystem } from "@/domain/units";
+import { useDiary } from "@/hooks/contexts";
 import { NutrientLine } from "../logging/NutrientLine";
 import { AppText } from "../ui/AppText";
 import { Card, CardHeader } from "../ui/Card";
@@ -25,6 +29,11 @@ import { NumberField, TextField } from "../ui/TextField";
 const BASIS_SEGMENTS: Segment<LabelBasis>[] = [
   { value: "per100g", label: "Per 100 g" },
   { value: "perServing", label: "Per serving" },
+];
+
+const PORTION_UNIT_SEGMENTS: Segment<UnitSystem>[] = [
+  { value: "imperial", label: "Ounces" },
+  { value: "metric", label: "Grams" },
 ];
 
 const DOUBTFUL_FIELD_PROPS = {
@@ -43,6 +52,8 @@ export function LabelFields({ form, draft, doubtfulNutrients }: LabelFieldsProps
   const { control } = form;
   const { isSubmitted, dirtyFields } = form.formState;
   const values = useWatch({ control });
+  const { units } = useDiary().profile;
+  const { portionUnit = units } = values;
   const isPerServing = values.basis === "perServing";
   // The preview does not wait for the fields outside this card.
   const food = customFoodFormSchema.safeParse({ ...values, name: "Preview", barcode: "" }).data;
@@ -62,6 +73,12 @@ export function LabelFields({ form, draft, doubtfulNutrients }: LabelFieldsProps
     const convertedValues = convertLabelValues(form.getValues(), draft, basis);
     for (const nutrient of LABEL_NUTRIENTS) form.setValue(nutrient, convertedValues[nutrient]);
     form.setValue("basis", basis, { shouldDirty: true });
+    void revalidate();
+  }
+
+  function changePortionUnit(nextUnit: UnitSystem) {
+    form.setValue("portionSize", convertPortionSize(form.getValues(), draft, nextUnit));
+    form.setValue("portionUnit", nextUnit, { shouldDirty: true });
     void revalidate();
   }
 
@@ -90,10 +107,12 @@ export function LabelFields({ form, draft, doubtfulNutrients }: LabelFieldsProps
       <View className="flex-row gap-3">
         <NumberField
           {...sharedProps}
-          name="portionG"
+          name="portionSize"
           label={isPerServing ? "Serving size" : "Default portion"}
-          unit="g"
-          placeholder={isPerServing ? undefined : String(FALLBACK_PORTION_G)}
+          unit={FOOD_WEIGHT_UNITS[portionUnit].label}
+          placeholder={
+            isPerServing ? undefined : formatPortionSize(FALLBACK_PORTION_G, portionUnit)
+          }
         />
         <TextField
           {...sharedProps}
@@ -103,10 +122,19 @@ export function LabelFields({ form, draft, doubtfulNutrients }: LabelFieldsProps
           autoCapitalize="none"
         />
       </View>
+      {/* American labels give a serving in grams as often as in ounces. */}
+      {units === "imperial" && (
+        <SegmentedControl
+          label="Portion unit"
+          segments={PORTION_UNIT_SEGMENTS}
+          value={portionUnit}
+          onChange={changePortionUnit}
+        />
+      )}
       {food ? (
         <NutrientLine
           nutrients={calculateNutrients(food, previewG)}
-          suffix={`per ${formatGrams(previewG)}`}
+          suffix={`per ${formatFoodWeight(previewG, isPerServing ? "metric" : portionUnit)}`}
         />
       ) : (
         <AppText variant="small" color="subtle">

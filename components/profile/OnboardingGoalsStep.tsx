@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { ESTIMATE_DISCLAIMER } from "@/domain/disclaimer";
 import type { GoalValues } from "@/domain/goal";
+import type { UnitSystem } from "@/domain/units";
 import { useBackButton } from "@/hooks/useBackButton";
 import { useSubmit } from "@/hooks/useSubmit";
 import { LegalLinks } from "../account/LegalLinks";
@@ -12,13 +13,24 @@ import { FormScreen } from "../ui/FormScreen";
 import { Notice } from "../ui/Notice";
 import { GoalFields, useGoalForm } from "./GoalFields";
 
+const PROTEIN_RATE_TEXTS: Record<UnitSystem, string> = {
+  metric: "2 g of protein per kg",
+  imperial: "about 0.9 g of protein per lb",
+};
+
 type OnboardingGoalsStepProps = {
+  units: UnitSystem;
   suggestedGoal: GoalValues;
   onBack(): void;
   onFinish(goal: GoalValues): unknown;
 };
 
-export function OnboardingGoalsStep({ suggestedGoal, onBack, onFinish }: OnboardingGoalsStepProps) {
+export function OnboardingGoalsStep({
+  units,
+  suggestedGoal,
+  onBack,
+  onFinish,
+}: OnboardingGoalsStepProps) {
   const form = useGoalForm(suggestedGoal);
   const [hasConsented, setHasConsented] = useState(false);
   const submitGoal = useSubmit(form, (goal) => hasConsented && onFinish(goal));
@@ -43,8 +55,8 @@ export function OnboardingGoalsStep({ suggestedGoal, onBack, onFinish }: Onboard
   return (
     <FormScreen title="Your daily goals" exit="back" onExit={onBack} footer={footer}>
       <AppText color="subtle">
-        Step 2 of 2. We suggest 2 g of protein per kg of body weight, and calories from a standard
-        formula. Change any of them.
+        Step 2 of 2. We suggest {PROTEIN_RATE_TEXTS[units]} of body weight, and calories from a
+        standard formula. Change any of them.
       </AppText>
       <GoalFields form={form} initialGoal={suggestedGoal} />
       <Notice message={ESTIMATE_DISCLAIMER} />

@@ -4,16 +4,22 @@ import { calculateNutrients } from "../nutrients";
 import { createFoodDraft, EMPTY_FOOD_DRAFT } from "../products/foodDraft";
 import {
   convertLabelValues,
+  convertPortionSize,
   customFoodFormSchema,
   getCustomFoodValues,
   type CustomFoodValues,
 } from "./customFoodForm";
 
 function buildValues(fields: Partial<CustomFoodValues>): CustomFoodValues {
-  return { ...getCustomFoodValues(EMPTY_FOOD_DRAFT), name: "Bar", protein: "20", ...fields };
+  return {
+    ...getCustomFoodValues(EMPTY_FOOD_DRAFT, "metric"),
+    name: "Bar",
+    protein: "20",
+    ...fields,
+  };
 }
 
-const SERVING = { basis: "perServing", portionG: "30" } as const;
+const SERVING = { basis: "perServing", portionSize: "30" } as const;
 const SERVING_LABEL = buildValues({ ...SERVING, kcal: "145", carb: "5", fat: "5" });
 
 test("one serving logs exactly what its label says", () => {
@@ -28,7 +34,7 @@ test("one serving logs exactly what its label says", () => {
 test("a label entered per serving reopens as typed", () => {
   const food = buildFood(customFoodFormSchema.parse(SERVING_LABEL));
 
-  expect(getCustomFoodValues(createFoodDraft(food))).toEqual(SERVING_LABEL);
+  expect(getCustomFoodValues(createFoodDraft(food), "metric")).toEqual(SERVING_LABEL);
 });
 
 test("blank fields take their defaults", () => {
@@ -43,7 +49,7 @@ test("blank fields take their defaults", () => {
 });
 
 test.each(["scoop", "scoops", " 1 scoop"])("the portion name %j is stored as scoop", (text) => {
-  const food = customFoodFormSchema.parse(buildValues({ servingName: text, portionG: "30" }));
+  const food = customFoodFormSchema.parse(buildValues({ servingName: text, portionSize: "30" }));
 
   expect(food.serving).toEqual({ name: "scoop", grams: 30 });
 });
@@ -52,7 +58,7 @@ test.each<[Partial<CustomFoodValues>, string, string]>([
   [{ protein: "101" }, "protein", "Enter 0 to 100 g"],
   [{ kcal: "901" }, "kcal", "Enter 0 to 900 kcal"],
   [{ carb: "81" }, "protein", "Protein, carbs and fat add up to more than 100 g per 100 g"],
-  [{ ...SERVING, portionG: "" }, "portionG", "Enter 1 to 5,000 g"],
+  [{ ...SERVING, portionSize: "" }, "portionSize", "Enter 1 to 5,000 g"],
   [
     { ...SERVING, fat: "11" },
     "protein",
@@ -67,7 +73,7 @@ test.each<[Partial<CustomFoodValues>, string, string]>([
 
 test("changing the basis converts stored values and keeps typed ones", () => {
   const draft = createFoodDraft(buildFood({ defaultPortionG: 60 }));
-  const values = { ...getCustomFoodValues(draft), protein: "15" };
+  const values = { ...getCustomFoodValues(draft, "metric"), protein: "15" };
 
   expect(convertLabelValues(values, draft, "perServing")).toEqual({
     protein: "15",
@@ -79,7 +85,37 @@ test("changing the basis converts stored values and keeps typed ones", () => {
 
 test("changing the basis uses the portion as edited", () => {
   const draft = createFoodDraft(buildFood({ defaultPortionG: 60 }));
-  const values = { ...getCustomFoodValues(draft), portionG: "50" };
+  const values = { ...getCustomFoodValues(draft, "metric"), portionSize: "50" };
 
   expect(convertLabelValues(values, draft, "perServing").protein).toBe("10");
+});
+
+const OUNCE_LABEL = { ...SERVING_LABEL, portionUnit: "imperial", portionSize: "4" } as const;
+const GRAM_DRAFT = { ...EMPTY_FOOD_DRAFT, portionG: 60 };
+
+test("a portion in ounces is stored in grams", () => {
+  expect(customFoodFormSchema.parse(OUNCE_LABEL).defaultPortionG).toBe(113.398);
+});
+
+test("a portion in ounces reopens as typed", () => {
+  const food = buildFood(customFoodFormSchema.parse(OUNCE_LABEL));
+
+  expect(getCustomFoodValues(createFoodDraft(food), "imperial")).toEqual(OUNCE_LABEL);
+});
+
+test("a portion that ounces would round reopens in grams", () => {
+  expect(getCustomFoodValues(GRAM_DRAFT, "imperial")).toMatchObject({
+    portionUnit: "metric",
+    portionSize: "60",
+  });
+});
+
+test("changing the unit converts a stored portion", () => {
+  const values = getCustomFoodValues(GRAM_DRAFT, "metric");
+
+  expect(convertPortionSize(values, GRAM_DRAFT, "imperial")).toBe("2.12");
+});
+
+test("changing the unit keeps a typed portion", () => {
+  expect(convertPortionSize(OUNCE_LABEL, GRAM_DRAFT, "metric")).toBe("4");
 });

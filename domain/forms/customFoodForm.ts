@@ -9,12 +9,7 @@ import {
   MACRO_SUM_MESSAGE,
   type CustomFood,
 } from "../food";
-import {
-  createNumberField,
-  createOptionalNumberField,
-  formatFieldValue,
-  parseTypedNumber,
-} from "../numberInput";
+import { createNumberField, createOptionalNumberField, formatFieldValue } from "../numberInput";
 import { roundHalfUp } from "../numbers";
 import { calculateKcalFromMacros, formatGrams, formatKcal } from "../nutrients";
 import { optionalBarcodeField } from "../products/barcode";
@@ -25,21 +20,45 @@ import {
   type LabelBasis,
 } from "../products/foodDraft";
 import { nameSchema, textLineSchema } from "../text";
+import {
+  convertFromMetric,
+  convertRange,
+  convertToMetric,
+  FOOD_WEIGHT_UNITS,
+  type UnitSystem,
+} from "../units";
 
 const LABEL_RANGES = {
   per100g: { kcal: KCAL_PER_100G_RANGE, macro: MACRO_PER_100G_RANGE },
   perServing: { kcal: QUICK_KCAL_RANGE, macro: QUICK_MACRO_RANGE },
 };
 
-function createLabelSchema(basis: LabelBasis) {
+function createPortionField(portionUnit: UnitSystem, isRequired: boolean) {
+  const unit = FOOD_WEIGHT_UNITS[portionUnit];
+  const createField = isRequired ? createNumberField : createOptionalNumberField;
+  return createField(convertRange(GRAMS_RANGE, unit)).transform(
+    (size) => size && convertToMetric(size, unit),
+  );
+}
+
+/** The grams of a valid, non-blank portion field. */
+function parsePortionGrams(portionSize: string, portionUnit: UnitSystem): number | null {
+  return createPortionField(portionUnit, true).safeParse(portionSize).data ?? null;
+}
+
+export function formatPortionSize(grams: number | null, portionUnit: UnitSystem): string {
+  return formatFieldValue(grams && convertFromMetric(grams, FOOD_WEIGHT_UNITS[portionUnit]));
+}
+
+function createLabelSchema(basis: LabelBasis, portionUnit: UnitSystem) {
   const ranges = LABEL_RANGES[basis];
-  const createPortionField = basis === "perServing" ? createNumberField : createOptionalNumberField;
   return z.object({
     basis: z.literal(basis),
     name: nameSchema,
     brand: textLineSchema,
     barcode: optionalBarcodeField,
-    portionG: createPortionField(GRAMS_RANGE),
+    portionUnit: z.literal(portionUnit),
+    portionSize: createPortionField(portionUnit, basis === "perServing"),
     servingName: textLineSchema
       .overwrite((text) => text.replace(/^1 /, ""))
       .regex(/^(?!\d)/, "Name one portion, such as bar or scoop"),
@@ -50,11 +69,18 @@ function createLabelSchema(basis: LabelBasis) {
   });
 }
 
+function createBasisSchema(basis: LabelBasis) {
+  return z.discriminatedUnion("portionUnit", [
+    createLabelSchema(basis, "metric"),
+    createLabelSchema(basis, "imperial"),
+  ]);
+}
+
 export const customFoodFormSchema = z
-  .discriminatedUnion("basis", [createLabelSchema("per100g"), createLabelSchema("perServing")])
+  .discriminatedUnion("basis", [createBasisSchema("per100g"), createBasisSchema("perServing")])
   .transform((label, context): CustomFood => {
     const { basis, protein, carb, fat } = label;
-    const portionG = label.portionG ?? FALLBACK_PORTION_G;
+    const portionG = label.portionSize ?? FALLBACK_PORTION_G;
     const basisG = basis === "perServing" ? portionG : 100;
     const convertTo100g = (value: number) => roundHalfUp((value * 100) / basisG, 8);
 
@@ -101,13 +127,18 @@ export const customFoodFormSchema = z
 
 export type CustomFoodValues = z.input<typeof customFoodFormSchema>;
 
-export function getCustomFoodValues(draft: FoodDraft): CustomFoodValues {
+/** The portion is in `units`, unless rounding would change it: a 60 g bar stays in grams. */
+export function getCustomFoodValues(draft: FoodDraft, units: UnitSystem): CustomFoodValues {
+  const isExact =
+    parsePortionGrams(formatPortionSize(draft.portionG, units), units) === draft.portionG;
+  const portionUnit = isExact ? units : "metric";
   return {
     basis: draft.basis,
     name: draft.name,
     brand: draft.brand ?? "",
     barcode: draft.barcode ?? "",
-    portionG: formatFieldValue(draft.portionG),
+    portionUnit,
+    portionSize: formatPortionSize(draft.portionG, portionUnit),
     servingName: draft.servingName ?? "",
     ...mapLabelNutrients((nutrient) => formatFieldValue(draft[nutrient])),
   };
@@ -118,11 +149,11 @@ export function getCustomFoodValues(draft: FoodDraft): CustomFoodValues {
  * that the food stays the same. A typed value is kept: it was read off the label in that basis.
  */
 export function convertLabelValues(values: CustomFoodValues, draft: FoodDraft, basis: LabelBasis) {
-  const portionG = parseTypedNumber(values.portionG, GRAMS_RANGE).value;
+  const portionG = parsePortionGrams(values.portionSize, values.portionUnit);
 
   function formatDraftValue(value: number | null, targetBasis: LabelBasis): string {
     if (value === null || targetBasis === draft.basis) return formatFieldValue(value);
-    if (portionG === undefined) return "";
+    if (portionG === null) return "";
     return formatFieldValue(value * (targetBasis === "per100g" ? 100 / portionG : portionG / 100));
   }
 
@@ -130,4 +161,14 @@ export function convertLabelValues(values: CustomFoodValues, draft: FoodDraft, b
     const isTyped = values[nutrient] !== formatDraftValue(draft[nutrient], values.basis);
     return isTyped ? values[nutrient] : formatDraftValue(draft[nutrient], basis);
   });
+}
+
+/** The portion field after a change to `portionUnit`: converted if from `draft`, kept if typed. */
+export function convertPortionSize(
+  values: CustomFoodValues,
+  draft: FoodDraft,
+  portionUnit: UnitSystem,
+): string {
+  const isTyped = values.portionSize !== formatPortionSize(draft.portionG, values.portionUnit);
+  return isTyped ? values.portionSize : formatPortionSize(draft.portionG, portionUnit);
 }

@@ -145,3 +145,14 @@ test.describe("at the free limit", () => {
     await expect(findButton(page, /^Edit Almond quark/)).toBeVisible();
   });
 });
+
+test("an imperial user enters a serving in ounces", async ({ page, signInToNewAccount }) => {
+  await signInToNewAccount({ profile: { units: "imperial" } });
+  await openTab(page, "My foods");
+  await findButton(page, "New food").click();
+  await findSegment(page, "Per serving").click();
+  await fillFields(page, { Name: "Bison patty", "Protein (g)": "23", "Serving size (oz)": "4" });
+  await findButton(page, "Save food").click();
+
+  await expect(findButton(page, /^Edit Bison patty, 23 g protein, 92 kcal, 4 oz/)).toBeVisible();
+});
