@@ -8,14 +8,17 @@ import { QueryPlaceholder } from "../ui/QueryPlaceholder";
 import { GradeSummary } from "./GradeSummary";
 import { PeriodControls } from "./PeriodControls";
 
-function requestPeriodKind(kind: PeriodKind) {
-  if (kind !== "week") openPaywall("reports");
-}
+type FreeReportProps = { onRequestKind(kind: PeriodKind): void };
 
 /** The current week's grade alone. Its ring is always full, because the hit rate is a paid figure. */
-export function FreeReport() {
+export function FreeReport({ onRequestKind }: FreeReportProps) {
   const period = getPeriod("week", useDiary().today);
   const query = useReport(period);
+
+  function requestPeriodKind(kind: PeriodKind) {
+    onRequestKind(kind);
+    if (kind !== "week") openPaywall("reports");
+  }
 
   return (
     <>

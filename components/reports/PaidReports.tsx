@@ -15,9 +15,10 @@ import { PeriodControls } from "./PeriodControls";
 import { ProteinChartCard } from "./ProteinChartCard";
 import { ReportCard } from "./ReportCard";
 
-export function PaidReports() {
+type PaidReportsProps = { kind: PeriodKind; onChangeKind(kind: PeriodKind): void };
+
+export function PaidReports({ kind, onChangeKind }: PaidReportsProps) {
   const { today } = useDiary();
-  const [kind, setKind] = useState<PeriodKind>("week");
   // A day of the past period on show. `null` follows the current period across midnight.
   const [pastDate, setPastDate] = useState<CalendarDate | null>(null);
   const period = getPeriod(kind, pastDate ?? today);
@@ -33,7 +34,7 @@ export function PaidReports() {
     <>
       <PeriodControls
         period={period}
-        onChangeKind={setKind}
+        onChangeKind={onChangeKind}
         onPrevious={hasPrevious ? () => showPeriod(getPreviousPeriod(period)) : undefined}
         onNext={period.to < today ? () => showPeriod(getNextPeriod(period)) : undefined}
       />

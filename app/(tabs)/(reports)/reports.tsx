@@ -1,14 +1,24 @@
+import { useState } from "react";
 import { CardList } from "@/components/progress/CardList";
 import { FreeReport } from "@/components/reports/FreeReport";
 import { PaidReports } from "@/components/reports/PaidReports";
 import { TabScreen } from "@/components/ui/TabScreen";
+import type { PeriodKind } from "@/domain/reports/period";
 import { useDiary } from "@/hooks/contexts";
 
 export default function ReportsScreen() {
   const { tier } = useDiary();
+  // Kept here so that a purchase returns to the period that the user asked for.
+  const [kind, setKind] = useState<PeriodKind>("week");
   return (
     <TabScreen title="Reports">
-      <CardList>{tier === "paid" ? <PaidReports /> : <FreeReport />}</CardList>
+      <CardList>
+        {tier === "paid" ? (
+          <PaidReports kind={kind} onChangeKind={setKind} />
+        ) : (
+          <FreeReport onRequestKind={setKind} />
+        )}
+      </CardList>
     </TabScreen>
   );
 }
