@@ -1,10 +1,23 @@
 import { useIsFocused } from "expo-router";
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { useServices } from "@/hooks/contexts";
 import { useCameraAccess } from "@/hooks/products/useCameraAccess";
-import { StatusMessage } from "../products/StatusMessage";
 import { Button } from "../ui/Button";
+import { CONTINUOUS_CORNERS } from "../ui/Card";
+import { EmptyState } from "../ui/EmptyState";
 import { Viewfinder } from "./Viewfinder";
+
+type CameraProblemProps = { title: string; message: string; children: ReactNode };
+
+/** Stands where the viewfinder would. */
+function CameraProblem(props: CameraProblemProps) {
+  return (
+    <View role="alert" className="rounded-card bg-screen" style={CONTINUOUS_CORNERS}>
+      <EmptyState icon="camera-off-outline" {...props} />
+    </View>
+  );
+}
 
 type CameraScannerProps = { isLookingUp: boolean; onDecode(text: string): void };
 
@@ -16,26 +29,19 @@ export function CameraScanner({ isLookingUp, onDecode }: CameraScannerProps) {
 
   if (cameraAccess === "denied") {
     return (
-      <>
-        <StatusMessage
-          icon="camera-off-outline"
-          title="Camera access is off"
-          detail="Wheypoint needs the camera to read barcodes. No pictures are saved or sent."
-        />
+      <CameraProblem
+        title="Camera access is off"
+        message="Wheypoint needs the camera to read barcodes. No pictures are saved or sent."
+      >
         <Button title="Open settings" onPress={openSystemSettings} />
-      </>
+      </CameraProblem>
     );
   }
   if (hasCameraFailed) {
     return (
-      <>
-        <StatusMessage
-          icon="camera-off-outline"
-          title="The camera didn’t start"
-          detail="Another app may be using it."
-        />
+      <CameraProblem title="The camera didn’t start" message="Another app may be using it.">
         <Button title="Try again" onPress={() => setHasCameraFailed(false)} />
-      </>
+      </CameraProblem>
     );
   }
   return (

@@ -3,13 +3,18 @@ import { View } from "react-native";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 
-type EmptyStateProps = { icon: IconName; message: string; children?: ReactNode };
+type EmptyStateProps = { icon: IconName; title?: string; message: string; children?: ReactNode };
 
 /** A large icon, one line, and the actions (`children`) that lead on. */
-export function EmptyState({ icon, message, children }: EmptyStateProps) {
+export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
   return (
     <View className="items-center gap-3 px-4 py-8">
       <Icon name={icon} size={48} color="decoration" />
+      {title && (
+        <AppText variant="cardTitle" className="-mb-2 text-center">
+          {title}
+        </AppText>
+      )}
       <AppText color="subtle" className="text-center">
         {message}
       </AppText>

@@ -51,6 +51,21 @@ test("scans without a product", async ({ page, context }) => {
   await captureScreen(page, "products-unavailable");
 });
 
+test("a camera that does not start", async ({ page, showBarcode }) => {
+  await showBarcode(null);
+  await page.evaluate(() => {
+    const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    // The permission request asks for any video, and the viewfinder for the back camera.
+    navigator.mediaDevices.getUserMedia = (constraints) =>
+      constraints?.video === true
+        ? getUserMedia(constraints)
+        : Promise.reject(new DOMException("Device in use", "NotReadableError"));
+  });
+  await findButton(page, "Scan").click();
+  await page.getByText("The camera didn’t start").waitFor();
+  await captureScreen(page, "scan-camera-failed");
+});
+
 test("product search", async ({ page }) => {
   await findButton(page, "Search").click();
   await findField(page, "Search foods").fill("skyr");
