@@ -1,22 +1,15 @@
-import { Fragment } from "react";
-import { View } from "react-native";
-import { FoodRow } from "@/components/logging/FoodRow";
-import { AppText } from "@/components/ui/AppText";
+import { GapSuggestions } from "@/components/today/GapSuggestions";
 import { Button } from "@/components/ui/Button";
-import { Divider } from "@/components/ui/Divider";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { QueryPlaceholder } from "@/components/ui/QueryPlaceholder";
 import { Sheet, SheetScrollView } from "@/components/ui/Sheet";
 import { SheetHeader } from "@/components/ui/SheetChrome";
 import { formatRelativeDay } from "@/domain/calendarDate";
-import type { Portion } from "@/domain/food";
 import type { Gap } from "@/domain/habits/gapSuggestions";
-import { MEAL_LABELS } from "@/domain/meal";
 import { formatKcal } from "@/domain/nutrients";
 import { useDiary } from "@/hooks/contexts";
 import { useGapSuggestions } from "@/hooks/diary/useGapSuggestions";
-import { useLogFood } from "@/hooks/diary/useLogFood";
 import { useSlotParams } from "@/hooks/diary/useSlotParams";
-import { openAddFood, openPortion } from "@/hooks/navigation";
+import { openAddFood } from "@/hooks/navigation";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
 
 function describeGap({ proteinG, kcal }: Gap): string {
@@ -27,16 +20,9 @@ function describeGap({ proteinG, kcal }: Gap): string {
 export default function CloseGapSheet() {
   const slot = useSlotParams();
   const { today } = useDiary();
-  const result = useGapSuggestions(slot.date);
-  const { logPortion } = useLogFood();
+  const query = useGapSuggestions(slot.date);
   const closeScreen = useCloseScreen();
-  if (!result) return null;
-  const { gap, suggestions } = result;
   const dayPrefix = slot.date === today ? "" : `${formatRelativeDay(slot.date, today)} · `;
-
-  async function logAndClose(portion: Portion) {
-    if (await logPortion(portion, slot)) closeScreen();
-  }
 
   function switchToSearch() {
     closeScreen();
@@ -46,41 +32,14 @@ export default function CloseGapSheet() {
   return (
     <Sheet label="Close the gap">
       <SheetScrollView>
-        <SheetHeader title="Close the gap" subtitle={dayPrefix + describeGap(gap)} />
-        {gap.proteinG <= 0 && (
-          <EmptyState
-            icon="check-circle-outline"
-            message="Protein goal met. Nothing left to close."
-          />
-        )}
-        {gap.proteinG > 0 && suggestions.length === 0 && (
-          <EmptyState
-            icon="scale-balance"
-            message="No portion fits in the calories you have left."
-          />
-        )}
-        {suggestions.length > 0 && (
-          <View>
-            {suggestions.map(({ shortfallG, ...portion }) => (
-              <Fragment key={portion.food.id}>
-                <FoodRow
-                  portion={portion}
-                  note={
-                    shortfallG === 0
-                      ? "Reaches your goal"
-                      : `Leaves ${Math.ceil(shortfallG)} g to go`
-                  }
-                  actionVerb="Log"
-                  onPick={logAndClose}
-                  onAdjust={() => openPortion({ portion, slot, returnsToToday: true })}
-                />
-                <Divider />
-              </Fragment>
-            ))}
-            <AppText variant="small" color="subtle" className="pt-3">
-              Tap one to add it to {MEAL_LABELS[slot.meal]}.
-            </AppText>
-          </View>
+        <SheetHeader
+          title="Close the gap"
+          subtitle={query.data && dayPrefix + describeGap(query.data.gap)}
+        />
+        {query.data ? (
+          <GapSuggestions slot={slot} {...query.data} />
+        ) : (
+          <QueryPlaceholder query={query} />
         )}
         <Button
           variant="tinted"

@@ -16,7 +16,7 @@ function confirmDiscard(): Promise<boolean> {
 
 /**
  * Asks before any navigation removes a screen that has unsaved changes. Returns the function to
- * call after saving: it runs `navigate`, which closes the screen by default, without the question.
+ * call after saving: it closes the screen without the question.
  */
 export function useDiscardGuard(hasUnsavedChanges: boolean) {
   const navigation = useNavigation();
@@ -27,8 +27,8 @@ export function useDiscardGuard(hasUnsavedChanges: boolean) {
     if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
-  return function leaveAfterSave(navigate: () => void = closeScreen) {
+  return function leaveAfterSave() {
     isSaved.current = true;
-    navigate();
+    closeScreen();
   };
 }

@@ -1,5 +1,4 @@
 import { countRecords, findRecord, listRecords } from "@/db/recordReads";
-import type { DateRange } from "@/domain/calendarDate";
 import type { RecordKind } from "@/domain/sync/record";
 import { useStoreQuery } from "./useStoreQuery";
 
@@ -13,12 +12,11 @@ export function useRecord<Kind extends RecordKind>(kind: Kind, id: string) {
   });
 }
 
-export function useRecords<Kind extends RecordKind>(kind: Kind, dates?: DateRange) {
+export function useRecords<Kind extends RecordKind>(kind: Kind) {
   return useStoreQuery({
     key: ["records", kind],
     topics: [kind],
-    dates,
-    read: (store) => listRecords(store, kind, dates),
+    read: (store) => listRecords(store, kind),
   });
 }
 

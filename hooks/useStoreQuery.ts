@@ -41,6 +41,16 @@ export function useStoreQuery<Data>(options: StoreQueryOptions<Data>) {
   });
 }
 
+export type QueryStatus = { isError: boolean; refetch(): unknown };
+
+/** The status of a result that needs all of `queries`. */
+export function combineQueryStatuses(queries: QueryStatus[]): QueryStatus {
+  return {
+    isError: queries.some((query) => query.isError),
+    refetch: () => Promise.all(queries.map((query) => query.refetch())),
+  };
+}
+
 function isAffectedBy({ topics, dates }: StoreDependencies, change: StoreChange): boolean {
   if (!topics.some((topic) => change.topics.includes(topic))) return false;
   return (

@@ -1,4 +1,6 @@
+import { setCustomFoodRequest } from "./customFoodRequestStore";
 import { answerConfirmation } from "./dialogStore";
+import { resetMealDraft } from "./mealDraftStore";
 import { setPortionDraft } from "./portionDraftStore";
 import { selectToday } from "./selectedDateStore";
 import { dismissAllToasts } from "./toastStore";
@@ -7,6 +9,8 @@ import { dismissAllToasts } from "./toastStore";
 export function resetUiStores(): void {
   answerConfirmation(false);
   dismissAllToasts();
+  resetMealDraft(null);
   selectToday();
+  setCustomFoodRequest(null);
   setPortionDraft(null);
 }

@@ -9,8 +9,8 @@ import { SlotFields } from "../diary/SlotFields";
 import { AmountFields, useAmountForm } from "../logging/AmountFields";
 import { FoodReferenceValues } from "../logging/PortionFigures";
 import { QuickAddFields, useQuickAddForm } from "../logging/QuickAddFields";
+import { SyncErrorNotice } from "../sync/SyncErrorNotice";
 import { Button } from "../ui/Button";
-import { Notice } from "../ui/Notice";
 import { Sheet, SheetScrollView } from "../ui/Sheet";
 import { SheetHeader } from "../ui/SheetChrome";
 
@@ -27,7 +27,7 @@ function EntrySheet({ editor, subtitle, onSave, children }: EntrySheetProps) {
     <Sheet label="Edit entry" hasUnsavedChanges={editor.hasUnsavedChanges}>
       <SheetScrollView>
         <SheetHeader title={entry.nameSnapshot} subtitle={subtitle} />
-        {entry.syncError && <Notice tone="error" message={`Sync failed: ${entry.syncError}`} />}
+        <SyncErrorNotice syncError={entry.syncError} />
         {children}
         <SlotFields slot={editor.slot} onChange={editor.setSlot} />
         {entry.type === "weighed" && <FoodReferenceValues food={getEntryPortion(entry).food} />}

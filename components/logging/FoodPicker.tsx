@@ -24,7 +24,7 @@ type FoodPickerProps = Omit<FoodRowActions, "onAdjust"> & {
 /** The search field and its results, for a full-height sheet. */
 export function FoodPicker({ meal, actionVerb, onPick, onAdjust }: FoodPickerProps) {
   const [query, setQuery] = useState("");
-  const habits = useFoodHabits();
+  const { data: habits } = useFoodHabits();
   const result = useFoodSearch(query, habits ?? NO_HABITS);
 
   function changeQuery(text: string) {

@@ -3,6 +3,7 @@ import { canCreateRecord, FREE_RECORD_LIMITS, type LimitedRecordKind } from "@/d
 import { useDiary } from "@/hooks/contexts";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useRecordCount } from "@/hooks/useRecords";
+import { SyncErrorNotice } from "../sync/SyncErrorNotice";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { FormScreen } from "../ui/FormScreen";
@@ -37,7 +38,7 @@ export function EditorScreen({ kind, record, onSave, onDelete, children }: Edito
           message={`You’ve used your ${FREE_RECORD_LIMITS[kind]} free ${noun}s. Saving another needs Pro.`}
         />
       )}
-      {record?.syncError && <Notice tone="error" message={`Sync failed: ${record.syncError}`} />}
+      <SyncErrorNotice syncError={record?.syncError} />
       {children}
       {record && (
         <Button

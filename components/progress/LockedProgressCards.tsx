@@ -1,4 +1,4 @@
-import { LockedCard } from "./LockedCard";
+import { LockedCard } from "../billing/LockedCard";
 
 export function LockedProgressCards() {
   return (

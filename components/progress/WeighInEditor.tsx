@@ -7,6 +7,7 @@ import { useDiary } from "@/hooks/contexts";
 import { useWeighInEditor } from "@/hooks/progress/useWeighInEditor";
 import { useLatestWeighIns, type StoredWeighIn } from "@/hooks/progress/useWeighIns";
 import { DateField } from "../diary/DateField";
+import { SyncErrorNotice } from "../sync/SyncErrorNotice";
 import { Button } from "../ui/Button";
 import { Notice } from "../ui/Notice";
 import { Sheet, SheetScrollView } from "../ui/Sheet";
@@ -33,9 +34,7 @@ export function WeighInEditor({ weighIn, initialDate }: WeighInEditorProps) {
     <Sheet label={title} hasUnsavedChanges={editor.hasUnsavedChanges}>
       <SheetScrollView>
         <SheetHeader title={title} subtitle={original ? undefined : latestText} />
-        {original?.syncError && (
-          <Notice tone="error" message={`Sync failed: ${original.syncError}`} />
-        )}
+        <SyncErrorNotice syncError={original?.syncError} />
         <NumberField
           control={editor.form.control}
           name="weight"

@@ -4,10 +4,10 @@ import { FREE_HISTORY_DAYS } from "@/domain/freeLimits";
 import { useDiary } from "@/hooks/contexts";
 import { openWeighIn } from "@/hooks/progress/navigation";
 import { useLatestWeighIns } from "@/hooks/progress/useWeighIns";
+import { LockedCard } from "../billing/LockedCard";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { QueryPlaceholder } from "../ui/QueryPlaceholder";
-import { LockedCard } from "./LockedCard";
 import { WeighInRow } from "./WeighInRow";
 
 const PAGE_SIZE = 100;

@@ -2,7 +2,7 @@ import { getPeriod, type PeriodKind } from "@/domain/reports/period";
 import { useDiary } from "@/hooks/contexts";
 import { openPaywall } from "@/hooks/navigation";
 import { useReport } from "@/hooks/reports/useReport";
-import { LockedCard } from "../progress/LockedCard";
+import { LockedCard } from "../billing/LockedCard";
 import { Card } from "../ui/Card";
 import { QueryPlaceholder } from "../ui/QueryPlaceholder";
 import { GradeSummary } from "./GradeSummary";

@@ -6,9 +6,7 @@ import { requestConfirmation } from "@/stores/dialogStore";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
-
-/** The server starts its reason with the field's path, as in "items.0.grams: ". */
-const FIELD_PATH_PREFIX = /^[\w.]+: /;
+import { formatSyncError } from "./SyncErrorNotice";
 
 function describeRecord(record: SyncRecord): { title: string; editorHref?: Href } {
   const { id } = record;
@@ -59,7 +57,7 @@ export function FailedRowCard({ row, onDiscard }: FailedRowCardProps) {
       <View className="gap-1">
         <AppText variant="strong">{title}</AppText>
         <AppText variant="small" color="dangerText">
-          {row.syncError?.replace(FIELD_PATH_PREFIX, "")}
+          {row.syncError && formatSyncError(row.syncError)}
         </AppText>
       </View>
       <View className="flex-row gap-3">

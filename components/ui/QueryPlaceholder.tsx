@@ -1,9 +1,10 @@
 import { ActivityIndicator, View } from "react-native";
 import { colors } from "@/constants/theme";
+import type { QueryStatus } from "@/hooks/useStoreQuery";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 
-type QueryPlaceholderProps = { query: { isError: boolean; refetch(): unknown } };
+type QueryPlaceholderProps = { query: QueryStatus };
 
 /** The loading or error state of a query that has no data yet. */
 export function QueryPlaceholder({ query }: QueryPlaceholderProps) {

@@ -4,8 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { devHttpClient } from "../devApi";
-
-type DevMail = { to: string; subject: string; code: string | null };
+import type { DevMail } from "../server/mailbox";
 
 const MAILING_REQUEST = /\/v1\/auth\/(sign-up|code|password-reset)$/;
 const SIGNED_IN_REQUEST = /\/v1\/sync\//;

@@ -1,10 +1,9 @@
 import { create } from "zustand";
 import { devHttpClient } from "../devApi";
-
-type ServerSwitches = { delayMs: number; offline: boolean; unauthorized: boolean };
+import type { Switches } from "../server/switches";
 
 /** Mirrors the dev server's switches. */
-export const useServerSwitches = create<ServerSwitches>(() => ({
+export const useServerSwitches = create<Switches>(() => ({
   delayMs: 0,
   offline: false,
   unauthorized: false,
@@ -14,7 +13,7 @@ export async function loadServerSwitches(): Promise<void> {
   useServerSwitches.setState((await devHttpClient.get("/switches")).data);
 }
 
-export async function updateServerSwitches(changes: Partial<ServerSwitches>): Promise<void> {
+export async function updateServerSwitches(changes: Partial<Switches>): Promise<void> {
   const switches = { ...useServerSwitches.getState(), ...changes };
   await devHttpClient.put("/switches", switches);
   useServerSwitches.setState(switches);

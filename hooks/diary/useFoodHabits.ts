@@ -2,36 +2,40 @@ import { useDeferredValue, useMemo } from "react";
 import { listLatestRecords } from "@/db/recordReads";
 import { listScannedProducts } from "@/db/scannedProducts";
 import { addCalendarDays, SUPPORTED_DATES } from "@/domain/calendarDate";
-import { buildFoodHabits, type FoodHabit } from "@/domain/habits/foodHabits";
+import { buildFoodHabits } from "@/domain/habits/foodHabits";
 import { useDiary } from "../contexts";
 import { useRecords } from "../useRecords";
-import { useStoreQuery } from "../useStoreQuery";
+import { combineQueryStatuses, useStoreQuery } from "../useStoreQuery";
 import { useDayEntries } from "./useDayEntries";
 
 /** About a month of a full diary. A count, not a date range, so that habits survive a break. */
 const MAX_PAST_ENTRIES = 400;
 const MAX_PRODUCTS = 500;
 
-/** `undefined` while loading. Today is read apart from the past, so logging re-reads one day. */
-export function useFoodHabits(): FoodHabit[] | undefined {
+/** Today is read apart from the past, so logging re-reads one day. */
+export function useFoodHabits() {
   const { today } = useDiary();
   const pastDates = { from: SUPPORTED_DATES.from, to: addCalendarDays(today, -1) };
 
-  const todayEntries = useDeferredValue(useDayEntries(today).data?.entries);
-  const { data: pastEntries } = useStoreQuery({
+  const todayQuery = useDayEntries(today);
+  const pastQuery = useStoreQuery({
     key: ["latestEntries"],
     topics: ["entry"],
     dates: pastDates,
     read: (store) => listLatestRecords(store, "entry", pastDates, MAX_PAST_ENTRIES),
   });
-  const { data: customFoods } = useRecords("food");
-  const { data: products } = useStoreQuery({
+  const customFoodsQuery = useRecords("food");
+  const productsQuery = useStoreQuery({
     key: ["scannedProducts"],
     topics: ["scannedProduct"],
     read: (store) => listScannedProducts(store, MAX_PRODUCTS),
   });
 
-  return useMemo(() => {
+  const todayEntries = useDeferredValue(todayQuery.data?.entries);
+  const pastEntries = pastQuery.data;
+  const customFoods = customFoodsQuery.data;
+  const products = productsQuery.data;
+  const habits = useMemo(() => {
     if (!todayEntries || !pastEntries || !customFoods || !products) return undefined;
     return buildFoodHabits({
       entries: [...pastEntries, ...todayEntries],
@@ -40,4 +44,7 @@ export function useFoodHabits(): FoodHabit[] | undefined {
       today,
     });
   }, [todayEntries, pastEntries, customFoods, products, today]);
+
+  const queries = [todayQuery, pastQuery, customFoodsQuery, productsQuery];
+  return { data: habits, ...combineQueryStatuses(queries) };
 }

@@ -32,7 +32,7 @@ export function replaceMealItem(itemIndex: number, portion: Portion): void {
 export function removeMealItem(itemIndex: number, removedItem: Portion): void {
   updateMealItems((items) => items.filter((item) => item !== removedItem));
   showToast({
-    tone: "success",
+    tone: "deletion",
     message: `Removed ${removedItem.food.name}`,
     onUndo: () =>
       updateMealItems((items) => [

@@ -31,7 +31,7 @@ export function useBarcodeLookup(slot: DiarySlot) {
   const { store } = useSession();
   const { products } = useServices();
   const navigation = useNavigation();
-  const habits = useFoodHabits();
+  const { data: habits } = useFoodHabits();
   const mutation = useMutation({
     mutationFn: (barcode: string) =>
       resolveBarcode(barcode, { store, products, isOnline: onlineManager.isOnline() }),

@@ -1,11 +1,12 @@
-import { CardList } from "@/components/progress/CardList";
 import { ConsistencyCard } from "@/components/progress/ConsistencyCard";
 import { ExpenditureCard } from "@/components/progress/ExpenditureCard";
 import { HeatmapCard } from "@/components/progress/HeatmapCard";
 import { LockedProgressCards } from "@/components/progress/LockedProgressCards";
 import { ProteinByMealCard } from "@/components/progress/ProteinByMealCard";
 import { WeightCard } from "@/components/progress/WeightCard";
+import { PullProgressNotice } from "@/components/sync/SyncNotices";
 import { Button } from "@/components/ui/Button";
+import { CardList } from "@/components/ui/CardList";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { useDiary } from "@/hooks/contexts";
 import { openWeighIn } from "@/hooks/progress/navigation";
@@ -28,6 +29,7 @@ export default function ProgressScreen() {
       }
     >
       <CardList>
+        <PullProgressNotice />
         <WeightCard />
         {tier === "paid" ? (
           <>

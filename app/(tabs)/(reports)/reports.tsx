@@ -1,7 +1,8 @@
 import { useState } from "react";
-import { CardList } from "@/components/progress/CardList";
 import { FreeReport } from "@/components/reports/FreeReport";
 import { PaidReports } from "@/components/reports/PaidReports";
+import { PullProgressNotice } from "@/components/sync/SyncNotices";
+import { CardList } from "@/components/ui/CardList";
 import { TabScreen } from "@/components/ui/TabScreen";
 import type { PeriodKind } from "@/domain/reports/period";
 import { useDiary } from "@/hooks/contexts";
@@ -13,6 +14,7 @@ export default function ReportsScreen() {
   return (
     <TabScreen title="Reports">
       <CardList>
+        <PullProgressNotice />
         {tier === "paid" ? (
           <PaidReports kind={kind} onChangeKind={setKind} />
         ) : (

@@ -13,7 +13,7 @@ export default function TodayScreen() {
   const dayQuery = useDayEntries(date);
   // Deferred, so that the rings start to move before the list has rendered its new rows.
   const day = useDeferredValue(dayQuery.data);
-  const habits = useFoodHabits();
+  const { data: habits } = useFoodHabits();
   return (
     <TabScreen title="Today" actions={<TodayActions />}>
       <DaySwitcher date={date} />

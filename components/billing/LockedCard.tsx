@@ -1,12 +1,12 @@
 import { View } from "react-native";
 import type { PaywallReason } from "@/domain/freeLimits";
 import { openPaywall } from "@/hooks/navigation";
-import { PaidPill } from "../billing/PaidPill";
 import { AppText } from "../ui/AppText";
 import { Card, CardHeader } from "../ui/Card";
 import type { IconName } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
 import { LockedIllustration, type IllustrationName } from "./LockedIllustration";
+import { PaidPill } from "./PaidPill";
 
 type LockedCardProps = {
   icon: IconName;
