@@ -1,5 +1,6 @@
 import { create } from "zustand";
 import type { Portion } from "@/domain/food";
+import { dismissMealDraftToasts } from "./toastStore";
 
 /** The portion in the amount sheet. `itemIndex` is `null` for a food not yet in the meal. */
 export type MealAmountDraft = { portion: Portion; itemIndex: number | null; onSaved?(): void };
@@ -11,6 +12,7 @@ export const useMealDraftStore = create<MealDraft>(() => ({ items: null, amountD
 
 export function resetMealDraft(items: Portion[] | null): void {
   useMealDraftStore.setState({ items, amountDraft: null });
+  dismissMealDraftToasts();
 }
 
 export function updateMealItems(update: (items: Portion[]) => Portion[]): void {

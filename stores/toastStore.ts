@@ -8,6 +8,8 @@ export type Toast = {
   message: string;
   tone: "success" | "deletion" | "error";
   onUndo?(): unknown;
+  /** `onUndo` changes the open meal draft, so the toast must not outlive that draft. */
+  isForMealDraft?: boolean;
 };
 
 export const useToastStore = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
@@ -26,6 +28,12 @@ export function showToast(toast: Omit<Toast, "id">): void {
 
 export function dismissToast(id: number): void {
   useToastStore.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
+}
+
+export function dismissMealDraftToasts(): void {
+  useToastStore.setState(({ toasts }) => ({
+    toasts: toasts.filter((toast) => !toast.isForMealDraft),
+  }));
 }
 
 export function dismissAllToasts(): void {

@@ -21,6 +21,7 @@ export function addMealItem(portion: Portion): void {
   showToast({
     tone: "success",
     message: `Added ${portion.food.name}`,
+    isForMealDraft: true,
     onUndo: () => updateMealItems((items) => items.filter((item) => item !== newItem)),
   });
 }
@@ -34,6 +35,7 @@ export function removeMealItem(itemIndex: number, removedItem: Portion): void {
   showToast({
     tone: "deletion",
     message: `Removed ${removedItem.food.name}`,
+    isForMealDraft: true,
     onUndo: () =>
       updateMealItems((items) => [
         ...items.slice(0, itemIndex),

@@ -79,6 +79,16 @@ test.describe("the editor", () => {
     await findSegment(page, "Meals").click();
   });
 
+  test("dismisses the Undo of a removed item on closing", async ({ page }) => {
+    await findButton(page, /^Edit Quark bowl/).click();
+    await findButton(page, /Egg, hard-boiled/).click();
+    await findButton(page, "Remove from meal").click();
+    await findButton(page, "Save meal").click();
+
+    // The timeout is shorter than a toast's own duration.
+    await expect(page.getByRole("status")).toHaveText([/Saved Quark bowl/], { timeout: 3000 });
+  });
+
   test("builds a meal from search results", async ({ page }) => {
     await findButton(page, "New meal").click();
     await fillFields(page, { Name: "Eggs" });

@@ -1,7 +1,7 @@
 import { addCalendarDays } from "@/domain/calendarDate";
 import { getWeekStart } from "@/domain/week";
 import { findButton, findSegment, openTab, quickAdd } from "../support/appActions";
-import { findPaywall } from "../support/billingActions";
+import { buyPlan, findPaywall } from "../support/billingActions";
 import { buildCutRecords, buildDiaryDays } from "../support/progressData";
 import { getDateDaysAgo } from "../support/seededAccount";
 import { expect, test } from "./fixtures";
@@ -45,4 +45,13 @@ test("the free tier sees the current week's grade alone", async ({ page, signInT
   await expect(page.getByText(/Goal hit on|Average protein/)).toHaveCount(0);
   await findSegment(page, "Month").click();
   await expect(findPaywall(page)).toBeVisible();
+});
+
+test("a purchase returns to the period that led to it", async ({ page, signInToNewAccount }) => {
+  await signInToNewAccount();
+  await openTab(page, "Reports");
+  await findSegment(page, "Month").click();
+  await buyPlan(page);
+
+  await expect(findSegment(page, "Month")).toBeChecked();
 });
