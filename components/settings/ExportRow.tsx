@@ -1,23 +1,15 @@
 import { useCsvExport } from "@/hooks/account/useCsvExport";
 import { useDiary } from "@/hooks/contexts";
 import { openPaywall } from "@/hooks/navigation";
-import { useLastSyncedAt } from "@/hooks/sync/useSyncStatus";
-import { showToast } from "@/stores/toastStore";
 import { PaidPill } from "../billing/PaidPill";
 import { ListRow } from "../ui/ListRow";
 
 export function ExportRow() {
   const { tier } = useDiary();
-  const hasWholeHistory = useLastSyncedAt() !== null;
   const csvExport = useCsvExport();
 
   function startExport() {
     if (tier === "free") openPaywall("export");
-    else if (!hasWholeHistory)
-      showToast({
-        tone: "error",
-        message: "This phone is still fetching your history. Export once it has synced.",
-      });
     else if (!csvExport.isPending) csvExport.mutate();
   }
 
