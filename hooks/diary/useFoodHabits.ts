@@ -1,9 +1,10 @@
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 import { listLatestRecords } from "@/db/recordReads";
 import { listScannedProducts } from "@/db/scannedProducts";
 import { addCalendarDays, SUPPORTED_DATES } from "@/domain/calendarDate";
 import { buildFoodHabits } from "@/domain/habits/foodHabits";
 import { useDiary } from "../contexts";
+import { useNextFrameValue } from "../useNextFrameValue";
 import { useRecords } from "../useRecords";
 import { combineQueryStatuses, useStoreQuery } from "../useStoreQuery";
 import { useDayEntries } from "./useDayEntries";
@@ -31,7 +32,7 @@ export function useFoodHabits() {
     read: (store) => listScannedProducts(store, MAX_PRODUCTS),
   });
 
-  const todayEntries = useDeferredValue(todayQuery.data?.entries);
+  const todayEntries = useNextFrameValue(todayQuery.data?.entries);
   const pastEntries = pastQuery.data;
   const customFoods = customFoodsQuery.data;
   const products = productsQuery.data;

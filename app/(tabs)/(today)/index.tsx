@@ -1,4 +1,3 @@
-import { useDeferredValue } from "react";
 import { DayList } from "@/components/today/DayList";
 import { DaySwitcher } from "@/components/today/DaySwitcher";
 import { TodayActions } from "@/components/today/TodayActions";
@@ -7,12 +6,13 @@ import { TabScreen } from "@/components/ui/TabScreen";
 import { useDayEntries } from "@/hooks/diary/useDayEntries";
 import { useFoodHabits } from "@/hooks/diary/useFoodHabits";
 import { useSelectedDate } from "@/hooks/diary/useSelectedDate";
+import { useNextFrameValue } from "@/hooks/useNextFrameValue";
 
 export default function TodayScreen() {
   const date = useSelectedDate();
   const dayQuery = useDayEntries(date);
-  // Deferred, so that the rings start to move before the list has rendered its new rows.
-  const day = useDeferredValue(dayQuery.data);
+  // The rings start to move before the list has rendered its new rows.
+  const day = useNextFrameValue(dayQuery.data);
   const { data: habits } = useFoodHabits();
   return (
     <TabScreen title="Today" actions={<TodayActions />}>
