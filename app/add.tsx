@@ -61,7 +61,7 @@ export default function AddFoodSheet() {
       )}
       {tab === "scan" && <ScanTab slot={slot} onSwitchTab={setTab} />}
       {tab === "quick" && (
-        <SheetScrollView>
+        <SheetScrollView className="gap-3 pb-20">
           <QuickAddFields form={quickAddForm} autoFocus onSubmit={submitQuickAdd} />
           <Button title={`Add to ${MEAL_LABELS[slot.meal]}`} onPress={submitQuickAdd} />
         </SheetScrollView>

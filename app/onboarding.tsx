@@ -56,7 +56,7 @@ export default function OnboardingScreen() {
       <LabeledField label="Units">
         <UnitsSelector units={units} onChange={changeUnits} />
       </LabeledField>
-      <BodyFields control={form.control} units={units} hasCurrentWeight />
+      <BodyFields control={form.control} units={units} hasCurrentWeight onSubmit={submitBody} />
       <View className="flex-row flex-wrap justify-center">
         <Button variant="plain" title="Sign out" onPress={signOut} />
         <Button variant="plain" title="Delete account" onPress={confirmAccountDeletion} />

@@ -30,7 +30,7 @@ export default function GoalsScreen() {
       <AppText color="subtle">
         Changes apply from today. Past days keep the goals they had, so your streak is safe.
       </AppText>
-      <GoalFields form={form} initialGoal={goal} />
+      <GoalFields form={form} initialGoal={goal} onSubmit={submitGoal} />
     </FormScreen>
   );
 }

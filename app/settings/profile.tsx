@@ -35,7 +35,7 @@ export default function ProfileScreen() {
       exit="back"
       footer={<Button title="Save" onPress={submitProfile} />}
     >
-      <BodyFields control={form.control} units={profile.units} />
+      <BodyFields control={form.control} units={profile.units} onSubmit={submitProfile} />
       <RowGroup footnote="Your days end at midnight in this time zone.">
         <TimeZoneRow />
       </RowGroup>

@@ -15,9 +15,15 @@ type BodyFieldsProps<Output> = {
   control: Control<BodyFormValues, unknown, Output>;
   units: UnitSystem;
   hasCurrentWeight?: boolean;
+  onSubmit(): void;
 };
 
-export function BodyFields<Output>({ control, units, hasCurrentWeight }: BodyFieldsProps<Output>) {
+export function BodyFields<Output>({
+  control,
+  units,
+  hasCurrentWeight,
+  onSubmit,
+}: BodyFieldsProps<Output>) {
   const weightUnit = BODY_WEIGHT_UNITS[units].label;
   return (
     <>
@@ -57,6 +63,7 @@ export function BodyFields<Output>({ control, units, hasCurrentWeight }: BodyFie
         <NumberField
           control={control}
           name="targetWeight"
+          onSubmitEditing={onSubmit}
           label="Target weight"
           unit={weightUnit}
           className="flex-1"

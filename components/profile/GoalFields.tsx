@@ -22,9 +22,13 @@ function hasSuggestedSplit({ kcalGoal, proteinGoalG, carbGoalG, fatGoalG }: Goal
   return suggested.carbGoalG === carbGoalG && suggested.fatGoalG === fatGoalG;
 }
 
-type GoalFieldsProps = { form: ReturnType<typeof useGoalForm>; initialGoal: GoalValues };
+type GoalFieldsProps = {
+  form: ReturnType<typeof useGoalForm>;
+  initialGoal: GoalValues;
+  onSubmit(): void;
+};
 
-export function GoalFields({ form, initialGoal }: GoalFieldsProps) {
+export function GoalFields({ form, initialGoal, onSubmit }: GoalFieldsProps) {
   // Carbs and fat follow the other two goals until the user sets a split of their own.
   const [isSplitAutomatic, setIsSplitAutomatic] = useState(hasSuggestedSplit(initialGoal));
 
@@ -39,7 +43,12 @@ export function GoalFields({ form, initialGoal }: GoalFieldsProps) {
     form.setValue("fatGoalG", String(fatGoalG));
   }
 
-  const sharedProps = { control: form.control, inputMode: "numeric", className: "flex-1" } as const;
+  const sharedProps = {
+    control: form.control,
+    onSubmitEditing: onSubmit,
+    inputMode: "numeric",
+    className: "flex-1",
+  } as const;
   const keepSplit = () => setIsSplitAutomatic(false);
   return (
     <>

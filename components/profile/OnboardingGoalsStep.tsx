@@ -58,7 +58,7 @@ export function OnboardingGoalsStep({
         Step 2 of 2. We suggest {PROTEIN_RATE_TEXTS[units]} of body weight, and calories from a
         standard formula. Change any of them.
       </AppText>
-      <GoalFields form={form} initialGoal={suggestedGoal} />
+      <GoalFields form={form} initialGoal={suggestedGoal} onSubmit={submitGoal} />
       <Notice message={ESTIMATE_DISCLAIMER} />
       <LegalLinks />
     </FormScreen>

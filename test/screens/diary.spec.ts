@@ -31,7 +31,9 @@ test("a new diary", async ({ page, signInToNewAccount }) => {
     .click();
   await captureScreen(page, "portion");
   await findButton(page, /^Add to /).click();
+  await findButton(page, "Undo").waitFor();
   await findField(page, "Search foods").fill("rice 9 kg");
+  await page.getByRole("alert").waitFor();
   await captureScreen(page, "add-search-amount-error");
   await findField(page, "Search foods").fill("zzzzqx");
   await captureScreen(page, "add-search-no-match");
