@@ -3,7 +3,15 @@ import { useId } from "react";
 export const DOUBLE_TAP_INTERVAL_MS = 350;
 const MAX_DISTANCE_POINTS = 16;
 
-type TapEvent = { timeStamp: number; nativeEvent: { pageX: number; pageY: number } };
+type TapEvent = {
+  timeStamp: number;
+  nativeEvent: {
+    pageX: number;
+    pageY: number;
+    /** The click count, where the platform reports one. 1 rules out a double tap. */
+    detail?: number;
+  };
+};
 
 let previousTap = { timeMs: -Infinity, x: 0, y: 0, controlId: "" };
 
@@ -18,6 +26,7 @@ export function useTapFilter(ignoresDoubleTap = false): (event: TapEvent) => boo
   return function acceptTap({ timeStamp, nativeEvent }) {
     const tap = { timeMs: timeStamp, x: nativeEvent.pageX, y: nativeEvent.pageY, controlId };
     const isDoubleTap =
+      nativeEvent.detail !== 1 &&
       tap.timeMs - previousTap.timeMs < DOUBLE_TAP_INTERVAL_MS &&
       Math.hypot(tap.x - previousTap.x, tap.y - previousTap.y) < MAX_DISTANCE_POINTS;
     const isSameControl = controlId === previousTap.controlId;
