@@ -1,5 +1,5 @@
 import type { DateRange } from "@/domain/calendarDate";
-import type { RecordChange, RecordKind } from "@/domain/sync/record";
+import type { RecordKind } from "@/domain/sync/record";
 import type { Database } from "./database";
 
 export type StoreTopic = RecordKind | "syncState" | "bootstrap" | "scannedProduct" | "localValue";
@@ -10,8 +10,6 @@ export type StoreChange = {
   dates?: DateRange;
   /** The change left rows to push. */
   isLocalWrite?: boolean;
-  /** What a local write committed, for readers that can update without a query. */
-  writtenRecords?: RecordChange[];
 };
 
 export type StoreEnvironment = { getNowMs(): number; createId(): string };

@@ -46,10 +46,7 @@ export async function writeRecords(
     });
 
     await saveRecordRows(transaction, store.accountKey, rows);
-    return {
-      ...describeRowChange([...rows, ...changes.map(findPreviousRow)]),
-      writtenRecords: rows.map((row) => row.record),
-    };
+    return describeRowChange([...rows, ...changes.map(findPreviousRow)]);
   });
   store.publishChange({ ...change, isLocalWrite: true });
 }

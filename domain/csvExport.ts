@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 import type { Entry } from "./entry";
-import { MEALS } from "./meal";
+import { compareEntriesByDiaryOrder } from "./entryOrder";
 
 const LINE_BREAK = "\r\n";
 
@@ -9,11 +9,6 @@ export const CSV_HEADER = `\uFEFFdate,meal,name,grams,kcal,protein,carbs,fat${LI
 
 /** In many European locales a spreadsheet starts a new cell at each semicolon. */
 const SEMICOLON_BEFORE_FORMULA = /;(?="*[=+@-])/g;
-
-function compareEntries(left: Entry, right: Entry): number {
-  if (left.date !== right.date) return left.date < right.date ? -1 : 1;
-  return MEALS.indexOf(left.meal) - MEALS.indexOf(right.meal) || left.createdAt - right.createdAt;
-}
 
 function toCsvRow(entry: Entry) {
   const { date, meal, nameSnapshot, kcal, proteinG, carbG, fatG } = entry;
@@ -25,6 +20,6 @@ function toCsvRow(entry: Entry) {
 /** One line per entry, in diary order. A name that looks like a formula gets a leading `'`. */
 export function formatCsvRows(entries: Entry[]): string {
   if (entries.length === 0) return "";
-  const rows = [...entries].sort(compareEntries).map(toCsvRow);
+  const rows = [...entries].sort(compareEntriesByDiaryOrder).map(toCsvRow);
   return Papa.unparse(rows, { escapeFormulae: true, newline: LINE_BREAK }) + LINE_BREAK;
 }

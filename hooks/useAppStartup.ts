@@ -1,4 +1,4 @@
-import { focusManager, notifyManager, onlineManager } from "@tanstack/react-query";
+import { focusManager, onlineManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
@@ -13,8 +13,6 @@ type StartupState =
   | { status: "ready"; sessionManager: SessionManager };
 
 async function startApp(services: Services): Promise<SessionManager> {
-  // The default, a zero timeout, can put a query's result one frame later.
-  notifyManager.setScheduler(queueMicrotask);
   onlineManager.setEventListener(services.connectivity.subscribeToConnectivity);
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener("change", (state) =>

@@ -1,7 +1,6 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState, type ReactNode } from "react";
 import { SessionContext } from "@/hooks/contexts";
-import { updateCachedDays } from "@/hooks/diary/useDayEntries";
 import { useSyncTriggers } from "@/hooks/sync/useSyncTriggers";
 import { invalidateStoreQueries } from "@/hooks/useStoreQuery";
 import type { ActiveSession } from "@/services/session/sessionManager";
@@ -20,10 +19,9 @@ export function SessionProvider({ session, children }: SessionProviderProps) {
 
   useEffect(
     () =>
-      session.store.subscribeToChanges((change) => {
-        if (change.writtenRecords) updateCachedDays(queryClient, change.writtenRecords);
-        void invalidateStoreQueries(queryClient, change);
-      }),
+      session.store.subscribeToChanges(
+        (change) => void invalidateStoreQueries(queryClient, change),
+      ),
     [session, queryClient],
   );
 

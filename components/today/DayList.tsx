@@ -101,7 +101,7 @@ export const DayList = memo(function DayList({ day, habits = [] }: DayListProps)
       ListHeaderComponent={
         <View className="gap-3">
           <TodayNotices />
-          <RingsCard />
+          <RingsCard day={day} />
           <LogShortcuts {...currentSlot} />
           {featuredPortions.length > 0 && (
             <View className="gap-2 pt-1">

@@ -3,10 +3,9 @@ import { memo } from "react";
 import { View } from "react-native";
 import type { ColorName } from "@/constants/theme";
 import { formatNumber } from "@/domain/numbers";
-import { getProteinProgress, sumNutrients } from "@/domain/nutrients";
-import { useDayEntries } from "@/hooks/diary/useDayEntries";
+import { getProteinProgress } from "@/domain/nutrients";
+import type { DiaryDay } from "@/hooks/diary/useDayEntries";
 import { useGoalOnDate } from "@/hooks/diary/useGoalOnDate";
-import { useSelectedDate } from "@/hooks/diary/useSelectedDate";
 import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
@@ -54,12 +53,9 @@ function SmallRing({ label, value, goal, unit, color }: SmallRingProps) {
   );
 }
 
-const NO_NUTRIENTS = sumNutrients([]);
+type RingsCardProps = { day: DiaryDay };
 
-/** Reads the selected day itself, so that the totals do not wait for the list around them. */
-export const RingsCard = memo(function RingsCard() {
-  const selectedDate = useSelectedDate();
-  const { date = selectedDate, totals = NO_NUTRIENTS } = useDayEntries(selectedDate).data ?? {};
+export const RingsCard = memo(function RingsCard({ day: { date, totals } }: RingsCardProps) {
   const goal = useGoalOnDate(date);
   const isNarrow = useIsNarrowScreen();
   const { loggedG, remainingG, isGoalMet } = getProteinProgress(totals.proteinG, goal.proteinGoalG);

@@ -1,5 +1,6 @@
 import { toEpochDay, type CalendarDate } from "../calendarDate";
 import { getEntryPortion, type Entry } from "../entry";
+import { compareEntriesByLogOrder } from "../entryOrder";
 import type { Food } from "../food";
 import type { Meal } from "../meal";
 
@@ -15,11 +16,6 @@ export type FoodHabit = {
 };
 
 const SCORE_HALF_LIFE_DAYS = 14;
-
-function compareChronologically(left: Entry, right: Entry): number {
-  if (left.date !== right.date) return left.date < right.date ? -1 : 1;
-  return left.createdAt - right.createdAt;
-}
 
 /**
  * Returns a function from a food's snapshot to its current version: the user's correction of a
@@ -67,7 +63,7 @@ export function buildFoodHabits({
   }
 
   const todayEpochDay = toEpochDay(today);
-  for (const entry of [...entries].sort(compareChronologically)) {
+  for (const entry of [...entries].sort(compareEntriesByLogOrder)) {
     if (entry.type === "quick") continue;
     const habit = findOrCreateHabit(getEntryPortion(entry).food);
     if (!habit) continue;

@@ -4,7 +4,6 @@ import { listScannedProducts } from "@/db/scannedProducts";
 import { addCalendarDays, SUPPORTED_DATES } from "@/domain/calendarDate";
 import { buildFoodHabits } from "@/domain/habits/foodHabits";
 import { useDiary } from "../contexts";
-import { useNextFrameValue } from "../useNextFrameValue";
 import { useRecords } from "../useRecords";
 import { combineQueryStatuses, useStoreQuery } from "../useStoreQuery";
 import { useDayEntries } from "./useDayEntries";
@@ -32,7 +31,7 @@ export function useFoodHabits() {
     read: (store) => listScannedProducts(store, MAX_PRODUCTS),
   });
 
-  const todayEntries = useNextFrameValue(todayQuery.data?.entries);
+  const todayEntries = todayQuery.data?.entries;
   const pastEntries = pastQuery.data;
   const customFoods = customFoodsQuery.data;
   const products = productsQuery.data;

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { AccountStore } from "@/db/accountStore";
 import { findRecord, listRecords, type LiveRecord } from "@/db/recordReads";
 import { getEntryPortion, type DiarySlot } from "@/domain/entry";
+import { compareEntriesByLogOrder } from "@/domain/entryOrder";
 import { createCurrentFoodLookup } from "@/domain/habits/foodHabits";
 import { resolveMealPortions, type SavedMeal } from "@/domain/savedMeal";
 import { useSlotParams } from "../diary/useSlotParams";
@@ -17,7 +18,7 @@ export type MealEditorSource = SavedMeal & {
 async function readLoggedMeal(store: AccountStore, slot: DiarySlot): Promise<MealEditorSource> {
   const entries = (await listRecords(store, "entry", { from: slot.date, to: slot.date }))
     .filter(({ meal }) => meal === slot.meal)
-    .sort((left, right) => left.createdAt - right.createdAt);
+    .sort(compareEntriesByLogOrder);
   const items = entries.filter((entry) => entry.type === "weighed").map(getEntryPortion);
   return { name: "", items, omittedQuickAddCount: entries.length - items.length };
 }

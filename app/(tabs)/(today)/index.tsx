@@ -6,13 +6,11 @@ import { TabScreen } from "@/components/ui/TabScreen";
 import { useDayEntries } from "@/hooks/diary/useDayEntries";
 import { useFoodHabits } from "@/hooks/diary/useFoodHabits";
 import { useSelectedDate } from "@/hooks/diary/useSelectedDate";
-import { useNextFrameValue } from "@/hooks/useNextFrameValue";
 
 export default function TodayScreen() {
   const date = useSelectedDate();
   const dayQuery = useDayEntries(date);
-  // The rings start to move before the list has rendered its new rows.
-  const day = useNextFrameValue(dayQuery.data);
+  const day = dayQuery.data;
   const { data: habits } = useFoodHabits();
   return (
     <TabScreen title="Today" actions={<TodayActions />}>
