@@ -17,19 +17,14 @@ import { useOnboardingBodyForm } from "@/hooks/account/useOnboardingBodyForm";
 import { useSignOut } from "@/hooks/account/useSignOut";
 import { useClockValue } from "@/hooks/useClockValue";
 import { useSaveChanges } from "@/hooks/useSaveChanges";
-import { useSubmit } from "@/hooks/useSubmit";
 
 export default function OnboardingScreen() {
   const timezone = useDeviceTimeZone() ?? "UTC";
   const today = useClockValue((nowMs) => getDateInZone(nowMs, timezone));
-  const { form, units, changeUnits } = useOnboardingBodyForm(today);
   const [body, setBody] = useState<BodyMeasurements | null>(null);
+  const { form, units, changeUnits, submitBody } = useOnboardingBodyForm(today, setBody);
   const saveChanges = useSaveChanges();
   const signOut = useSignOut();
-
-  const submitBody = useSubmit(form, ({ sex, birthYear, height, weight, targetWeight }) =>
-    setBody({ sex, birthYear, heightCm: height, weightKg: weight, targetWeightKg: targetWeight }),
-  );
 
   if (body) {
     const finishOnboarding = (goal: GoalValues) =>

@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { calendarDateSchema } from "./calendarDate";
 import { createNumberField } from "./numberInput";
-import { createRangeSchema, type NumberRange } from "./numbers";
-import { BODY_WEIGHT_UNITS, convertRange, convertToMetric, type UnitSystem } from "./units";
+import { clampToRange, createRangeSchema, roundHalfUp, type NumberRange } from "./numbers";
+import { BODY_WEIGHT_UNITS, convertFromMetric, convertToMetric, type UnitSystem } from "./units";
 
 const BODY_WEIGHT_RANGE: NumberRange = { min: 30, max: 300, unit: "kg" };
 
@@ -12,10 +12,15 @@ export const weighInSchema = z.object({ date: calendarDateSchema, kg: bodyWeight
 
 export type WeighIn = z.infer<typeof weighInSchema>;
 
-/** The form schema of a body weight: text in the user's units in, kilograms out. */
+/**
+ * The form schema of a body weight: text in the user's units in, kilograms out. It accepts the limits
+ * as they are shown: 30 kg is 66.1 lb, which converts to slightly less.
+ */
 export function createBodyWeightField(units: UnitSystem) {
   const unit = BODY_WEIGHT_UNITS[units];
-  return createNumberField(convertRange(BODY_WEIGHT_RANGE, unit)).transform((value) =>
-    convertToMetric(value, unit),
-  );
+  return createNumberField({
+    min: roundHalfUp(convertFromMetric(BODY_WEIGHT_RANGE.min, unit), 1),
+    max: roundHalfUp(convertFromMetric(BODY_WEIGHT_RANGE.max, unit), 1),
+    unit: unit.label,
+  }).transform((value) => clampToRange(convertToMetric(value, unit), BODY_WEIGHT_RANGE));
 }

@@ -93,21 +93,42 @@ export function getProfileFormValues(profile: Profile): BodyFormValues {
   };
 }
 
-/** Converts the values that are valid in `fromUnits`, and leaves any others as typed. */
-export function convertBodyFormValues(
+/** The form's measurements in centimetres and kilograms. An invalid field is `undefined`. */
+export type MetricMeasurements = { height?: number; weight?: number; targetWeight?: number };
+
+/** A field that still shows the rounded text of its `previous` value keeps that exact value. */
+export function parseMeasurements(
   values: BodyFormValues,
-  fromUnits: UnitSystem,
-  toUnits: UnitSystem,
-): BodyFormValues {
-  function convertWeightText(text: string): string {
-    const kg = createBodyWeightField(fromUnits).safeParse(text).data;
-    return kg === undefined ? text : formatBodyWeightValue(kg, toUnits);
+  units: UnitSystem,
+  previous: MetricMeasurements,
+): MetricMeasurements {
+  const previousValues = fillMeasurements(EMPTY_BODY_FORM, previous, units);
+  const isHeightUnchanged = (["cm", "feet", "inches"] as const).every(
+    (part) => values.height[part] === previousValues.height[part],
+  );
+  function parseWeight(name: "weight" | "targetWeight"): number | undefined {
+    if (values[name] === previousValues[name]) return previous[name];
+    return createBodyWeightField(units).safeParse(values[name]).data;
   }
-  const heightCm = HEIGHT_FIELDS[fromUnits].safeParse(values.height).data;
+  return {
+    height: isHeightUnchanged
+      ? previous.height
+      : HEIGHT_FIELDS[units].safeParse(values.height).data,
+    weight: parseWeight("weight"),
+    targetWeight: parseWeight("targetWeight"),
+  };
+}
+
+/** `values` with each known measurement shown in `units`. The other fields stay as typed. */
+export function fillMeasurements(
+  values: BodyFormValues,
+  { height, weight, targetWeight }: MetricMeasurements,
+  units: UnitSystem,
+): BodyFormValues {
   return {
     ...values,
-    height: heightCm === undefined ? values.height : formatHeightValues(heightCm),
-    weight: convertWeightText(values.weight),
-    targetWeight: convertWeightText(values.targetWeight),
+    height: height ? formatHeightValues(height) : values.height,
+    weight: weight ? formatBodyWeightValue(weight, units) : values.weight,
+    targetWeight: targetWeight ? formatBodyWeightValue(targetWeight, units) : values.targetWeight,
   };
 }
