@@ -1,4 +1,4 @@
-import type { DateRange } from "@/domain/calendarDate";
+import type { CalendarDate, DateRange } from "@/domain/calendarDate";
 import type { RecordKind } from "@/domain/sync/record";
 import type { Database } from "./database";
 
@@ -71,4 +71,45 @@ export async function openAccountStore(
       return () => listeners.delete(listener);
     },
   };
+}
+
+function combineChanges(changes: StoreChange[]): StoreChange {
+  const dates = changes.flatMap(({ dates }) => (dates ? [dates.from, dates.to] : []));
+  return {
+    topics: [...new Set(changes.flatMap((change) => change.topics))],
+    dates: getDateSpan(dates),
+    isLocalWrite: changes.some((change) => change.isLocalWrite),
+  };
+}
+
+/** The shortest range that holds `dates`, or `undefined` if there are none. */
+export function getDateSpan(dates: CalendarDate[]): DateRange | undefined {
+  if (dates.length === 0) return undefined;
+  return {
+    from: dates.reduce((earliest, date) => (date < earliest ? date : earliest)),
+    to: dates.reduce((latest, date) => (date > latest ? date : latest)),
+  };
+}
+
+/**
+ * Commits everything that `task` writes through `transactionStore`, or nothing if it throws, and
+ * then publishes one change. `task` must not await `store` itself, which waits for the commit.
+ */
+export async function runStoreTransaction<Result>(
+  store: AccountStore,
+  task: (transactionStore: AccountStore) => Promise<Result>,
+): Promise<Result> {
+  const changes: StoreChange[] = [];
+  const result = await store.database.runTransaction((driver) =>
+    task({
+      ...store,
+      database: {
+        runQuery: (sql, parameters) => driver.runQuery(sql, parameters),
+        runTransaction: (nestedTask) => nestedTask(driver),
+      },
+      publishChange: (change) => changes.push(change),
+    }),
+  );
+  if (changes.length > 0) store.publishChange(combineChanges(changes));
+  return result;
 }

@@ -4,7 +4,7 @@ import {
   type RecordKind,
   type SyncRecord,
 } from "@/domain/sync/record";
-import type { StoreChange } from "./accountStore";
+import { getDateSpan, type StoreChange } from "./accountStore";
 import type { Queryable, SqlValue } from "./sqlDriver";
 
 export type SyncState = "pending" | "synced" | "failed";
@@ -107,10 +107,8 @@ export async function saveRecordRows(
 /** `rows` holds the versions both before and after the change. */
 export function describeRowChange(rows: (RecordRow | undefined)[]): StoreChange {
   const records = rows.flatMap((row) => (row ? [row.record] : []));
-  const dates = records.flatMap((record) => getRecordDate(record) ?? []).sort();
-  const [from, to] = [dates[0], dates.at(-1)];
   return {
     topics: ["syncState", ...new Set(records.map((record) => record.kind))],
-    dates: from && to ? { from, to } : undefined,
+    dates: getDateSpan(records.flatMap((record) => getRecordDate(record) ?? [])),
   };
 }

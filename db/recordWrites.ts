@@ -1,6 +1,7 @@
 import { getEditTimestamp } from "@/domain/sync/conflict";
-import { parseSyncRecord, type RecordChange } from "@/domain/sync/record";
-import type { AccountStore } from "./accountStore";
+import { parseSyncRecord } from "@/domain/sync/record";
+import type { RecordWrite } from "@/domain/sync/recordEdits";
+import type { AccountStore, StoreChange } from "./accountStore";
 import { describeRowChange, loadRecordRows, saveRecordRows, type RecordRow } from "./recordRows";
 import type { Queryable } from "./sqlDriver";
 
@@ -20,33 +21,46 @@ async function takeDeviceSequence(transaction: Queryable, store: AccountStore): 
   return account.device_sequence;
 }
 
-/** Validates `changes` and stores all of them as pending, or none. */
+async function storeWrites(
+  transaction: Queryable,
+  store: AccountStore,
+  writes: RecordWrite[],
+  { isAutomatic = false }: WriteOptions,
+): Promise<StoreChange> {
+  const deviceSequence = await takeDeviceSequence(transaction, store);
+  const findPreviousRow = await loadRecordRows(transaction, store.accountKey, writes);
+  const writeTimeMs = isAutomatic ? 0 : store.getNowMs();
+
+  const rows = writes.flatMap((write): RecordRow[] => {
+    const previous = findPreviousRow(write);
+    const baseData = "fields" in write ? (previous?.record.data ?? write.initial) : null;
+    if (baseData === undefined) return [];
+    const { record, error } = parseSyncRecord({
+      kind: write.kind,
+      id: write.id,
+      data: "fields" in write ? { ...baseData, ...write.fields } : write.data,
+      updatedAt: getEditTimestamp(previous?.record.updatedAt, writeTimeMs),
+      deviceId: store.deviceId,
+      deviceSequence,
+    });
+    if (!record) throw new Error(`Invalid ${write.kind} ${write.id}: ${error}`);
+    const serverRecord =
+      previous?.syncState === "synced" ? previous.record : previous?.serverRecord;
+    return [{ record, syncState: "pending", syncError: null, serverRecord: serverRecord ?? null }];
+  });
+
+  await saveRecordRows(transaction, store.accountKey, rows);
+  return describeRowChange([...rows, ...writes.map(findPreviousRow)]);
+}
+
+/** Validates `writes` and stores all of them as pending, or none. */
 export async function writeRecords(
   store: AccountStore,
-  changes: RecordChange[],
-  { isAutomatic = false }: WriteOptions = {},
+  writes: RecordWrite[],
+  options: WriteOptions = {},
 ): Promise<void> {
-  const change = await store.database.runTransaction(async (transaction) => {
-    const deviceSequence = await takeDeviceSequence(transaction, store);
-    const findPreviousRow = await loadRecordRows(transaction, store.accountKey, changes);
-    const writeTimeMs = isAutomatic ? 0 : store.getNowMs();
-
-    const rows = changes.map((recordChange): RecordRow => {
-      const previous = findPreviousRow(recordChange);
-      const { record, error } = parseSyncRecord({
-        ...recordChange,
-        updatedAt: getEditTimestamp(previous?.record.updatedAt, writeTimeMs),
-        deviceId: store.deviceId,
-        deviceSequence,
-      });
-      if (!record) throw new Error(`Invalid ${recordChange.kind} ${recordChange.id}: ${error}`);
-      const serverRecord =
-        previous?.syncState === "synced" ? previous.record : previous?.serverRecord;
-      return { record, syncState: "pending", syncError: null, serverRecord: serverRecord ?? null };
-    });
-
-    await saveRecordRows(transaction, store.accountKey, rows);
-    return describeRowChange([...rows, ...changes.map(findPreviousRow)]);
-  });
+  const change = await store.database.runTransaction((transaction) =>
+    storeWrites(transaction, store, writes, options),
+  );
   store.publishChange({ ...change, isLocalWrite: true });
 }

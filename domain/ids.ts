@@ -1,6 +1,7 @@
 import { v5 as createNameBasedUuid } from "uuid";
 import { z } from "zod";
 import type { CalendarDate } from "./calendarDate";
+import type { RecordKind } from "./sync/recordKinds";
 
 // Stored ids depend on this namespace and on the name formats below. Never change them.
 const ID_NAMESPACE = "7d3f6c1e-52a4-4b8e-9c0d-6f1a2e8b4d57";
@@ -11,7 +12,7 @@ export const idSchema = z.uuid().toLowerCase();
 export const PROFILE_ID = createNameBasedUuid("profile", ID_NAMESPACE);
 
 /** The id of a record that exists at most once a date, so that two devices write the same row. */
-export function deriveDatedId(kind: "goal" | "weight" | "excludedDay", date: CalendarDate): string {
+export function deriveDatedId(kind: RecordKind, date: CalendarDate): string {
   return createNameBasedUuid(`${kind}:${date}`, ID_NAMESPACE);
 }
 

@@ -1,6 +1,7 @@
 import { useCallback } from "react";
 import { writeRecords } from "@/db/recordWrites";
 import type { RecordChange } from "@/domain/sync/record";
+import type { RecordWrite } from "@/domain/sync/recordEdits";
 import { showToast } from "@/stores/toastStore";
 import { useSession } from "./contexts";
 
@@ -23,7 +24,7 @@ export async function reportWriteFailure(write: Promise<unknown>): Promise<boole
 export function useSaveChanges() {
   const { store } = useSession();
   return useCallback(
-    (changes: RecordChange[]) => reportWriteFailure(writeRecords(store, changes)),
+    (changes: RecordWrite[]) => reportWriteFailure(writeRecords(store, changes)),
     [store],
   );
 }

@@ -2,10 +2,11 @@ import { GoalFields, useGoalForm } from "@/components/profile/GoalFields";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { FormScreen } from "@/components/ui/FormScreen";
-import { createGoalChange } from "@/domain/sync/recordChanges";
+import { deriveDatedId } from "@/domain/ids";
 import { useDiary } from "@/hooks/contexts";
 import { useGoalOnDate } from "@/hooks/diary/useGoalOnDate";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { pickEditedFields } from "@/hooks/useEditForm";
 import { useSaveChanges } from "@/hooks/useSaveChanges";
 import { useSubmit } from "@/hooks/useSubmit";
 
@@ -17,8 +18,18 @@ export default function GoalsScreen() {
   const saveChanges = useSaveChanges();
 
   const submitGoal = useSubmit(form, async (values) => {
-    if (await saveChanges([createGoalChange({ ...values, date: today, source: "manual" })]))
-      leaveAfterSave();
+    const editedGoals = pickEditedFields(form, values);
+    const isSaved =
+      Object.keys(editedGoals).length === 0 ||
+      (await saveChanges([
+        {
+          kind: "goal",
+          id: deriveDatedId("goal", today),
+          fields: { ...editedGoals, source: "manual" },
+          initial: { ...goal, date: today },
+        },
+      ]));
+    if (isSaved) leaveAfterSave();
   });
 
   return (

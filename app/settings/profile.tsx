@@ -1,5 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm } from "react-hook-form";
+import { useState } from "react";
 import { BodyFields } from "@/components/profile/BodyFields";
 import { TimeZoneRow } from "@/components/profile/TimeZoneRow";
 import { Button } from "@/components/ui/Button";
@@ -9,24 +8,30 @@ import { createProfileFormSchema, getProfileFormValues } from "@/domain/forms/bo
 import { useUpdateProfile } from "@/hooks/account/useUpdateProfile";
 import { useDiary } from "@/hooks/contexts";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { isFieldEdited, pickEditedFields, useEditForm } from "@/hooks/useEditForm";
 import { useSubmit } from "@/hooks/useSubmit";
 
 export default function ProfileScreen() {
   const { profile, today } = useDiary();
-  const form = useForm({
-    resolver: zodResolver(createProfileFormSchema(profile.units, today)),
-    defaultValues: getProfileFormValues(profile),
-  });
+  const [units, setUnits] = useState(profile.units);
+  const form = useEditForm(
+    createProfileFormSchema(units, today),
+    getProfileFormValues({ ...profile, units }),
+  );
+  // A typed number keeps its unit when another device changes the setting.
+  const hasTypedMeasure = isFieldEdited(form, "height") || isFieldEdited(form, "targetWeight");
+  if (units !== profile.units && !hasTypedMeasure) setUnits(profile.units);
+
   const leaveAfterSave = useDiscardGuard(form.formState.isDirty);
   const updateProfile = useUpdateProfile();
 
   const submitProfile = useSubmit(form, async ({ sex, birthYear, height, targetWeight }) => {
-    // An untouched field shows a rounded conversion, which must not replace the stored value.
-    const heightCm = form.getFieldState("height").isDirty ? height : profile.heightCm;
-    const targetWeightKg = form.getFieldState("targetWeight").isDirty
-      ? targetWeight
-      : profile.targetWeightKg;
-    if (await updateProfile({ sex, birthYear, heightCm, targetWeightKg })) leaveAfterSave();
+    const isSaved = await updateProfile({
+      ...pickEditedFields(form, { sex, birthYear }),
+      ...(isFieldEdited(form, "height") && { heightCm: height }),
+      ...(isFieldEdited(form, "targetWeight") && { targetWeightKg: targetWeight }),
+    });
+    if (isSaved) leaveAfterSave();
   });
 
   return (
@@ -35,7 +40,7 @@ export default function ProfileScreen() {
       exit="back"
       footer={<Button title="Save" onPress={submitProfile} />}
     >
-      <BodyFields control={form.control} units={profile.units} onSubmit={submitProfile} />
+      <BodyFields control={form.control} units={units} onSubmit={submitProfile} />
       <RowGroup footnote="Your days end at midnight in this time zone.">
         <TimeZoneRow />
       </RowGroup>

@@ -1,5 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { useController, useForm } from "react-hook-form";
+import { useController } from "react-hook-form";
 import { z } from "zod";
 import type { Food, Portion } from "@/domain/food";
 import {
@@ -10,6 +9,7 @@ import {
 } from "@/domain/forms/amountForm";
 import type { UnitSystem } from "@/domain/units";
 import { useDiary } from "@/hooks/contexts";
+import { useEditForm } from "@/hooks/useEditForm";
 import { FieldError } from "../ui/FieldError";
 import { SegmentedControl, type Segment } from "../ui/SegmentedControl";
 import { AmountStepper } from "./AmountStepper";
@@ -27,9 +27,8 @@ const UNIT_SEGMENTS: Record<UnitSystem, Segment<AmountUnit>[]> = {
 /** A form whose output is `{ amount }` in grams. */
 export function useAmountForm(portion: Portion) {
   const { units } = useDiary().profile;
-  return useForm({
-    resolver: zodResolver(z.object({ amount: createAmountField(portion.food) })),
-    defaultValues: { amount: createAmountInput(portion, units) },
+  return useEditForm(z.object({ amount: createAmountField(portion.food) }), {
+    amount: createAmountInput(portion, units),
   });
 }
 

@@ -1,16 +1,13 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import type { QuickContent } from "@/domain/entry";
 import { getQuickAddValues, quickAddFormSchema } from "@/domain/forms/quickAddForm";
 import { formatNumber } from "@/domain/numbers";
+import { useEditForm } from "@/hooks/useEditForm";
 import { NumberField, TextField } from "../ui/TextField";
 
 export function useQuickAddForm(content?: QuickContent) {
-  return useForm({
-    resolver: zodResolver(quickAddFormSchema),
-    defaultValues: getQuickAddValues(content),
-  });
+  return useEditForm(quickAddFormSchema, getQuickAddValues(content));
 }
 
 type QuickAddFieldsProps = {

@@ -1,20 +1,16 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
 import { View } from "react-native";
 import { getGoalFormValues, goalFormSchema } from "@/domain/forms/goalForm";
 import type { GoalValues } from "@/domain/goal";
 import { suggestCarbAndFatGoals } from "@/domain/goalSuggestion";
+import { useEditForm } from "@/hooks/useEditForm";
 import { AppText } from "../ui/AppText";
 import { NumberField } from "../ui/TextField";
 
 const mainGoalsSchema = goalFormSchema.pick({ proteinGoalG: true, kcalGoal: true });
 
 export function useGoalForm(initialGoal: GoalValues) {
-  return useForm({
-    resolver: zodResolver(goalFormSchema),
-    defaultValues: getGoalFormValues(initialGoal),
-  });
+  return useEditForm(goalFormSchema, getGoalFormValues(initialGoal));
 }
 
 function hasSuggestedSplit({ kcalGoal, proteinGoalG, carbGoalG, fatGoalG }: GoalValues): boolean {
@@ -30,7 +26,8 @@ type GoalFieldsProps = {
 
 export function GoalFields({ form, initialGoal, onSubmit }: GoalFieldsProps) {
   // Carbs and fat follow the other two goals until the user sets a split of their own.
-  const [isSplitAutomatic, setIsSplitAutomatic] = useState(hasSuggestedSplit(initialGoal));
+  const [hasTypedSplit, setHasTypedSplit] = useState(false);
+  const isSplitAutomatic = !hasTypedSplit && hasSuggestedSplit(initialGoal);
 
   function updateSplit() {
     const mainGoals = mainGoalsSchema.safeParse(form.getValues()).data;
@@ -39,8 +36,8 @@ export function GoalFields({ form, initialGoal, onSubmit }: GoalFieldsProps) {
       mainGoals.kcalGoal,
       mainGoals.proteinGoalG,
     );
-    form.setValue("carbGoalG", String(carbGoalG));
-    form.setValue("fatGoalG", String(fatGoalG));
+    form.setValue("carbGoalG", String(carbGoalG), { shouldDirty: true });
+    form.setValue("fatGoalG", String(fatGoalG), { shouldDirty: true });
   }
 
   const sharedProps = {
@@ -49,7 +46,7 @@ export function GoalFields({ form, initialGoal, onSubmit }: GoalFieldsProps) {
     inputMode: "numeric",
     className: "flex-1",
   } as const;
-  const keepSplit = () => setIsSplitAutomatic(false);
+  const keepSplit = () => setHasTypedSplit(true);
   return (
     <>
       <View className="flex-row gap-3">

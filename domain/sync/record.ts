@@ -1,28 +1,9 @@
 import { z } from "zod";
-import { calendarDateSchema, type CalendarDate } from "../calendarDate";
-import { entrySchema } from "../entry";
-import { customFoodSchema } from "../food";
-import { goalSchema } from "../goal";
+import type { CalendarDate } from "../calendarDate";
 import { deriveDatedId, idSchema, PROFILE_ID } from "../ids";
-import { profileSchema } from "../profile";
-import { savedMealSchema } from "../savedMeal";
-import { weighInSchema } from "../weighIn";
+import { RECORD_KIND_NAMES, RECORD_KINDS, type RecordData, type RecordKind } from "./recordKinds";
 
-export const recordDataSchemas = {
-  profile: profileSchema,
-  goal: goalSchema,
-  entry: entrySchema,
-  food: customFoodSchema,
-  savedMeal: savedMealSchema,
-  weight: weighInSchema,
-  /** A partly logged day that the user left out of the expenditure estimate. */
-  excludedDay: z.object({ date: calendarDateSchema }),
-};
-
-export type RecordKind = keyof typeof recordDataSchemas;
-export type RecordData = { [Kind in RecordKind]: z.infer<(typeof recordDataSchemas)[Kind]> };
-
-const recordKindSchema = z.keyof(z.object(recordDataSchemas));
+export type { RecordData, RecordKind };
 
 const recordVersionSchema = z.object({
   /** Epoch milliseconds. The highest value wins. */
@@ -34,7 +15,7 @@ const recordVersionSchema = z.object({
 });
 
 const recordEnvelopeSchema = recordVersionSchema.extend({
-  kind: recordKindSchema,
+  kind: z.enum(RECORD_KIND_NAMES),
   id: idSchema,
   data: z.unknown(),
 });
@@ -57,16 +38,10 @@ export function getRecordDate({ data }: RecordChange): CalendarDate | null {
 }
 
 function getRequiredId(change: RecordChange): string {
-  switch (change.kind) {
-    case "profile":
-      return PROFILE_ID;
-    case "goal":
-    case "weight":
-    case "excludedDay":
-      return change.data ? deriveDatedId(change.kind, change.data.date) : change.id;
-    default:
-      return change.id;
-  }
+  const { idSource } = RECORD_KINDS[change.kind];
+  if (idSource === "profile") return PROFILE_ID;
+  const date = getRecordDate(change);
+  return idSource === "date" && date ? deriveDatedId(change.kind, date) : change.id;
 }
 
 function describeFirstIssue({ issues: [issue] }: z.ZodError): string {
@@ -78,7 +53,8 @@ export function parseSyncRecord(input: unknown): RecordParseResult {
   const envelope = recordEnvelopeSchema.safeParse(input);
   if (!envelope.success) return { error: describeFirstIssue(envelope.error) };
 
-  const dataSchema = envelope.data.data === null ? z.null() : recordDataSchemas[envelope.data.kind];
+  const dataSchema =
+    envelope.data.data === null ? z.null() : RECORD_KINDS[envelope.data.kind].schema;
   const data = dataSchema.safeParse(envelope.data.data);
   if (!data.success) return { error: describeFirstIssue(data.error) };
 

@@ -1,6 +1,7 @@
 import { useState } from "react";
-import type { DiarySlot, EntryContent } from "@/domain/entry";
+import type { DiarySlot, Entry, EntryContent } from "@/domain/entry";
 import { formatRelativeDay } from "@/domain/calendarDate";
+import { pickChangedFields } from "@/domain/sync/recordEdits";
 import { showToast } from "@/stores/toastStore";
 import { useDiary } from "../contexts";
 import { useDiscardGuard } from "../useDiscardGuard";
@@ -10,24 +11,34 @@ import type { DiaryEntry } from "./useDayEntries";
 /** The part of Edit Entry that is the same for weighed and quick entries. */
 export function useEntryEditor(entry: DiaryEntry, isContentEdited: boolean) {
   const { today } = useDiary();
-  const [slot, setSlot] = useState<DiarySlot>({ date: entry.date, meal: entry.meal });
+  // Holds only what the user chose, so that the other half of the slot follows a sync.
+  const [slotEdits, setSlotEdits] = useState<Partial<DiarySlot>>({});
+  const slot: DiarySlot = { date: entry.date, meal: entry.meal, ...slotEdits };
   const hasUnsavedChanges = isContentEdited || slot.date !== entry.date || slot.meal !== entry.meal;
   const leaveAfterSave = useDiscardGuard(hasUnsavedChanges);
   const saveChanges = useSaveChanges();
   const deleteWithUndo = useDeleteWithUndo();
-  const original = { kind: "entry", id: entry.id, data: entry } as const;
+  const key = { kind: "entry", id: entry.id } as const;
+
+  function setSlot({ date, meal }: DiarySlot) {
+    setSlotEdits({ ...(date !== entry.date && { date }), ...(meal !== entry.meal && { meal }) });
+  }
+
+  function saveDifference(before: Entry, after: Entry) {
+    return saveChanges([{ ...key, fields: pickChangedFields("entry", before, after) }]);
+  }
 
   async function saveEntry(content: EntryContent) {
-    const data = { ...content, ...slot, createdAt: entry.createdAt };
-    if (!(await saveChanges([{ ...original, data }]))) return;
+    const editedEntry: Entry = { ...entry, ...(isContentEdited && content), ...slot };
+    if (!(await saveDifference(entry, editedEntry))) return;
     leaveAfterSave();
     if (slot.date === entry.date) return;
     const message = `Moved to ${formatRelativeDay(slot.date, today)}`;
-    showToast({ tone: "success", message, onUndo: () => saveChanges([original]) });
+    showToast({ tone: "success", message, onUndo: () => saveDifference(editedEntry, entry) });
   }
 
   async function deleteEntry() {
-    if (await deleteWithUndo(original, entry.nameSnapshot)) leaveAfterSave();
+    if (await deleteWithUndo({ ...key, data: entry }, entry.nameSnapshot)) leaveAfterSave();
   }
 
   return { entry, slot, setSlot, hasUnsavedChanges, saveEntry, deleteEntry };

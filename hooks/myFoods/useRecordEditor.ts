@@ -1,6 +1,7 @@
 import { countRecords, type LiveRecord } from "@/db/recordReads";
 import { canCreateRecord, type LimitedRecordKind } from "@/domain/freeLimits";
 import type { RecordChange, RecordData } from "@/domain/sync/record";
+import { pickChangedFields, type RecordEdit } from "@/domain/sync/recordEdits";
 import { showToast } from "@/stores/toastStore";
 import { useDiary, useSession } from "../contexts";
 import { openPaywall } from "../navigation";
@@ -29,7 +30,8 @@ export function useRecordEditor<Kind extends LimitedRecordKind>(
       return null;
     }
     const id = record?.id ?? store.createId();
-    if (!(await saveChanges([createChange(id, data)]))) return null;
+    const fields = record ? pickChangedFields(kind, record, data) : data;
+    if (!(await saveChanges([{ kind, id, fields, initial: data } as RecordEdit]))) return null;
     leaveAfterSave();
     showToast({ tone: "success", message: `Saved ${data.name}` });
     return id;

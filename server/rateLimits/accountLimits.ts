@@ -1,6 +1,7 @@
 import { finished } from "node:stream";
 import type { FastifyReply } from "fastify";
 import type { SyncRecord } from "@/domain/sync/record";
+import { RECORD_KINDS } from "@/domain/sync/recordKinds";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/apiError";
 import { createBatchedLimiter } from "./batchedLimiter";
@@ -41,7 +42,7 @@ export function createAccountRequestLimiter(dependencies: Dependencies) {
 export function createUploadLimiter(dependencies: Dependencies): UploadLimiter {
   const countHits = createBatchedLimiter(dependencies, "uploadedBytes", UPLOAD_BATCHES_PER_WINDOW);
   return (accountId, records) => {
-    const savedMealCount = records.filter(({ kind }) => kind === "savedMeal").length;
+    const savedMealCount = records.filter(({ kind }) => RECORD_KINDS[kind].isLarge).length;
     const byteCount = Buffer.byteLength(JSON.stringify(records));
     return countHits(accountId, byteCount + savedMealCount * SAVED_MEAL_REPLY_BYTES);
   };

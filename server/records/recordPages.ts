@@ -2,12 +2,11 @@ import { NIL as LOWEST_UUID } from "uuid";
 import { z } from "zod";
 import { calendarDateSchema, type DateRange } from "@/domain/calendarDate";
 import { idSchema } from "@/domain/ids";
-import type { RecordKind } from "@/domain/sync/record";
+import { RECORD_KINDS, type RecordKind } from "@/domain/sync/recordKinds";
 import type { ListPosition, RecordJson, RecordStore } from "../sync/recordStore";
 
 const PAGE_SIZE = 500;
-// One saved meal holds up to 50 foods.
-const SAVED_MEAL_PAGE_SIZE = 50;
+const LARGE_RECORD_PAGE_SIZE = 50;
 
 export const pageTokenSchema = z
   .string()
@@ -28,7 +27,7 @@ export async function readRecordPage(
   accountId: string,
   { kind, range, start = { sortDate: range.from, id: LOWEST_UUID } }: PageRequest,
 ): Promise<RecordPage> {
-  const pageSize = kind === "savedMeal" ? SAVED_MEAL_PAGE_SIZE : PAGE_SIZE;
+  const pageSize = RECORD_KINDS[kind].isLarge ? LARGE_RECORD_PAGE_SIZE : PAGE_SIZE;
   const query = { kind, start, lastDate: range.to, limit: pageSize + 1 };
   const rows = await store.listLiveRecords(accountId, query);
   return { records: rows.slice(0, pageSize).map((row) => row.json), nextStart: rows[pageSize] };

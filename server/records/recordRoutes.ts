@@ -2,6 +2,7 @@ import { z } from "zod";
 import { calendarDateSchema, SUPPORTED_DATES } from "@/domain/calendarDate";
 import { idSchema, PROFILE_ID } from "@/domain/ids";
 import type { RecordKey } from "@/domain/sync/record";
+import { RECORD_KIND_NAMES, RECORD_KINDS } from "@/domain/sync/recordKinds";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/apiError";
 import type { HttpServer } from "../http/httpServer";
@@ -32,14 +33,7 @@ const datedQuerySchema = pageQuerySchema
     range: { from: date ?? from ?? SUPPORTED_DATES.from, to: date ?? to ?? SUPPORTED_DATES.to },
   }));
 
-const COLLECTIONS = [
-  { url: "/v1/entries", kind: "entry", querystring: datedQuerySchema },
-  { url: "/v1/weights", kind: "weight", querystring: datedQuerySchema },
-  { url: "/v1/goals", kind: "goal", querystring: datedQuerySchema },
-  { url: "/v1/excluded-days", kind: "excludedDay", querystring: datedQuerySchema },
-  { url: "/v1/foods", kind: "food", querystring: undatedQuerySchema },
-  { url: "/v1/saved-meals", kind: "savedMeal", querystring: undatedQuerySchema },
-] as const;
+const COLLECTION_KINDS = RECORD_KIND_NAMES.filter((kind) => kind !== "profile");
 
 const idParamsSchema = z.object({ id: idSchema });
 // `pushRecords` validates the fields.
@@ -71,7 +65,11 @@ export function registerRecordRoutes(server: HttpServer, dependencies: Dependenc
     ({ accountId, body }) => putRecord(accountId, profileKey, body),
   );
 
-  for (const { url, kind, querystring } of COLLECTIONS) {
+  for (const kind of COLLECTION_KINDS) {
+    const { path, fieldNames } = RECORD_KINDS[kind];
+    const url = `/v1/${path}`;
+    const querystring = fieldNames.includes("date") ? datedQuerySchema : undatedQuerySchema;
+
     server.get(url, { schema: { querystring } }, async ({ accountId, query }, reply) => {
       const { records, nextStart } = await readRecordPage(store, accountId, { kind, ...query });
       const nextPage = nextStart ? formatPageToken(nextStart) : null;

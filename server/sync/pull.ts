@@ -1,17 +1,12 @@
 import { z } from "zod";
 import { MAX_PULL_RECORDS, type PullResponse } from "@/domain/sync/protocol";
-import type { RecordKind } from "@/domain/sync/record";
+import { RECORD_KIND_NAMES, RECORD_KINDS } from "@/domain/sync/recordKinds";
 import { ApiError } from "../http/apiError";
 import type { ChangePage, RecordJson, RecordStore } from "./recordStore";
 
 export const MAX_PULL_BYTES = 1024 * 1024;
 
-const BOOTSTRAP_LIMITS: [RecordKind, number][] = [
-  ["profile", 1],
-  ["goal", MAX_PULL_RECORDS],
-  ["weight", 1],
-  ["entry", 500],
-];
+const BOOTSTRAP_KINDS = RECORD_KIND_NAMES.filter((kind) => RECORD_KINDS[kind].bootstrapCount > 0);
 
 /** `<epoch>.<commit number>`. An absent or empty cursor parses to `null`: the beginning. */
 export const cursorSchema = z
@@ -66,7 +61,9 @@ export async function readBootstrap(store: RecordStore, accountId: string) {
   // Read first, so that a restore between the two reads invalidates the cursor.
   const { epoch } = await readChanges(store, accountId, Number.MAX_SAFE_INTEGER);
   const recordsByKind = await Promise.all(
-    BOOTSTRAP_LIMITS.map(([kind, limit]) => store.listLatestRecords(accountId, kind, limit)),
+    BOOTSTRAP_KINDS.map((kind) =>
+      store.listLatestRecords(accountId, kind, RECORD_KINDS[kind].bootstrapCount),
+    ),
   );
   return { records: recordsByKind.flat(), cursor: `${epoch}.0` };
 }
