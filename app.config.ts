@@ -1,7 +1,7 @@
 import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
 import { colors } from "./constants/theme";
-import { URL_SCHEME } from "./domain/glance/links";
+import { URL_SCHEME } from "./domain/deepLinks";
 import { BLOCKED_PERMISSIONS } from "./plugins/blockedPermissions";
 import { PRIVACY_MANIFEST } from "./plugins/privacyManifest";
 
@@ -67,7 +67,7 @@ const config: ExpoConfig = {
     "expo-sqlite",
     "@bacons/apple-targets",
     "./plugins/withAndroidAccent.ts",
-    "./plugins/withAndroidGlance.ts",
+    "./plugins/withAndroidWidgets.ts",
     "./plugins/withBuildSettingsCheck.ts",
     "./plugins/withoutAndroidDataTransfer.ts",
     "./plugins/withoutFirebaseAutoInit.ts",

@@ -8,10 +8,12 @@ const COMPILED_PACKAGE_PREFIXES = [
   "expo",
   "gifted-charts-core",
   "nativewind",
+  "p-limit",
   "react-freeze",
   "react-native",
   "standard-navigation",
   "uuid",
+  "yocto-queue",
 ];
 
 function createProject(platform) {

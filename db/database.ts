@@ -1,6 +1,6 @@
+import pLimit from "p-limit";
 import { applyMigrations } from "./migrations";
 import type { Queryable, SqlDriver } from "./sqlDriver";
-import { createTaskQueue } from "./taskQueue";
 
 export type Database = Queryable & {
   runTransaction<Result>(task: (transaction: SqlDriver) => Promise<Result>): Promise<Result>;
@@ -21,7 +21,7 @@ const CONNECTION_SETTINGS = `
  * during another caller's transaction would join that transaction.
  */
 export async function openDatabase(driver: SqlDriver): Promise<Database> {
-  const enqueueTask = createTaskQueue();
+  const enqueueTask = pLimit(1);
 
   function runTransaction<Result>(task: (transaction: SqlDriver) => Promise<Result>) {
     return enqueueTask(async () => {

@@ -9,7 +9,7 @@ import { browserSessionStorage } from "./standIns/browserSessionStorage";
 import { createDevProductClient } from "./standIns/devProductClient";
 import { createStoredFlagBilling } from "./standIns/storedFlagBilling";
 import { createRecordingNotifier } from "./standIns/recordingNotifier";
-import { createRecordingGlanceDisplay } from "./standIns/recordingGlanceDisplay";
+import { createRecordingWidgetDisplay } from "./standIns/recordingWidgetDisplay";
 import { createLocalPlatformSignIn } from "./standIns/localPlatformSignIn";
 
 async function explainBrowserSettings(): Promise<void> {
@@ -24,7 +24,7 @@ export const devServices: Services = {
   products: createDevProductClient(),
   billing: createStoredFlagBilling(),
   notifier: createRecordingNotifier(),
-  glanceDisplay: createRecordingGlanceDisplay(),
+  widgetDisplay: createRecordingWidgetDisplay(),
   platformSignIn: createLocalPlatformSignIn(),
   fileSharer: browserFileSharer,
   DateTimePicker: BrowserDateTimePicker,

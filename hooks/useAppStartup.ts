@@ -1,8 +1,8 @@
-import { focusManager, onlineManager } from "@tanstack/react-query";
+import { onlineManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useState } from "react";
-import { AppState } from "react-native";
 import { openDatabase } from "@/db/database";
+import { trackForeground } from "@/services/foreground";
 import type { Services } from "@/services/services";
 import { openSessionManager, type SessionManager } from "@/services/session/sessionManager";
 import { useAppFonts } from "./useAppFonts";
@@ -14,12 +14,7 @@ type StartupState =
 
 async function startApp(services: Services): Promise<SessionManager> {
   onlineManager.setEventListener(services.connectivity.subscribeToConnectivity);
-  focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener("change", (state) =>
-      setFocused(state === "active"),
-    );
-    return () => subscription.remove();
-  });
+  trackForeground();
   return openSessionManager({
     apiUrl: services.apiUrl,
     sessionStorage: services.sessionStorage,

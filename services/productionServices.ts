@@ -6,7 +6,7 @@ import { DeviceDateTimePicker } from "./pickers/DeviceDateTimePicker";
 import { createProductionProductClient } from "./products/productionProductClient";
 import { createDeviceBilling } from "./billing/deviceBilling";
 import { createDeviceNotifier } from "./notifier/deviceNotifier";
-import { createDeviceGlanceDisplay } from "./glance/deviceGlanceDisplay";
+import { createDeviceWidgetDisplay } from "./widgets/deviceWidgetDisplay";
 import { createDevicePlatformSignIn } from "./platformSignIn/devicePlatformSignIn";
 import type { Services } from "./services";
 import { secureSessionStorage } from "./session/secureSessionStorage";
@@ -22,7 +22,7 @@ export function createProductionServices(): Services {
     products: createProductionProductClient(settings),
     billing: createDeviceBilling(),
     notifier: createDeviceNotifier(),
-    glanceDisplay: createDeviceGlanceDisplay(),
+    widgetDisplay: createDeviceWidgetDisplay(),
     platformSignIn: createDevicePlatformSignIn(settings),
     fileSharer: deviceFileSharer,
     DateTimePicker: DeviceDateTimePicker,

@@ -5,7 +5,7 @@ import type { DateTimePicker } from "./pickers/dateTimePicker";
 import type { ProductClient } from "./products/productClient";
 import type { Billing } from "./billing/billing";
 import type { Notifier } from "./notifier/notifier";
-import type { GlanceDisplay } from "./glance/glanceDisplay";
+import type { WidgetDisplay } from "./widgets/widgetDisplay";
 import type { PlatformSignIn } from "./platformSignIn/platformSignIn";
 import type { SessionStorage } from "./session/sessionStorage";
 
@@ -19,7 +19,7 @@ export type Services = {
   products: ProductClient;
   billing: Billing;
   notifier: Notifier;
-  glanceDisplay: GlanceDisplay;
+  widgetDisplay: WidgetDisplay;
   /** `null` where the build has no platform sign-in. */
   platformSignIn: PlatformSignIn | null;
   fileSharer: FileSharer;

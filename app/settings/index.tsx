@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { View } from "react-native";
 import { AdaptiveGoalsRow } from "@/components/adaptiveGoals/AdaptiveGoalsRow";
 import { PlanSection } from "@/components/billing/PlanSection";
-import { GlanceSection } from "@/components/glance/GlanceSection";
+import { NotificationsSection } from "@/components/notifications/NotificationsSection";
 import { UnitsSelector } from "@/components/profile/UnitsSelector";
 import { AccountSection } from "@/components/settings/AccountSection";
 import { ExportRow } from "@/components/settings/ExportRow";
@@ -45,7 +45,7 @@ export default function SettingsScreen() {
           </View>
         </ListRow>
       </RowGroup>
-      <GlanceSection />
+      <NotificationsSection />
       <PlanSection />
       <RowGroup title="Your data">
         <SyncStatusRow onPress={() => router.navigate("/settings/sync")} />

@@ -2,7 +2,7 @@ import { HOLD_EXPLANATIONS } from "@/domain/adaptiveGoals/adaptiveGoalsText";
 import { useUpdateProfile } from "@/hooks/account/useUpdateProfile";
 import { useHoldReason } from "@/hooks/adaptiveGoals/useHoldReason";
 import { useDiary } from "@/hooks/contexts";
-import { useRequestNotificationPermission } from "@/hooks/glance/useGlancePermissions";
+import { useRequestNotificationPermission } from "@/hooks/notifications/useNotificationPermissions";
 import { openPaywall } from "@/hooks/navigation";
 import { PaidPill } from "../billing/PaidPill";
 import { ListRow } from "../ui/ListRow";

@@ -2,12 +2,32 @@ import { useMemo } from "react";
 import { getVisibleDates } from "@/domain/freeLimits";
 import { getDateInZone } from "@/domain/timeZone";
 import { useAccountSetup } from "@/hooks/account/useAccountSetup";
+import { useAdaptiveGoals } from "@/hooks/adaptiveGoals/useAdaptiveGoals";
 import { useEntitlement } from "@/hooks/billing/useEntitlement";
-import { DiaryContext, type Diary } from "@/hooks/contexts";
+import { usePurchaseUpdates } from "@/hooks/billing/usePurchaseUpdates";
+import { DiaryContext, useDiary, type Diary } from "@/hooks/contexts";
+import { useDaySummaries } from "@/hooks/diary/useDaySummaries";
+import { useDeviceTokenRegistration } from "@/hooks/notifications/useDeviceTokenRegistration";
+import { useReminderSchedule, useReminderTaps } from "@/hooks/notifications/useReminders";
 import { useClockValue } from "@/hooks/useClockValue";
-import { DiaryEffects } from "./DiaryEffects";
+import { useSnapshotPublishing } from "@/hooks/useWidgets";
 import { FatalErrorScreen } from "./FatalErrorScreen";
 import { RootStack } from "./RootStack";
+
+/** The work that runs on every screen of an onboarded account. */
+function DiaryEffects() {
+  const { today, goalHistory } = useDiary();
+  const { data: days } = useDaySummaries({ from: today, to: today });
+  const progress = useMemo(() => days && { days, goalHistory }, [days, goalHistory]);
+
+  useAdaptiveGoals();
+  useSnapshotPublishing(progress);
+  useReminderSchedule(progress);
+  useReminderTaps();
+  useDeviceTokenRegistration();
+  usePurchaseUpdates();
+  return null;
+}
 
 /** Chooses between the first sync, Onboarding and the diary for a signed-in account. */
 export function DiaryGate() {

@@ -1,9 +1,22 @@
+import { useEffect } from "react";
 import { useStore } from "zustand";
-import { useSessionManager } from "@/hooks/contexts";
+import { useServices, useSessionManager } from "@/hooks/contexts";
+import { clearSystemData } from "@/services/systemUpdates";
+import { resetUiStores } from "@/stores/resetUiStores";
 import { DiaryGate } from "./DiaryGate";
 import { RootStack } from "./RootStack";
 import { SessionProvider } from "./SessionProvider";
-import { SignedOutEffects } from "./SignedOutEffects";
+
+/** Clears what the last session left outside the local store. */
+function SignedOutEffects() {
+  const { fileSharer, notifier, widgetDisplay } = useServices();
+  useEffect(() => {
+    void clearSystemData(notifier, widgetDisplay);
+    resetUiStores();
+    fileSharer.deleteSharedFiles();
+  }, [fileSharer, notifier, widgetDisplay]);
+  return null;
+}
 
 /** Keys the tree by account, so that no state or cached query passes from one to the next. */
 export function SessionGate() {

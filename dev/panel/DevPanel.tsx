@@ -1,6 +1,6 @@
 import { ScrollView } from "react-native";
 import { BillingControls } from "./BillingControls";
-import { GlanceControls } from "./GlanceControls";
+import { WidgetControls } from "./WidgetControls";
 import { ProductControls } from "./ProductControls";
 import { ServerControls } from "./ServerControls";
 import { TestLoginControls } from "./TestLoginControls";
@@ -17,7 +17,7 @@ export function DevPanel() {
       <ServerControls />
       <ProductControls />
       <BillingControls />
-      <GlanceControls />
+      <WidgetControls />
     </ScrollView>
   );
 }

@@ -9,11 +9,12 @@ import { readNativeSources, type ProjectFiles } from "./projectFiles";
 import { findSnapshotFaults, SNAPSHOT_PATHS } from "./snapshotFields";
 import { findSyntaxFaults } from "./syntax";
 
-const MODULE_INDEX = "modules/glance/index.ts";
-const MODULE_CONFIG = "modules/glance/expo-module.config.json";
-const SWIFT_MODULE = "modules/glance/ios/GlanceModule.swift";
-const KOTLIN_MODULE = "modules/glance/android/src/main/java/app/wheypoint/glance/GlanceModule.kt";
-const WIDGET_LAYOUT = "modules/glance/android/src/main/res/layout/glance_widget.xml";
+const MODULE_INDEX = "modules/widgets/index.ts";
+const MODULE_CONFIG = "modules/widgets/expo-module.config.json";
+const SWIFT_MODULE = "modules/widgets/ios/WidgetsModule.swift";
+const KOTLIN_MODULE =
+  "modules/widgets/android/src/main/java/app/wheypoint/widgets/WidgetsModule.kt";
+const WIDGET_LAYOUT = "modules/widgets/android/src/main/res/layout/widget_rings.xml";
 
 const sources = readNativeSources();
 
@@ -62,8 +63,8 @@ describe("syntax", () => {
 describe("snapshot fields", () => {
   const { typeScript, moduleSwift, targetSwift, kotlin } = SNAPSHOT_PATHS;
   testDefects(findSnapshotFaults, () => sources, [
-    ["a field renamed in TypeScript", typeScript, "linkUrl:", "url:", "lacks GlanceSnapshot.url"],
-    ["a field missing in Swift", moduleSwift, "let kcalText: String", "", "GlanceFigures.kcalText"],
+    ["a field renamed in TypeScript", typeScript, "linkUrl:", "url:", "lacks WidgetSnapshot.url"],
+    ["a field missing in Swift", moduleSwift, "let kcalText: String", "", "WidgetFigures.kcalText"],
     ["another type in Swift", moduleSwift, "kcalShare: Double", "kcalShare: Int", "kcalShare: Int"],
     ["a misspelled JSON key in Kotlin", kotlin, '"isGoalMet"', '"goalMet"', "goalMet"],
     ["Swift copies that differ", targetSwift, "startDate", "startedAt", "differs from"],
@@ -75,9 +76,9 @@ describe("module interfaces", () => {
     ["a function renamed in Swift", SWIFT_MODULE, "clearWidgets", "clear", "lacks function"],
     ["a function renamed in Kotlin", KOTLIN_MODULE, "clearWidgets", "clear", "lacks function"],
     ["a function missing in TypeScript", MODULE_INDEX, /clearWidgets.*/, "", "has function"],
-    ["another module name", SWIFT_MODULE, '"Glance"', '"Widgets"', "lacks module name Glance"],
-    ["a commented-out name", KOTLIN_MODULE, "Name(", "// Name(", "lacks module name Glance"],
-    ["a class in another package", MODULE_CONFIG, ".glance.", ".widget.", "lacks class"],
+    ["another module name", SWIFT_MODULE, '"Widgets"', '"Rings"', "lacks module name Widgets"],
+    ["a commented-out name", KOTLIN_MODULE, "Name(", "// Name(", "lacks module name Widgets"],
+    ["a class in another package", MODULE_CONFIG, ".widgets.", ".widget.", "lacks class"],
   ]);
 });
 
@@ -86,7 +87,7 @@ describe("linking", () => {
   testDefects(
     (files) => findLinkingFaults(files, results),
     () => sources,
-    [["an unlinked class", MODULE_CONFIG, '"GlanceModule"', '"Other"', "not linked on apple"]],
+    [["an unlinked class", MODULE_CONFIG, '"WidgetsModule"', '"Other"', "not linked on apple"]],
   );
 });
 
@@ -130,12 +131,12 @@ describe("prebuild", () => {
     const manifest = ANDROID_MANIFEST_PATH;
     testDefects(findAndroidProjectFaults, () => projects, [
       ["a missing receiver", manifest, /<receiver.*?<\/receiver>/s, "", "APPWIDGET_UPDATE"],
-      ["a receiver without a class", manifest, "MidnightReceiver", "Alarm", "glance.Alarm"],
+      ["a receiver without a class", manifest, "MidnightReceiver", "Alarm", "widgets.Alarm"],
       ["a needless permission", manifest, 'AUDIO" tools:node="remove"', 'AUDIO"', "RECORD_AUDIO"],
       ["a missing permission", manifest, /<uses-permission.*CAMERA.*/, "", "CAMERA"],
       ["enabled backups", manifest, 'allowBackup="false"', 'allowBackup="true"', "backups"],
       ["Firebase auto-init", manifest, /<meta-data.*auto_init.*/, "", "Firebase"],
-      ["an unknown view id", WIDGET_LAYOUT, "glance_kcal_text", "kcal", "id/glance_kcal_text"],
+      ["an unknown view id", WIDGET_LAYOUT, "widget_kcal_text", "kcal", "id/widget_kcal_text"],
       ["a color without a value", APP_COLORS_PATH, "theme_card", "card", "color/theme_card"],
     ]);
   });

@@ -29,7 +29,7 @@ export function readProjectFiles(rootDirectory: string, directories: string[]): 
 }
 
 export function readNativeSources(): ProjectFiles {
-  return readProjectFiles(".", ["modules", "targets", "domain/glance"]);
+  return readProjectFiles(".", ["modules", "targets", "domain/widgets"]);
 }
 
 export function selectFiles(files: ProjectFiles, pathPattern: RegExp): [string, string][] {

@@ -4,13 +4,13 @@ import type { ProjectFiles } from "./projectFiles";
 import { findNodes, parseNativeFile } from "./syntax";
 
 export const SNAPSHOT_PATHS = {
-  typeScript: "domain/glance/snapshot.ts",
-  moduleSwift: "modules/glance/ios/GlanceSnapshot.swift",
-  targetSwift: "targets/widgets/GlanceSnapshot.swift",
-  kotlin: "modules/glance/android/src/main/java/app/wheypoint/glance/GlanceSnapshot.kt",
+  typeScript: "domain/widgetSnapshot.ts",
+  moduleSwift: "modules/widgets/ios/WidgetSnapshot.swift",
+  targetSwift: "targets/widgets/WidgetSnapshot.swift",
+  kotlin: "modules/widgets/android/src/main/java/app/wheypoint/widgets/WidgetSnapshot.kt",
 };
 
-const TYPE_NAMES = ["GlanceSnapshot", "GlanceFigures"];
+const TYPE_NAMES = ["WidgetSnapshot", "WidgetFigures"];
 
 const TYPESCRIPT_TYPES: Record<string, string> = {
   String: "string",

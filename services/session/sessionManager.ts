@@ -1,4 +1,5 @@
 import type { AxiosInstance } from "axios";
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 import { clearAccountStore, clearInactiveAccounts } from "@/db/accountCleanup";
 import {
@@ -9,7 +10,6 @@ import {
 } from "@/db/accountStore";
 import type { Database } from "@/db/database";
 import { applyDatabaseEpoch } from "@/db/pulledRecords";
-import { createTaskQueue } from "@/db/taskQueue";
 import type { Account, Session } from "@/domain/account";
 import { createAuthorizedHttpClient } from "../api/httpClient";
 import { createSyncApi } from "../api/syncApi";
@@ -40,7 +40,7 @@ type SessionManagerOptions = {
 export async function openSessionManager(options: SessionManagerOptions) {
   const { apiUrl, database, sessionStorage, environment } = options;
   const stateStore = createStore<SessionState>(() => ({ session: null, endReason: null }));
-  const enqueueTask = createTaskQueue();
+  const enqueueTask = pLimit(1);
 
   async function activateSession({ token, account }: Session): Promise<void> {
     const store = await openAccountStore(database, account.id, environment);

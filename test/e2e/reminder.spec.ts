@@ -15,7 +15,7 @@ import {
   getInstantDaysAhead,
   readRecording,
   restartWithRecording,
-} from "../support/glanceRecordings";
+} from "../support/standInRecordings";
 import { expect, test } from "./fixtures";
 
 const TODAY_MS = getInstantDaysAhead(0, "18:00");

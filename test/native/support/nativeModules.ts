@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { NativeModule } from "expo-modules-core";
-import { URL_SCHEME } from "@/domain/glance/links";
+import { URL_SCHEME } from "@/domain/deepLinks";
 import { notificationModules } from "./notificationModules";
 import { phone, PHONE_TIME_ZONE } from "./phone";
 import { sqliteModule } from "./sqliteModule";
@@ -39,7 +39,7 @@ const MODULE_MEMBERS = {
     deleteValueWithKeyAsync: async (key: string) => phone.keychain.delete(key),
   },
   ExpoSharing: { shareAsync: async (uri: string) => phone.sharedFileUris.push(uri) },
-  Glance: {
+  Widgets: {
     updateWidgets: async (json: string) => void (phone.widgetSnapshot = JSON.parse(json)),
     clearWidgets: async () => void (phone.widgetSnapshot = null),
     showLiveActivity: async (json: string) => void (phone.liveActivitySnapshot = JSON.parse(json)),

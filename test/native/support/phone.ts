@@ -1,4 +1,4 @@
-import type { GlanceSnapshot } from "@/domain/glance/snapshot";
+import type { WidgetSnapshot } from "@/domain/widgetSnapshot";
 import { openTestSqlDriver } from "../../support/sqlite";
 
 export const PHONE_TIME_ZONE = "Asia/Kolkata";
@@ -21,8 +21,8 @@ function createPhoneState() {
     notificationChannelIds: new Set<string>(),
     scheduledNotifications: [] as ScheduledNotification[],
     lastNotificationResponse: null as object | null,
-    widgetSnapshot: null as GlanceSnapshot | null,
-    liveActivitySnapshot: null as GlanceSnapshot | null,
+    widgetSnapshot: null as WidgetSnapshot | null,
+    liveActivitySnapshot: null as WidgetSnapshot | null,
     sharedFileUris: [] as string[],
   };
 }
