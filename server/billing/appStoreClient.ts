@@ -4,6 +4,7 @@ import {
   AutoRenewStatus,
   Environment,
   Status,
+  type JWSTransactionDecodedPayload,
 } from "@apple/app-store-server-library";
 import { findPlan } from "@/domain/billing/plans";
 import { ApiError } from "../http/apiError";
@@ -14,17 +15,13 @@ import {
   type AppStoreApi,
   type AppStoreCredentials,
 } from "./appStoreApi";
-import { type BillingClient, type FetchedPurchase } from "./billingClient";
+import { limitTestLifetime, type BillingClient, type FetchedPurchase } from "./billingClient";
 
 /** App Review and TestFlight buy in the sandbox, whose transaction ids are separate. */
 const SANDBOX_KEY_PREFIX = "sandbox:";
 
 /** The state that a transaction alone shows, which is all there is to a lifetime purchase. */
-async function readTransaction(
-  { verifier }: AppStoreApi,
-  signedTransaction = "",
-): Promise<FetchedPurchase> {
-  const transaction = await verifier.verifyAndDecodeTransaction(signedTransaction);
+function readTransaction(transaction: JWSTransactionDecodedPayload): FetchedPurchase {
   const plan = findPlan(transaction.productId);
   if (!plan) throw new ApiError("invalid_receipt");
   return {
@@ -36,11 +33,18 @@ async function readTransaction(
   };
 }
 
-async function fetchLifetimePurchase(api: AppStoreApi, id: string): Promise<FetchedPurchase> {
-  const { signedTransactionInfo } = await api.client.getTransactionInfo(id);
-  const purchase = await readTransaction(api, signedTransactionInfo);
+async function fetchLifetimePurchase(
+  api: AppStoreApi,
+  id: string,
+  nowMs: number,
+): Promise<FetchedPurchase> {
+  const { signedTransactionInfo = "" } = await api.client.getTransactionInfo(id);
+  const transaction = await api.verifier.verifyAndDecodeTransaction(signedTransactionInfo);
+  const purchase = readTransaction(transaction);
   if (purchase.plan !== "lifetime") throw new ApiError("invalid_receipt");
-  return purchase;
+  return transaction.environment === Environment.SANDBOX
+    ? limitTestLifetime(purchase, transaction.purchaseDate ?? 0, nowMs)
+    : purchase;
 }
 
 async function fetchSubscription(api: AppStoreApi, id: string): Promise<FetchedPurchase> {
@@ -50,7 +54,9 @@ async function fetchSubscription(api: AppStoreApi, id: string): Promise<FetchedP
     .find((item) => item.originalTransactionId === id);
   if (!latest) throw new ApiError("invalid_receipt");
 
-  const purchase = await readTransaction(api, latest.signedTransactionInfo);
+  const purchase = readTransaction(
+    await api.verifier.verifyAndDecodeTransaction(latest.signedTransactionInfo ?? ""),
+  );
   const renewal = await api.verifier.verifyAndDecodeRenewalInfo(latest.signedRenewalInfo ?? "");
   const isInGracePeriod = latest.status === Status.BILLING_GRACE_PERIOD;
   const gracePeriodEnd = isInGracePeriod ? renewal.gracePeriodExpiresDate : undefined;
@@ -64,6 +70,7 @@ async function fetchSubscription(api: AppStoreApi, id: string): Promise<FetchedP
 
 export function createAppStoreClient(
   credentials: AppStoreCredentials,
+  getNowMs: () => number,
   origins = APP_STORE_ORIGINS,
 ): BillingClient {
   const productionApi = createAppStoreApi(credentials, Environment.PRODUCTION, origins.Production);
@@ -84,9 +91,10 @@ export function createAppStoreClient(
     async fetchPurchase({ purchaseKey, plan }) {
       const api = purchaseKey.startsWith(SANDBOX_KEY_PREFIX) ? sandboxApi : productionApi;
       const originalTransactionId = purchaseKey.replace(SANDBOX_KEY_PREFIX, "");
-      const fetchById = plan === "lifetime" ? fetchLifetimePurchase : fetchSubscription;
       try {
-        return await fetchById(api, originalTransactionId);
+        return plan === "lifetime"
+          ? await fetchLifetimePurchase(api, originalTransactionId, getNowMs())
+          : await fetchSubscription(api, originalTransactionId);
       } catch (error) {
         if (!(error instanceof APIException)) throw error;
         if (error.apiError === APIError.TRANSACTION_ID_NOT_FOUND) return null;

@@ -1,7 +1,10 @@
 import type { Plan } from "@/domain/billing/plans";
+import { MS_PER_DAY } from "@/domain/calendarDate";
 import type { Purchase, PurchaseState } from "./purchaseStore";
 
 export const STORE_REQUEST_TIMEOUT_MS = 8000;
+
+const TEST_LIFETIME_ACCESS_MS = 7 * MS_PER_DAY;
 
 export type PurchaseReference = Pick<Purchase, "purchaseKey" | "plan">;
 
@@ -24,3 +27,13 @@ export type BillingClient = {
 
 /** By the `store` of a receipt. */
 export type BillingClients = ReadonlyMap<string, BillingClient>;
+
+/** A lifetime purchase in a store's sandbox costs nothing, so it lasts only for a review. */
+export function limitTestLifetime<Fetched extends FetchedPurchase>(
+  purchase: Fetched,
+  purchasedAt: number,
+  nowMs: number,
+): Fetched {
+  const expiresAt = purchasedAt + TEST_LIFETIME_ACCESS_MS;
+  return { ...purchase, expiresAt, status: expiresAt <= nowMs ? "ended" : purchase.status };
+}

@@ -59,7 +59,7 @@ export function createPlayClient(
       if (!isOk) throw createUpstreamError("Google Play", statusCode);
 
       const { isAcknowledged, ...purchase } = isLifetime
-        ? parseLifetimePurchase(JSON.parse(body))
+        ? parseLifetimePurchase(JSON.parse(body), getNowMs())
         : parseSubscription(JSON.parse(body), getNowMs());
       if (isAcknowledged || purchase.status !== "active") return purchase;
       return {

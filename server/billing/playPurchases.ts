@@ -2,7 +2,7 @@ import { z } from "zod";
 import { findPlan, PRODUCT_IDS } from "@/domain/billing/plans";
 import type { PurchaseStatus } from "@/domain/billing/receipt";
 import { ApiError } from "../http/apiError";
-import type { FetchedPurchase } from "./billingClient";
+import { limitTestLifetime, type FetchedPurchase } from "./billingClient";
 
 export type PlayPurchase = FetchedPurchase & { isAcknowledged: boolean };
 
@@ -35,11 +35,15 @@ const subscriptionSchema = z.object({
 
 const productPurchaseSchema = z.object({
   purchaseState: z.literal([0, 1, 2]),
+  /** Absent from an ordinary purchase. */
+  purchaseType: z.number().optional(),
+  purchaseTimeMillis: z.coerce.number().default(0),
   acknowledgementState: z.number().optional(),
   productId: z.string().optional(),
   obfuscatedExternalAccountId: z.string().optional(),
 });
 
+const TEST_PURCHASE_TYPE = 0;
 const STATUS_BY_PURCHASE_STATE = { 0: "active", 1: "ended", 2: "pending" } as const;
 
 function getSubscriptionStatus(
@@ -79,10 +83,10 @@ export function parseSubscription(resource: unknown, nowMs: number): PlayPurchas
 }
 
 /** Reads a `ProductPurchase` resource, which may omit its `productId`. */
-export function parseLifetimePurchase(resource: unknown): PlayPurchase {
+export function parseLifetimePurchase(resource: unknown, nowMs: number): PlayPurchase {
   const { productId, ...purchase } = productPurchaseSchema.parse(resource);
   if (productId && productId !== PRODUCT_IDS.lifetime) throw new ApiError("invalid_receipt");
-  return {
+  const lifetime: PlayPurchase = {
     plan: "lifetime",
     status: STATUS_BY_PURCHASE_STATE[purchase.purchaseState],
     expiresAt: null,
@@ -90,4 +94,7 @@ export function parseLifetimePurchase(resource: unknown): PlayPurchase {
     buyerAccountId: purchase.obfuscatedExternalAccountId,
     isAcknowledged: purchase.acknowledgementState === 1,
   };
+  return purchase.purchaseType === TEST_PURCHASE_TYPE
+    ? limitTestLifetime(lifetime, purchase.purchaseTimeMillis, nowMs)
+    : lifetime;
 }

@@ -30,7 +30,7 @@ export function createProductionBillingClients(settings: Settings): BillingClien
   const appStore = getAppStoreCredentials(settings);
   const play = getPlayCredentials(settings);
   const clients = new Map<string, BillingClient>();
-  if (appStore) clients.set("apple", createAppStoreClient(appStore));
+  if (appStore) clients.set("apple", createAppStoreClient(appStore, Date.now));
   if (play) clients.set("google", createPlayClient(play, Date.now));
   return clients;
 }

@@ -5,7 +5,7 @@ import type { PurchaseStatus } from "@/domain/billing/receipt";
 export type PurchaseState = {
   plan: Plan;
   status: PurchaseStatus;
-  /** Epoch milliseconds at which the paid period or its grace period ends. `null` for lifetime. */
+  /** Epoch milliseconds at which access or its grace period ends. `null` for a paid lifetime. */
   expiresAt: number | null;
   willRenew: boolean;
 };

@@ -1,30 +1,11 @@
-import { generateKeyPairSync, X509Certificate, type KeyObject } from "node:crypto";
 import { SignJWT } from "jose";
-import { KJUR } from "jsrsasign";
+import { issueCertificate } from "../support/certificates";
 
 // Apple's verifier requires these marker extensions.
 const INTERMEDIATE_OID = "1.2.840.113635.100.6.2.1";
 const LEAF_OID = "1.2.840.113635.100.6.11.1";
 const CA_EXTENSION = { extname: "basicConstraints", cA: true, critical: true };
 const ASN1_NULL = "0500";
-
-type Identity = { name: string; privateKey: KeyObject; certificate: X509Certificate };
-
-function issueCertificate(name: string, extensions: object[], issuer?: Identity): Identity {
-  const { publicKey, privateKey } = generateKeyPairSync("ec", { namedCurve: "P-256" });
-  const pem = new KJUR.asn1.x509.Certificate({
-    serial: { int: 1 },
-    issuer: { str: `/CN=${issuer?.name ?? name}` },
-    subject: { str: `/CN=${name}` },
-    notbefore: "200101000000Z",
-    notafter: "490101000000Z",
-    sbjpubkey: publicKey.export({ type: "spki", format: "pem" }),
-    ext: extensions,
-    sigalg: "SHA256withECDSA",
-    cakey: (issuer?.privateKey ?? privateKey).export({ type: "pkcs8", format: "pem" }),
-  }).getPEM();
-  return { name, privateKey, certificate: new X509Certificate(pem) };
-}
 
 /** Signs payloads as the App Store does, under a new root certificate. */
 export function createAppleSigner() {

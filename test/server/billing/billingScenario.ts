@@ -30,6 +30,8 @@ export function setUpBillingScenario<Store extends MockStore>(
       accountId: scenario.user.account.id,
       state: "paid",
       expiresAt: api.clock.nowMs + PERIOD_DAYS * MS_PER_DAY,
+      purchasedAt: api.clock.nowMs,
+      isTest: false,
       isAcknowledged: false,
       isRemoved: false,
       ...fields,

@@ -32,6 +32,21 @@ describeOnBothStores("the life of a purchase", (api) => {
       });
     });
 
+    it.each([
+      { dayCount: 6.9, tier: "paid" },
+      { dayCount: 7, tier: "free" },
+    ])("is $tier $dayCount days after a test purchase of lifetime", async ({ dayCount, tier }) => {
+      await buyPlan({ plan: "lifetime", isTest: true });
+      advanceDays(dayCount);
+      expect(await fetchTier()).toBe(tier);
+    });
+
+    it("does not extend a test purchase of lifetime when its receipt is sent again", async () => {
+      const { receipt } = await buyPlan({ plan: "lifetime", isTest: true });
+      advanceDays(8);
+      expect((await submitReceipt(receipt)).json().entitlement.tier).toBe("free");
+    });
+
     it("stores a receipt once when it is sent twice at the same time", async () => {
       const receipt = await scenario.store.sellPurchase(scenario.buildPurchase());
       const responses = await Promise.all([submitReceipt(receipt), submitReceipt(receipt)]);

@@ -34,6 +34,7 @@ export async function startMockAppStore(getNowMs: () => number) {
       environment,
       productId: PRODUCT_IDS[purchase.plan],
       type: isLifetime ? "Non-Consumable" : "Auto-Renewable Subscription",
+      purchaseDate: purchase.purchasedAt,
       appAccountToken: purchase.accountId,
       expiresDate: isLifetime ? undefined : getPaidPeriodEnd(purchase),
       revocationDate: purchase.state === "refunded" ? getNowMs() : undefined,
@@ -86,12 +87,13 @@ export async function startMockAppStore(getNowMs: () => number) {
     rootCertificate,
   };
   return {
-    client: createAppStoreClient(credentials, {
+    client: createAppStoreClient(credentials, getNowMs, {
       Production: `${url}/Production`,
       Sandbox: `${url}/Sandbox`,
     }),
     controls,
-    async sellPurchase(purchase: MockPurchase, environment = "Production") {
+    async sellPurchase(purchase: MockPurchase) {
+      const environment = purchase.isTest ? "Sandbox" : "Production";
       const sale = { id: String(2_000_000_000 + sales.size), environment, purchase };
       sales.set(sale.id, sale);
       const token = await signTransaction(sale);

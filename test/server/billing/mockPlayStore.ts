@@ -40,10 +40,13 @@ function serializeSubscription({
   };
 }
 
-function serializeProductPurchase({ accountId, state, isAcknowledged }: MockPurchase) {
+function serializeProductPurchase(purchase: MockPurchase) {
+  const { accountId, state, purchasedAt, isTest, isAcknowledged } = purchase;
   return {
     kind: "androidpublisher#productPurchase",
     purchaseState: ["paid", "refunded", "pending"].indexOf(state),
+    purchaseTimeMillis: String(purchasedAt),
+    purchaseType: isTest ? 0 : undefined,
     consumptionState: 0,
     acknowledgementState: Number(isAcknowledged),
     obfuscatedExternalAccountId: accountId,

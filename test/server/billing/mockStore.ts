@@ -12,6 +12,9 @@ export type MockPurchase = {
   state: "pending" | "paid" | "cancelled" | "inGracePeriod" | "onHold" | "refunded";
   /** In the grace period, the end of that period. Ignored for a lifetime purchase. */
   expiresAt: number;
+  purchasedAt: number;
+  /** Bought in the sandbox, or by a licence tester. */
+  isTest: boolean;
   isAcknowledged: boolean;
   /** The store no longer has a record of it. */
   isRemoved: boolean;

@@ -11,7 +11,7 @@ describeOnBothStores("store-specific rules", (api) => {
 
     it("confirms App Review's sandbox purchase while production refuses an unreleased app", async () => {
       scenario.store.controls.failure = { statusCode: 401, urlPart: "/Production/" };
-      const receipt = await scenario.store.sellPurchase(scenario.buildPurchase(), "Sandbox");
+      const receipt = await scenario.store.sellPurchase(scenario.buildPurchase({ isTest: true }));
       expect((await scenario.submitReceipt(receipt)).json().status).toBe("active");
     });
 
