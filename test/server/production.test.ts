@@ -97,6 +97,13 @@ it("finishes a request in flight on SIGTERM, then exits with code 0", async () =
   });
 });
 
+it("shuts down on a SIGTERM to `npm run server:start`", async () => {
+  const npmScript = { command: "npm", args: ["run", "server:start"] };
+  const server = await startProductionServer(database.url, {}, npmScript);
+  await server.stop();
+  expect(server.getOutput()).toContain("Shutting down");
+});
+
 it("survives a database outage without answering 401", async () => {
   const { url } = await startServer();
   const { headers } = await withStores(database.url, createSignedInAccount);

@@ -16,8 +16,9 @@ export type NodeProcess = {
 export async function spawnNodeServer(
   args: string[],
   settings: Record<string, string>,
+  command = process.execPath,
 ): Promise<NodeProcess> {
-  const child = spawn(process.execPath, args, { env: { ...process.env, ...settings } });
+  const child = spawn(command, args, { env: { ...process.env, ...settings } });
   const exitCode = once(child, "close").then(([code]) => code as number | null);
   let output = "";
 

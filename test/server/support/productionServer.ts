@@ -37,15 +37,17 @@ async function buildBundle(): Promise<void> {
 export async function startProductionServer(
   databaseUrl: string,
   settings: Record<string, string> = {},
+  { command, args } = { command: process.execPath, args: [BUNDLE_PATH] },
 ): Promise<NodeProcess> {
   await (bundleBuild ??= buildBundle());
-  return spawnNodeServer([BUNDLE_PATH], {
+  const allSettings = {
     ...REQUIRED_SETTINGS,
     DATABASE_URL: databaseUrl,
     API_HOST: "127.0.0.1",
     API_PORT: "0",
     ...settings,
-  });
+  };
+  return spawnNodeServer(args, allSettings, command);
 }
 
 /** Gives `operation` direct access to a migrated database, to prepare or inspect its state. */
