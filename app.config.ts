@@ -46,6 +46,7 @@ const config: ExpoConfig = {
       backgroundColor: colors.screen,
     },
   },
+  experiments: { typedRoutes: true },
   plugins: [
     ["expo-router", { sitemap: false }],
     [

@@ -11,7 +11,7 @@ import type { GoalValues } from "@/domain/goal";
 import { suggestStartingGoals, type BodyMeasurements } from "@/domain/goalSuggestion";
 import { createOnboardingChanges } from "@/domain/onboarding";
 import { getDateInZone } from "@/domain/timeZone";
-import { confirmAccountDeletion } from "@/hooks/account/confirmAccountDeletion";
+import { useConfirmAccountDeletion } from "@/hooks/account/useConfirmAccountDeletion";
 import { useDeviceTimeZone } from "@/hooks/account/useDeviceTimeZone";
 import { useOnboardingBodyForm } from "@/hooks/account/useOnboardingBodyForm";
 import { useSignOut } from "@/hooks/account/useSignOut";
@@ -25,6 +25,7 @@ export default function OnboardingScreen() {
   const { form, units, changeUnits, submitBody } = useOnboardingBodyForm(today, setBody);
   const saveChanges = useSaveChanges();
   const signOut = useSignOut();
+  const confirmAccountDeletion = useConfirmAccountDeletion();
 
   if (body) {
     const finishOnboarding = (goal: GoalValues) =>

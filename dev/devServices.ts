@@ -1,9 +1,12 @@
+import { TextInput } from "react-native";
+import type { PlatformUi } from "@/hooks/usePlatformUi";
 import type { Services } from "@/services/services";
 import { openExpoSqlDriver } from "@/services/sqlite/expoSqlDriver";
 import { showToast } from "@/stores/toastStore";
 import { DEV_API_URL } from "./devApi";
-import { browserConnectivity } from "./standIns/browserConnectivity";
+import { showBrowserAlert } from "./standIns/BrowserAlert";
 import { BrowserDateTimePicker } from "./standIns/BrowserDateTimePicker";
+import { browserConnectivity } from "./standIns/browserConnectivity";
 import { browserFileSharer } from "./standIns/browserFileSharer";
 import { browserSessionStorage } from "./standIns/browserSessionStorage";
 import { createDevProductClient } from "./standIns/devProductClient";
@@ -27,6 +30,12 @@ export const devServices: Services = {
   widgetDisplay: createRecordingWidgetDisplay(),
   platformSignIn: createLocalPlatformSignIn(),
   fileSharer: browserFileSharer,
-  DateTimePicker: BrowserDateTimePicker,
   openSystemSettings: explainBrowserSettings,
+};
+
+export const browserPlatformUi: PlatformUi = {
+  showAlert: showBrowserAlert,
+  DateTimePicker: BrowserDateTimePicker,
+  // BottomSheetTextInput calls a TextInput.State method that react-native-web lacks.
+  SheetTextInput: TextInput,
 };

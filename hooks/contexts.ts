@@ -23,7 +23,10 @@ export const SessionManagerContext = createContext<SessionManager | null>(null);
 export const SessionContext = createContext<ActiveSession | null>(null);
 export const DiaryContext = createContext<Diary | null>(null);
 
-function useRequiredContext<Value>(context: Context<Value | null>, contextName: string): Value {
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+  contextName: string,
+): Value {
   const value = use(context);
   if (!value) throw new Error(`${contextName} has no provider above this component`);
   return value;

@@ -1,18 +1,16 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
-import { requestConfirmation } from "@/stores/dialogStore";
 import { useCloseScreen } from "./useCloseScreen";
+import { useConfirmation, type Confirmation } from "./useConfirmation";
 
-function confirmDiscard(): Promise<boolean> {
-  return requestConfirmation({
-    title: "Discard changes?",
-    message: "What you entered here hasn’t been saved.",
-    confirmLabel: "Discard",
-    cancelLabel: "Keep editing",
-    isDestructive: true,
-  });
-}
+const DISCARD_CONFIRMATION: Confirmation = {
+  title: "Discard changes?",
+  message: "What you entered here hasn’t been saved.",
+  confirmLabel: "Discard",
+  cancelLabel: "Keep editing",
+  isDestructive: true,
+};
 
 /**
  * Asks before any navigation removes a screen that has unsaved changes. Returns the function to
@@ -21,10 +19,12 @@ function confirmDiscard(): Promise<boolean> {
 export function useDiscardGuard(hasUnsavedChanges: boolean) {
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
+  const requestConfirmation = useConfirmation();
   const isSaved = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (isSaved.current || (await requestConfirmation(DISCARD_CONFIRMATION)))
+      navigation.dispatch(data.action);
   });
 
   return function leaveAfterSave() {

@@ -2,7 +2,6 @@ import { openSettings } from "expo-linking";
 import { readBuildSettings } from "./buildSettings";
 import { deviceConnectivity } from "./connectivity/deviceConnectivity";
 import { deviceFileSharer } from "./files/deviceFileSharer";
-import { DeviceDateTimePicker } from "./pickers/DeviceDateTimePicker";
 import { createProductionProductClient } from "./products/productionProductClient";
 import { createDeviceBilling } from "./billing/deviceBilling";
 import { createDeviceNotifier } from "./notifier/deviceNotifier";
@@ -25,7 +24,6 @@ export function createProductionServices(): Services {
     widgetDisplay: createDeviceWidgetDisplay(),
     platformSignIn: createDevicePlatformSignIn(settings),
     fileSharer: deviceFileSharer,
-    DateTimePicker: DeviceDateTimePicker,
     openSystemSettings: openSettings,
   };
 }

@@ -1,7 +1,6 @@
 import type { SqlDriver } from "@/db/sqlDriver";
 import type { Connectivity } from "./connectivity/connectivity";
 import type { FileSharer } from "./files/fileSharer";
-import type { DateTimePicker } from "./pickers/dateTimePicker";
 import type { ProductClient } from "./products/productClient";
 import type { Billing } from "./billing/billing";
 import type { Notifier } from "./notifier/notifier";
@@ -23,7 +22,6 @@ export type Services = {
   /** `null` where the build has no platform sign-in. */
   platformSignIn: PlatformSignIn | null;
   fileSharer: FileSharer;
-  DateTimePicker: DateTimePicker;
   /** Opens the system's settings for this app, where a refused permission can be granted. */
   openSystemSettings(): Promise<void>;
 };

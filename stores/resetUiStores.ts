@@ -1,5 +1,4 @@
 import { setCustomFoodRequest } from "./customFoodRequestStore";
-import { answerConfirmation } from "./dialogStore";
 import { resetMealDraft } from "./mealDraftStore";
 import { setPortionDraft } from "./portionDraftStore";
 import { selectToday } from "./selectedDateStore";
@@ -7,7 +6,6 @@ import { dismissAllToasts } from "./toastStore";
 
 /** Runs when a session ends, so that the next account sees nothing of the last. */
 export function resetUiStores(): void {
-  answerConfirmation(false);
   dismissAllToasts();
   resetMealDraft(null);
   selectToday();

@@ -1,5 +1,5 @@
 import { CredentialsFormProvider } from "@/components/account/CredentialsFormProvider";
-import { PlainStack } from "@/components/shell/PlainStack";
+import { PlainStack } from "@/components/shell/stacks";
 
 export const unstable_settings = { anchor: "welcome" };
 

@@ -1,6 +1,5 @@
 import { Tabs } from "expo-router/js-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { TabBarButton } from "@/components/shell/TabBarButton";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { colors, fontFamilies, textSizes } from "@/constants/theme";
 import { playLightHaptic } from "@/services/haptics";
@@ -25,7 +24,6 @@ export default function TabsLayout() {
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.brand,
-        tabBarButton: (props) => <TabBarButton {...props} />,
         tabBarInactiveTintColor: colors.subtle,
         tabBarLabelPosition: "below-icon",
         tabBarLabelStyle: {

@@ -1,12 +1,13 @@
 import { formatRelativeDay, isDateInRange, type CalendarDate } from "@/domain/calendarDate";
-import { useDiary, useServices } from "@/hooks/contexts";
+import { useDiary } from "@/hooks/contexts";
+import { usePlatformUi } from "@/hooks/usePlatformUi";
 import { DayStepper } from "./DayStepper";
 
 type DateFieldProps = { date: CalendarDate; onChange(date: CalendarDate): void };
 
 /** Chooses one of the days that the tier can log into. */
 export function DateField({ date, onChange }: DateFieldProps) {
-  const { DateTimePicker } = useServices();
+  const { DateTimePicker } = usePlatformUi();
   const { today, visibleDates } = useDiary();
   return (
     <DayStepper date={date} onChange={onChange}>

@@ -5,9 +5,9 @@ import type { FoodHabit } from "@/domain/habits/foodHabits";
 import type { Meal } from "@/domain/meal";
 import { useFoodHabits } from "@/hooks/diary/useFoodHabits";
 import { useFoodSearch } from "@/hooks/diary/useFoodSearch";
-import { resetDoubleTap } from "../ui/doubleTap";
 import { SearchField } from "../ui/SearchField";
 import { SheetScrollView } from "../ui/Sheet";
+import { TouchBlocker } from "../ui/TouchBlocker";
 import type { FoodRowActions } from "./FoodRow";
 import { SearchResults } from "./SearchResults";
 import { UsualFoodSections } from "./UsualFoodSections";
@@ -26,11 +26,6 @@ export function FoodPicker({ meal, actionVerb, onPick, onAdjust }: FoodPickerPro
   const [query, setQuery] = useState("");
   const { data: habits } = useFoodHabits();
   const result = useFoodSearch(query, habits ?? NO_HABITS);
-
-  function changeQuery(text: string) {
-    resetDoubleTap();
-    setQuery(text);
-  }
 
   function pickAndClearQuery(portion: Portion) {
     setQuery("");
@@ -51,12 +46,13 @@ export function FoodPicker({ meal, actionVerb, onPick, onAdjust }: FoodPickerPro
           label="Search foods"
           placeholder="Try “chicken 180g” or “2 eggs”"
           value={query}
-          onChangeText={changeQuery}
+          onChangeText={setQuery}
         />
       </View>
       <SheetScrollView key={result ? "results" : "usual"} className="gap-3 pb-20">
         {result && <SearchResults result={result} actions={actions} />}
         {!result && habits && <UsualFoodSections meal={meal} habits={habits} actions={actions} />}
+        {!result && <TouchBlocker />}
       </SheetScrollView>
     </>
   );

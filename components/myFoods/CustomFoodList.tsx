@@ -1,11 +1,10 @@
-import { memo, useMemo } from "react";
+import { memo, useMemo, type ReactNode } from "react";
 import type { LiveRecord } from "@/db/recordReads";
 import { sortByName } from "@/domain/nameFilter";
 import { useDiary } from "@/hooks/contexts";
 import { openRecordEditor } from "@/hooks/myFoods/navigation";
 import { useRecords } from "@/hooks/useRecords";
 import { useDeleteWithUndo } from "@/hooks/useSaveChanges";
-import { QueryPlaceholder } from "../ui/QueryPlaceholder";
 import { RecordList } from "./RecordList";
 import { RecordRow } from "./RecordRow";
 import { summarizePortion } from "./RowSummary";
@@ -25,13 +24,16 @@ const CustomFoodRow = memo(function CustomFoodRow({ food }: CustomFoodRowProps) 
   );
 });
 
-export function CustomFoodList() {
+type CustomFoodListProps = { header: ReactNode };
+
+export function CustomFoodList({ header }: CustomFoodListProps) {
   const query = useRecords("food");
   const foods = useMemo(() => query.data && sortByName(query.data), [query.data]);
-  if (!foods) return <QueryPlaceholder query={query} />;
   return (
     <RecordList
       kind="food"
+      header={header}
+      query={query}
       records={foods}
       renderRecord={(food) => <CustomFoodRow food={food} />}
     />

@@ -1,19 +1,24 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
-import { FlatList, View } from "react-native";
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
 import { FREE_RECORD_LIMITS, type LimitedRecordKind } from "@/domain/freeLimits";
 import { formatNumber } from "@/domain/numbers";
 import { filterByName, type NamedItem } from "@/domain/nameFilter";
 import { useDiary } from "@/hooks/contexts";
+import type { QueryStatus } from "@/hooks/useStoreQuery";
 import { CardHeader, CONTINUOUS_CORNERS } from "../ui/Card";
+import { CardList } from "../ui/CardList";
 import { Divider } from "../ui/Divider";
 import { EmptyState } from "../ui/EmptyState";
 import { Pill } from "../ui/Pill";
+import { QueryPlaceholder } from "../ui/QueryPlaceholder";
 import { SearchField } from "../ui/SearchField";
 import { NoRecordsState } from "./NoRecordsState";
 import { RECORD_KIND_LABELS } from "./recordKinds";
 
-/** Screen heights of rows kept mounted. */
-const WINDOW_SIZE = 3;
+// The bottom padding lets the last row scroll clear of a toast.
+const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 56 };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 function RowSeparator() {
   return (
@@ -25,44 +30,51 @@ function RowSeparator() {
 
 type RecordListProps<Item> = {
   kind: LimitedRecordKind;
-  records: Item[];
+  /** Scrolls with the list, above the filter. */
+  header: ReactNode;
+  query: QueryStatus;
+  /** `undefined` until `query` has loaded. */
+  records: Item[] | undefined;
   renderRecord(record: Item): ReactElement;
 };
 
 /** A filterable card of custom foods or saved meals. */
 export function RecordList<Item extends NamedItem & { id: string }>(props: RecordListProps<Item>) {
-  const { kind, records, renderRecord } = props;
+  const { kind, header, query, records, renderRecord } = props;
   const { icon, noun, listTitle } = RECORD_KIND_LABELS[kind];
   const { tier } = useDiary();
   const [filterText, setFilterText] = useState("");
-  const deferredFilterText = useDeferredValue(filterText);
-  const matches = useMemo(
-    () => filterByName(records, deferredFilterText),
-    [records, deferredFilterText],
-  );
-  if (records.length === 0) return <NoRecordsState kind={kind} />;
+  const matches = useMemo(() => filterByName(records ?? [], filterText), [records, filterText]);
+  if (!records?.length) {
+    return (
+      <CardList>
+        {header}
+        {records ? <NoRecordsState kind={kind} /> : <QueryPlaceholder query={query} />}
+      </CardList>
+    );
+  }
 
   const countText = formatNumber(records.length);
   return (
-    <>
-      <View className="px-4 pb-3">
-        <SearchField
-          label={`Filter ${noun}s`}
-          placeholder={`Filter ${noun}s`}
-          value={filterText}
-          onChangeText={setFilterText}
-        />
-      </View>
-      {/* Not FlashList, which mounts every row while an editor hides this screen. */}
-      <FlatList
-        data={matches}
-        renderItem={({ item }) => renderRecord(item)}
-        windowSize={WINDOW_SIZE}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="px-4 pb-14"
-        ItemSeparatorComponent={RowSeparator}
-        ListHeaderComponent={
+    <FlashList
+      data={matches}
+      renderItem={({ item }) => renderRecord(item)}
+      keyExtractor={(item) => item.id}
+      contentContainerStyle={CONTENT_STYLE}
+      contentInsetAdjustmentBehavior="automatic"
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      ItemSeparatorComponent={RowSeparator}
+      ListHeaderComponent={
+        <View className="gap-3 pt-2">
+          {header}
+          <SearchField
+            label={`Filter ${noun}s`}
+            placeholder={`Filter ${noun}s`}
+            value={filterText}
+            onChangeText={setFilterText}
+          />
           <View className="rounded-t-card bg-card px-4 pb-1 pt-4" style={CONTINUOUS_CORNERS}>
             <CardHeader icon={icon} title={listTitle}>
               <Pill
@@ -72,19 +84,16 @@ export function RecordList<Item extends NamedItem & { id: string }>(props: Recor
               />
             </CardHeader>
           </View>
-        }
-        ListEmptyComponent={
-          <View className="bg-card">
-            <EmptyState
-              icon="magnify"
-              message={`No ${noun} matches “${deferredFilterText.trim()}”.`}
-            />
-          </View>
-        }
-        ListFooterComponent={
-          <View className="h-4 rounded-b-card bg-card" style={CONTINUOUS_CORNERS} />
-        }
-      />
-    </>
+        </View>
+      }
+      ListEmptyComponent={
+        <View className="bg-card">
+          <EmptyState icon="magnify" message={`No ${noun} matches “${filterText.trim()}”.`} />
+        </View>
+      }
+      ListFooterComponent={
+        <View className="h-4 rounded-b-card bg-card" style={CONTINUOUS_CORNERS} />
+      }
+    />
   );
 }

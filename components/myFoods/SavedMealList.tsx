@@ -1,18 +1,21 @@
+import type { ReactNode } from "react";
 import { openRecordEditor } from "@/hooks/myFoods/navigation";
 import { useSavedMeals } from "@/hooks/myFoods/useSavedMeals";
 import { useDeleteWithUndo } from "@/hooks/useSaveChanges";
-import { QueryPlaceholder } from "../ui/QueryPlaceholder";
 import { RecordList } from "./RecordList";
 import { RecordRow } from "./RecordRow";
 import { summarizeMeal } from "./RowSummary";
 
-export function SavedMealList() {
+type SavedMealListProps = { header: ReactNode };
+
+export function SavedMealList({ header }: SavedMealListProps) {
   const query = useSavedMeals();
   const deleteWithUndo = useDeleteWithUndo();
-  if (!query.data) return <QueryPlaceholder query={query} />;
   return (
     <RecordList
       kind="savedMeal"
+      header={header}
+      query={query}
       records={query.data}
       renderRecord={(meal) => (
         <RecordRow

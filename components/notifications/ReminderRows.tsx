@@ -1,6 +1,7 @@
 import { REMINDER_THRESHOLD_PERCENT } from "@/domain/reminders";
 import { useUpdateProfile } from "@/hooks/account/useUpdateProfile";
-import { useDiary, useServices } from "@/hooks/contexts";
+import { useDiary } from "@/hooks/contexts";
+import { usePlatformUi } from "@/hooks/usePlatformUi";
 import {
   useNotificationPermissions,
   useRequestNotificationPermission,
@@ -10,7 +11,7 @@ import { SwitchRow } from "../ui/SwitchRow";
 import { PermissionNotice } from "./PermissionNotice";
 
 export function ReminderRows() {
-  const { DateTimePicker } = useServices();
+  const { DateTimePicker } = usePlatformUi();
   const { reminderOn, reminderTime } = useDiary().profile;
   const updateProfile = useUpdateProfile();
   const permission = useNotificationPermissions()?.notifications;

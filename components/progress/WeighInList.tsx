@@ -42,6 +42,7 @@ export function WeighInList() {
       onEndReached={() => {
         if (weighIns.length === limit) setLimit(limit + PAGE_SIZE);
       }}
+      contentInsetAdjustmentBehavior="automatic"
       windowSize={5}
       contentContainerClassName="px-4 pb-14 pt-2"
       ListEmptyComponent={

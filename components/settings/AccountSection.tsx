@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { confirmAccountDeletion } from "@/hooks/account/confirmAccountDeletion";
+import { useConfirmAccountDeletion } from "@/hooks/account/useConfirmAccountDeletion";
 import { useSignOut } from "@/hooks/account/useSignOut";
 import { useSession } from "@/hooks/contexts";
 import { ListRow } from "../ui/ListRow";
@@ -8,6 +8,7 @@ import { RowGroup } from "../ui/RowGroup";
 export function AccountSection() {
   const { account } = useSession();
   const signOut = useSignOut();
+  const confirmAccountDeletion = useConfirmAccountDeletion();
   return (
     <RowGroup title="Account">
       {account.hasPassword && (

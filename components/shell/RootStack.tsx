@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
-import { useEffect } from "react";
+import { useEffect, type ReactNode } from "react";
+import { ScreenTouchBlocker } from "../ui/TouchBlocker";
 
 const MODAL_OPTIONS = { presentation: "modal" } as const;
 const SHEET_OPTIONS = {
@@ -22,6 +23,16 @@ const SHEET_ROUTES = [
   "weigh-in",
 ];
 
+/** A double tap that opens or closes a route must not press what then lies under the finger. */
+function renderScreenLayout({ children }: { children: ReactNode }) {
+  return (
+    <>
+      {children}
+      <ScreenTouchBlocker />
+    </>
+  );
+}
+
 type RootStackProps = { stage: "signedOut" | "firstSync" | "onboarding" | "diary" };
 
 /** Every route must be listed here: an unlisted one would be reachable at any `stage`. */
@@ -31,7 +42,7 @@ export function RootStack({ stage }: RootStackProps) {
   }, []);
 
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
       <Stack.Protected guard={stage === "diary"}>
         <Stack.Screen name="(tabs)" />
         {MODAL_ROUTES.map((name) => (

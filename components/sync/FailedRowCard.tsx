@@ -2,7 +2,7 @@ import { router, type Href } from "expo-router";
 import { View } from "react-native";
 import type { RecordRow } from "@/db/recordRows";
 import type { SyncRecord } from "@/domain/sync/record";
-import { requestConfirmation } from "@/stores/dialogStore";
+import { useConfirmation } from "@/hooks/useConfirmation";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -39,6 +39,7 @@ type FailedRowCardProps = { row: RecordRow; onDiscard(): unknown };
 
 export function FailedRowCard({ row, onDiscard }: FailedRowCardProps) {
   const { title, editorHref } = describeRecord(row.record);
+  const requestConfirmation = useConfirmation();
 
   async function confirmDiscard() {
     const isConfirmed = await requestConfirmation({

@@ -3,6 +3,7 @@ import { MEAL_LABELS, type Meal } from "@/domain/meal";
 import { AppText } from "../ui/AppText";
 import { Icon, type IconName } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
+import { blockScreenTouches } from "../ui/TouchBlocker";
 
 type LogChipProps = {
   icon: IconName;
@@ -16,9 +17,11 @@ type LogChipProps = {
 export function LogChip({ icon, title, detail, meal, onPress, className = "" }: LogChipProps) {
   return (
     <Touchable
-      ignoresDoubleTap
       aria-label={`${MEAL_LABELS[meal]}: add ${title}, ${detail}`}
-      onPress={onPress}
+      onPress={() => {
+        blockScreenTouches();
+        onPress();
+      }}
       className={`min-h-12 min-w-0 justify-center rounded-control bg-raised px-2 py-1.5 ${className}`}
     >
       <View className="flex-row items-center gap-1">

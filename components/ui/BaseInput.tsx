@@ -1,5 +1,4 @@
-import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { createContext, use, type ComponentType, type Ref } from "react";
+import { createContext, use, type Ref } from "react";
 import {
   Platform,
   StyleSheet,
@@ -8,34 +7,28 @@ import {
   type TextInputProps,
 } from "react-native";
 import { colors, fontFamilies, MIN_TOUCH_SIZE, textSizes } from "@/constants/theme";
+import { usePlatformUi } from "@/hooks/usePlatformUi";
 import { MAX_FONT_SCALE } from "./AppText";
 
 export const IsInSheetContext = createContext(false);
 
 export type BaseInputProps = TextInputProps & { ref?: Ref<TextInput> };
 
-// BottomSheetTextInput lifts its sheet above the keyboard. It throws on blur in a browser.
-const SheetTextInput = (
-  Platform.OS === "web" ? TextInput : BottomSheetTextInput
-) as ComponentType<BaseInputProps>;
-
 // BottomSheetTextInput ignores `className`.
 const styles = StyleSheet.create({
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     padding: 0,
     color: colors.foreground,
     fontFamily: fontFamilies.regular,
     fontSize: textSizes["card-title"][0],
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
 });
 
 /** An unframed text input in the app's type and colours. */
 export function BaseInput({ style, onFocus, ...inputProps }: BaseInputProps) {
+  const { SheetTextInput } = usePlatformUi();
   const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
 
   function handleFocus(event: FocusEvent) {

@@ -7,6 +7,7 @@ type CardListProps = { children: ReactNode };
 export function CardList({ children }: CardListProps) {
   return (
     <ScrollView
+      contentInsetAdjustmentBehavior="automatic"
       showsVerticalScrollIndicator={false}
       contentContainerClassName="gap-3 px-4 pb-6 pt-2"
     >

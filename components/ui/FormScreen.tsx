@@ -4,7 +4,6 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboa
 import { SafeAreaProvider, SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { AppText } from "./AppText";
-import { ConfirmationDialog } from "./ConfirmationDialog";
 import { IconButton } from "./IconButton";
 import { BottomToasts } from "./ToastList";
 
@@ -65,7 +64,6 @@ export function FormScreen({ title, exit, onExit, footer, children }: FormScreen
             </View>
           </KeyboardStickyView>
         )}
-        <ConfirmationDialog />
       </SafeAreaView>
     </SafeAreaProvider>
   );

@@ -7,8 +7,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useKeyboardReset } from "@/hooks/useKeyboardReset";
 import { IsInSheetContext } from "./BaseInput";
-import { ConfirmationDialog } from "./ConfirmationDialog";
-import { useTapFilter } from "./doubleTap";
 import { SheetBackground, SheetHandle } from "./SheetChrome";
 import { ToastList } from "./ToastList";
 
@@ -35,7 +33,6 @@ type SheetProps = {
 export function Sheet({ label, isFullHeight, hasUnsavedChanges, children }: SheetProps) {
   const closeScreen = useCloseScreen();
   const insets = useSafeAreaInsets();
-  const acceptTap = useTapFilter();
   const isKeyboardClosing = useKeyboardReset();
   if (isKeyboardClosing) return null;
 
@@ -44,7 +41,7 @@ export function Sheet({ label, isFullHeight, hasUnsavedChanges, children }: Shee
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={(event) => acceptTap(event) && closeScreen()}
+        onPress={closeScreen}
         className="absolute inset-0 bg-scrim/60"
       />
       <BottomSheet
@@ -69,13 +66,12 @@ export function Sheet({ label, isFullHeight, hasUnsavedChanges, children }: Shee
           <ToastList />
         </KeyboardStickyView>
       )}
-      {/* A fitted sheet has no room for a toast, but a failed save must still show. */}
+      {/* At the bottom, toasts would cover a fitted sheet's buttons. */}
       {!isFullHeight && (
         <View className="absolute inset-x-0 mt-2" style={{ top: insets.top }}>
-          <ToastList showsErrorsOnly />
+          <ToastList />
         </View>
       )}
-      <ConfirmationDialog />
     </GestureHandlerRootView>
   );
 }

@@ -10,7 +10,6 @@ import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
 const TRIGGER_DISTANCE = 64;
-const PRESS_GUARD_MS = 100;
 
 type SwipeActionProps = { icon: IconName; title: string; className: string };
 
@@ -42,17 +41,8 @@ type SwipeableRowProps = {
 /** A card row: a tap or a swipe right edits, and a swipe left deletes. */
 export function SwipeableRow({ label, onEdit, onDelete, children }: SwipeableRowProps) {
   const swipeable = useRef<SwipeableMethods>(null);
-  // Releasing a drag can also end the row's press.
-  const isSwiping = useRef(false);
-
-  function endSwipe() {
-    setTimeout(() => {
-      isSwiping.current = false;
-    }, PRESS_GUARD_MS);
-  }
 
   function handleSwipe(direction: SwipeDirection) {
-    endSwipe();
     playLightHaptic();
     // The list recycles this component for another row, which must not appear open.
     swipeable.current?.reset();
@@ -69,11 +59,7 @@ export function SwipeableRow({ label, onEdit, onDelete, children }: SwipeableRow
       overshootRight={false}
       renderLeftActions={renderEditAction}
       renderRightActions={renderDeleteAction}
-      onSwipeableOpenStartDrag={() => {
-        isSwiping.current = true;
-      }}
       onSwipeableWillOpen={handleSwipe}
-      onSwipeableWillClose={endSwipe}
     >
       <View className="bg-card">
         <Touchable
@@ -82,7 +68,7 @@ export function SwipeableRow({ label, onEdit, onDelete, children }: SwipeableRow
           onAccessibilityAction={({ nativeEvent }) =>
             nativeEvent.actionName === "delete" && onDelete()
           }
-          onPress={() => !isSwiping.current && onEdit()}
+          onPress={onEdit}
           className="min-h-14 flex-row items-center gap-3 px-4 py-2.5"
         >
           {children}

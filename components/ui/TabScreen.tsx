@@ -1,24 +1,28 @@
+import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { AppText } from "./AppText";
-import { ConfirmationDialog } from "./ConfirmationDialog";
 import { IconButton } from "./IconButton";
+import { HAS_NATIVE_HEADER } from "./nativeHeader";
 import { BottomToasts } from "./ToastList";
 
-type TabScreenProps = {
+type HeaderProps = {
   title: string;
-  /** Shown to the right of the title. */
+  /** Shown at the right of the header. */
   actions?: ReactNode;
-  /** Shows a back button, for a screen pushed inside a tab. */
+  /** For a screen pushed inside a tab. The native header has its own back button. */
   onBack?(): void;
-  /** A scroll view or a list. */
-  children: ReactNode;
 };
 
-export function TabScreen({ title, actions, onBack, children }: TabScreenProps) {
+function NativeHeader({ title, actions }: HeaderProps) {
+  const renderActions = () => <View className="flex-row items-center gap-1 px-1.5">{actions}</View>;
+  return <Stack.Screen options={{ title, headerRight: actions ? renderActions : undefined }} />;
+}
+
+function CustomHeader({ title, actions, onBack }: HeaderProps) {
   return (
-    <SafeAreaView edges={["top"]} className="flex-1 bg-screen">
+    <SafeAreaView edges={["top"]}>
       <View className="min-h-[60px] flex-row items-center gap-1 px-4 pb-1 pt-3">
         {onBack && (
           <IconButton
@@ -34,9 +38,31 @@ export function TabScreen({ title, actions, onBack, children }: TabScreenProps) 
         </AppText>
         {actions}
       </View>
-      <View className="flex-1">{children}</View>
-      <BottomToasts />
-      <ConfirmationDialog />
     </SafeAreaView>
+  );
+}
+
+const Header = HAS_NATIVE_HEADER ? NativeHeader : CustomHeader;
+
+type TabScreenProps = HeaderProps & {
+  /** Fixed below the content and the toasts. */
+  footer?: ReactNode;
+  /**
+   * One `CardList`, or one list with `contentInsetAdjustmentBehavior="automatic"`. On iOS the
+   * content scrolls under the header, which would cover anything else.
+   */
+  children: ReactNode;
+};
+
+export function TabScreen({ footer, children, ...headerProps }: TabScreenProps) {
+  return (
+    <View className="flex-1">
+      <Header {...headerProps} />
+      <View className="flex-1">
+        {children}
+        <BottomToasts />
+      </View>
+      {footer}
+    </View>
   );
 }

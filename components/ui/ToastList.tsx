@@ -4,6 +4,7 @@ import { dismissToast, useToastStore, type Toast } from "@/stores/toastStore";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
+import { TouchBlocker } from "./TouchBlocker";
 
 const TONE_ICONS = {
   success: { name: "check-circle", color: "positive" },
@@ -16,14 +17,11 @@ function undoToast(toast: Toast) {
   return toast.onUndo?.();
 }
 
-type ToastListProps = { showsErrorsOnly?: boolean };
-
 /** The focused screen draws the toasts, because a native modal covers anything drawn at the root. */
-export function ToastList({ showsErrorsOnly }: ToastListProps) {
+export function ToastList() {
   const toasts = useToastStore((state) => state.toasts);
   if (!useIsFocused()) return null;
-  const shownToasts = showsErrorsOnly ? toasts.filter(({ tone }) => tone === "error") : toasts;
-  return shownToasts.map((toast) => (
+  return toasts.map((toast) => (
     <View
       key={toast.id}
       role="status"
@@ -34,6 +32,7 @@ export function ToastList({ showsErrorsOnly }: ToastListProps) {
         {toast.message}
       </AppText>
       {toast.onUndo && <Button variant="plain" title="Undo" onPress={() => undoToast(toast)} />}
+      <TouchBlocker />
     </View>
   ));
 }

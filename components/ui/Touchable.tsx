@@ -1,10 +1,11 @@
-import { Pressable, type GestureResponderEvent, type PressableProps } from "react-native";
+import { useRef } from "react";
+import { Pressable, type PressableProps } from "react-native";
 import { playLightHaptic } from "@/services/haptics";
-import { useTapFilter } from "./doubleTap";
+import { DOUBLE_TAP_TIMEOUT_MS } from "./TouchBlocker";
 
 export type TouchableProps = Omit<PressableProps, "onPress"> & {
   onPress(): unknown;
-  /** For one-tap writes, which a double tap must not repeat. */
+  /** For one-tap writes, which a double tap must not repeat. Other controls are not affected. */
   ignoresDoubleTap?: boolean;
 };
 
@@ -15,10 +16,14 @@ export function Touchable({
   className = "",
   ...pressableProps
 }: TouchableProps) {
-  const acceptTap = useTapFilter(ignoresDoubleTap);
+  const isThrottled = useRef(false);
 
-  function handlePress(event: GestureResponderEvent) {
-    if (!acceptTap(event)) return;
+  function handlePress() {
+    if (isThrottled.current) return;
+    if (ignoresDoubleTap) {
+      isThrottled.current = true;
+      setTimeout(() => (isThrottled.current = false), DOUBLE_TAP_TIMEOUT_MS);
+    }
     playLightHaptic();
     onPress();
   }

@@ -2,7 +2,8 @@ import { useWindowDimensions, View } from "react-native";
 import { WheypointApp } from "@/components/shell/WheypointApp";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useAppFonts } from "@/hooks/useAppFonts";
-import { devServices } from "../devServices";
+import { browserPlatformUi, devServices } from "../devServices";
+import { BrowserAlert } from "../standIns/BrowserAlert";
 import { DevPanel } from "./DevPanel";
 import { MailBanner } from "./MailBanner";
 import { useDatabaseLock } from "./useDatabaseLock";
@@ -24,7 +25,10 @@ export function DevApp() {
         className={`overflow-clip ${isFramed ? "h-full max-h-[846px] w-[392px] self-center rounded-sheet border border-floating" : "flex-1"}`}
       >
         <MailBanner />
-        {lockState === "held" && <WheypointApp services={devServices} />}
+        {lockState === "held" && (
+          <WheypointApp services={devServices} platformUi={browserPlatformUi} />
+        )}
+        <BrowserAlert />
         {lockState === "blocked" && (
           <EmptyState
             icon="tab"

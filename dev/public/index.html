@@ -22,6 +22,16 @@
       [role="dialog"] > div {
         overflow: clip !important;
       }
+      /* A phone's text input has no focus ring and no minimum width. */
+      input[dir="auto"] {
+        min-width: 0;
+        outline: none;
+      }
+      /* A covered screen keeps its size, as on a phone. At zero size a FlashList mounts every row. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

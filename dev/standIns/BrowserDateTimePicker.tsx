@@ -2,7 +2,7 @@ import type { CSSProperties } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
-import type { DateTimePickerProps } from "@/services/pickers/dateTimePicker";
+import type { DateTimePickerProps } from "@/hooks/usePlatformUi";
 
 const INVISIBLE_COVER: CSSProperties = {
   position: "absolute",

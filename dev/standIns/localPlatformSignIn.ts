@@ -1,4 +1,3 @@
-import { GoogleButton } from "@/components/account/GoogleButton";
 import type { PlatformSignIn } from "@/services/platformSignIn/platformSignIn";
 import { devHttpClient } from "../devApi";
 
@@ -7,7 +6,7 @@ const IDENTITY = { provider: "google", email: "google@wheypoint.test" } as const
 /** Signs in as `IDENTITY`, with a token from the dev server's local key server. */
 export function createLocalPlatformSignIn(): PlatformSignIn {
   return {
-    ProviderButton: GoogleButton,
+    provider: IDENTITY.provider,
     async requestIdentity(nonce) {
       const { data } = await devHttpClient.post<{ identityToken: string }>("/identity-token", {
         ...IDENTITY,

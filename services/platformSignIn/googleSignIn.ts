@@ -1,11 +1,10 @@
-import { GoogleButton } from "@/components/account/GoogleButton";
 import { loadGoogleSignInModule } from "@/modules/google-sign-in";
 import type { PlatformSignIn } from "./platformSignIn";
 
 /** `webClientId` becomes the identity token's audience, which the server checks. */
 export function createGoogleSignIn(webClientId: string): PlatformSignIn {
   return {
-    ProviderButton: GoogleButton,
+    provider: "google",
     async requestIdentity(nonce) {
       const identityToken = await loadGoogleSignInModule().requestIdToken(webClientId, nonce);
       return identityToken ? { provider: "google", identityToken } : null;

@@ -13,7 +13,6 @@ vi.mock("expo-apple-authentication", () => ({
   signInAsync,
   AppleAuthenticationScope: { EMAIL: 1 },
 }));
-vi.mock("@/components/account/GoogleButton", () => ({ GoogleButton: () => null }));
 
 afterEach(() => vi.resetAllMocks());
 

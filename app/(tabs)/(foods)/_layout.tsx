@@ -1,1 +1,1 @@
-export { PausingStack as default } from "@/components/shell/PlainStack";
+export { PausingStack as default } from "@/components/shell/stacks";

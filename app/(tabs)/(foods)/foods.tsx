@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { View } from "react-native";
 import { CustomFoodList } from "@/components/myFoods/CustomFoodList";
 import { RECORD_KIND_LABELS } from "@/components/myFoods/recordKinds";
 import { SavedMealList } from "@/components/myFoods/SavedMealList";
@@ -16,6 +15,7 @@ const KIND_SEGMENTS: Segment<LimitedRecordKind>[] = [
 
 export default function MyFoodsScreen() {
   const [kind, setKind] = useState<LimitedRecordKind>("food");
+  const List = kind === "food" ? CustomFoodList : SavedMealList;
   return (
     <TabScreen
       title="My foods"
@@ -28,10 +28,11 @@ export default function MyFoodsScreen() {
         />
       }
     >
-      <View className="px-4 pb-3 pt-2">
-        <SegmentedControl label="Show" segments={KIND_SEGMENTS} value={kind} onChange={setKind} />
-      </View>
-      {kind === "food" ? <CustomFoodList /> : <SavedMealList />}
+      <List
+        header={
+          <SegmentedControl label="Show" segments={KIND_SEGMENTS} value={kind} onChange={setKind} />
+        }
+      />
     </TabScreen>
   );
 }

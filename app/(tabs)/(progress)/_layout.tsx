@@ -1,3 +1,3 @@
-export { PausingStack as default } from "@/components/shell/PlainStack";
+export { PausingStack as default } from "@/components/shell/stacks";
 
 export const unstable_settings = { anchor: "progress" };

@@ -1,1 +1,1 @@
-export { PlainStack as default } from "@/components/shell/PlainStack";
+export { TabStack as default } from "@/components/shell/stacks";

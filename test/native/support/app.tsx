@@ -4,7 +4,6 @@ import { randomUUID } from "node:crypto";
 import { cloneElement, type ReactElement } from "react";
 import { AppState, type AppStateStatus } from "react-native";
 import { z } from "zod";
-import { resetDoubleTap } from "@/components/ui/doubleTap";
 import { writeLocalValue } from "@/db/localValues";
 import { applyPullPage } from "@/db/pulledRecords";
 import { writeRecords } from "@/db/recordWrites";
@@ -95,8 +94,6 @@ export async function returnToForeground(): Promise<void> {
 
 async function pressFirstMatch(role: string, name: string | RegExp): Promise<void> {
   const [control] = await screen.findAllByRole(role, { name });
-  // Every simulated press has the same time stamp and position.
-  resetDoubleTap();
   await userEvent.press(control!);
   await advanceTime();
 }

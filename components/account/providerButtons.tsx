@@ -1,5 +1,10 @@
+import {
+  AppleAuthenticationButton,
+  AppleAuthenticationButtonStyle,
+  AppleAuthenticationButtonType,
+} from "expo-apple-authentication";
 import Svg, { Path } from "react-native-svg";
-import type { ProviderButtonProps } from "@/services/platformSignIn/platformSignIn";
+import { cornerRadii } from "@/constants/theme";
 import { AppText } from "../ui/AppText";
 import { Touchable } from "../ui/Touchable";
 
@@ -15,7 +20,24 @@ const LOGO_PATHS_BY_COLOR = {
     "M24 48c6.48 0 11.93-2.13 15.89-5.81l-7.73-6c-2.15 1.45-4.92 2.3-8.16 2.3-6.26 0-11.57-4.22-13.47-9.91l-7.98 6.19C6.51 42.62 14.62 48 24 48z",
 };
 
-export function GoogleButton({ onPress }: ProviderButtonProps) {
+/** The native button is invisible without an explicit width and height. */
+const APPLE_BUTTON_SIZE = { width: "100%", height: 50 } as const;
+
+type ProviderButtonProps = { onPress(): void };
+
+function AppleButton({ onPress }: ProviderButtonProps) {
+  return (
+    <AppleAuthenticationButton
+      buttonType={AppleAuthenticationButtonType.CONTINUE}
+      buttonStyle={AppleAuthenticationButtonStyle.WHITE}
+      cornerRadius={cornerRadii.control}
+      style={APPLE_BUTTON_SIZE}
+      onPress={onPress}
+    />
+  );
+}
+
+function GoogleButton({ onPress }: ProviderButtonProps) {
   return (
     <Touchable
       onPress={onPress}
@@ -32,3 +54,6 @@ export function GoogleButton({ onPress }: ProviderButtonProps) {
     </Touchable>
   );
 }
+
+/** The button that each provider's branding rules require. */
+export const PROVIDER_BUTTONS = { apple: AppleButton, google: GoogleButton };

@@ -6,9 +6,9 @@ import { format } from "date-fns/format";
 import { parse } from "date-fns/parse";
 import { parseISO } from "date-fns/parseISO";
 import { Platform } from "react-native";
-import { ValueButton } from "@/components/ui/ValueButton";
 import { colors } from "@/constants/theme";
-import type { DateTimePickerProps } from "./dateTimePicker";
+import type { DateTimePickerProps } from "@/hooks/usePlatformUi";
+import { ValueButton } from "../ui/ValueButton";
 
 const VALUE_PATTERNS = { date: "yyyy-MM-dd", time: "HH:mm" };
 
