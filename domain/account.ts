@@ -71,9 +71,27 @@ const accountSchema = z.object({
 
 export const sessionSchema = z.object({ token: z.string(), account: accountSchema });
 
+export const confirmedSessionSchema = sessionSchema.extend({
+  /** The code came from a sign-up with the address of an account that keeps its own password. */
+  wasPasswordIgnored: z.boolean().default(false),
+});
+
+/** A session, or the code that was mailed to an address which the provider does not control. */
+export const platformSignInReplySchema = z.union([
+  sessionSchema,
+  challengeSchema.extend({ email: emailSchema }),
+]);
+
+export const accountStatusRequestSchema = z.object({ accountId: idSchema });
+/** An account that a restore from backup has lost is `unknown`. */
+export const accountStatusReplySchema = z.object({
+  status: z.enum(["active", "deleted", "unknown"]),
+});
+
 /** The body of every 4xx and 5xx reply. `message` is fit to show to the user. */
 export const apiErrorBodySchema = z.object({ code: z.string(), message: z.string() });
 
 export type Account = z.infer<typeof accountSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 export type DeviceToken = z.infer<typeof deviceTokenSchema>;
+export type AccountStatus = z.infer<typeof accountStatusReplySchema>["status"];

@@ -9,6 +9,7 @@ import type { IdentityStore } from "./platformSignIn/identityStore";
 import type { IdentityProviders } from "./platformSignIn/identityTokens";
 import type { RateLimitRules } from "./rateLimits/rateLimitRules";
 import type { RateLimitStore } from "./rateLimits/rateLimitStore";
+import type { RevocationLog } from "./revocations/revocationLog";
 import type { SessionStore } from "./sessions/sessionStore";
 import type { RecordStore } from "./sync/recordStore";
 
@@ -29,6 +30,7 @@ export type Stores = {
 /** Everything that an entry point hands to the routes. */
 export type Dependencies = {
   stores: Stores;
+  revocationLog: RevocationLog;
   mailer: Mailer;
   identityProviders: IdentityProviders;
   /** `null` when Sign in with Apple is not configured. */

@@ -6,6 +6,7 @@ import { createPostgresStores } from "./database/postgresStores";
 import { describeError } from "./describeError";
 import { createHttpServer } from "./http/httpServer";
 import { createProductionDependencies } from "./productionDependencies";
+import { startRevocationReplay } from "./revocations/replayRevocations";
 import { parseSettings } from "./settings";
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
@@ -21,11 +22,14 @@ async function main(): Promise<void> {
   const database = openDatabase(settings.DATABASE_URL, (error) =>
     server.log.warn({ err: error }, "A database connection was lost"),
   );
-  await registerApi(server, createProductionDependencies(settings, createPostgresStores(database)));
+  const dependencies = await createProductionDependencies(settings, createPostgresStores(database));
+  const stopRevocationReplay = await startRevocationReplay(database, dependencies, server.log);
+  await registerApi(server, dependencies);
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: false }, async ({ err, signal }) => {
     if (err) server.log.error({ err }, "Uncaught error");
     server.log.info({ signal }, "Shutting down");
+    stopRevocationReplay();
     await server.close();
     await database.$client.end();
   });

@@ -4,6 +4,7 @@ import { createSmtpMailer } from "./mail/smtpMailer";
 import { createAppleTokenClient, type AppleCredentials } from "./platformSignIn/appleTokenClient";
 import { createIdentityProvider } from "./platformSignIn/identityTokens";
 import { CONCURRENT_REQUEST_LIMIT, DEFAULT_RATE_LIMIT_RULES } from "./rateLimits/rateLimitRules";
+import { openFileRevocationLog } from "./revocations/fileRevocationLog";
 import type { Settings } from "./settings";
 
 function getAppleCredentials({
@@ -16,13 +17,17 @@ function getAppleCredentials({
   return { bundleId, teamId, keyId, privateKey };
 }
 
-export function createProductionDependencies(settings: Settings, stores: Stores): Dependencies {
+export async function createProductionDependencies(
+  settings: Settings,
+  stores: Stores,
+): Promise<Dependencies> {
   const apple = getAppleCredentials(settings);
   const googleClientId = settings.GOOGLE_CLIENT_ID;
   const { accountRequests, signInRequests } = DEFAULT_RATE_LIMIT_RULES;
 
   return {
     stores,
+    revocationLog: await openFileRevocationLog(settings.REVOCATION_LOG_DIRECTORY),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     identityProviders: {
       apple: apple ? createIdentityProvider("apple", apple.bundleId) : undefined,

@@ -1,3 +1,5 @@
+import { homedir } from "node:os";
+import path from "node:path";
 import { z } from "zod";
 import { DEFAULT_RATE_LIMIT_RULES } from "./rateLimits/rateLimitRules";
 import {
@@ -36,6 +38,9 @@ const settingsSchema = z
     OPERATOR_NAME: textSchema,
     OPERATOR_ADDRESS: textSchema,
     OPERATOR_EMAIL: z.email("Expected an email address"),
+    REVOCATION_LOG_DIRECTORY: textSchema.default(() =>
+      path.join(homedir(), ".local/state/wheypoint/revocations"),
+    ),
     API_HOST: textSchema.default("127.0.0.1"),
     API_PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
     TRUSTED_PROXIES: textSchema.default("loopback"),

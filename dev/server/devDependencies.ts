@@ -5,6 +5,7 @@ import {
   DEFAULT_RATE_LIMIT_RULES,
   type RateLimitRules,
 } from "@/server/rateLimits/rateLimitRules";
+import type { Revocation, RevocationLog } from "@/server/revocations/revocationLog";
 import { createDevAppStore } from "./devAppStore";
 import { openDevStores } from "./devStores";
 import { startIdentityServer } from "./identityServer";
@@ -24,6 +25,16 @@ function createRelaxedRateLimitRules(): RateLimitRules {
   return rules;
 }
 
+function createMemoryRevocationLog(): RevocationLog {
+  const revocations: Revocation[] = [];
+  return {
+    async appendRevocation(revocation) {
+      revocations.push(revocation);
+    },
+    listRevocations: async () => revocations,
+  };
+}
+
 /** The stores and stand-ins behind the dev server and the API tests. They close with `server`. */
 export async function createDevDependencies(
   server: HttpServer,
@@ -37,6 +48,7 @@ export async function createDevDependencies(
 
   const dependencies: Dependencies = {
     stores,
+    revocationLog: createMemoryRevocationLog(),
     mailer: mailbox,
     identityProviders: identityServer.identityProviders,
     appleTokenClient: identityServer.appleTokenClient,

@@ -1,14 +1,21 @@
 import { changePasswordRequestSchema } from "@/domain/account";
-import { assertUncommonPassword, hashPassword, verifyPassword } from "../auth/passwords";
+import {
+  assertUncommonPassword,
+  hashPassword,
+  replacePassword,
+  verifyPassword,
+} from "../auth/passwords";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/apiError";
 import type { HttpServer } from "../http/httpServer";
 import { revokeAppleTokens } from "../platformSignIn/revocation";
 import { enforceRateLimit, hashSubject } from "../rateLimits/rateLimits";
+import { hashToken } from "../tokens";
 import { toPublicAccount, type StoredAccount } from "./accountStore";
 
 export function registerAccountRoutes(server: HttpServer, dependencies: Dependencies): void {
   const { accounts } = dependencies.stores;
+  const { revocationLog } = dependencies;
 
   async function getAccount(accountId: string): Promise<StoredAccount> {
     const account = await accounts.findById(accountId);
@@ -25,17 +32,15 @@ export function registerAccountRoutes(server: HttpServer, dependencies: Dependen
       assertUncommonPassword(body.newPassword);
       await enforceRateLimit(dependencies, "passwordAttempts", accountId);
       const { passwordHash } = await getAccount(accountId);
-      const isCorrect = await verifyPassword(passwordHash, body.currentPassword);
+      // A retry after a lost reply finds the new password in place, which proves as much.
+      const isCorrect =
+        (await verifyPassword(passwordHash, body.currentPassword)) ||
+        (await verifyPassword(passwordHash, body.newPassword));
       if (passwordHash === null || !isCorrect) throw new ApiError("wrong_password");
 
-      const wasChanged = await accounts.setPassword(
-        accountId,
-        await hashPassword(body.newPassword),
-        {
-          keptTokenHash: tokenHash,
-          expectedPasswordHash: passwordHash,
-        },
-      );
+      const newPasswordHash = await hashPassword(body.newPassword);
+      const change = { keptTokenHash: tokenHash, expectedPasswordHash: passwordHash };
+      const wasChanged = await replacePassword(dependencies, accountId, newPasswordHash, change);
       if (!wasChanged) throw new ApiError("wrong_password");
       return reply.code(204).send();
     },
@@ -46,6 +51,10 @@ export function registerAccountRoutes(server: HttpServer, dependencies: Dependen
     const subjects = email ? [accountId, email] : [accountId];
     const subjectHashes = subjects.map((subject) => hashSubject(dependencies, subject));
     const refreshTokens = await accounts.deleteAccount(accountId, subjectHashes);
+    await revocationLog.appendRevocation({
+      type: "accountDeletion",
+      accountHash: hashToken(accountId),
+    });
     await revokeAppleTokens(dependencies, refreshTokens, log);
     return reply.code(204).send();
   });

@@ -4,11 +4,13 @@ import { getOnlyRow } from "../database/rows";
 import {
   accounts,
   challenges,
+  deletedAccounts,
   identities,
   pendingRevocations,
   rateLimits,
   sessions,
 } from "../database/schema";
+import { hashToken } from "../tokens";
 import type { AccountStore, StoredAccount } from "./accountStore";
 
 export const accountColumns = {
@@ -34,17 +36,26 @@ export async function upsertAccount(
   return getOnlyRow(rows);
 }
 
+/** Deletes the account's mailed codes, and its sessions except `keptTokenHash`. */
+export async function revokeSignIns(
+  transaction: Pick<Database, "select" | "delete">,
+  accountId: string,
+  keptTokenHash = "",
+): Promise<void> {
+  const accountEmail = transaction
+    .select({ email: accounts.email })
+    .from(accounts)
+    .where(eq(accounts.id, accountId));
+  await transaction.delete(challenges).where(inArray(challenges.email, accountEmail));
+  await transaction
+    .delete(sessions)
+    .where(and(eq(sessions.accountId, accountId), ne(sessions.tokenHash, keptTokenHash)));
+}
+
 export function createPostgresAccountStore(database: Database): AccountStore {
   async function findAccount(condition: SQL) {
     const [account] = await database.select(accountColumns).from(accounts).where(condition);
     return account;
-  }
-
-  function matchChallengesOf(accountId: string) {
-    return inArray(
-      challenges.email,
-      database.select({ email: accounts.email }).from(accounts).where(eq(accounts.id, accountId)),
-    );
   }
 
   return {
@@ -56,18 +67,15 @@ export function createPostgresAccountStore(database: Database): AccountStore {
       database.transaction(async (transaction) => {
         const hasExpectedPassword =
           change && eq(accounts.passwordHash, change.expectedPasswordHash);
-        const { rowCount } = await transaction
+        const [account] = await transaction
           .update(accounts)
-          .set({ passwordHash })
-          .where(and(eq(accounts.id, accountId), hasExpectedPassword));
-        if (rowCount === 0) return false;
+          .set({ passwordHash, passwordVersion: sql`${accounts.passwordVersion} + 1` })
+          .where(and(eq(accounts.id, accountId), hasExpectedPassword))
+          .returning({ passwordVersion: accounts.passwordVersion });
+        if (!account) return null;
 
-        await transaction.delete(challenges).where(matchChallengesOf(accountId));
-        const isOtherSession = change && ne(sessions.tokenHash, change.keptTokenHash);
-        await transaction
-          .delete(sessions)
-          .where(and(eq(sessions.accountId, accountId), isOtherSession));
-        return true;
+        await revokeSignIns(transaction, accountId, change?.keptTokenHash);
+        return account.passwordVersion;
       }),
 
     deleteAccount: (accountId, subjectHashes) =>
@@ -84,10 +92,19 @@ export function createPostgresAccountStore(database: Database): AccountStore {
             .values({ refreshToken })
             .onConflictDoNothing();
         }
-        await transaction.delete(challenges).where(matchChallengesOf(accountId));
+        await revokeSignIns(transaction, accountId);
         await transaction.delete(rateLimits).where(inArray(rateLimits.subjectHash, subjectHashes));
         await transaction.delete(accounts).where(eq(accounts.id, accountId));
+        await transaction
+          .insert(deletedAccounts)
+          .values({ accountHash: hashToken(accountId) })
+          .onConflictDoNothing();
         return refreshTokens;
       }),
+
+    async wasDeleted(accountId) {
+      const hasAccountHash = eq(deletedAccounts.accountHash, hashToken(accountId));
+      return (await database.$count(deletedAccounts, hasAccountHash)) > 0;
+    },
   };
 }

@@ -1,9 +1,11 @@
 import {
+  accountStatusRequestSchema,
   codeRequestSchema,
   confirmCodeRequestSchema,
   resetPasswordRequestSchema,
   signInRequestSchema,
   signUpRequestSchema,
+  type AccountStatus,
 } from "@/domain/account";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/apiError";
@@ -12,7 +14,8 @@ import { enforcePasswordLimits } from "../rateLimits/clientLimits";
 import { PUBLIC_ROUTE } from "../sessions/authentication";
 import { startSession } from "../sessions/sessions";
 import { issueChallenge, redeemChallenge } from "./challenges";
-import { assertUncommonPassword, hashPassword, verifyPassword } from "./passwords";
+import type { Challenge } from "./challengeStore";
+import { assertUncommonPassword, hashPassword, replacePassword, verifyPassword } from "./passwords";
 
 const CODE_REQUEST_ROUTES = [
   { url: "/v1/auth/code", purpose: "signIn" },
@@ -20,7 +23,18 @@ const CODE_REQUEST_ROUTES = [
 ] as const;
 
 export function registerAuthRoutes(server: HttpServer, dependencies: Dependencies): void {
-  const { accounts } = dependencies.stores;
+  const { accounts, identities } = dependencies.stores;
+
+  function resolveAccount({ purpose, email, passwordHash, identity }: Challenge) {
+    if (identity) return identities.linkIdentity(identity, email);
+    if (purpose === "signUp") return accounts.findOrCreate(email, passwordHash);
+    return accounts.findByEmail(email);
+  }
+
+  async function readAccountStatus(accountId: string): Promise<AccountStatus> {
+    if (await accounts.findById(accountId)) return "active";
+    return (await accounts.wasDeleted(accountId)) ? "deleted" : "unknown";
+  }
 
   server.post(
     "/v1/auth/sign-up",
@@ -51,13 +65,16 @@ export function registerAuthRoutes(server: HttpServer, dependencies: Dependencie
     "/v1/auth/confirm",
     { config: PUBLIC_ROUTE, schema: { body: confirmCodeRequestSchema } },
     async ({ body }) => {
-      const challenge = await redeemChallenge(dependencies, body, ["signUp", "signIn"]);
-      const account =
-        challenge.purpose === "signUp"
-          ? await accounts.findOrCreate(challenge.email, challenge.passwordHash)
-          : await accounts.findByEmail(challenge.email);
+      const challenge = await redeemChallenge(dependencies, body, [
+        "signUp",
+        "signIn",
+        "platformSignIn",
+      ]);
+      const account = await resolveAccount(challenge);
       if (!account) throw new ApiError("invalid_code");
-      return startSession(dependencies, account);
+      const wasPasswordIgnored =
+        challenge.passwordHash !== null && challenge.passwordHash !== account.passwordHash;
+      return { ...(await startSession(dependencies, account)), wasPasswordIgnored };
     },
   );
 
@@ -83,8 +100,14 @@ export function registerAuthRoutes(server: HttpServer, dependencies: Dependencie
       const account = await accounts.findByEmail(email);
       if (!account) throw new ApiError("invalid_code");
       const passwordHash = await hashPassword(body.password);
-      await accounts.setPassword(account.id, passwordHash);
+      await replacePassword(dependencies, account.id, passwordHash);
       return startSession(dependencies, { ...account, passwordHash });
     },
+  );
+
+  server.post(
+    "/v1/auth/account-status",
+    { config: PUBLIC_ROUTE, schema: { body: accountStatusRequestSchema } },
+    async ({ body }) => ({ status: await readAccountStatus(body.accountId) }),
   );
 }

@@ -9,6 +9,8 @@ const INSTRUCTIONS: Record<ChallengePurpose, string> = {
   signUp: "Welcome to Wheypoint. Enter this code in the app to finish creating your account:",
   signIn: "Enter this code in Wheypoint to sign in:",
   passwordReset: "Enter this code in Wheypoint to choose a new password:",
+  platformSignIn:
+    "Enter this code in Wheypoint to use your Apple or Google sign-in with this address:",
 };
 
 const REPEATED_SIGN_UP_INSTRUCTION =
@@ -33,7 +35,8 @@ export function composeChallengeMail({
   code,
   hasAccount,
 }: ChallengeMailOptions): Mail {
-  if (!hasAccount && purpose !== "signUp") {
+  const needsAccount = purpose === "signIn" || purpose === "passwordReset";
+  if (needsAccount && !hasAccount) {
     return {
       to,
       subject: "No Wheypoint account for this address",

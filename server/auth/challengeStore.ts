@@ -1,4 +1,6 @@
-export type ChallengePurpose = "signUp" | "signIn" | "passwordReset";
+import type { Identity } from "../platformSignIn/identityStore";
+
+export type ChallengePurpose = "signUp" | "signIn" | "passwordReset" | "platformSignIn";
 
 /** One mailed code, bound to the request that caused it. */
 export type Challenge = {
@@ -7,6 +9,8 @@ export type Challenge = {
   email: string;
   /** The password of a sign-up. It reaches an account only when this challenge is confirmed. */
   passwordHash: string | null;
+  /** The identity of a platform sign-in. It too reaches an account only on confirmation. */
+  identity: Identity | null;
   codeHash: string;
   attemptCount: number;
   /** Epoch milliseconds. */
@@ -15,6 +19,7 @@ export type Challenge = {
 
 export type ChallengeStore = {
   createChallenge(challenge: Challenge): Promise<void>;
+  listChallenges(email: string): Promise<Challenge[]>;
   /** Atomically increments `attemptCount`, and returns the updated challenge. */
   countAttempt(challengeId: string): Promise<Challenge | undefined>;
   /** Returns `true` to exactly one of any concurrent callers. */

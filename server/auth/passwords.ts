@@ -1,6 +1,9 @@
 import { dictionary } from "@zxcvbn-ts/language-common";
 import argon2 from "argon2";
+import type { PasswordChange } from "../account/accountStore";
+import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/apiError";
+import { hashToken } from "../tokens";
 
 const ARGON2_OPTIONS = {
   type: argon2.argon2id,
@@ -34,4 +37,18 @@ export async function verifyPassword(
   if (passwordHash !== null) return argon2.verify(passwordHash, normalizePassword(password));
   await hashPassword(password);
   return false;
+}
+
+/** Stores `passwordHash` as `AccountStore.setPassword` does, and revokes the old one for good. */
+export async function replacePassword(
+  { stores, revocationLog }: Dependencies,
+  accountId: string,
+  passwordHash: string,
+  change?: PasswordChange,
+): Promise<boolean> {
+  const passwordVersion = await stores.accounts.setPassword(accountId, passwordHash, change);
+  if (passwordVersion === null) return false;
+  const accountHash = hashToken(accountId);
+  await revocationLog.appendRevocation({ type: "passwordChange", accountHash, passwordVersion });
+  return true;
 }

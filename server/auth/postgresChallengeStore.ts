@@ -9,6 +9,10 @@ export function createPostgresChallengeStore(database: Database): ChallengeStore
       await database.insert(challenges).values(challenge);
     },
 
+    async listChallenges(email) {
+      return database.select().from(challenges).where(eq(challenges.email, email));
+    },
+
     async countAttempt(challengeId) {
       const [challenge] = await database
         .update(challenges)

@@ -17,6 +17,7 @@ import type { DeviceToken } from "@/domain/account";
 import type { Plan } from "@/domain/billing/plans";
 import type { PurchaseStatus } from "@/domain/billing/receipt";
 import type { ChallengePurpose } from "../auth/challengeStore";
+import type { Identity } from "../platformSignIn/identityStore";
 import type { ProviderName } from "../platformSignIn/identityTokens";
 
 /** A `timestamptz` column that the code reads and writes as epoch milliseconds. */
@@ -38,11 +39,18 @@ export const accounts = pgTable("accounts", {
   /** Always a verified address. */
   email: text().unique(),
   passwordHash: text(),
+  /** Counts password changes and resets. The revocation log holds the latest value. */
+  passwordVersion: integer().notNull().default(0),
   lastCommitNumber: bigint({ mode: "number" }).notNull().default(0),
   syncEpoch: uuid().notNull().defaultRandom(),
   createdAt: instant()
     .notNull()
     .default(sql`now()`),
+});
+
+/** Tells a device that its account was deleted, as opposed to lost in a restore from backup. */
+export const deletedAccounts = pgTable("deleted_accounts", {
+  accountHash: text().primaryKey(),
 });
 
 export const sessions = pgTable(
@@ -65,6 +73,7 @@ export const challenges = pgTable(
     purpose: text().$type<ChallengePurpose>().notNull(),
     email: text().notNull(),
     passwordHash: text(),
+    identity: json().$type<Identity>(),
     codeHash: text().notNull(),
     attemptCount: integer().notNull(),
     expiresAt: instant().notNull(),

@@ -7,6 +7,7 @@ export type IdentityStore = {
   createNonce(nonceHash: string, expiresAt: number): Promise<void>;
   /** Returns `true` at most once per nonce, and only before it expires. */
   consumeNonce(nonceHash: string, nowMs: number): Promise<boolean>;
+  isIdentityLinked(identity: Identity): Promise<boolean>;
   /**
    * The account of `identity`. A new identity joins the account with `verifiedEmail`, or else gets
    * a new account. A `refreshToken` of `null` keeps the stored one.

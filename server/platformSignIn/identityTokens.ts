@@ -11,6 +11,12 @@ const PROVIDER_ENDPOINTS = {
   },
 };
 
+/** The mailboxes that a provider runs. Any other address may have changed hands since it was verified. */
+const PROVIDER_EMAIL_PATTERNS: Record<ProviderName, RegExp> = {
+  apple: /@(icloud\.com|me\.com|mac\.com|privaterelay\.appleid\.com|private\.icloud\.com)$/,
+  google: /@gmail\.com$/,
+};
+
 const CLOCK_TOLERANCE_SECONDS = 30;
 
 const claimsSchema = z.object({
@@ -19,10 +25,18 @@ const claimsSchema = z.object({
   email: z.string().optional(),
   // Apple sends this claim as a boolean or as a string.
   email_verified: z.union([z.boolean(), z.stringbool()]).default(false),
+  /** The Google Workspace domain that hosts the user. */
+  hd: z.string().optional(),
 });
 
 export type ProviderName = keyof typeof PROVIDER_ENDPOINTS;
-export type IdentityClaims = { subject: string; nonce: string; verifiedEmail: string | null };
+export type IdentityClaims = {
+  subject: string;
+  nonce: string;
+  verifiedEmail: string | null;
+  /** The provider controls the mailbox of `verifiedEmail`, so the user still owns it. */
+  isEmailAuthority: boolean;
+};
 
 export type IdentityProvider = {
   /** Checks the signature, issuer, audience and expiry. The caller checks the nonce. */
@@ -68,6 +82,8 @@ export function createIdentityProvider(
           subject: claims.sub,
           nonce: claims.nonce,
           verifiedEmail: claims.email_verified ? email : null,
+          isEmailAuthority:
+            PROVIDER_EMAIL_PATTERNS[name].test(email ?? "") || (name === "google" && !!claims.hd),
         };
       } catch (error) {
         throw error instanceof ApiError ? error : new ApiError("invalid_identity");

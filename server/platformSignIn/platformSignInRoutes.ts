@@ -1,5 +1,6 @@
 import { minutesToMilliseconds } from "date-fns/minutesToMilliseconds";
 import { platformSignInRequestSchema } from "@/domain/account";
+import { issueChallenge } from "../auth/challenges";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/apiError";
 import type { HttpServer } from "../http/httpServer";
@@ -31,7 +32,8 @@ export function registerPlatformSignInRoutes(server: HttpServer, dependencies: D
   server.post(
     "/v1/auth/platform",
     { config: PUBLIC_ROUTE, schema: { body: platformSignInRequestSchema } },
-    async ({ body: { provider, identityToken, nonce, authorizationCode } }) => {
+    async (request, reply) => {
+      const { provider, identityToken, nonce, authorizationCode } = request.body;
       const identityProvider = identityProviders[provider];
       if (!identityProvider) throw new ApiError("provider_unavailable");
 
@@ -46,7 +48,17 @@ export function registerPlatformSignInRoutes(server: HttpServer, dependencies: D
           ? await fetchAppleRefreshToken(authorizationCode, claims.subject)
           : null;
       const identity = { provider, subject: claims.subject, refreshToken };
-      const account = await stores.identities.linkIdentity(identity, claims.verifiedEmail);
+      const { verifiedEmail: email, isEmailAuthority } = claims;
+      if (email && !isEmailAuthority && !(await stores.identities.isIdentityLinked(identity))) {
+        const challengeRequest = { purpose: "platformSignIn", email, identity } as const;
+        const challenge = await issueChallenge(dependencies, challengeRequest, request);
+        return reply.code(202).send({ ...challenge, email });
+      }
+
+      const account = await stores.identities.linkIdentity(
+        identity,
+        isEmailAuthority ? email : null,
+      );
       return startSession(dependencies, account);
     },
   );

@@ -2,7 +2,11 @@ import { and, eq, gt, sql } from "drizzle-orm";
 import { accountColumns, upsertAccount } from "../account/postgresAccountStore";
 import type { Database } from "../database/connection";
 import { accounts, identities, nonces, pendingRevocations } from "../database/schema";
-import type { IdentityStore } from "./identityStore";
+import type { Identity, IdentityStore } from "./identityStore";
+
+function matchIdentity({ provider, subject }: Identity) {
+  return and(eq(identities.provider, provider), eq(identities.subject, subject));
+}
 
 export function createPostgresIdentityStore(database: Database): IdentityStore {
   return {
@@ -17,6 +21,10 @@ export function createPostgresIdentityStore(database: Database): IdentityStore {
       return rowCount === 1;
     },
 
+    async isIdentityLinked(identity) {
+      return (await database.$count(identities, matchIdentity(identity))) > 0;
+    },
+
     linkIdentity: (identity, verifiedEmail) =>
       database.transaction(async (transaction) => {
         const { provider, subject } = identity;
@@ -28,7 +36,7 @@ export function createPostgresIdentityStore(database: Database): IdentityStore {
           .select(accountColumns)
           .from(accounts)
           .innerJoin(identities, eq(identities.accountId, accounts.id))
-          .where(and(eq(identities.provider, provider), eq(identities.subject, subject)))
+          .where(matchIdentity(identity))
           .for("key share", { of: accounts });
         const account = linkedAccount ?? (await upsertAccount(transaction, verifiedEmail, null));
         await transaction

@@ -11,10 +11,11 @@ function getClientNetwork(ipAddress: string): string {
   return ipaddr.process(ipAddress).toByteArray().slice(0, IPV6_NETWORK_BYTES).join(".");
 }
 
-/** Enforces `signInRequests` on every route of `scope`. */
+/** Enforces `signInRequests` on each route of `scope` apart, so that a flood of one spares the rest. */
 export function limitRequestsByClient(scope: HttpServer, dependencies: Dependencies): void {
   scope.addHook("onRequest", async (request) => {
-    await enforceRateLimit(dependencies, "signInRequests", getClientNetwork(request.ip));
+    const subject = `${getClientNetwork(request.ip)} ${request.routeOptions.url}`;
+    await enforceRateLimit(dependencies, "signInRequests", subject);
   });
 }
 

@@ -10,8 +10,8 @@ export const CONCURRENT_REQUEST_LIMIT = 32;
  * one per client in front of it, so that one client cannot lock out the owner of the address.
  */
 export const DEFAULT_RATE_LIMIT_RULES = {
-  /** Calls to the public sign-in routes, per client. */
-  signInRequests: { limit: 300, windowMinutes: 15 },
+  /** Calls to each public sign-in route, per client. A carrier puts many people behind one address. */
+  signInRequests: { limit: 3000, windowMinutes: 15 },
   /** Per email address and client on sign-in, and per account on a password change. */
   passwordAttempts: { limit: 10, windowMinutes: 15 },
   passwordAttemptsPerEmail: { limit: 100, windowMinutes: 60 },
@@ -19,7 +19,7 @@ export const DEFAULT_RATE_LIMIT_RULES = {
   mailBurst: { limit: 5, windowMinutes: 15 },
   /** Per email address and client. */
   mailDaily: { limit: 10, windowMinutes: MINUTES_PER_DAY },
-  mailPerClient: { limit: 100, windowMinutes: 60 },
+  mailPerClient: { limit: 1000, windowMinutes: 60 },
   /** This also bounds the number of guesses at mailed codes. */
   mailPerEmail: { limit: 30, windowMinutes: MINUTES_PER_DAY },
   /** Authenticated calls, per account. */

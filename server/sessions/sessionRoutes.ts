@@ -2,9 +2,13 @@ import { deviceTokenSchema } from "@/domain/account";
 import type { Dependencies } from "../dependencies";
 import type { HttpServer } from "../http/httpServer";
 
-export function registerSessionRoutes(server: HttpServer, { stores }: Dependencies): void {
+export function registerSessionRoutes(
+  server: HttpServer,
+  { stores, revocationLog }: Dependencies,
+): void {
   server.post("/v1/auth/sign-out", async ({ tokenHash }, reply) => {
     await stores.sessions.deleteSession(tokenHash);
+    await revocationLog.appendRevocation({ type: "signOut", tokenHash });
     return reply.code(204).send();
   });
 

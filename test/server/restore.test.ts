@@ -1,7 +1,6 @@
-import { execFileSync } from "node:child_process";
 import { beforeEach, expect, it, onTestFinished } from "vitest";
 import { createTestDatabase } from "../support/postgres";
-import { queryDatabase } from "./support/databaseInspection";
+import { backUpDatabase, queryDatabase } from "./support/databaseInspection";
 import { createSampleRecords } from "./support/recordFixtures";
 import { openTestApi, startTestApi, type TestUser } from "./support/testApi";
 
@@ -21,16 +20,8 @@ beforeEach(async () => {
 });
 
 function restoreDump(targetUrl: string) {
-  const input = execFileSync("pg_dump", ["--format=custom", databaseUrl]);
-  const args = [
-    "--clean",
-    "--if-exists",
-    "--no-owner",
-    "--single-transaction",
-    "--dbname",
-    targetUrl,
-  ];
-  execFileSync("pg_restore", args, { input });
+  const restoreBackup = backUpDatabase(databaseUrl);
+  restoreBackup(targetUrl);
 }
 
 async function pullFromNewServer(url: string) {

@@ -4,10 +4,11 @@ import { PRODUCT_IDS } from "@/domain/billing/plans";
 import { MS_PER_DAY } from "@/domain/calendarDate";
 import { withConnection } from "@/server/database/connection";
 import { runMaintenance } from "@/server/operations/maintenance";
+import { hashToken } from "@/server/tokens";
 import { expectApiError } from "./support/assertions";
 import { readAllTables, waitForBlockedQueries } from "./support/databaseInspection";
 import { createEntryRecord, createSampleRecords, SAMPLE_ID } from "./support/recordFixtures";
-import { startTestApi, TEST_PASSWORD, type TestApi } from "./support/testApi";
+import { generateEmail, startTestApi, TEST_PASSWORD, type TestApi } from "./support/testApi";
 
 const PUSH_ID = "stored-push-id";
 
@@ -21,7 +22,7 @@ const readDatabaseText = async () => JSON.stringify(await readAllTables(database
 beforeEach(async () => {
   api = await startTestApi("postgres");
   databaseUrl = api.databaseUrl!;
-  user = await api.signUp();
+  user = await api.signUp(generateEmail("icloud.com"));
   await user.push(createSampleRecords());
   await user.request("PUT", "/v1/device-token", { pushId: PUSH_ID, platform: "ios" });
   await seedLifetimePurchase(api.dependencies.stores, user.account.id);
@@ -32,7 +33,7 @@ beforeEach(async () => {
   return api.close;
 });
 
-it("leaves no row of a deleted account in any table", async () => {
+it("leaves nothing of a deleted account but the hash of its id", async () => {
   expect(await listUsedTables()).toEqual([
     "accounts",
     "challenges",
@@ -44,9 +45,11 @@ it("leaves no row of a deleted account in any table", async () => {
   ]);
   expect((await user.request("DELETE", "/v1/account")).statusCode).toBe(204);
   const { rate_limits: counters = [], ...otherTables } = await readAllTables(databaseUrl);
-  expect(otherTables).toEqual({});
+  expect(otherTables).toEqual({ deleted_accounts: [{ account_hash: hashToken(user.account.id) }] });
   // The remaining counters belong to the client's network, not to an account.
-  expect(counters.map(({ rule }) => rule).sort()).toEqual(["mailPerClient", "signInRequests"]);
+  expect(new Set(counters.map(({ rule }) => rule))).toEqual(
+    new Set(["mailPerClient", "signInRequests"]),
+  );
 });
 
 it("refuses the credentials of a deleted account", async () => {
@@ -72,7 +75,7 @@ it.each([
     await client.query("commit");
     expect([await deletion, await write]).toEqual([204, statusCode]);
   });
-  expect(await listUsedTables()).toEqual(["rate_limits"]);
+  expect(await listUsedTables()).toEqual(["deleted_accounts", "rate_limits"]);
 });
 
 it("deletes the device token with its session", async () => {

@@ -3,7 +3,7 @@ import type { AccountStore, StoredAccount } from "@/server/account/accountStore"
 import { createRecordLog } from "./memoryRecordStore";
 import { deleteRows, updateRow, type MemoryTables } from "./memoryTables";
 
-function findAccountByEmail(tables: MemoryTables, email: string): StoredAccount | undefined {
+function findAccountByEmail(tables: MemoryTables, email: string) {
   return [...tables.accounts.values()].find((account) => account.email === email);
 }
 
@@ -17,6 +17,7 @@ export function upsertAccount(
     id: existing?.id ?? randomUUID(),
     email,
     passwordHash: existing?.passwordHash ?? passwordHash,
+    passwordVersion: existing?.passwordVersion ?? 0,
   };
   tables.accounts.set(account.id, account);
   if (!existing) tables.recordLogs.set(account.id, createRecordLog());
@@ -36,16 +37,16 @@ export function createMemoryAccountStore(tables: MemoryTables): AccountStore {
 
     async setPassword(accountId, passwordHash, change) {
       const account = tables.accounts.get(accountId);
-      if (!account || (change && account.passwordHash !== change.expectedPasswordHash))
-        return false;
-      updateRow(tables.accounts, accountId, { passwordHash });
+      if (!account || (change && account.passwordHash !== change.expectedPasswordHash)) return null;
+      const passwordVersion = account.passwordVersion + 1;
+      updateRow(tables.accounts, accountId, { passwordHash, passwordVersion });
       deleteChallenges(accountId);
       deleteRows(
         tables.sessions,
         (session, tokenHash) =>
           session.accountId === accountId && tokenHash !== change?.keptTokenHash,
       );
-      return true;
+      return passwordVersion;
     },
 
     async deleteAccount(accountId, subjectHashes) {
@@ -62,7 +63,10 @@ export function createMemoryAccountStore(tables: MemoryTables): AccountStore {
       deleteRows(tables.rateLimits, (row) => subjectHashes.includes(row.subjectHash));
       tables.recordLogs.delete(accountId);
       tables.accounts.delete(accountId);
+      tables.deletedAccountIds.add(accountId);
       return refreshTokens;
     },
+
+    wasDeleted: async (accountId) => tables.deletedAccountIds.has(accountId),
   };
 }

@@ -1,5 +1,5 @@
 import type { ChallengeStore } from "@/server/auth/challengeStore";
-import type { IdentityStore } from "@/server/platformSignIn/identityStore";
+import type { Identity, IdentityStore } from "@/server/platformSignIn/identityStore";
 import type { SessionStore } from "@/server/sessions/sessionStore";
 import { upsertAccount } from "./memoryAccountStore";
 import { updateRow, type MemoryTables } from "./memoryTables";
@@ -25,6 +25,8 @@ export function createMemoryChallengeStore({ challenges }: MemoryTables): Challe
     async createChallenge(challenge) {
       challenges.set(challenge.id, challenge);
     },
+    listChallenges: async (email) =>
+      [...challenges.values()].filter((challenge) => challenge.email === email),
     async countAttempt(challengeId) {
       const attemptCount = (challenges.get(challengeId)?.attemptCount ?? 0) + 1;
       updateRow(challenges, challengeId, { attemptCount });
@@ -32,6 +34,10 @@ export function createMemoryChallengeStore({ challenges }: MemoryTables): Challe
     },
     deleteChallenge: async (challengeId) => challenges.delete(challengeId),
   };
+}
+
+function getIdentityKey({ provider, subject }: Identity): string {
+  return `${provider}:${subject}`;
 }
 
 export function createMemoryIdentityStore(tables: MemoryTables): IdentityStore {
@@ -43,8 +49,9 @@ export function createMemoryIdentityStore(tables: MemoryTables): IdentityStore {
     async consumeNonce(nonceHash, nowMs) {
       return (nonces.get(nonceHash)?.expiresAt ?? 0) > nowMs && nonces.delete(nonceHash);
     },
+    isIdentityLinked: async (identity) => identities.has(getIdentityKey(identity)),
     async linkIdentity(identity, verifiedEmail) {
-      const key = `${identity.provider}:${identity.subject}`;
+      const key = getIdentityKey(identity);
       const linked = identities.get(key);
       const linkedAccount = linked && accounts.get(linked.accountId);
       const account = linkedAccount ?? upsertAccount(tables, verifiedEmail, null);

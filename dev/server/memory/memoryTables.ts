@@ -16,8 +16,9 @@ export type RecordLog = {
 
 export function createMemoryTables() {
   return {
-    accounts: new Map<string, StoredAccount>(),
+    accounts: new Map<string, StoredAccount & { passwordVersion: number }>(),
     challenges: new Map<string, Challenge>(),
+    deletedAccountIds: new Set<string>(),
     identities: new Map<string, Identity & { accountId: string }>(),
     nonces: new Map<string, { expiresAt: number }>(),
     pendingRevocations: new Set<string>(),

@@ -12,6 +12,7 @@ const PUBLIC_URLS = [
   "/health",
   "/privacy",
   "/terms",
+  "/v1/auth/account-status",
   "/v1/auth/code",
   "/v1/auth/confirm",
   "/v1/auth/nonce",

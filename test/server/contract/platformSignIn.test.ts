@@ -1,5 +1,5 @@
 import { decodeJwt, UnsecuredJWT } from "jose";
-import { afterEach, expect, it } from "vitest";
+import { afterEach, describe, expect, it } from "vitest";
 import { runMaintenance } from "@/server/operations/maintenance";
 import { expectApiError } from "../support/assertions";
 import { describeOnBothStores } from "../support/contractSuite";
@@ -8,22 +8,64 @@ import { generateEmail } from "../support/testApi";
 describeOnBothStores("platform sign-in", (api) => {
   const submit = (body: object) => api.request("POST", "/v1/auth/platform", body);
   const prepareAppleSignIn = () =>
-    api.preparePlatformSignIn({ provider: "apple", email: generateEmail() });
+    api.preparePlatformSignIn({ provider: "apple", email: generateEmail("icloud.com") });
 
   afterEach(() => {
     api.identityServer.state.isDown = false;
     api.identityServer.state.activeRefreshTokens.clear();
   });
 
-  it.each(["apple", "google"] as const)("returns to the same account with %s", async (provider) => {
-    const email = generateEmail();
-    const { account } = (await api.signInWithPlatform({ provider, email })).json();
-    expect(account).toMatchObject({ email, hasPassword: false });
-    expect((await api.signInWithPlatform({ provider, email })).json().account).toEqual(account);
+  it.each([
+    { provider: "apple", domain: "privaterelay.appleid.com", claims: {} },
+    { provider: "google", domain: "gmail.com", claims: {} },
+    { provider: "google", domain: "example.test", claims: { hd: "example.test" } },
+  ] as const)(
+    "returns to the same account with $provider at $domain",
+    async ({ domain, ...token }) => {
+      const email = generateEmail(domain);
+      const { account } = (await api.signInWithPlatform({ ...token, email })).json();
+      expect(account).toMatchObject({ email, hasPassword: false });
+      expect((await api.signInWithPlatform({ ...token, email })).json().account).toEqual(account);
+    },
+  );
+
+  describe.each(["apple", "google"] as const)("an address that %s does not control", (provider) => {
+    async function signInWithCode(email: string) {
+      const { challengeId } = (await api.signInWithPlatform({ provider, email })).json();
+      const code = api.mailbox.listMail(email)[0]?.code;
+      return api.createUser(await api.request("POST", "/v1/auth/confirm", { challengeId, code }));
+    }
+
+    it("gets a challenge instead of a session", async () => {
+      const { email } = await api.signUp();
+      const response = await api.signInWithPlatform({ provider, email });
+      expect([response.statusCode, response.json()]).toEqual([
+        202,
+        { challengeId: expect.any(String), email },
+      ]);
+    });
+
+    it("does not own the address while the code is unconfirmed", async () => {
+      const email = generateEmail();
+      await api.signInWithPlatform({ provider, email });
+      await api.signUp(email);
+      expect((await api.signInWithPlatform({ provider, email })).statusCode).toBe(202);
+    });
+
+    it("joins the address's account once the code is confirmed", async () => {
+      const { email, account } = await api.signUp();
+      expect((await signInWithCode(email)).account).toEqual(account);
+    });
+
+    it("needs no code at the next sign-in", async () => {
+      const email = generateEmail();
+      const { account } = await signInWithCode(email);
+      expect((await api.signInWithPlatform({ provider, email })).json().account).toEqual(account);
+    });
   });
 
   it.each([true, "true"])("joins an account when email_verified is %j", async (isVerified) => {
-    const { email, account } = await api.signUp();
+    const { email, account } = await api.signUp(generateEmail("icloud.com"));
     const response = await api.signInWithPlatform({
       provider: "apple",
       email,

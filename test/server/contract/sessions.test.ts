@@ -64,6 +64,12 @@ describeOnBothStores("sessions and password changes", (api) => {
     expectApiError(await changePassword(await api.signUp(), "not it"), 403, "wrong_password");
   });
 
+  it("confirms a change that is retried after a lost reply", async () => {
+    const user = await api.signUp();
+    await changePassword(user);
+    expect((await changePassword(user)).statusCode).toBe(204);
+  });
+
   it("invalidates mailed codes on a password change", async () => {
     const user = await api.signUp();
     const challenge = await api.requestCode("password-reset", user.email);

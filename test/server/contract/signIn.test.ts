@@ -54,6 +54,15 @@ describeOnBothStores("sign-up and sign-in", (api) => {
     expect((await api.signIn(email)).statusCode).toBe(200);
   });
 
+  it("reports the ignored password of a repeated sign-up", async () => {
+    const email = generateEmail();
+    const signUp = async () => (await confirmCode(await api.requestCode("sign-up", email))).json();
+    expect([await signUp(), await signUp()]).toMatchObject([
+      { wasPasswordIgnored: false },
+      { wasPasswordIgnored: true },
+    ]);
+  });
+
   it("signs in with a mailed code", async () => {
     const { email, account } = await api.signUp();
     const response = await confirmCode(await api.requestCode("code", email));
@@ -78,6 +87,29 @@ describeOnBothStores("sign-up and sign-in", (api) => {
       expect((await confirmCode(challenge)).statusCode).toBe(statusCode);
     },
   );
+
+  it("asks for a new code from the fifth wrong try on", async () => {
+    const challenge = await api.requestCode("sign-up", generateEmail());
+    const wrongGuess = { ...challenge, code: challenge.code === "000000" ? "000001" : "000000" };
+    const messages = [];
+    for (const guess of [...Array(5).fill(wrongGuess), challenge]) {
+      messages.push((await confirmCode(guess)).json().message);
+    }
+    expect(messages.slice(3)).toEqual([
+      "That code isn't right. Check it and try again.",
+      expect.stringContaining("Ask for a new one"),
+      expect.stringContaining("Ask for a new one"),
+    ]);
+  });
+
+  it("points to the newest mail when given the code of an earlier one", async () => {
+    const email = generateEmail();
+    const { code } = await api.requestCode("sign-up", email);
+    const { challengeId } = await api.requestCode("sign-up", email);
+    expect((await confirmCode({ challengeId, code })).json().message).toContain(
+      "Use the newest one",
+    );
+  });
 
   it("refuses a code after 10 minutes", async () => {
     const challenge = await api.requestCode("sign-up", generateEmail());

@@ -1,3 +1,4 @@
+import { execFileSync } from "node:child_process";
 import { escapeIdentifier } from "pg";
 import { expect } from "vitest";
 import { withConnection } from "@/server/database/connection";
@@ -27,4 +28,13 @@ export async function waitForBlockedQueries(databaseUrl: string, queryCount: num
   await expect
     .poll(() => queryDatabase(databaseUrl, text), { timeout: 20_000 })
     .toHaveLength(queryCount);
+}
+
+/** Dumps the database as docs/operating.md says. Returns the function that restores the dump. */
+export function backUpDatabase(databaseUrl: string) {
+  const input = execFileSync("pg_dump", ["--format=custom", databaseUrl]);
+  return function restoreBackup(targetUrl = databaseUrl): void {
+    const options = ["--clean", "--if-exists", "--no-owner", "--single-transaction"];
+    execFileSync("pg_restore", [...options, "--dbname", targetUrl], { input });
+  };
 }

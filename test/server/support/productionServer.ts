@@ -1,6 +1,7 @@
 import { execFile } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { rename } from "node:fs/promises";
+import { tmpdir } from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
 import { openDatabase } from "@/server/database/connection";
@@ -43,6 +44,7 @@ export async function startProductionServer(
   const allSettings = {
     ...REQUIRED_SETTINGS,
     DATABASE_URL: databaseUrl,
+    REVOCATION_LOG_DIRECTORY: path.join(tmpdir(), "wheypoint-test-revocations"),
     API_HOST: "127.0.0.1",
     API_PORT: "0",
     ...settings,

@@ -11,6 +11,7 @@ const BODIES: Record<string, object> = {
   "POST /v1/auth/sign-up": LOGIN,
   "POST /v1/auth/sign-in": LOGIN,
   "POST /v1/auth/code": { email: LOGIN.email },
+  "POST /v1/auth/account-status": { accountId: SAMPLE_ID },
   "POST /v1/auth/confirm": CHALLENGE,
   "POST /v1/auth/password-reset": { email: LOGIN.email },
   "POST /v1/auth/password-reset/confirm": { ...CHALLENGE, password: TEST_PASSWORD },

@@ -16,8 +16,8 @@ export type StoreKind = (typeof STORE_KINDS)[number];
 export type Method = "GET" | "POST" | "PUT" | "DELETE";
 export type Route = { method: Method; url: string; isPublic: boolean };
 
-export function generateEmail(): string {
-  return `${randomUUID()}@example.test`;
+export function generateEmail(domain = "example.test"): string {
+  return `${randomUUID()}@${domain}`;
 }
 
 function createClient(server: HttpServer, token?: string) {
