@@ -8,7 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { LabeledField } from "@/components/ui/LabeledField";
 import type { GoalValues } from "@/domain/goal";
-import { suggestStartingGoals, type BodyMeasurements } from "@/domain/goalSuggestion";
+import { buildPlan, type BodyMeasurements } from "@/domain/goalSuggestion";
 import { createOnboardingChanges } from "@/domain/onboarding";
 import { getDateInZone } from "@/domain/timeZone";
 import { useConfirmAccountDeletion } from "@/hooks/account/useConfirmAccountDeletion";
@@ -33,7 +33,7 @@ export default function OnboardingScreen() {
     return (
       <OnboardingGoalsStep
         units={units}
-        suggestedGoal={suggestStartingGoals(body, today)}
+        suggestedGoal={buildPlan(body, today).goal}
         onBack={() => setBody(null)}
         onFinish={finishOnboarding}
       />

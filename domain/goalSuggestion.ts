@@ -1,8 +1,15 @@
 import { getYear, type CalendarDate } from "./calendarDate";
-import { GOAL_RANGES, type GoalValues } from "./goal";
+import { GOAL_RANGES, type GoalHistory, type GoalValues } from "./goal";
 import { clampToRange, roundHalfUp } from "./numbers";
 import { KCAL_PER_GRAM } from "./nutrients";
+import {
+  ACTIVITY_FACTORS,
+  getPlanSettings,
+  PACE_STEPS_KCAL,
+  type PlanSettings,
+} from "./plan/planSettings";
 import type { Profile } from "./profile";
+import { DAYS_PER_WEEK } from "./week";
 
 export type BodyMeasurements = Pick<
   Profile,
@@ -11,15 +18,29 @@ export type BodyMeasurements = Pick<
   weightKg: number;
 };
 
+export type PlanInputs = BodyMeasurements & Partial<PlanSettings>;
+
+export const KCAL_PER_KG = 7700;
+export const MAINTENANCE_TOLERANCE_KG = 1;
+export const MIN_DEFICIT_BMI = 18.5;
+export const SUGGESTED_KCAL_RANGE = { min: 1200, max: GOAL_RANGES.kcalGoal.max };
+
 const MIFFLIN_SEX_CONSTANTS = { m: 5, f: -161, other: -78 };
-const ACTIVITY_FACTOR = 1.55;
-const PROTEIN_G_PER_KG = 2;
 const DEFAULT_FAT_SHARE = 0.25;
-const STEP_KCAL = 500;
-const MAINTENANCE_TOLERANCE_KG = 1;
 const MIN_DEFICIT_AGE_YEARS = 18;
-const MIN_DEFICIT_BMI = 18.5;
-const MIN_SUGGESTED_KCAL = 1200;
+const MAX_WEEKLY_LOSS_SHARE = 0.01;
+
+/** The rule that made the step differ from the chosen pace. */
+export type StepLimit = "nearTarget" | "age" | "lowBmi" | "weeklyLoss" | "kcalRange";
+
+export type Plan = {
+  inputs: PlanInputs;
+  expenditureKcal: number;
+  /** `goal.kcalGoal` less `expenditureKcal`: negative for a deficit. */
+  stepKcal: number;
+  limit: StepLimit | null;
+  goal: GoalValues;
+};
 
 /** Mifflin–St Jeor resting energy, in kcal a day. */
 export function calculateRestingKcal(body: BodyMeasurements, today: CalendarDate): number {
@@ -27,14 +48,29 @@ export function calculateRestingKcal(body: BodyMeasurements, today: CalendarDate
   return 10 * body.weightKg + 6.25 * body.heightCm - 5 * ageYears + MIFFLIN_SEX_CONSTANTS[body.sex];
 }
 
-function calculateStepKcal(body: BodyMeasurements, today: CalendarDate): number {
-  const remainingKg = roundHalfUp(body.targetWeightKg - body.weightKg, 3);
-  if (Math.abs(remainingKg) <= MAINTENANCE_TOLERANCE_KG) return 0;
-  if (remainingKg > 0) return STEP_KCAL;
+/** The weight below which a plan has no deficit. */
+export function calculateMinDeficitKg(heightCm: number): number {
+  return MIN_DEFICIT_BMI * (heightCm / 100) ** 2;
+}
 
-  const ageYears = getYear(today) - body.birthYear;
-  const bmi = body.weightKg / (body.heightCm / 100) ** 2;
-  return ageYears < MIN_DEFICIT_AGE_YEARS || bmi < MIN_DEFICIT_BMI ? 0 : -STEP_KCAL;
+function chooseStep(inputs: PlanInputs, today: CalendarDate): Pick<Plan, "stepKcal" | "limit"> {
+  const { weightKg, targetWeightKg, heightCm, birthYear } = inputs;
+  const paceKcal = PACE_STEPS_KCAL[getPlanSettings(inputs).pace];
+  const remainingKg = roundHalfUp(targetWeightKg - weightKg, 3);
+  if (Math.abs(remainingKg) <= MAINTENANCE_TOLERANCE_KG) {
+    return { stepKcal: 0, limit: "nearTarget" };
+  }
+  if (remainingKg > 0) return { stepKcal: Math.min(paceKcal, PACE_STEPS_KCAL.steady), limit: null };
+
+  // This year's birthday may be still to come.
+  const minAgeYears = getYear(today) - birthYear - 1;
+  if (minAgeYears < MIN_DEFICIT_AGE_YEARS) return { stepKcal: 0, limit: "age" };
+  if (weightKg < calculateMinDeficitKg(heightCm)) return { stepKcal: 0, limit: "lowBmi" };
+
+  const maxDeficitKcal = (weightKg * MAX_WEEKLY_LOSS_SHARE * KCAL_PER_KG) / DAYS_PER_WEEK;
+  return paceKcal > maxDeficitKcal
+    ? { stepKcal: -roundHalfUp(maxDeficitKcal), limit: "weeklyLoss" }
+    : { stepKcal: -paceKcal, limit: null };
 }
 
 /** Fat gets `fatShare` (0 to 1) of `kcalGoal`, and carbs the rest. */
@@ -51,31 +87,40 @@ export function suggestCarbAndFatGoals(
   };
 }
 
-/** The share of the calories that is fat. A suggested fat goal gives the exact default. */
-export function calculateFatShare({ kcalGoal, proteinGoalG, fatGoalG }: GoalValues): number {
+/** Fat's share of the calories in the last manual goal. A suggested fat goal gives the default. */
+export function calculateFatShare(goalHistory: GoalHistory): number {
+  // The share of an adaptive goal would accumulate rounding error week by week.
+  const { kcalGoal, proteinGoalG, fatGoalG } =
+    goalHistory.findLast(({ source }) => source === "manual") ?? goalHistory[0];
   const isSuggested = fatGoalG === suggestCarbAndFatGoals(kcalGoal, proteinGoalG).fatGoalG;
   return isSuggested ? DEFAULT_FAT_SHARE : Math.min(1, (fatGoalG * KCAL_PER_GRAM.fat) / kcalGoal);
 }
 
-/** Goals one step from `expenditureKcal` toward the target weight. */
-export function suggestGoals(
-  body: BodyMeasurements,
-  today: CalendarDate,
-  expenditureKcal: number,
-  fatShare = DEFAULT_FAT_SHARE,
-): GoalValues {
-  const kcalGoal = clampToRange(roundHalfUp(expenditureKcal + calculateStepKcal(body, today)), {
-    min: MIN_SUGGESTED_KCAL,
-    max: GOAL_RANGES.kcalGoal.max,
-  });
+type PlanOptions = {
+  /** The expenditure measured from the diary. Without it, the formula's is used. */
+  measuredKcal?: number;
+  fatShare?: number;
+};
+
+/** Goals one step from the expenditure toward the target weight. */
+export function buildPlan(inputs: PlanInputs, today: CalendarDate, options: PlanOptions = {}): Plan {
+  const { activity, proteinGPerKg } = getPlanSettings(inputs);
+  const expenditureKcal =
+    options.measuredKcal ??
+    roundHalfUp(calculateRestingKcal(inputs, today) * ACTIVITY_FACTORS[activity]);
+  const step = chooseStep(inputs, today);
+  const kcalGoal = clampToRange(expenditureKcal + step.stepKcal, SUGGESTED_KCAL_RANGE);
+  const stepKcal = kcalGoal - expenditureKcal;
   const proteinGoalG = clampToRange(
-    roundHalfUp(body.weightKg * PROTEIN_G_PER_KG),
+    roundHalfUp(inputs.weightKg * proteinGPerKg),
     GOAL_RANGES.proteinGoalG,
   );
-  return { kcalGoal, proteinGoalG, ...suggestCarbAndFatGoals(kcalGoal, proteinGoalG, fatShare) };
-}
-
-/** Goals from the formula, for an account with no measured expenditure. */
-export function suggestStartingGoals(body: BodyMeasurements, today: CalendarDate): GoalValues {
-  return suggestGoals(body, today, calculateRestingKcal(body, today) * ACTIVITY_FACTOR);
+  const split = suggestCarbAndFatGoals(kcalGoal, proteinGoalG, options.fatShare);
+  return {
+    inputs,
+    expenditureKcal,
+    stepKcal,
+    limit: stepKcal === step.stepKcal ? step.limit : "kcalRange",
+    goal: { kcalGoal, proteinGoalG, ...split },
+  };
 }

@@ -1,13 +1,8 @@
 import { View } from "react-native";
 import { ESTIMATE_DISCLAIMER } from "@/domain/disclaimer";
 import { formatNumber } from "@/domain/numbers";
-import {
-  MIN_LOGGED_DAYS,
-  MIN_WEIGH_INS,
-  type Expenditure,
-  type ExpenditureEstimate,
-} from "@/domain/progress/expenditure";
-import { describeMissingData, listEstimateCaveats } from "@/domain/progress/expenditureText";
+import type { ExpenditureEstimate } from "@/domain/progress/expenditure";
+import { CONFIDENCE_LABELS, describeCaveats, listDataRequirements } from "@/domain/progress/expenditureText";
 import { WINDOW_DAYS } from "@/domain/progress/progressWindow";
 import { useExpenditure } from "@/hooks/progress/useExpenditure";
 import { AppText } from "../ui/AppText";
@@ -15,48 +10,22 @@ import { Card, CardHeader } from "../ui/Card";
 import { Notice } from "../ui/Notice";
 import { Pill } from "../ui/Pill";
 import { QueryPlaceholder } from "../ui/QueryPlaceholder";
-import { LabeledBar } from "./LabeledBar";
 import { LowIntakeDays } from "./LowIntakeDays";
+import { MissingData } from "./MissingData";
 
 type EstimateProps = { estimate: ExpenditureEstimate };
 
 function Estimate({ estimate }: EstimateProps) {
-  const caveats = listEstimateCaveats(estimate);
-  const confidence = estimate.lowConfidenceReasons.length > 0 ? "Low" : "Good";
+  const caveats = describeCaveats(estimate);
   return (
     <>
       <View className="flex-row flex-wrap items-baseline gap-x-1.5">
         <AppText variant="figure">{formatNumber(estimate.tdeeKcal)}</AppText>
         <AppText variant="small" color="subtle">
-          kcal a day · {confidence} confidence
+          kcal a day · {CONFIDENCE_LABELS[estimate.confidence]}
         </AppText>
       </View>
-      {caveats.length > 0 && <Notice message={caveats.join(" ")} />}
-    </>
-  );
-}
-
-type MissingDataProps = { expenditure: Expenditure };
-
-function MissingData({ expenditure }: MissingDataProps) {
-  const requirements = [
-    { label: "Logged days", count: expenditure.loggedDayCount, minCount: MIN_LOGGED_DAYS },
-    { label: "Weigh-ins", count: expenditure.weighInCount, minCount: MIN_WEIGH_INS },
-  ];
-  return (
-    <>
-      <View className="gap-1">
-        <AppText variant="heading">Need more data</AppText>
-        <AppText variant="small">{describeMissingData(expenditure)}</AppText>
-      </View>
-      {requirements.map(({ label, count, minCount }) => (
-        <LabeledBar
-          key={label}
-          label={label}
-          value={`${Math.min(count, minCount)} of ${minCount}`}
-          progress={Math.min(count / minCount, 1)}
-        />
-      ))}
+      {caveats && <Notice message={caveats} />}
     </>
   );
 }
@@ -77,7 +46,7 @@ export function ExpenditureCard() {
         )}
       </CardHeader>
       {!expenditure && <QueryPlaceholder query={query} />}
-      {expenditure && !estimate && <MissingData expenditure={expenditure} />}
+      {expenditure && !estimate && <MissingData requirements={listDataRequirements(expenditure, "estimate")} />}
       {estimate && <Estimate estimate={estimate} />}
       <AppText variant="small" color="subtle">
         From your intake and weight trend. {ESTIMATE_DISCLAIMER}

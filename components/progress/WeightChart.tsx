@@ -3,7 +3,7 @@ import Svg, { Circle, Path } from "react-native-svg";
 import { colors } from "@/constants/theme";
 import { clampToRange } from "@/domain/numbers";
 import type { WeightSeries } from "@/domain/progress/weightSeries";
-import type { WeightPoint } from "@/domain/progress/weightTrend";
+import { isSegmentStart, type WeightPoint } from "@/domain/progress/weightTrend";
 import type { UnitSystem } from "@/domain/units";
 import { DateLabels, TargetGuide, WeightRules } from "./WeightChartGuides";
 import { layOutWeightChart, WEIGHT_CHART_HEIGHT } from "./weightChartLayout";
@@ -24,7 +24,9 @@ export const WeightChart = memo(function WeightChart({ series, units, width }: W
   const getCenter = ({ epochDay, kg }: WeightPoint) => ({ cx: getX(epochDay), cy: getY(kg) });
   const formatPoint = ({ epochDay, kg }: WeightPoint) =>
     `${getX(epochDay).toFixed(2)} ${getY(kg).toFixed(2)}`;
-  const formatLine = (points: WeightPoint[]) => `M${points.map(formatPoint).join("L")}`;
+  const trendPath = trend
+    .map((point, index) => `${isSegmentStart(point, index, trend) ? "M" : "L"}${formatPoint(point)}`)
+    .join("");
 
   return (
     <Svg width={width} height={WEIGHT_CHART_HEIGHT} fill="none">
@@ -38,10 +40,10 @@ export const WeightChart = memo(function WeightChart({ series, units, width }: W
         strokeWidth={getDotDiameter(weighIns.length)}
         strokeLinecap="round"
       />
-      <Path d={formatLine(trend)} stroke={colors.brand} strokeWidth={2} strokeLinejoin="round" />
+      <Path d={trendPath} stroke={colors.brand} strokeWidth={2} strokeLinejoin="round" />
       {projectionEnd && (
         <Path
-          d={formatLine([lastTrendPoint, projectionEnd])}
+          d={`M${formatPoint(lastTrendPoint)}L${formatPoint(projectionEnd)}`}
           stroke={colors.brand}
           strokeWidth={2}
           strokeDasharray={[4, 5]}

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { buildFallingWeighIns, buildIntakeDays } from "@/test/support/progressData";
+import { buildFallingWeighIns, buildIntakeDays, buildLinearWeighIns } from "@/test/support/progressData";
 import { buildGoal, buildProfile } from "@/test/support/records";
 import { decideAdaptiveGoals, findCurrentAdjustment } from "./adaptiveGoals";
 
@@ -35,6 +35,16 @@ describe("decideAdaptiveGoals", () => {
       expect(decideWith({ profile })).toMatchObject({ goal: { kcalGoal, proteinGoalG: 169 } });
     },
   );
+
+  it.each([
+    [90, 28],
+    [81, 33],
+  ])("sets 2,000 kcal after %i kg, a four-month break and %i days at 84 kg", (kg, dayCount) => {
+    const weighIns = [{ date: "2026-08-01", kg }, ...buildLinearWeighIns(SUNDAY, dayCount, 84)];
+    expect(decideWith({ records: { ...RECORDS, weighIns } })).toMatchObject({
+      goal: { kcalGoal: 2000 },
+    });
+  });
 
   it.each([MONDAY, FRIDAY])(
     "gives the same values from %s, whatever this week has logged",

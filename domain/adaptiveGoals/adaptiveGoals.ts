@@ -1,24 +1,21 @@
 import { z } from "zod";
 import type { CalendarDate } from "../calendarDate";
 import { getGoalOnDate, type Goal, type GoalHistory } from "../goal";
-import { calculateFatShare, suggestGoals } from "../goalSuggestion";
+import { buildPlan, calculateFatShare } from "../goalSuggestion";
 import type { Profile } from "../profile";
 import {
   calculateExpenditure,
-  hasRecentWeighIn,
+  LOW_CONFIDENCE_REASONS,
   type ExpenditureRecords,
 } from "../progress/expenditure";
-import { getProgressWindow } from "../progress/progressWindow";
-import { calculateWeightTrend } from "../progress/weightTrend";
+import { hasRecentWeighIn } from "../progress/weightTrend";
 import { getWeekStart } from "../week";
 
 export const holdReasonSchema = z.enum([
   "noRecentWeighIn",
   "noEstimate",
   // The reasons for low confidence in Monday's expenditure.
-  "fewLoggedDays",
-  "staleWeighIn",
-  "belowRestingRate",
+  ...LOW_CONFIDENCE_REASONS,
 ]);
 
 export type HoldReason = z.infer<typeof holdReasonSchema>;
@@ -63,15 +60,14 @@ export function decideAdaptiveGoals(inputs: AdaptiveInputs): AdaptiveDecision {
   const weekStart = getWeekStart(today);
   const weighIns = records.weighIns.filter(({ date }) => date < weekStart);
   const { estimate } = calculateExpenditure({ ...records, weighIns }, profile, weekStart);
-  const trend = calculateWeightTrend(weighIns, getProgressWindow(weekStart).to);
-  if (!estimate || !trend) return { action: "hold", reason: "noEstimate" };
+  if (!estimate) return { action: "hold", reason: "noEstimate" };
   const [reason] = estimate.lowConfidenceReasons;
   if (reason) return { action: "hold", reason };
 
-  const body = { ...profile, weightKg: trend.currentKg };
-  // The share of an adaptive goal would accumulate rounding error week by week.
-  const manualGoal = goalHistory.findLast(({ source }) => source === "manual") ?? goalHistory[0];
-  const values = suggestGoals(body, weekStart, estimate.tdeeKcal, calculateFatShare(manualGoal));
+  const { goal: values } = buildPlan({ ...profile, weightKg: estimate.weightKg }, weekStart, {
+    measuredKcal: estimate.tdeeKcal,
+    fatShare: calculateFatShare(goalHistory),
+  });
   const previousGoal = getGoalOnDate(goalHistory, today);
   const isUnchanged =
     values.kcalGoal === previousGoal.kcalGoal && values.proteinGoalG === previousGoal.proteinGoalG;

@@ -4,9 +4,9 @@ import {
   type CalendarDate,
   type DateRange,
 } from "../calendarDate";
-import { formatNumber, roundHalfUp } from "../numbers";
+import { formatNumber } from "../numbers";
 import { getProteinProgress } from "../nutrients";
-import { getWeekdayIndex } from "../week";
+import { DAYS_PER_WEEK, getWeekdayIndex } from "../week";
 import {
   calculateHitPercent,
   selectCountedDays,
@@ -17,7 +17,6 @@ import { calculateMean, calculateMedian } from "./statistics";
 
 export const CONSISTENCY_WEEKS = 12;
 
-const DAYS_PER_WEEK = 7;
 const CONSISTENCY_DAYS = CONSISTENCY_WEEKS * DAYS_PER_WEEK;
 const SATURDAY_INDEX = 5;
 const MIN_STREAK_DAYS = 2;
@@ -73,8 +72,8 @@ function describeWeekends({ loggedDays }: CountedDays): Insight | null {
   const weekendDays = loggedDays.filter(({ date }) => getWeekdayIndex(date) >= SATURDAY_INDEX);
   if (Math.min(weekdays.length, weekendDays.length) < MIN_DAYS_PER_WEEK_PART) return null;
 
-  const weekdayG = roundHalfUp(calculateMean(weekdays.map((day) => day.proteinG)));
-  const weekendG = roundHalfUp(calculateMean(weekendDays.map((day) => day.proteinG)));
+  const weekdayG = Math.floor(calculateMean(weekdays.map((day) => day.proteinG)));
+  const weekendG = Math.floor(calculateMean(weekendDays.map((day) => day.proteinG)));
   const text =
     Math.abs(weekdayG - weekendG) < MIN_WEEKEND_GAP_G
       ? "You eat about as much protein at weekends as on weekdays."

@@ -1,8 +1,8 @@
 import { describe, expect, it } from "vitest";
-import { buildFallingWeighIns, buildIntakeDays } from "@/test/support/progressData";
+import { buildFallingWeighIns, buildIntakeDays, buildLinearWeighIns } from "@/test/support/progressData";
 import { buildProfile } from "@/test/support/records";
 import { calculateExpenditure, type ExpenditureRecords } from "./expenditure";
-import { describeMissingData } from "./expenditureText";
+import { describeMissingData, listDataRequirements } from "./expenditureText";
 
 const TODAY = "2027-01-08";
 const YESTERDAY = "2027-01-07";
@@ -18,10 +18,10 @@ function calculateWith(records: Partial<ExpenditureRecords>) {
 
 describe("the estimate", () => {
   it("is 2,885 kcal for weights falling 0.05 kg a day for 120 days on 2,500 kcal", () => {
-    expect(calculateWith({}).estimate).toEqual({
+    expect(calculateWith({}).estimate).toMatchObject({
       tdeeKcal: 2885,
-      lowConfidenceReasons: [],
-      isSettling: false,
+      intakeKcal: 2500,
+      confidence: "good",
     });
   });
 
@@ -39,11 +39,12 @@ describe("the estimate", () => {
   });
 
   it.each([
-    [42, true],
-    [43, false],
-  ])("on day %i of the trend has isSettling %s", (dayCount, expected) => {
+    [29, "settling"],
+    [42, "settling"],
+    [43, "good"],
+  ])("on day %i of the trend has the one verdict %s", (dayCount, expected) => {
     const weighIns = buildFallingWeighIns(TODAY, dayCount);
-    expect(calculateWith({ weighIns }).estimate?.isSettling).toBe(expected);
+    expect(calculateWith({ weighIns }).estimate?.confidence).toBe(expected);
   });
 });
 
@@ -58,7 +59,7 @@ describe("missing data", () => {
       weighIns: buildFallingWeighIns(YESTERDAY, weighInCount),
     });
     expect(expenditure.estimate).toBeNull();
-    expect(describeMissingData(expenditure)).toContain(`It takes ${expected}`);
+    expect(describeMissingData(listDataRequirements(expenditure, "estimate"))).toContain(`It takes ${expected}`);
   });
 
   it("counts only the weigh-ins within the window", () => {
@@ -69,11 +70,38 @@ describe("missing data", () => {
   });
 });
 
+describe("after 90 kg and a four-month break", () => {
+  function calculateAfterBreak(dayCount: number) {
+    const weighIns = [{ date: "2026-08-10", kg: 90 }, ...buildLinearWeighIns(YESTERDAY, dayCount, 84)];
+    return calculateWith({ weighIns });
+  }
+
+  it("28 days at 84 kg on 2,500 kcal give 2,500", () => {
+    expect(calculateAfterBreak(28).estimate?.tdeeKcal).toBe(2500);
+  });
+
+  it.each([
+    [13, undefined],
+    [14, "low"],
+    [20, "low"],
+    [21, "settling"],
+  ])("%i days of weigh-ins have confidence %s", (dayCount, expected) => {
+    expect(calculateAfterBreak(dayCount).estimate?.confidence).toBe(expected);
+  });
+
+  it("the missing days are named", () => {
+    expect(describeMissingData(listDataRequirements(calculateAfterBreak(2), "estimate"))).toContain(
+      "2 more weigh-ins and 12 more days of weight trend",
+    );
+  });
+});
+
 describe("confidence", () => {
   it.each([
     ["21 logged days", { days: buildIntakeDays(YESTERDAY, 21) }, []],
     ["20 logged days", { days: buildIntakeDays(YESTERDAY, 20) }, ["fewLoggedDays"]],
-    ["4 weigh-ins", { weighIns: buildFallingWeighIns(YESTERDAY, 4) }, []],
+    ["21 days of trend", { weighIns: buildFallingWeighIns(YESTERDAY, 21) }, []],
+    ["20 days of trend", { weighIns: buildFallingWeighIns(YESTERDAY, 20) }, ["shortTrend"]],
     ["a weigh-in 7 days old", { weighIns: buildFallingWeighIns("2027-01-01") }, []],
     ["a weigh-in 8 days old", { weighIns: buildFallingWeighIns("2026-12-31") }, ["staleWeighIn"]],
     ["only protein logged", { days: buildIntakeDays(YESTERDAY, 28, 600) }, ["belowRestingRate"]],

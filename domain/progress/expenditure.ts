@@ -1,19 +1,19 @@
-import { addCalendarDays, isDateInRange, type CalendarDate } from "../calendarDate";
+import { isDateInRange, toEpochDay, type CalendarDate } from "../calendarDate";
 import type { DayTotals } from "../daySummary";
-import { calculateRestingKcal } from "../goalSuggestion";
+import { calculateRestingKcal, KCAL_PER_KG } from "../goalSuggestion";
 import { roundHalfUp } from "../numbers";
 import type { Profile } from "../profile";
 import type { WeighIn } from "../weighIn";
 import { getProgressWindow } from "./progressWindow";
 import { calculateMean, calculateMedian } from "./statistics";
-import { calculateWeightTrend } from "./weightTrend";
+import { calculateWeightTrend, hasRecentWeighIn, selectPoints } from "./weightTrend";
 
-const KCAL_PER_KG = 7700;
 const SETTLING_DAYS = 42;
 export const MIN_LOGGED_DAYS = 14;
-export const MIN_CONFIDENT_LOGGED_DAYS = 21;
 export const MIN_WEIGH_INS = 4;
-export const MAX_WEIGH_IN_AGE_DAYS = 7;
+
+/** Confidence is low with fewer logged days, or fewer days of trend, in the window. */
+export const MIN_CONFIDENT_DAYS = 21;
 
 export type ExpenditureRecords = {
   days: DayTotals[];
@@ -22,32 +22,43 @@ export type ExpenditureRecords = {
   weighIns: WeighIn[];
 };
 
-export type LowConfidenceReason = "fewLoggedDays" | "staleWeighIn" | "belowRestingRate";
+export const LOW_CONFIDENCE_REASONS = [
+  "fewLoggedDays",
+  "staleWeighIn",
+  "shortTrend",
+  "belowRestingRate",
+] as const;
+
+export type LowConfidenceReason = (typeof LOW_CONFIDENCE_REASONS)[number];
+
+/** `settling`: nothing is missing, but the trend is in its first six weeks and lags the true weight. */
+export type Confidence = "low" | "settling" | "good";
 
 /** A day that may be partly logged, or that the user has left out. */
 export type LowIntakeDay = { date: CalendarDate; kcal: number; isExcluded: boolean };
 
 export type ExpenditureEstimate = {
   tdeeKcal: number;
-  /** Empty when confidence is ok. */
+  /** The mean of the window's logged days. */
+  intakeKcal: number;
+  slopeKgPerDay: number;
+  /** The trend on the window's last day. */
+  weightKg: number;
+  confidence: Confidence;
   lowConfidenceReasons: LowConfidenceReason[];
-  /** The trend is in its first six weeks, and lags the true weight. */
-  isSettling: boolean;
 };
 
 export type Expenditure = {
   /** Within the window, without the days left out. */
   loggedDayCount: number;
+  /** Within the window and since the trend's last restart, as is `trendDayCount`. */
   weighInCount: number;
+  trendDayCount: number;
+  isTrendRestarted: boolean;
   lowIntakeDays: LowIntakeDay[];
-  /** `null` below `MIN_LOGGED_DAYS` or `MIN_WEIGH_INS`. */
+  /** `null` below `MIN_LOGGED_DAYS` or `MIN_WEIGH_INS`, or while the trend has no slope. */
   estimate: ExpenditureEstimate | null;
 };
-
-export function hasRecentWeighIn(weighIns: WeighIn[], today: CalendarDate): boolean {
-  const recentDates = { from: addCalendarDays(today, -MAX_WEIGH_IN_AGE_DAYS), to: today };
-  return weighIns.some(({ date }) => isDateInRange(date, recentDates));
-}
 
 function listLowIntakeDays(days: DayTotals[], excludedDates: CalendarDate[]): LowIntakeDay[] {
   const thresholdKcal = calculateMedian(days.map((day) => day.kcal)) / 2;
@@ -56,24 +67,12 @@ function listLowIntakeDays(days: DayTotals[], excludedDates: CalendarDate[]): Lo
     .filter(({ kcal, isExcluded }) => isExcluded || kcal < thresholdKcal);
 }
 
-function estimateExpenditure(
-  dailyKcal: number[],
-  weighIns: WeighIn[],
-  profile: Profile,
-  today: CalendarDate,
-): ExpenditureEstimate | null {
-  const trend = calculateWeightTrend(weighIns, today);
-  if (!trend || trend.slopeKgPerDay === null) return null;
-
-  const tdeeKcal = roundHalfUp(calculateMean(dailyKcal) - trend.slopeKgPerDay * KCAL_PER_KG);
-  const restingKcal = calculateRestingKcal({ ...profile, weightKg: trend.currentKg }, today);
-  const lowConfidenceReasons: LowConfidenceReason[] = [];
-  if (dailyKcal.length < MIN_CONFIDENT_LOGGED_DAYS) lowConfidenceReasons.push("fewLoggedDays");
-  if (!hasRecentWeighIn(weighIns, today)) lowConfidenceReasons.push("staleWeighIn");
-  if (tdeeKcal < restingKcal) lowConfidenceReasons.push("belowRestingRate");
-  return { tdeeKcal, lowConfidenceReasons, isSettling: trend.points.length <= SETTLING_DAYS };
+function rateConfidence(reasons: LowConfidenceReason[], trendAgeDays: number): Confidence {
+  if (reasons.length > 0) return "low";
+  return trendAgeDays <= SETTLING_DAYS ? "settling" : "good";
 }
 
+/** The expenditure as it stood on `today`. Later records are ignored. */
 export function calculateExpenditure(
   { days, excludedDates, weighIns }: ExpenditureRecords,
   profile: Profile,
@@ -84,13 +83,48 @@ export function calculateExpenditure(
   const dailyKcal = windowDays
     .filter(({ date }) => !excludedDates.includes(date))
     .map((day) => day.kcal);
-  const weighInCount = weighIns.filter(({ date }) => isDateInRange(date, window)).length;
-  const hasEnoughData = dailyKcal.length >= MIN_LOGGED_DAYS && weighInCount >= MIN_WEIGH_INS;
+  const trend = calculateWeightTrend(weighIns, today);
+  const trendPoints = selectPoints(trend?.currentSegment ?? [], window);
+  const firstTrendDay = trendPoints[0]?.epochDay ?? Infinity;
+  const weighInCount = weighIns.filter(
+    ({ date }) => isDateInRange(date, window) && toEpochDay(date) >= firstTrendDay,
+  ).length;
+
+  function estimateExpenditure(): ExpenditureEstimate | null {
+    const weightKg = trendPoints.at(-1)?.kg;
+    if (dailyKcal.length < MIN_LOGGED_DAYS || weighInCount < MIN_WEIGH_INS) return null;
+    if (!trend || trend.slopeKgPerDay === null || weightKg === undefined) return null;
+
+    const meanKcal = calculateMean(dailyKcal);
+    const tdeeKcal = roundHalfUp(meanKcal - trend.slopeKgPerDay * KCAL_PER_KG);
+    const hasReason: Record<LowConfidenceReason, boolean> = {
+      fewLoggedDays: dailyKcal.length < MIN_CONFIDENT_DAYS,
+      staleWeighIn: !hasRecentWeighIn(weighIns, today),
+      shortTrend: trendPoints.length < MIN_CONFIDENT_DAYS,
+      belowRestingRate: tdeeKcal < calculateRestingKcal({ ...profile, weightKg }, today),
+    };
+    const lowConfidenceReasons = LOW_CONFIDENCE_REASONS.filter((reason) => hasReason[reason]);
+    return {
+      tdeeKcal,
+      intakeKcal: roundHalfUp(meanKcal),
+      slopeKgPerDay: trend.slopeKgPerDay,
+      weightKg,
+      confidence: rateConfidence(lowConfidenceReasons, trend.currentSegment.length),
+      lowConfidenceReasons,
+    };
+  }
 
   return {
     loggedDayCount: dailyKcal.length,
     weighInCount,
+    trendDayCount: trendPoints.length,
+    isTrendRestarted: trend?.isRestarted ?? false,
     lowIntakeDays: listLowIntakeDays(windowDays, excludedDates),
-    estimate: hasEnoughData ? estimateExpenditure(dailyKcal, weighIns, profile, today) : null,
+    estimate: estimateExpenditure(),
   };
+}
+
+/** The estimate, if it is sound enough to set goals by. */
+export function getUsableEstimate({ estimate }: Expenditure): ExpenditureEstimate | null {
+  return estimate?.confidence === "low" ? null : estimate;
 }

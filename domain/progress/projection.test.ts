@@ -1,23 +1,52 @@
-import { expect, it } from "vitest";
+import { describe, expect, it } from "vitest";
+import { buildFallingWeighIns, buildLinearWeighIns } from "@/test/support/progressData";
+import type { WeighIn } from "../weighIn";
 import { projectTargetDate } from "./projection";
-import { describeProjection } from "./weightText";
+import { calculateWeightTrend } from "./weightTrend";
 
 const TODAY = "2027-01-08";
 
+function projectFrom(weighIns: WeighIn[], targetWeightKg: number, targetSetOn?: string) {
+  const trend = calculateWeightTrend(weighIns, TODAY)!;
+  return projectTargetDate(trend, { targetWeightKg, targetSetOn }, TODAY);
+}
+
 it.each([
-  [82, -0.05, "80 kg by 17 February"],
-  [79, 0.02, "80 kg by 27 February"],
-  [130, -0.005, "80 kg by 26 May 2054"],
-  [82, -0.0049, "Not on track for target"],
-  [82, 0.05, "Not on track for target"],
-  [78, -0.05, "Not on track for target"],
-  [80.2, 0.05, "Target reached"],
-  [79.8, null, "Target reached"],
-  [80.21, 0, "Not on track for target"],
-  [82, null, "Keep weighing in to get a target date"],
-])("a trend of %s kg with a slope of %s reads %s", (currentKg, slopeKgPerDay, expected) => {
-  const projection = projectTargetDate({ currentKg, slopeKgPerDay }, 80, TODAY);
-  expect(describeProjection(projection, { targetWeightKg: 80, units: "metric" }, TODAY)).toBe(
-    expected,
-  );
+  [82, -0.05, { status: "onTrack", date: "2027-02-17" }],
+  [79, 0.02, { status: "onTrack", date: "2027-02-27" }],
+  [130, -0.005, { status: "onTrack", date: "2054-05-26" }],
+  [82, -0.0049, { status: "notOnTrack" }],
+  [82, 0.05, { status: "notOnTrack" }],
+  [78, -0.05, { status: "notOnTrack" }],
+  [80.2, 0.05, { status: "reached" }],
+  [79.8, null, { status: "reached" }],
+  [80.21, 0, { status: "notOnTrack" }],
+  [82, null, { status: "needsData" }],
+])("a trend of %s kg with a slope of %s projects %j", (kg, slopeKgPerDay, expected) => {
+  const trend = { ...calculateWeightTrend([{ date: TODAY, kg }], TODAY)!, slopeKgPerDay };
+  expect(projectTargetDate(trend, { targetWeightKg: 80 }, TODAY)).toMatchObject(expected);
+});
+
+it("gives no date after 20 days without a weigh-in", () => {
+  expect(projectFrom(buildFallingWeighIns("2026-12-19"), 75)).toEqual({ status: "stale" });
+});
+
+describe("a trend that fell from 90 to 84.5 kg", () => {
+  const weighIns = buildFallingWeighIns(TODAY);
+
+  it.each(["2026-09-01", undefined])("has reached 86 kg, set on %s", (targetSetOn) => {
+    expect(projectFrom(weighIns, 86, targetSetOn).status).toBe("reached");
+  });
+
+  it("has not reached 86 kg if that was set after the crossing", () => {
+    expect(projectFrom(weighIns, 86, TODAY).status).toBe("notOnTrack");
+  });
+
+  it("is on track for an undated 88 kg once it rises again", () => {
+    const cutAndBulk = [
+      ...buildFallingWeighIns("2026-11-29"),
+      ...buildLinearWeighIns(TODAY, 40, 84, 0.04),
+    ];
+    expect(projectFrom(cutAndBulk, 88).status).toBe("onTrack");
+  });
 });

@@ -13,7 +13,7 @@ const FALLING_WEIGH_INS = buildFallingWeighIns(TODAY);
 
 function buildMonthSeries(weighIns: WeighIn[], targetKg: number) {
   const trend = calculateWeightTrend(weighIns, TODAY)!;
-  const projection = projectTargetDate(trend, targetKg, TODAY);
+  const projection = projectTargetDate(trend, { targetWeightKg: targetKg }, TODAY);
   const dates = { from: addCalendarDays(TODAY, -30), to: TODAY };
   return buildWeightSeries({ weighIns, trend, dates, targetKg, projection });
 }

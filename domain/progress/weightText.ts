@@ -10,6 +10,7 @@ import type { WeightSeries } from "./weightSeries";
 
 const PROJECTION_LABELS = {
   reached: "Target reached",
+  stale: "Weigh in to get a target date",
   needsData: "Keep weighing in to get a target date",
   notOnTrack: "Not on track for target",
 };

@@ -20,6 +20,17 @@ describe("calculateTrendPoints", () => {
     ];
     expect(calculateTrendPoints(weighIns, TODAY).map(({ kg }) => kg)).toEqual([80, 80, 81, 81.9]);
   });
+
+  it.each([
+    ["2026-12-25", 81],
+    ["2026-12-24", 90],
+  ])("restarts only after over 14 days: 80 kg on %s, then 90 kg, gives %i", (date, expected) => {
+    const weighIns = [
+      { date, kg: 80 },
+      { date: TODAY, kg: 90 },
+    ];
+    expect(calculateTrendPoints(weighIns, TODAY).at(-1)?.kg).toBe(expected);
+  });
 });
 
 describe("calculateWeightTrend", () => {
@@ -38,6 +49,17 @@ describe("calculateWeightTrend", () => {
   it("has no slope with one weigh-in", () => {
     expect(calculateWeightTrend([{ date: "2027-01-01", kg: 80 }], TODAY)).toMatchObject({
       currentKg: 80,
+      slopeKgPerDay: null,
+    });
+  });
+
+  it("stays at 82 kg when 95 kg is added for last June", () => {
+    const weighIns = [
+      { date: "2026-06-15", kg: 95 },
+      { date: TODAY, kg: 82 },
+    ];
+    expect(calculateWeightTrend(weighIns, TODAY)).toMatchObject({
+      currentKg: 82,
       slopeKgPerDay: null,
     });
   });

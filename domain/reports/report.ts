@@ -1,4 +1,4 @@
-import { addCalendarDays, isDateInRange, type DateRange } from "../calendarDate";
+import { addCalendarDays, fromEpochDay, isDateInRange, type DateRange } from "../calendarDate";
 import { calculateHitPercent, selectCountedDays, type DiaryDays } from "../progress/countedDays";
 import { calculateMean } from "../progress/statistics";
 import { calculateTrendPoints, selectPoints } from "../progress/weightTrend";
@@ -36,13 +36,15 @@ export function calculateGrade(goalHitDays: number, daysInPeriod: number): Grade
 
 /** Starts from the day before `dates`, so that the changes of consecutive periods add up. */
 function calculateWeightChange(weighIns: WeighIn[], dates: DateRange): number | null {
-  if (!weighIns.slice(1).some(({ date }) => isDateInRange(date, dates))) return null;
   const points = selectPoints(calculateTrendPoints(weighIns, dates.to), {
     from: addCalendarDays(dates.from, -1),
     to: dates.to,
   });
   const [firstPoint, lastPoint] = [points[0], points.at(-1)];
-  return firstPoint && lastPoint ? lastPoint.kg - firstPoint.kg : null;
+  if (!firstPoint || !lastPoint) return null;
+  const laterDates = { from: fromEpochDay(firstPoint.epochDay + 1), to: dates.to };
+  const hasLaterWeighIn = weighIns.some(({ date }) => isDateInRange(date, laterDates));
+  return hasLaterWeighIn ? lastPoint.kg - firstPoint.kg : null;
 }
 
 /** `weighIns` is oldest first, with the history that the trend needs. */

@@ -29,13 +29,13 @@ export function useWeightProgress(dates: DateRange) {
     const today = records.dates.to;
     const trend = calculateWeightTrend(records.weighIns, today);
     if (!trend) return null;
-    const projection = tier === "paid" ? projectTargetDate(trend, targetKg, today) : null;
+    const projection = tier === "paid" ? projectTargetDate(trend, profile, today) : null;
     return {
       trend,
       projection,
       series: buildWeightSeries({ ...records, trend, targetKg, projection }),
       latestWeighIn: records.weighIns.findLast(({ date }) => date >= visibleDates.from),
     };
-  }, [records, tier, targetKg, visibleDates.from]);
+  }, [records, tier, profile, targetKg, visibleDates.from]);
   return { data, isError, refetch };
 }

@@ -1,5 +1,6 @@
 import { addCalendarDays, listDates, type CalendarDate } from "@/domain/calendarDate";
 import { summarizeDay, type DayTotals } from "@/domain/daySummary";
+import { roundHalfUp } from "@/domain/numbers";
 import type { DiaryDays } from "@/domain/progress/countedDays";
 import type { RecordChange } from "@/domain/sync/record";
 import { createGoalChange, createWeighInChange } from "@/domain/sync/recordChanges";
@@ -12,12 +13,22 @@ function listDatesEndingOn(lastDate: CalendarDate, dayCount: number): CalendarDa
   return listDates({ from: addCalendarDays(lastDate, 1 - dayCount), to: lastDate });
 }
 
-/** Daily weigh-ins that start at 90 kg and fall by 0.05 kg a day. */
-export function buildFallingWeighIns(lastDate: CalendarDate, dayCount = CUT_DAYS): WeighIn[] {
+/** Daily weigh-ins that start at `firstKg` and change by `kgPerDay`. */
+export function buildLinearWeighIns(
+  lastDate: CalendarDate,
+  dayCount: number,
+  firstKg: number,
+  kgPerDay = 0,
+): WeighIn[] {
   return listDatesEndingOn(lastDate, dayCount).map((date, index) => ({
     date,
-    kg: (9000 - 5 * index) / 100,
+    kg: roundHalfUp(firstKg + kgPerDay * index, 3),
   }));
+}
+
+/** Daily weigh-ins that start at 90 kg and fall by 0.05 kg a day. */
+export function buildFallingWeighIns(lastDate: CalendarDate, dayCount = CUT_DAYS): WeighIn[] {
+  return buildLinearWeighIns(lastDate, dayCount, 90, -0.05);
 }
 
 export function buildIntakeDays(lastDate: CalendarDate, dayCount = 28, kcal = 2500): DayTotals[] {
