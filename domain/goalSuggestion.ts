@@ -103,7 +103,11 @@ type PlanOptions = {
 };
 
 /** Goals one step from the expenditure toward the target weight. */
-export function buildPlan(inputs: PlanInputs, today: CalendarDate, options: PlanOptions = {}): Plan {
+export function buildPlan(
+  inputs: PlanInputs,
+  today: CalendarDate,
+  options: PlanOptions = {},
+): Plan {
   const { activity, proteinGPerKg } = getPlanSettings(inputs);
   const expenditureKcal =
     options.measuredKcal ??

@@ -2,7 +2,11 @@ import { View } from "react-native";
 import { ESTIMATE_DISCLAIMER } from "@/domain/disclaimer";
 import { formatNumber } from "@/domain/numbers";
 import type { ExpenditureEstimate } from "@/domain/progress/expenditure";
-import { CONFIDENCE_LABELS, describeCaveats, listDataRequirements } from "@/domain/progress/expenditureText";
+import {
+  CONFIDENCE_LABELS,
+  describeCaveats,
+  listDataRequirements,
+} from "@/domain/progress/expenditureText";
 import { WINDOW_DAYS } from "@/domain/progress/progressWindow";
 import { useExpenditure } from "@/hooks/progress/useExpenditure";
 import { AppText } from "../ui/AppText";
@@ -46,7 +50,9 @@ export function ExpenditureCard() {
         )}
       </CardHeader>
       {!expenditure && <QueryPlaceholder query={query} />}
-      {expenditure && !estimate && <MissingData requirements={listDataRequirements(expenditure, "estimate")} />}
+      {expenditure && !estimate && (
+        <MissingData requirements={listDataRequirements(expenditure, "estimate")} />
+      )}
       {estimate && <Estimate estimate={estimate} />}
       <AppText variant="small" color="subtle">
         From your intake and weight trend. {ESTIMATE_DISCLAIMER}

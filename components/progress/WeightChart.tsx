@@ -25,7 +25,9 @@ export const WeightChart = memo(function WeightChart({ series, units, width }: W
   const formatPoint = ({ epochDay, kg }: WeightPoint) =>
     `${getX(epochDay).toFixed(2)} ${getY(kg).toFixed(2)}`;
   const trendPath = trend
-    .map((point, index) => `${isSegmentStart(point, index, trend) ? "M" : "L"}${formatPoint(point)}`)
+    .map(
+      (point, index) => `${isSegmentStart(point, index, trend) ? "M" : "L"}${formatPoint(point)}`,
+    )
     .join("");
 
   return (

@@ -1,5 +1,9 @@
 import { describe, expect, it } from "vitest";
-import { buildFallingWeighIns, buildIntakeDays, buildLinearWeighIns } from "@/test/support/progressData";
+import {
+  buildFallingWeighIns,
+  buildIntakeDays,
+  buildLinearWeighIns,
+} from "@/test/support/progressData";
 import { buildGoal, buildProfile } from "@/test/support/records";
 import { decideAdaptiveGoals, findCurrentAdjustment } from "./adaptiveGoals";
 

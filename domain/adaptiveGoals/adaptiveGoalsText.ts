@@ -1,8 +1,5 @@
 import { formatGrams, formatKcal } from "../nutrients";
-import {
-  MIN_CONFIDENT_DAYS,
-  MIN_WEIGH_INS,
-} from "../progress/expenditure";
+import { MIN_CONFIDENT_DAYS, MIN_WEIGH_INS } from "../progress/expenditure";
 import { WINDOW_DAYS } from "../progress/progressWindow";
 import { MAX_WEIGH_IN_AGE_DAYS } from "../progress/weightTrend";
 import type { GoalAdjustment, HoldReason } from "./adaptiveGoals";

@@ -1,5 +1,9 @@
 import { describe, expect, it } from "vitest";
-import { buildFallingWeighIns, buildIntakeDays, buildLinearWeighIns } from "@/test/support/progressData";
+import {
+  buildFallingWeighIns,
+  buildIntakeDays,
+  buildLinearWeighIns,
+} from "@/test/support/progressData";
 import { buildProfile } from "@/test/support/records";
 import { calculateExpenditure, type ExpenditureRecords } from "./expenditure";
 import { describeMissingData, listDataRequirements } from "./expenditureText";
@@ -59,7 +63,9 @@ describe("missing data", () => {
       weighIns: buildFallingWeighIns(YESTERDAY, weighInCount),
     });
     expect(expenditure.estimate).toBeNull();
-    expect(describeMissingData(listDataRequirements(expenditure, "estimate"))).toContain(`It takes ${expected}`);
+    expect(describeMissingData(listDataRequirements(expenditure, "estimate"))).toContain(
+      `It takes ${expected}`,
+    );
   });
 
   it("counts only the weigh-ins within the window", () => {
@@ -72,7 +78,10 @@ describe("missing data", () => {
 
 describe("after 90 kg and a four-month break", () => {
   function calculateAfterBreak(dayCount: number) {
-    const weighIns = [{ date: "2026-08-10", kg: 90 }, ...buildLinearWeighIns(YESTERDAY, dayCount, 84)];
+    const weighIns = [
+      { date: "2026-08-10", kg: 90 },
+      ...buildLinearWeighIns(YESTERDAY, dayCount, 84),
+    ];
     return calculateWith({ weighIns });
   }
 

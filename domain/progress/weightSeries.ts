@@ -52,7 +52,10 @@ export function buildWeightSeries(inputs: WeightSeriesInputs): WeightSeries {
     throw new Error(`trend has no point within dates ${dates.from} to ${dates.to}`);
   }
 
-  const historyDays = Math.max(lastTrendPoint.epochDay - firstTrendPoint.epochDay, MIN_HISTORY_DAYS);
+  const historyDays = Math.max(
+    lastTrendPoint.epochDay - firstTrendPoint.epochDay,
+    MIN_HISTORY_DAYS,
+  );
   return {
     firstDay: lastTrendPoint.epochDay - historyDays,
     weighIns: selectPoints(inputs.weighIns.map(toWeightPoint), dates),

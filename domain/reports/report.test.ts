@@ -79,7 +79,13 @@ describe("the weight change", () => {
   it.each([
     ["no weigh-in in the period", buildFallingWeighIns("2027-01-03")],
     ["only a first weigh-in", [{ date: MONDAY, kg: 80 }]],
-    ["only the weigh-in that ends a break", [{ date: "2026-09-01", kg: 90 }, { date: MONDAY, kg: 84 }]],
+    [
+      "only the weigh-in that ends a break",
+      [
+        { date: "2026-09-01", kg: 90 },
+        { date: MONDAY, kg: 84 },
+      ],
+    ],
   ])("is unknown with %s", (_, weighIns) => {
     expect(buildReport(WEEK, diaryDays, weighIns).weightChangeKg).toBeNull();
   });
