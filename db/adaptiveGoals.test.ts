@@ -4,6 +4,7 @@ import { buildCutRecords } from "@/test/support/progressData";
 import { buildProfile } from "@/test/support/records";
 import { openTestStore } from "@/test/support/sqlite";
 import { applyAdaptiveGoals, LAST_ADAPTIVE_CHECK } from "./adaptiveGoals";
+import { acceptGoals, saveGoalEdits } from "./goals";
 import { readLocalValue } from "./localValues";
 import { listUnsentRows } from "./outbox";
 import { writeRecords } from "./recordWrites";
@@ -22,6 +23,25 @@ it("adjusts once after a sync on Monday", async () => {
   expect(await applyAdaptiveGoals(store, MONDAY_START_MS)).toMatchObject({
     goal: { date: "2027-01-04", kcalGoal: 2385 },
   });
+  expect(await applyAdaptiveGoals(store, MONDAY_START_MS)).toBeNull();
+});
+
+it("does nothing while adaptive goals are off", async () => {
+  const store = await openStoreOnMonday();
+  await writeRecords(store, [createProfileChange(buildProfile())]);
+  expect(await applyAdaptiveGoals(store, MONDAY_START_MS)).toBeNull();
+});
+
+it("adjusts after the goals were saved unchanged", async () => {
+  const store = await openStoreOnMonday();
+  await saveGoalEdits(store, { proteinGoalG: 150, kcalGoal: 2400 }, "2027-01-04");
+  expect(await applyAdaptiveGoals(store, MONDAY_START_MS)).toMatchObject({ action: "adjust" });
+});
+
+it("does not repeat an adjustment that was undone", async () => {
+  const store = await openStoreOnMonday();
+  const adjustment = await applyAdaptiveGoals(store, MONDAY_START_MS);
+  await acceptGoals(store, adjustment!.previousGoal, "2027-01-04");
   expect(await applyAdaptiveGoals(store, MONDAY_START_MS)).toBeNull();
 });
 

@@ -1,11 +1,11 @@
-import { expect, it } from "vitest";
+import { describe, expect, it } from "vitest";
 import { listDates } from "@/domain/calendarDate";
 import { calculateTrendPoints, selectPoints } from "@/domain/progress/weightTrend";
 import { createWeighInChange } from "@/domain/sync/recordChanges";
 import type { WeighIn } from "@/domain/weighIn";
 import { openTestStore } from "@/test/support/sqlite";
 import { writeRecords } from "./recordWrites";
-import { listTrendWeighIns } from "./weighIns";
+import { listTrendWeighIns, revertWeighIns } from "./weighIns";
 
 const DATES = { from: "2027-01-01", to: "2027-01-08" };
 
@@ -36,4 +36,29 @@ it("includes the last weigh-in before a gap longer than the warm-up", async () =
     { date: "2027-01-09", kg: 79 },
   ];
   expect(await storeAndList(weighIns)).toEqual(weighIns.slice(1, 3));
+});
+
+describe("undoing a deletion", () => {
+  const deleted = { date: DATES.to, kg: 84 };
+
+  async function openStoreAfterDeletion() {
+    const store = await openTestStore();
+    await writeRecords(store, [createWeighInChange(deleted)]);
+    await writeRecords(store, [{ ...createWeighInChange(deleted), data: null }]);
+    return store;
+  }
+
+  it("restores the weigh-in", async () => {
+    const store = await openStoreAfterDeletion();
+    await revertWeighIns(store, [deleted], []);
+    expect(await listTrendWeighIns(store, DATES)).toEqual([deleted]);
+  });
+
+  it("keeps a newer weigh-in of the same day", async () => {
+    const store = await openStoreAfterDeletion();
+    const newer = { ...deleted, kg: 83.5 };
+    await writeRecords(store, [createWeighInChange(newer)]);
+    await revertWeighIns(store, [deleted], []);
+    expect(await listTrendWeighIns(store, DATES)).toEqual([newer]);
+  });
 });

@@ -2,12 +2,11 @@ import { GoalFields, useGoalForm } from "@/components/profile/GoalFields";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { FormScreen } from "@/components/ui/FormScreen";
-import { deriveDatedId } from "@/domain/ids";
 import { useDiary } from "@/hooks/contexts";
 import { useGoalOnDate } from "@/hooks/diary/useGoalOnDate";
+import { useGoalActions } from "@/hooks/goals/useGoalActions";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { pickEditedFields } from "@/hooks/useEditForm";
-import { useSaveChanges } from "@/hooks/useSaveChanges";
 import { useSubmit } from "@/hooks/useSubmit";
 
 export default function GoalsScreen() {
@@ -15,21 +14,10 @@ export default function GoalsScreen() {
   const goal = useGoalOnDate(today);
   const form = useGoalForm(goal);
   const leaveAfterSave = useDiscardGuard(form.formState.isDirty);
-  const saveChanges = useSaveChanges();
+  const { saveEdits } = useGoalActions();
 
   const submitGoal = useSubmit(form, async (values) => {
-    const editedGoals = pickEditedFields(form, values);
-    const isSaved =
-      Object.keys(editedGoals).length === 0 ||
-      (await saveChanges([
-        {
-          kind: "goal",
-          id: deriveDatedId("goal", today),
-          fields: { ...editedGoals, source: "manual" },
-          initial: { ...goal, date: today },
-        },
-      ]));
-    if (isSaved) leaveAfterSave();
+    if (await saveEdits(pickEditedFields(form, values))) leaveAfterSave();
   });
 
   return (

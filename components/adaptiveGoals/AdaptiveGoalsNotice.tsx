@@ -19,7 +19,7 @@ export function AdaptiveGoalsNotice() {
   const [dismissedId, saveDismissedId] = useLocalValue(DISMISSED_NOTICE_ID);
   const adjustment = findCurrentAdjustment(goalHistory, today);
   const message = adjustment
-    ? describeAdjustment(adjustment)
+    ? describeAdjustment(adjustment, today)
     : holdReason && `Adaptive goals are on hold: ${HOLD_EXPLANATIONS[holdReason]}`;
   const noticeId = `${getWeekStart(today)}:${holdReason ?? "adjusted"}`;
   if (!message || dismissedId === undefined || dismissedId === noticeId) return null;

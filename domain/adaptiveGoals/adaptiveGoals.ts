@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { CalendarDate } from "../calendarDate";
-import { getGoalOnDate, type Goal, type GoalHistory } from "../goal";
-import { buildPlan, calculateFatShare } from "../goalSuggestion";
+import { getGoalOnDate, getGoalWeek, scheduleGoal, type Goal, type GoalHistory } from "../goal";
+import { buildMeasuredPlan } from "../plan/measuredPlan";
 import type { Profile } from "../profile";
 import {
   calculateExpenditure,
@@ -22,7 +22,7 @@ export type HoldReason = z.infer<typeof holdReasonSchema>;
 export type GoalAdjustment = { previousGoal: Goal; goal: Goal };
 
 export type AdaptiveDecision =
-  | { action: "none" }
+  | { action: "none"; reason: "setThisWeek" | "unchanged" }
   | { action: "hold"; reason: HoldReason }
   | ({ action: "adjust" } & GoalAdjustment);
 
@@ -36,7 +36,7 @@ type AdaptiveInputs = {
 /** A week takes one adjustment, and none after a manual change. */
 export function hasGoalThisWeek(goalHistory: GoalHistory, today: CalendarDate): boolean {
   const weekStart = getWeekStart(today);
-  return goalHistory.some(({ date }) => date >= weekStart);
+  return goalHistory.some((goal) => getGoalWeek(goal) >= weekStart);
 }
 
 /** This week's adjustment, unless a manual change has followed it. */
@@ -46,13 +46,13 @@ export function findCurrentAdjustment(
 ): GoalAdjustment | null {
   const [previousGoal, goal] = [goalHistory.at(-2), goalHistory.at(-1)];
   if (!previousGoal || goal?.source !== "adaptive") return null;
-  return goal.date >= getWeekStart(today) ? { previousGoal, goal } : null;
+  return getGoalWeek(goal) >= getWeekStart(today) ? { previousGoal, goal } : null;
 }
 
 /** The new values use only the days before Monday, so every day and device of a week agrees. */
 export function decideAdaptiveGoals(inputs: AdaptiveInputs): AdaptiveDecision {
   const { records, profile, goalHistory, today } = inputs;
-  if (!profile.adaptiveGoals || hasGoalThisWeek(goalHistory, today)) return { action: "none" };
+  if (hasGoalThisWeek(goalHistory, today)) return { action: "none", reason: "setThisWeek" };
   if (!hasRecentWeighIn(records.weighIns, today)) {
     return { action: "hold", reason: "noRecentWeighIn" };
   }
@@ -64,13 +64,12 @@ export function decideAdaptiveGoals(inputs: AdaptiveInputs): AdaptiveDecision {
   const [reason] = estimate.lowConfidenceReasons;
   if (reason) return { action: "hold", reason };
 
-  const { goal: values } = buildPlan({ ...profile, weightKg: estimate.weightKg }, weekStart, {
-    measuredKcal: estimate.tdeeKcal,
-    fatShare: calculateFatShare(goalHistory),
-  });
+  const values = buildMeasuredPlan(estimate, profile, goalHistory, weekStart).goal;
   const previousGoal = getGoalOnDate(goalHistory, today);
   const isUnchanged =
     values.kcalGoal === previousGoal.kcalGoal && values.proteinGoalG === previousGoal.proteinGoalG;
-  if (isUnchanged) return { action: "none" };
-  return { action: "adjust", previousGoal, goal: { ...values, date: today, source: "adaptive" } };
+  if (isUnchanged) return { action: "none", reason: "unchanged" };
+
+  const scheduledGoal = scheduleGoal(values, previousGoal, records.days, today);
+  return { action: "adjust", previousGoal, goal: { ...scheduledGoal, source: "adaptive" } };
 }

@@ -1,8 +1,11 @@
+import type { CalendarDate } from "../calendarDate";
+import type { Goal } from "../goal";
 import { formatGrams, formatKcal } from "../nutrients";
 import { MIN_CONFIDENT_DAYS, MIN_WEIGH_INS } from "../progress/expenditure";
 import { WINDOW_DAYS } from "../progress/progressWindow";
+import { joinSentences } from "../progress/sentences";
 import { MAX_WEIGH_IN_AGE_DAYS } from "../progress/weightTrend";
-import type { GoalAdjustment, HoldReason } from "./adaptiveGoals";
+import type { AdaptiveDecision, GoalAdjustment, HoldReason } from "./adaptiveGoals";
 
 /** Each completes "On hold: …". */
 export const HOLD_EXPLANATIONS: Record<HoldReason, string> = {
@@ -21,7 +24,7 @@ function describeValueChange(name: string, previousText: string, text: string): 
     : `${name} from ${previousText} to ${text}`;
 }
 
-export function describeAdjustment({ previousGoal, goal }: GoalAdjustment): string {
+function describeGoalChange({ previousGoal, goal }: GoalAdjustment): string {
   const proteinText = describeValueChange(
     "protein",
     formatGrams(previousGoal.proteinGoalG),
@@ -32,5 +35,35 @@ export function describeAdjustment({ previousGoal, goal }: GoalAdjustment): stri
     formatKcal(previousGoal.kcalGoal),
     formatKcal(goal.kcalGoal),
   );
-  return `Your goals have adapted: ${proteinText}, ${kcalText}.`;
+  return `${proteinText}, ${kcalText}`;
+}
+
+/** Why `goal` is not in force yet, or `null` if it is. */
+export function describeDelay(goal: Goal, today: CalendarDate): string | null {
+  return goal.date > today ? "They start tomorrow, so today stays met." : null;
+}
+
+export function describeAdjustment(adjustment: GoalAdjustment, today: CalendarDate): string {
+  return joinSentences([
+    `Your goals have adapted: ${describeGoalChange(adjustment)}.`,
+    describeDelay(adjustment.goal, today),
+  ]);
+}
+
+/** What switching adaptive goals on would do. */
+export function describePreview(decision: AdaptiveDecision, today: CalendarDate): string {
+  switch (decision.action) {
+    case "adjust":
+      return joinSentences([
+        `Your goals will change: ${describeGoalChange(decision)}.`,
+        describeDelay(decision.goal, today),
+        "After that they adjust each Monday.",
+      ]);
+    case "hold":
+      return `Your goals stay as they are for now: ${HOLD_EXPLANATIONS[decision.reason]}`;
+    case "none":
+      return decision.reason === "setThisWeek"
+        ? "Your goals were set this week, so they stand. They adjust from next Monday."
+        : "Your goals already fit your expenditure. They adjust from next Monday.";
+  }
 }

@@ -14,7 +14,8 @@ export function useExpenditure() {
   } = useStoreQuery({
     key: ["expenditureRecords", today],
     topics: ["entry", "weight", "excludedDay"],
-    read: (store) => readExpenditureRecords(store, getProgressWindow(today), today),
+    read: (store) =>
+      readExpenditureRecords(store, { from: getProgressWindow(today).from, to: today }),
   });
   const data = useMemo(
     () => records && calculateExpenditure(records, profile, today),

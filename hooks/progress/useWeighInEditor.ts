@@ -2,17 +2,17 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
-import type { CalendarDate } from "@/domain/calendarDate";
+import { listRecords } from "@/db/recordReads";
+import { formatCalendarDate, type CalendarDate } from "@/domain/calendarDate";
 import { formatBodyWeightValue } from "@/domain/forms/bodyForm";
-import { listWeighInChanges } from "@/domain/progress/weighInChanges";
+import { findContradictingWeighIn, getComparisonDates } from "@/domain/progress/weighInChanges";
 import { formatBodyWeight } from "@/domain/units";
 import { createBodyWeightField, type WeighIn } from "@/domain/weighIn";
-import { showToast } from "@/stores/toastStore";
-import { useDiary } from "../contexts";
+import { useDiary, useSession } from "../contexts";
+import { useConfirmation } from "../useConfirmation";
 import { useDiscardGuard } from "../useDiscardGuard";
-import { useSaveChanges } from "../useSaveChanges";
 import { useSubmit } from "../useSubmit";
-import { useDeleteWeighIn, useWeighInOnDate } from "./useWeighIns";
+import { useChangeWeighIns, useDeleteWeighIn, useWeighInOnDate } from "./useWeighIns";
 
 /** Edits `original`, or adds a weigh-in when that is `null`. */
 export function useWeighInEditor(original: WeighIn | null, initialDate: CalendarDate) {
@@ -25,23 +25,32 @@ export function useWeighInEditor(original: WeighIn | null, initialDate: Calendar
   const { isDirty } = form.formState;
   const hasUnsavedChanges = isDirty || (original !== null && date !== original.date);
   const leaveAfterSave = useDiscardGuard(hasUnsavedChanges);
-  const saveChanges = useSaveChanges();
+  const { store } = useSession();
+  const requestConfirmation = useConfirmation();
+  const changeWeighIns = useChangeWeighIns();
   const deleteWeighIn = useDeleteWeighIn();
   const { data: weighInOnDate = null } = useWeighInOnDate(date);
   const replacedWeighIn = date === original?.date ? null : weighInOnDate;
+
+  async function confirmIfImplausible(kg: number, replacedWeighIns: WeighIn[]): Promise<boolean> {
+    const storedWeighIns = await listRecords(store, "weight", getComparisonDates(date));
+    const other = findContradictingWeighIn({ date, kg }, storedWeighIns, replacedWeighIns);
+    if (!other) return true;
+    return requestConfirmation({
+      title: `Is ${formatBodyWeight(kg, units)} right?`,
+      message: `You weighed ${formatBodyWeight(other.kg, units)} on ${formatCalendarDate(other.date, "d MMMM")}. A typo would throw off your trend for weeks.`,
+      confirmLabel: "Yes, keep it",
+      cancelLabel: "Correct it",
+    });
+  }
 
   const submitWeighIn = useSubmit(form, async ({ weight }) => {
     // An untouched field shows a rounded conversion, which must not replace the stored value.
     const kg = original && !isDirty ? original.kg : weight;
     const before = [original, replacedWeighIn].filter((weighIn) => weighIn !== null);
-    const after = [{ date, kg }];
-    if (!(await saveChanges(listWeighInChanges(before, after)))) return;
-    leaveAfterSave();
-    showToast({
-      tone: "success",
-      message: `Saved ${formatBodyWeight(kg, units)}`,
-      onUndo: () => saveChanges(listWeighInChanges(after, before)),
-    });
+    if (hasUnsavedChanges && !(await confirmIfImplausible(kg, before))) return;
+    const toast = { tone: "success", message: `Saved ${formatBodyWeight(kg, units)}` } as const;
+    if (await changeWeighIns(before, [{ date, kg }], toast)) leaveAfterSave();
   });
 
   async function deleteOriginal() {

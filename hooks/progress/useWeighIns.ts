@@ -1,12 +1,14 @@
 import { listLatestRecords, type LiveRecord } from "@/db/recordReads";
+import { revertWeighIns } from "@/db/weighIns";
 import type { CalendarDate } from "@/domain/calendarDate";
 import { deriveDatedId } from "@/domain/ids";
-import { createWeighInChange } from "@/domain/sync/recordChanges";
+import { listWeighInChanges } from "@/domain/progress/weighInChanges";
 import { formatBodyWeight } from "@/domain/units";
 import type { WeighIn } from "@/domain/weighIn";
-import { useDiary } from "../contexts";
+import { showToast, type Toast } from "@/stores/toastStore";
+import { useDiary, useSession } from "../contexts";
 import { useRecord } from "../useRecords";
-import { useDeleteWithUndo } from "../useSaveChanges";
+import { reportWriteFailure, useSaveChanges } from "../useSaveChanges";
 import { useStoreQuery } from "../useStoreQuery";
 
 export type StoredWeighIn = LiveRecord<"weight">;
@@ -27,10 +29,31 @@ export function useLatestWeighIns(limit: number) {
   });
 }
 
+/** Returns a function that turns the weigh-ins `before` into `after`, and offers Undo in `toast`. */
+export function useChangeWeighIns() {
+  const { store } = useSession();
+  const saveChanges = useSaveChanges();
+
+  async function undoChange(before: WeighIn[], after: WeighIn[]) {
+    if (await revertWeighIns(store, before, after)) return;
+    showToast({ tone: "success", message: "Kept your newer weigh-in for that day" });
+  }
+
+  return async (before: WeighIn[], after: WeighIn[], toast: Pick<Toast, "tone" | "message">) => {
+    const isSaved = await saveChanges(listWeighInChanges(before, after));
+    if (isSaved)
+      showToast({ ...toast, onUndo: () => reportWriteFailure(undoChange(before, after)) });
+    return isSaved;
+  };
+}
+
 /** Returns a function that deletes a weigh-in, offers Undo, and resolves to whether it did. */
 export function useDeleteWeighIn() {
   const { units } = useDiary().profile;
-  const deleteWithUndo = useDeleteWithUndo();
+  const changeWeighIns = useChangeWeighIns();
   return (weighIn: WeighIn) =>
-    deleteWithUndo(createWeighInChange(weighIn), formatBodyWeight(weighIn.kg, units));
+    changeWeighIns([weighIn], [], {
+      tone: "deletion",
+      message: `Deleted ${formatBodyWeight(weighIn.kg, units)}`,
+    });
 }
