@@ -47,7 +47,7 @@ export default function CopyMealSheet() {
           isDisabled={entries.length === 0}
           onPress={copyEntries}
         />
-        {entries.some((entry) => entry.type === "weighed") && (
+        {entries.some((entry) => entry.foodId) && (
           <Button
             variant="tinted"
             icon="bookmark-outline"

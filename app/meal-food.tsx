@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { SheetHeader } from "@/components/ui/SheetChrome";
 import { formatGrams } from "@/domain/nutrients";
-import { sumPortions } from "@/domain/portionTotals";
+import { sumPortions } from "@/domain/portion";
 import { useCurrentMeal } from "@/hooks/diary/useCurrentMeal";
 import { addMealItem } from "@/hooks/myFoods/mealItemActions";
 import { openMealAmount } from "@/hooks/myFoods/navigation";

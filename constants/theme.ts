@@ -18,6 +18,14 @@ export const colors = {
   calories: "#e7e5e4",
   carbs: "#38bdf8",
   fat: "#a78bfa",
+  // The icons of food categories.
+  foodMeat: "#fb923c",
+  foodFish: "#5eead4",
+  foodEgg: "#fde047",
+  foodDairy: "#7dd3fc",
+  foodGrain: "#d6b27c",
+  foodPlant: "#4ade80",
+  foodSweet: "#f9a8d4",
 } as const;
 
 export type ColorName = keyof typeof colors;

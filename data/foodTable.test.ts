@@ -1,6 +1,6 @@
 import pluralize from "pluralize";
 import { describe, expect, it } from "vitest";
-import { foodSchema } from "@/domain/food";
+import { storedFoodSchema } from "@/domain/storedFood";
 import { deriveFoodId } from "@/domain/ids";
 import { calculateNutrients } from "@/domain/nutrients";
 import { buildWordPostings } from "@/domain/search/wordPostings";
@@ -22,8 +22,8 @@ describe("the bundled food table", () => {
     expect(foods.filter((food) => food.source === "usda").length).toBeLessThanOrEqual(150);
   });
 
-  it("has only foods that pass foodSchema", () => {
-    expect(foods.filter((food) => !foodSchema.safeParse(food).success)).toEqual([]);
+  it("has only foods that pass storedFoodSchema", () => {
+    expect(foods.filter((food) => !storedFoodSchema.safeParse(food).success)).toEqual([]);
   });
 
   it("has word postings that match its names", () => {

@@ -2,8 +2,8 @@ import { unsafeUniformIntDistribution, xoroshiro128plus, type RandomGenerator } 
 import { v5 as createNameBasedUuid } from "uuid";
 import { loadFoodTable } from "@/data/foodTable";
 import { addCalendarDays, listDates, type CalendarDate } from "@/domain/calendarDate";
-import { createWeighedContent } from "@/domain/entry";
-import { GRAMS_RANGE, type Portion } from "@/domain/food";
+import { createEntryContent } from "@/domain/entry";
+import { GRAMS_RANGE } from "@/domain/food";
 import { suggestCarbAndFatGoals } from "@/domain/goalSuggestion";
 import { MEALS, type Meal } from "@/domain/meal";
 import { clampToRange, roundHalfUp } from "@/domain/numbers";
@@ -14,9 +14,10 @@ import {
   createProfileChange,
   createWeighInChange,
 } from "@/domain/sync/recordChanges";
+import { createGramsPortion } from "@/domain/portion";
 import { getInstantInZone } from "@/domain/timeZone";
 import { getWeekdayIndex } from "@/domain/week";
-import { getMenuPortions, WEEKDAY_MENUS, WEEKEND_MENUS } from "./demoMenus";
+import { getMenuPortions, WEEKDAY_MENUS, WEEKEND_MENUS, type MenuPortion } from "./demoMenus";
 
 const ID_NAMESPACE = "0b6f3d52-8c1a-4e7b-a3d9-5f2c7e9b1a64";
 const PROTEIN_GOAL_G = 160;
@@ -40,7 +41,7 @@ export type DemoDiaryOptions = {
 };
 
 type DiaryContext = DemoDiaryOptions & { seed: number; startDate: CalendarDate };
-type MealPortion = Portion & { meal: Meal };
+type MealPortion = MenuPortion & { meal: Meal };
 
 function deriveId({ seed }: DiaryContext, name: string): string {
   return createNameBasedUuid(`${seed}:${name}`, ID_NAMESPACE);
@@ -139,14 +140,14 @@ function generateEntries(
     Math.round((dayIndex + 1) * entriesPerDay) - Math.round(dayIndex * entriesPerDay);
   const midnightMs = getInstantInZone(date, "00:00", timeZone);
 
-  return resamplePortions(portions, entryCount).map(({ meal, ...portion }, index) => ({
+  return resamplePortions(portions, entryCount).map(({ meal, food, grams }, index) => ({
     kind: "entry",
     id: deriveId(context, `entry:${date}:${index}`),
     data: {
       date,
       meal,
       createdAt: midnightMs + MEAL_HOURS[meal] * MS_PER_HOUR + index,
-      ...createWeighedContent(portion),
+      ...createEntryContent(createGramsPortion(food, grams)),
     },
   }));
 }

@@ -1,5 +1,5 @@
 import { loadFoodTable } from "@/data/foodTable";
-import type { Portion } from "@/domain/food";
+import type { WeighedFood } from "@/domain/food";
 import type { Meal } from "@/domain/meal";
 
 const FOOD_CODES = {
@@ -70,7 +70,9 @@ export const WEEKEND_MENUS: Record<Meal, Menu[]> = {
   dinner: [...WEEKDAY_MENUS.dinner, { pizza: 350 }, { cheeseburger: 200, fries: 180 }],
 };
 
-export function getMenuPortions(menu: Menu): Portion[] {
+export type MenuPortion = { food: WeighedFood; grams: number };
+
+export function getMenuPortions(menu: Menu): MenuPortion[] {
   return Object.entries(menu).map(([name, grams]) => {
     const [source, code] = FOOD_CODES[name as FoodName];
     const food = loadFoodTable().findFood(source, code);

@@ -2,7 +2,8 @@ import Papa from "papaparse";
 import { expect, it } from "vitest";
 import { createEntryRecord, SAMPLE_FOOD, SAMPLE_ID } from "@/test/server/support/recordFixtures";
 import { CSV_HEADER, formatCsvRows } from "./csvExport";
-import { createWeighedContent, type Entry } from "./entry";
+import { createEntryContent, type Entry } from "./entry";
+import { createGramsPortion } from "./portion";
 
 function readExportedNames(entries: Entry[]): string[] {
   const options = { header: true, skipEmptyLines: true };
@@ -18,10 +19,8 @@ it("writes only the byte order mark and header for an empty diary", () => {
 });
 
 it("writes a weighed entry with its grams", () => {
-  const content = createWeighedContent({
-    food: { ...SAMPLE_FOOD, id: SAMPLE_ID, name: "Skyr" },
-    grams: 150,
-  });
+  const food = { ...SAMPLE_FOOD, id: SAMPLE_ID, name: "Skyr" };
+  const content = createEntryContent(createGramsPortion(food, 150));
   expect(formatCsvRows([{ date: "2027-01-05", meal: "snack", createdAt: 0, ...content }])).toBe(
     "2027-01-05,snack,Skyr,150,180,18.8,13.5,0\r\n",
   );

@@ -1,14 +1,63 @@
 import { expect, test } from "vitest";
-import { buildFood, buildWeighedEntry } from "@/test/support/records";
-import { createWeighedContent, entrySchema, getEntryPortion } from "./entry";
+import {
+  buildFood,
+  buildPortionEntry,
+  buildQuickEntry,
+  buildServingFood,
+  buildWeighedEntry,
+} from "@/test/support/records";
+import { formatCsvRows } from "./csvExport";
+import { createEntryContent, entrySchema, getEntryPortion } from "./entry";
+import { FOOD_SOURCES } from "./food";
+import { createGramsPortion, createPortion, getDefaultPortion, scalePortion } from "./portion";
+import { addPlaceholderWeight } from "./storedFood";
 
 const SLOT = { date: "2027-01-08", meal: "lunch" } as const;
 
 test("changing the amount and changing it back does not drift", () => {
-  const original = createWeighedContent({ food: buildFood({ protein100: 4.1 }), grams: 350 });
-  const reduced = createWeighedContent({ ...getEntryPortion(original), grams: 1 });
+  const original = createEntryContent(createGramsPortion(buildFood({ protein100: 4.1 }), 350));
+  const reduced = createEntryContent(scalePortion(getEntryPortion(original), 1 / 350));
 
-  expect(createWeighedContent({ ...getEntryPortion(reduced), grams: 350 })).toEqual(original);
+  expect(createEntryContent(scalePortion(getEntryPortion(reduced), 350))).toEqual(original);
+});
+
+test.each(Object.keys(FOOD_SOURCES))(
+  "an entry gives back its portion of a food from %s",
+  (source) => {
+    const food = buildFood({
+      source,
+      category: "grain",
+      fibre100: 10,
+      measures: [{ name: "cup", grams: 82 }],
+    });
+    const portion = createPortion(food, { quantity: 1.5, unit: "cup" });
+
+    expect(getEntryPortion(entrySchema.parse(buildPortionEntry(SLOT, portion)))).toEqual(portion);
+  },
+);
+
+test("an entry of a food without a weight gives back its servings", () => {
+  const portion = scalePortion(getDefaultPortion(buildServingFood({ source: "menustat" })), 2);
+
+  expect(getEntryPortion(entrySchema.parse(buildPortionEntry(SLOT, portion)))).toEqual(portion);
+});
+
+test("an entry of a food without a weight exports no grams", () => {
+  const entry = buildPortionEntry(SLOT, getDefaultPortion(buildServingFood()));
+
+  expect(formatCsvRows([entry])).toBe("2027-01-08,lunch,Canteen bowl,,650,42,70,20\r\n");
+});
+
+test("an entry does not copy the placeholder weight of a stored food", () => {
+  const food = buildServingFood();
+
+  expect(createEntryContent(getDefaultPortion(addPlaceholderWeight(food)))).toEqual(
+    createEntryContent(getDefaultPortion(food)),
+  );
+});
+
+test("a quick add has no portion", () => {
+  expect(getEntryPortion(buildQuickEntry(SLOT.date))).toBeNull();
 });
 
 test("a weighed entry whose nutrients do not follow from its food is refused", () => {

@@ -1,18 +1,20 @@
 import { z } from "zod";
 import { calendarDateSchema, type CalendarDate } from "./calendarDate";
-import { foodSnapshotSchema, gramsSchema, type Portion } from "./food";
+import { gramsSchema } from "./food";
 import { idSchema } from "./ids";
 import { mealSchema, type Meal } from "./meal";
-import { createRangeSchema, roundHalfUp, type NumberRange } from "./numbers";
-import { calculateNutrients } from "./nutrients";
+import { calculateNutrients, NUTRIENT_KEYS } from "./nutrients";
+import { createTotalsShape, quickTotalsShape } from "./nutrientSchemas";
+import { calculatePortionNutrients, restoreWeighedPortion, type Portion } from "./portion";
+import {
+  amountSchema,
+  createFoodSnapshot,
+  createServingSnapshot,
+  decodeSource,
+  foodSnapshotSchema,
+  servingSnapshotSchema,
+} from "./storedFood";
 import { nameSchema } from "./text";
-
-export const QUICK_KCAL_RANGE: NumberRange = { min: 0, max: 10_000, unit: "kcal" };
-export const QUICK_MACRO_RANGE: NumberRange = { min: 0, max: 1000, unit: "g" };
-
-const quickMacroSchema = createRangeSchema(QUICK_MACRO_RANGE).overwrite((grams) =>
-  roundHalfUp(grams, 1),
-);
 
 const commonFields = {
   date: calendarDateSchema,
@@ -20,6 +22,8 @@ const commonFields = {
   nameSnapshot: nameSchema,
   /** Epoch milliseconds. Orders the entries of a meal. */
   createdAt: z.int().min(0),
+  /** The amount in the unit that it was logged in. */
+  amount: amountSchema.optional(),
 };
 
 const weighedEntrySchema = z
@@ -29,27 +33,26 @@ const weighedEntrySchema = z
     foodId: idSchema,
     foodSnapshot: foodSnapshotSchema,
     grams: gramsSchema,
-    kcal: z.number(),
-    proteinG: z.number(),
-    carbG: z.number(),
-    fatG: z.number(),
+    ...createTotalsShape(() => z.number().min(0)),
   })
   .superRefine((entry, context) => {
     const expected = calculateNutrients(entry.foodSnapshot, entry.grams);
-    for (const field of ["kcal", "proteinG", "carbG", "fatG"] as const) {
-      if (entry[field] === expected[field]) continue;
-      const message = `Expected ${expected[field]} for ${entry.grams} g of this food`;
-      context.addIssue({ code: "custom", path: [field], message });
+    for (const key of NUTRIENT_KEYS) {
+      // An older release omits an optional nutrient from the totals or the snapshot.
+      if (entry[key] === undefined || expected[key] === undefined) continue;
+      if (entry[key] === expected[key]) continue;
+      const message = `Expected ${expected[key]} for ${entry.grams} g of this food`;
+      context.addIssue({ code: "custom", path: [key], message });
     }
   });
 
+/** An entry without grams: a quick add, or servings of the food in `servingSnapshot`. */
 const quickEntrySchema = z.object({
   ...commonFields,
   type: z.literal("quick"),
-  kcal: createRangeSchema(QUICK_KCAL_RANGE).overwrite((kcal) => roundHalfUp(kcal)),
-  proteinG: quickMacroSchema,
-  carbG: quickMacroSchema,
-  fatG: quickMacroSchema,
+  foodId: idSchema.optional(),
+  servingSnapshot: servingSnapshotSchema.optional(),
+  ...quickTotalsShape,
 });
 
 export const entrySchema = z.discriminatedUnion("type", [weighedEntrySchema, quickEntrySchema]);
@@ -60,28 +63,38 @@ export type Entry = z.infer<typeof entrySchema>;
 export type DiarySlot = { date: CalendarDate; meal: Meal };
 
 type SlotFields = keyof DiarySlot | "createdAt";
-export type WeighedContent = Omit<z.infer<typeof weighedEntrySchema>, SlotFields>;
+type WeighedContent = Omit<z.infer<typeof weighedEntrySchema>, SlotFields>;
 export type QuickContent = Omit<z.infer<typeof quickEntrySchema>, SlotFields>;
 
 /** What was eaten, without when. */
 export type EntryContent = WeighedContent | QuickContent;
 
-export function createWeighedContent({ food, grams }: Portion): WeighedContent {
-  const { id, name, ...foodSnapshot } = food;
-  return {
-    type: "weighed",
-    foodId: id,
-    nameSnapshot: name,
-    foodSnapshot,
-    grams,
-    ...calculateNutrients(food, grams),
+export function createEntryContent(portion: Portion): EntryContent {
+  const { food, quantity, unit } = portion;
+  const content = {
+    foodId: food.id,
+    nameSnapshot: food.name,
+    ...(unit !== null && { amount: { quantity, unit } }),
+    ...calculatePortionNutrients(portion),
   };
+  return portion.grams === null
+    ? { ...content, type: "quick", servingSnapshot: createServingSnapshot(portion.food) }
+    : {
+        ...content,
+        type: "weighed",
+        foodSnapshot: createFoodSnapshot(portion.food),
+        grams: portion.grams,
+      };
 }
 
-/** The portion as it was logged, whatever has happened to the food since. */
-export function getEntryPortion(entry: WeighedContent): Portion {
-  return {
-    food: { ...entry.foodSnapshot, id: entry.foodId, name: entry.nameSnapshot },
-    grams: entry.grams,
-  };
+/** The portion as it was logged, whatever has happened to the food since. `null` for a quick add. */
+export function getEntryPortion(entry: EntryContent): Portion | null {
+  const { foodId: id, nameSnapshot: name, amount } = entry;
+  if (!id) return null;
+  if (entry.type === "weighed") {
+    const food = decodeSource({ ...entry.foodSnapshot, id, name });
+    return restoreWeighedPortion(food, entry.grams, amount);
+  }
+  if (!entry.servingSnapshot || !amount) return null;
+  return { food: decodeSource({ ...entry.servingSnapshot, id, name }), ...amount, grams: null };
 }

@@ -1,53 +1,139 @@
-import { z } from "zod";
-import { idSchema } from "./ids";
-import { createRangeSchema, roundHalfUp, type NumberRange } from "./numbers";
-import type { NutrientsPer100g } from "./nutrients";
-import { nameSchema } from "./text";
+import { createRangeSchema, isInRange, roundHalfUp, type NumberRange } from "./numbers";
+import {
+  convertToPer100g,
+  getNutrientsPer100g,
+  mapNutrients,
+  NUTRIENT_KEYS,
+  NUTRIENTS,
+  type FoodNutrients,
+  type NutrientsPer100g,
+} from "./nutrients";
+import { PER_100G_RANGES, sumMacros } from "./nutrientSchemas";
 
 export const GRAMS_RANGE: NumberRange = { min: 1, max: 5000, unit: "g" };
-export const MACRO_PER_100G_RANGE: NumberRange = { min: 0, max: 100, unit: "g" };
-export const KCAL_PER_100G_RANGE: NumberRange = { min: 0, max: 900, unit: "kcal" };
-
-export const MACRO_SUM_MESSAGE = "Protein, carbs and fat add up to more than 100 g per 100 g";
-
 export const gramsSchema = createRangeSchema(GRAMS_RANGE);
-const macroPer100gSchema = createRangeSchema(MACRO_PER_100G_RANGE);
 
-export function hasPossibleMacroSum(food: Omit<NutrientsPer100g, "kcal100">): boolean {
-  const macroSum = food.protein100 + (food.carb100 ?? 0) + (food.fat100 ?? 0);
-  return roundHalfUp(macroSum, 6) <= MACRO_PER_100G_RANGE.max;
+export const MAX_MEASURES = 30;
+
+/**
+ * Where a food's values come from. Release 1.0.0 accepts only four values of `source`, so records
+ * hold `storedAs` there, and any other source in `origin`.
+ */
+export const FOOD_SOURCES = {
+  custom: { label: "My food", storedAs: "custom" },
+  recipe: { label: "My recipe", storedAs: "custom" },
+  import: { label: "Imported", storedAs: "custom" },
+  off: { label: "Open Food Facts", storedAs: "off" },
+  ciqual: { label: "Ciqual", storedAs: "ciqual" },
+  cofid: { label: "CoFID", storedAs: "ciqual" },
+  bls: { label: "BLS", storedAs: "ciqual" },
+  usda: { label: "USDA", storedAs: "usda" },
+  sr: { label: "USDA", storedAs: "usda" },
+  branded: { label: "USDA", storedAs: "usda" },
+  menustat: { label: "MenuStat", storedAs: "usda" },
+} as const;
+
+export type FoodSource = keyof typeof FOOD_SOURCES;
+
+/** `unit` is a symbol or a singular noun: `{ quantity: 2, unit: "cookie" }`. */
+export type Amount = { quantity: number; unit: string };
+
+/** The weight of one household unit, with a singular noun: `{ name: "egg", grams: 50 }`. */
+export type Measure = { name: string; grams: number };
+
+type FoodIdentity = {
+  id: string;
+  name: string;
+  brand: string | null;
+  barcode: string | null;
+  source: FoodSource;
+  /** The food's code in `source`. */
+  externalId: string | null;
+  /** A `FoodCategory`, unless a later release stored the food. */
+  category?: string;
+};
+
+export type WeighedNutrition = NutrientsPer100g & {
+  defaultPortionG: number;
+  /** The default portion as the label names it. */
+  servingSize?: Amount;
+  /** The measure that the food is usually counted in. */
+  serving: Measure | null;
+  measures?: Measure[];
+  /** The values were stated for the default portion rather than for 100 g. */
+  isLabelPerServing?: boolean;
+};
+
+export type ServingNutrition = {
+  perServing: FoodNutrients;
+  /** One serving as the label or menu names it. */
+  servingSize?: Amount;
+};
+
+export type Nutrition = WeighedNutrition | ServingNutrition;
+
+export type WeighedFood = FoodIdentity & WeighedNutrition;
+
+/** A food of unknown weight, which is logged in servings. */
+export type ServingFood = FoodIdentity & ServingNutrition;
+
+export type Food = WeighedFood | ServingFood;
+
+export function hasWeight(food: Food): food is WeighedFood;
+export function hasWeight(food: Nutrition): food is WeighedNutrition;
+export function hasWeight(food: Nutrition): boolean {
+  return !("perServing" in food && food.perServing);
 }
 
-/** Everything about a food except its id and name, which an entry stores in its own fields. */
-export const foodSnapshotSchema = z
-  .object({
-    source: z.enum(["custom", "off", "ciqual", "usda"]),
-    externalId: nameSchema.nullable(),
-    barcode: z
-      .string()
-      .regex(/^\d{8,14}$/, "A barcode has 8 to 14 digits")
-      .nullable(),
-    brand: nameSchema.nullable(),
-    kcal100: createRangeSchema(KCAL_PER_100G_RANGE),
-    protein100: macroPer100gSchema,
-    carb100: macroPer100gSchema.nullable(),
-    fat100: macroPer100gSchema.nullable(),
-    defaultPortionG: gramsSchema,
-    /** One named serving, with a singular noun: `{ name: "egg", grams: 50 }`. */
-    serving: z.object({ name: nameSchema, grams: gramsSchema }).nullable(),
-  })
-  .refine(hasPossibleMacroSum, { error: MACRO_SUM_MESSAGE, path: ["protein100"] });
+/** The food's values for 100 g, or for one serving if it has no weight. */
+export function getStatedNutrients(food: Food): FoodNutrients {
+  return hasWeight(food) ? getNutrientsPer100g(food) : food.perServing;
+}
 
-export const foodSchema = foodSnapshotSchema.safeExtend({ id: idSchema, name: nameSchema });
+/** The most that rounding adds to a value on a label: American ones round to 1 g and 10 kcal. */
+const LABEL_ROUNDING = { g: 1.5, kcal: 10 };
 
-/** The synced data of a food that the user created. */
-export const customFoodSchema = foodSnapshotSchema.safeExtend({
-  source: z.literal("custom"),
-  name: nameSchema,
-});
+/** `values` trimmed to what `grams` of food can hold, or `null` if rounding cannot be the cause. */
+export function fitValuesToWeight(values: FoodNutrients, grams: number): FoodNutrients | null {
+  const maxima = mapNutrients((key) => (PER_100G_RANGES[key].max * grams) / 100);
+  const macroSum = sumMacros(values);
+  const isImpossible =
+    macroSum > grams + LABEL_ROUNDING.g ||
+    NUTRIENT_KEYS.some(
+      (key) => (values[key] ?? 0) > maxima[key] + LABEL_ROUNDING[NUTRIENTS[key].unit],
+    );
+  if (isImpossible) return null;
 
-export type Food = z.infer<typeof foodSchema>;
-export type CustomFood = z.infer<typeof customFoodSchema>;
+  const gramScale = macroSum > grams ? grams / macroSum : 1;
+  return mapNutrients((key) => {
+    const value = values[key] ?? null;
+    const scale = NUTRIENTS[key].unit === "g" ? gramScale : 1;
+    return value && Math.min(value * scale, maxima[key]);
+  }) as FoodNutrients;
+}
 
-/** An amount of a food. */
-export type Portion = { food: Food; grams: number };
+/** The portion fields of a food whose default portion weighs `grams` and is named `servingSize`. */
+export function createPortionFields(grams: number, servingSize?: Amount) {
+  if (!servingSize) return { defaultPortionG: grams, serving: null };
+  const serving = { name: servingSize.unit, grams: roundHalfUp(grams / servingSize.quantity, 6) };
+  return {
+    defaultPortionG: grams,
+    servingSize,
+    serving: isInRange(serving.grams, GRAMS_RANGE) ? serving : null,
+  };
+}
+
+/** A food's values from those of one serving. `grams` is left out unless it can hold them. */
+export function createServingNutrition(
+  perServing: FoodNutrients,
+  { grams, servingSize }: { grams: number | null; servingSize?: Amount },
+): Nutrition {
+  if (grams !== null && isInRange(grams, GRAMS_RANGE)) {
+    const values = fitValuesToWeight(perServing, grams);
+    if (values) {
+      const portionFields = createPortionFields(grams, servingSize);
+      return { ...convertToPer100g(values, grams), ...portionFields, isLabelPerServing: true };
+    }
+  }
+  return servingSize ? { perServing, servingSize } : { perServing };
+}

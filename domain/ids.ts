@@ -1,6 +1,7 @@
 import { v5 as createNameBasedUuid } from "uuid";
 import { z } from "zod";
 import type { CalendarDate } from "./calendarDate";
+import type { FoodSource } from "./food";
 import type { RecordKind } from "./sync/recordKinds";
 
 // Stored ids depend on this namespace and on the name formats below. Never change them.
@@ -17,6 +18,6 @@ export function deriveDatedId(kind: RecordKind, date: CalendarDate): string {
 }
 
 /** The id of a table food or a product. `code` is the source's own code or normalised barcode. */
-export function deriveFoodId(source: "ciqual" | "usda" | "off", code: string): string {
+export function deriveFoodId(source: Exclude<FoodSource, "custom">, code: string): string {
   return createNameBasedUuid(`${source}:${code}`, ID_NAMESPACE);
 }

@@ -10,6 +10,10 @@ export function roundHalfUp(value: number, decimalPlaces = 0): number {
   return value < 0 && magnitude > 0 ? -magnitude : magnitude;
 }
 
+export function isInRange(value: number, range: { min: number; max: number }): boolean {
+  return value >= range.min && value <= range.max;
+}
+
 export function clampToRange(value: number, range: { min: number; max: number }): number {
   return Math.min(range.max, Math.max(range.min, value));
 }

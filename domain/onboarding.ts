@@ -4,18 +4,18 @@ import { DEFAULT_REMINDER_TIME } from "./profile";
 import type { RecordChange } from "./sync/record";
 import { createGoalChange, createProfileChange, createWeighInChange } from "./sync/recordChanges";
 import { getDateInZone } from "./timeZone";
-import type { UnitSystem } from "./units";
+import { getUnitSystem, type BodyUnit } from "./units";
 
 type OnboardingAnswers = {
   body: BodyMeasurements;
   goal: GoalValues;
-  units: UnitSystem;
+  bodyUnit: BodyUnit;
   timezone: string;
 };
 
 /** The profile, first goal and first weigh-in of a new account. */
 export function createOnboardingChanges(
-  { body, goal, units, timezone }: OnboardingAnswers,
+  { body, goal, bodyUnit, timezone }: OnboardingAnswers,
   nowMs: number,
 ): RecordChange[] {
   const { weightKg, ...profileBody } = body;
@@ -23,7 +23,9 @@ export function createOnboardingChanges(
   return [
     createProfileChange({
       ...profileBody,
-      units,
+      units: getUnitSystem(bodyUnit),
+      bodyUnit,
+      foodUnit: "g",
       timezone,
       adaptiveGoals: false,
       reminderOn: false,

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { SUPPORTED_DATES } from "./calendarDate";
 import { createRangeSchema, type NumberRange } from "./numbers";
 import { clockTimeSchema, timeZoneSchema } from "./timeZone";
-import { unitSystemSchema } from "./units";
+import { bodyUnitSchema, foodUnitSchema, unitSystemSchema } from "./units";
 import { bodyWeightSchema } from "./weighIn";
 
 export const HEIGHT_RANGE: NumberRange = { min: 100, max: 250, unit: "cm" };
@@ -22,7 +22,12 @@ export const profileSchema = z.object({
   reminderOn: z.boolean(),
   reminderTime: clockTimeSchema,
   timezone: timeZoneSchema,
+  /** Read these three through `getUnits`. */
   units: unitSystemSchema,
+  bodyUnit: bodyUnitSchema.optional(),
+  foodUnit: foodUnitSchema.optional(),
+  /** A `Region`. Without it, search follows the phone. */
+  foodRegion: z.string().max(8).optional(),
   /** Epoch milliseconds at which onboarding ended, with consent to storing health data. */
   createdAt: z.int().min(0).max(Date.parse(SUPPORTED_DATES.to)),
 });

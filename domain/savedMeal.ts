@@ -1,26 +1,72 @@
 import { z } from "zod";
-import { foodSchema, gramsSchema, type Food, type Portion } from "./food";
+import { GRAMS_RANGE, gramsSchema, hasWeight, type Food } from "./food";
+import { clampToRange, roundHalfUp } from "./numbers";
+import {
+  countServings,
+  replacePortionFood,
+  restoreWeighedPortion,
+  SERVING_UNIT,
+  type Portion,
+} from "./portion";
+import {
+  addPlaceholderWeight,
+  amountSchema,
+  decodeSource,
+  encodeSource,
+  storedFoodSchema,
+} from "./storedFood";
 import { nameSchema } from "./text";
 
 export const MAX_SAVED_MEAL_ITEMS = 50;
 
+/** A stored `Portion`. Read it with `getMealItemPortion`: `grams` may be a placeholder. */
+const mealItemSchema = z.object({
+  food: storedFoodSchema,
+  grams: gramsSchema,
+  amount: amountSchema.optional(),
+});
+
 export const savedMealSchema = z.object({
   name: nameSchema,
   items: z
-    .array(z.object({ food: foodSchema, grams: gramsSchema }))
+    .array(mealItemSchema)
     .min(1, "Add at least one food")
     .max(MAX_SAVED_MEAL_ITEMS, `A meal holds up to ${MAX_SAVED_MEAL_ITEMS} foods`),
 });
 
 export type SavedMeal = z.infer<typeof savedMealSchema>;
+export type MealItem = z.infer<typeof mealItemSchema>;
 
-/** The meal's portions, with each food's current values, or its snapshot if the food is missing. */
+export function createMealItem(portion: Portion): MealItem {
+  const { quantity, unit } = portion;
+  const food = encodeSource(addPlaceholderWeight(portion.food));
+  const grams =
+    portion.grams === null
+      ? clampToRange(roundHalfUp(countServings(portion) * food.defaultPortionG, 3), GRAMS_RANGE)
+      : portion.grams;
+  return unit === null ? { food, grams } : { food, grams, amount: { quantity, unit } };
+}
+
+export function getMealItemPortion({ food: storedFood, grams, amount }: MealItem): Portion {
+  const food = decodeSource(storedFood) as Food;
+  if (hasWeight(food)) return restoreWeighedPortion(food, grams, amount);
+  const servings = { quantity: grams / storedFood.defaultPortionG, unit: SERVING_UNIT };
+  return { food, ...(amount ?? servings), grams: null };
+}
+
+/** `portions` with each food's current values, or its snapshot if the food is missing. */
+export function refreshPortions(
+  portions: Portion[],
+  findCurrentFood: (food: Food) => Food | undefined,
+): Portion[] {
+  return portions.map((portion) =>
+    replacePortionFood(portion, findCurrentFood(portion.food) ?? portion.food),
+  );
+}
+
 export function resolveMealPortions(
   savedMeal: SavedMeal,
   findCurrentFood: (food: Food) => Food | undefined,
 ): Portion[] {
-  return savedMeal.items.map(({ food, grams }) => ({
-    food: findCurrentFood(food) ?? food,
-    grams,
-  }));
+  return refreshPortions(savedMeal.items.map(getMealItemPortion), findCurrentFood);
 }

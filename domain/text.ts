@@ -13,3 +13,7 @@ export const textLineSchema = z
   .refine((text) => !UNSTORABLE_CHARACTERS.test(text), "Remove the unreadable characters");
 
 export const nameSchema = textLineSchema.min(1, "Enter a name");
+
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -3,6 +3,7 @@ import type { CalendarDate, DateRange } from "@/domain/calendarDate";
 import type { Entitlement, Tier } from "@/domain/entitlement";
 import type { GoalHistory } from "@/domain/goal";
 import type { Profile } from "@/domain/profile";
+import { getUnits } from "@/domain/units";
 import type { Services } from "@/services/services";
 import type { ActiveSession, SessionManager } from "@/services/session/sessionManager";
 
@@ -37,3 +38,4 @@ export const useSessionManager = () =>
   useRequiredContext(SessionManagerContext, "SessionManagerContext");
 export const useSession = () => useRequiredContext(SessionContext, "SessionContext");
 export const useDiary = () => useRequiredContext(DiaryContext, "DiaryContext");
+export const useUnits = () => getUnits(useDiary().profile);

@@ -1,12 +1,13 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
+import { hasWeight } from "@/domain/food";
 import { normalizeBarcode } from "@/domain/products/barcode";
 import { parseProductReply } from "@/domain/products/productReply";
 
 function summarizeReply(filePath: string) {
   const reply = JSON.parse(readFileSync(filePath, "utf8"));
   const lookup = parseProductReply(reply, normalizeBarcode(String(reply.code ?? "")));
-  if (lookup.outcome !== "found") return { outcome: lookup.outcome };
+  if (lookup.outcome !== "found" || !hasWeight(lookup.food)) return { outcome: lookup.outcome };
   const { name, kcal100, protein100, defaultPortionG } = lookup.food;
   return { outcome: lookup.outcome, name, kcal100, protein100, defaultPortionG };
 }

@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import type { Portion } from "@/domain/food";
+import type { Portion } from "@/domain/portion";
 import { dismissMealDraftToasts } from "./toastStore";
 
 /** The portion in the amount sheet. `itemIndex` is `null` for a food not yet in the meal. */

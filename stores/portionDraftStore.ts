@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import type { DiarySlot } from "@/domain/entry";
-import type { Portion } from "@/domain/food";
+import type { Portion } from "@/domain/portion";
 
 export type PortionDraft = {
   portion: Portion;

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { QuickEntryEditor, WeighedEntryEditor } from "@/components/entry/EntryEditors";
+import { EntryEditor } from "@/components/entry/EntryEditor";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryPlaceholder } from "@/components/ui/QueryPlaceholder";
@@ -18,11 +18,7 @@ export default function EditEntryRoute() {
   if (entryQuery.isPending) return null;
 
   if (entry && entry.date >= visibleDates.from) {
-    return entry.type === "weighed" ? (
-      <WeighedEntryEditor entry={entry} />
-    ) : (
-      <QuickEntryEditor entry={entry} />
-    );
+    return <EntryEditor entry={entry} />;
   }
   return (
     <Sheet label="Edit entry">

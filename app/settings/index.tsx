@@ -1,9 +1,8 @@
 import { router } from "expo-router";
-import { View } from "react-native";
 import { AdaptiveGoalsRow } from "@/components/adaptiveGoals/AdaptiveGoalsRow";
 import { PlanSection } from "@/components/billing/PlanSection";
 import { NotificationsSection } from "@/components/notifications/NotificationsSection";
-import { UnitsSelector } from "@/components/profile/UnitsSelector";
+import { BodyUnitRow, FoodUnitRow } from "@/components/profile/UnitRows";
 import { AccountSection } from "@/components/settings/AccountSection";
 import { ExportRow } from "@/components/settings/ExportRow";
 import { SyncStatusRow } from "@/components/sync/SyncStatusRow";
@@ -12,14 +11,13 @@ import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { formatKcal } from "@/domain/nutrients";
 import { formatBodyWeight } from "@/domain/units";
-import { useUpdateProfile } from "@/hooks/account/useUpdateProfile";
-import { useDiary } from "@/hooks/contexts";
+import { useDiary, useUnits } from "@/hooks/contexts";
 import { useGoalOnDate } from "@/hooks/diary/useGoalOnDate";
 
 export default function SettingsScreen() {
   const { profile, today } = useDiary();
   const goal = useGoalOnDate(today);
-  const updateProfile = useUpdateProfile();
+  const { bodyUnit } = useUnits();
 
   return (
     <FormScreen title="Settings" exit="close">
@@ -36,14 +34,11 @@ export default function SettingsScreen() {
         <ListRow
           icon="account-outline"
           title="Profile"
-          detail={`Target ${formatBodyWeight(profile.targetWeightKg, profile.units)}`}
+          detail={`Target ${formatBodyWeight(profile.targetWeightKg, bodyUnit)}`}
           onPress={() => router.navigate("/settings/profile")}
         />
-        <ListRow icon="ruler" title="Units">
-          <View className="my-1 w-40">
-            <UnitsSelector units={profile.units} onChange={(units) => updateProfile({ units })} />
-          </View>
-        </ListRow>
+        <BodyUnitRow />
+        <FoodUnitRow />
       </RowGroup>
       <NotificationsSection />
       <PlanSection />

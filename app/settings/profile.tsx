@@ -6,21 +6,22 @@ import { FormScreen } from "@/components/ui/FormScreen";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { createProfileFormSchema, getProfileFormValues } from "@/domain/forms/bodyForm";
 import { useUpdateProfile } from "@/hooks/account/useUpdateProfile";
-import { useDiary } from "@/hooks/contexts";
+import { useDiary, useUnits } from "@/hooks/contexts";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { isFieldEdited, pickEditedFields, useEditForm } from "@/hooks/useEditForm";
 import { useSubmit } from "@/hooks/useSubmit";
 
 export default function ProfileScreen() {
   const { profile, today } = useDiary();
-  const [units, setUnits] = useState(profile.units);
+  const storedUnit = useUnits().bodyUnit;
+  const [bodyUnit, setBodyUnit] = useState(storedUnit);
   const form = useEditForm(
-    createProfileFormSchema(units, today),
-    getProfileFormValues({ ...profile, units }),
+    createProfileFormSchema(bodyUnit, today),
+    getProfileFormValues(profile, bodyUnit),
   );
   // A typed number keeps its unit when another device changes the setting.
   const hasTypedMeasure = isFieldEdited(form, "height") || isFieldEdited(form, "targetWeight");
-  if (units !== profile.units && !hasTypedMeasure) setUnits(profile.units);
+  if (bodyUnit !== storedUnit && !hasTypedMeasure) setBodyUnit(storedUnit);
 
   const leaveAfterSave = useDiscardGuard(form.formState.isDirty);
   const updateProfile = useUpdateProfile();
@@ -40,7 +41,7 @@ export default function ProfileScreen() {
       exit="back"
       footer={<Button title="Save" onPress={submitProfile} />}
     >
-      <BodyFields control={form.control} units={units} onSubmit={submitProfile} />
+      <BodyFields control={form.control} bodyUnit={bodyUnit} onSubmit={submitProfile} />
       <RowGroup footnote="Your days end at midnight in this time zone.">
         <TimeZoneRow />
       </RowGroup>

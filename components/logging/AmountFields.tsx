@@ -1,72 +1,80 @@
-import { useController } from "react-hook-form";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useController, useForm } from "react-hook-form";
 import { z } from "zod";
-import type { Food, Portion } from "@/domain/food";
 import {
+  applyAmountEdit,
   createAmountField,
   createAmountInput,
-  parseAmountGrams,
-  type AmountUnit,
+  listAmountUnits,
+  parseAmountInput,
+  type AmountEdit,
+  type AmountInput,
 } from "@/domain/forms/amountForm";
-import type { UnitSystem } from "@/domain/units";
-import { useDiary } from "@/hooks/contexts";
-import { useEditForm } from "@/hooks/useEditForm";
+import { getPortionSize, type Portion } from "@/domain/portion";
+import { useUnits } from "@/hooks/contexts";
 import { FieldError } from "../ui/FieldError";
-import { SegmentedControl, type Segment } from "../ui/SegmentedControl";
 import { AmountStepper } from "./AmountStepper";
 import { PortionFigures } from "./PortionFigures";
+import { UnitChips } from "./UnitChips";
 
-const METRIC_SEGMENTS: Segment<AmountUnit>[] = [
-  { value: "metric", label: "Grams" },
-  { value: "servings", label: "Servings" },
-];
-const UNIT_SEGMENTS: Record<UnitSystem, Segment<AmountUnit>[]> = {
-  metric: METRIC_SEGMENTS,
-  imperial: [{ value: "imperial", label: "Ounces" }, ...METRIC_SEGMENTS],
-};
+const NO_EDIT: AmountEdit = { unit: null };
 
-/** A form whose output is `{ amount }` in grams. */
-export function useAmountForm(portion: Portion) {
-  const { units } = useDiary().profile;
-  return useEditForm(z.object({ amount: createAmountField(portion.food) }), {
-    amount: createAmountInput(portion, units),
+/** `form` outputs `{ amount }`, the edited portion. Until it is edited, it follows `initial`. */
+export function useAmountEditor(initial: Portion) {
+  const { foodUnit } = useUnits();
+  const form = useForm({
+    resolver: zodResolver(z.object({ amount: createAmountField(initial, foodUnit) })),
+    defaultValues: { amount: NO_EDIT },
   });
+  const { field, formState } = useController({ control: form.control, name: "amount" });
+  const edit = field.value;
+  const input = applyAmountEdit(initial, edit, foodUnit);
+  const { value: portion, error } = parseAmountInput(initial, input);
+  const isStillTyping = !formState.isSubmitted && /^[0\s.,]*$|\/$/.test(input.text);
+
+  function changeUnit(unit: string) {
+    field.onChange(edit.text === undefined ? { unit } : createAmountInput(initial, unit, portion));
+  }
+
+  return {
+    form,
+    initial,
+    input,
+    /** `undefined` while the amount is invalid. */
+    portion,
+    error: isStillTyping ? undefined : error,
+    units: listAmountUnits(initial, foodUnit),
+    isTouched: edit.unit !== null,
+    /** False for the same amount in another unit. */
+    isSizeChanged: !portion || getPortionSize(portion) !== getPortionSize(initial),
+    changeInput: (nextInput: AmountInput) => field.onChange(nextInput),
+    changeUnit,
+  };
 }
 
 type AmountFieldsProps = {
-  form: ReturnType<typeof useAmountForm>;
-  food: Food;
+  editor: ReturnType<typeof useAmountEditor>;
   autoFocus?: boolean;
   onSubmit(): void;
 };
 
 /** The live nutrient preview, the stepper and the choice of unit. */
-export function AmountFields({ form, food, autoFocus, onSubmit }: AmountFieldsProps) {
-  const { units } = useDiary().profile;
-  const {
-    field: { value: amount, onChange },
-    formState: { isSubmitted },
-  } = useController({ control: form.control, name: "amount" });
-  const { value: grams, error } = parseAmountGrams(food, amount);
-  const isStillTyping = !isSubmitted && /^[0\s.,]*$/.test(amount.text);
-
+export function AmountFields({ editor, autoFocus, onSubmit }: AmountFieldsProps) {
   return (
     <>
-      <PortionFigures food={food} grams={grams} />
+      <PortionFigures portion={editor.portion} />
       <AmountStepper
-        food={food}
-        amount={amount}
+        initial={editor.initial}
+        amount={editor.input}
         autoFocus={autoFocus}
-        onChange={onChange}
+        onChange={editor.changeInput}
         onSubmit={onSubmit}
       />
-      <FieldError message={isStillTyping ? undefined : error} />
-      <SegmentedControl
-        label="Unit"
-        segments={UNIT_SEGMENTS[units]}
-        value={amount.unit}
-        onChange={(unit) =>
-          onChange(createAmountInput({ food, grams: grams ?? food.defaultPortionG }, unit))
-        }
+      <FieldError message={editor.error} />
+      <UnitChips
+        units={editor.units}
+        selectedUnit={editor.input.unit}
+        onChange={editor.changeUnit}
       />
     </>
   );

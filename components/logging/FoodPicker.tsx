@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
-import type { Portion } from "@/domain/food";
+import type { Portion } from "@/domain/portion";
 import type { FoodHabit } from "@/domain/habits/foodHabits";
 import type { Meal } from "@/domain/meal";
 import { useFoodHabits } from "@/hooks/diary/useFoodHabits";

@@ -1,9 +1,8 @@
 import { View } from "react-native";
-import type { Portion } from "@/domain/food";
-import { calculateNutrients, formatGrams, formatKcal } from "@/domain/nutrients";
-import { formatServings } from "@/domain/portionLabel";
-import { formatFoodWeight } from "@/domain/units";
-import { useDiary } from "@/hooks/contexts";
+import { formatGrams, formatKcal } from "@/domain/nutrients";
+import { calculatePortionNutrients, type Portion } from "@/domain/portion";
+import { formatPortionCount, formatPortionSize } from "@/domain/portionLabel";
+import { useUnits } from "@/hooks/contexts";
 import { AppText } from "../ui/AppText";
 import { Touchable } from "../ui/Touchable";
 import { ValueButton } from "../ui/ValueButton";
@@ -20,10 +19,10 @@ export type FoodRowActions = {
 type FoodRowProps = FoodRowActions & { portion: Portion; note?: string };
 
 export function FoodRow({ portion, note, actionVerb, onPick, onAdjust }: FoodRowProps) {
-  const { food, grams } = portion;
-  const weight = formatFoodWeight(grams, useDiary().profile.units);
-  const nutrients = calculateNutrients(food, grams);
-  const servings = formatServings(portion);
+  const { food } = portion;
+  const weight = formatPortionSize(portion, useUnits().foodUnit);
+  const nutrients = calculatePortionNutrients(portion);
+  const servings = formatPortionCount(portion);
   const labelParts = [
     `${actionVerb} ${food.name}`,
     food.brand,

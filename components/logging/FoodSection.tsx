@@ -1,6 +1,6 @@
 import { Fragment } from "react";
 import { View } from "react-native";
-import type { Portion } from "@/domain/food";
+import type { Portion } from "@/domain/portion";
 import { Divider } from "../ui/Divider";
 import { SectionLabel } from "../ui/SectionLabel";
 import { FoodRow, type FoodRowActions } from "./FoodRow";

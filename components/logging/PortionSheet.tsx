@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { formatRelativeDay } from "@/domain/calendarDate";
+import { hasWeight } from "@/domain/food";
 import { MEAL_LABELS } from "@/domain/meal";
 import { describeFoodOrigin } from "@/domain/portionLabel";
 import { useDiary } from "@/hooks/contexts";
@@ -13,7 +14,7 @@ import { ProductFooter } from "../products/ProductFooter";
 import { Button } from "../ui/Button";
 import { Sheet, SheetScrollView } from "../ui/Sheet";
 import { SheetHeader } from "../ui/SheetChrome";
-import { AmountFields, useAmountForm } from "./AmountFields";
+import { AmountFields, useAmountEditor } from "./AmountFields";
 import { FoodReferenceValues } from "./PortionFigures";
 
 type PortionSheetProps = { draft: PortionDraft };
@@ -23,13 +24,13 @@ export function PortionSheet({ draft }: PortionSheetProps) {
   const { date } = draft.slot;
   const { today } = useDiary();
   const [meal, setMeal] = useState(draft.slot.meal);
-  const form = useAmountForm(draft.portion);
+  const editor = useAmountEditor(draft.portion);
   const { logPortion } = useLogFood();
   const closeScreen = useCloseScreen();
   const leaveSheet = draft.returnsToToday ? returnToToday : closeScreen;
 
-  const submitPortion = useSubmit(form, async ({ amount }) => {
-    if (!(await logPortion({ food, grams: amount }, { date, meal }))) return;
+  const submitPortion = useSubmit(editor.form, async ({ amount }) => {
+    if (!(await logPortion(amount, { date, meal }))) return;
     draft.onSaved?.();
     leaveSheet();
   });
@@ -39,11 +40,13 @@ export function PortionSheet({ draft }: PortionSheetProps) {
     <Sheet label="Portion">
       <SheetScrollView>
         <SheetHeader title={food.name} subtitle={describeFoodOrigin(food)} />
-        <AmountFields autoFocus form={form} food={food} onSubmit={submitPortion} />
+        <AmountFields autoFocus editor={editor} onSubmit={submitPortion} />
         <MealSelector meal={meal} onChange={setMeal} />
         <FoodReferenceValues food={food} />
         <Button title={`Add to ${MEAL_LABELS[meal]}${daySuffix}`} onPress={submitPortion} />
-        {food.source === "off" && <ProductFooter food={food} slot={{ date, meal }} />}
+        {food.source === "off" && hasWeight(food) && (
+          <ProductFooter food={food} slot={{ date, meal }} />
+        )}
       </SheetScrollView>
     </Sheet>
   );

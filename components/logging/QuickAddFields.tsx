@@ -1,12 +1,12 @@
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
-import type { QuickContent } from "@/domain/entry";
+import type { EntryContent } from "@/domain/entry";
 import { getQuickAddValues, quickAddFormSchema } from "@/domain/forms/quickAddForm";
 import { formatNumber } from "@/domain/numbers";
 import { useEditForm } from "@/hooks/useEditForm";
 import { NumberField, TextField } from "../ui/TextField";
 
-export function useQuickAddForm(content?: QuickContent) {
+export function useQuickAddForm(content?: EntryContent) {
   return useEditForm(quickAddFormSchema, getQuickAddValues(content));
 }
 

@@ -3,6 +3,7 @@ import { loadFoodTable } from "@/data/foodTable";
 import type { FoodHabit } from "@/domain/habits/foodHabits";
 import { listOtherPortions, listUsualPortions } from "@/domain/habits/usualFoods";
 import { MEAL_LABELS, type Meal } from "@/domain/meal";
+import { getDefaultPortion } from "@/domain/portion";
 import type { FoodRowActions } from "./FoodRow";
 import { FoodSection } from "./FoodSection";
 
@@ -20,7 +21,7 @@ function listSections(habits: FoodHabit[], meal: Meal) {
       portions: staples
         .filter((staple) => !habits.some(({ food }) => food.id === staple.id))
         .slice(0, MAX_ROW_COUNT - habits.length)
-        .map((food) => ({ food, grams: food.defaultPortionG })),
+        .map(getDefaultPortion),
     },
   ];
 }

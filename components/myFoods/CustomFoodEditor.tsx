@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useWatch } from "react-hook-form";
 import { customFoodFormSchema, getCustomFoodValues } from "@/domain/forms/customFoodForm";
 import { barcodeField, findFoodByBarcode, hasValidCheckDigit } from "@/domain/products/barcode";
-import { useDiary } from "@/hooks/contexts";
+import { useUnits } from "@/hooks/contexts";
 import type { CustomFoodSource } from "@/hooks/myFoods/useCustomFoodSource";
 import { useRecordEditor } from "@/hooks/myFoods/useRecordEditor";
 import { useRecords } from "@/hooks/useRecords";
@@ -23,10 +23,10 @@ type CustomFoodEditorProps = { source: CustomFoodSource };
 
 export function CustomFoodEditor({ source }: CustomFoodEditorProps) {
   const { record, draft, notice, doubtfulNutrients, onSaved } = source;
-  const { units } = useDiary().profile;
+  const { foodUnit } = useUnits();
   const form = useForm({
     resolver: zodResolver(customFoodFormSchema),
-    defaultValues: getCustomFoodValues(draft, units),
+    defaultValues: getCustomFoodValues(draft, foodUnit),
   });
   const { control } = form;
   const barcodeText = useWatch({ control, name: "barcode" });

@@ -1,7 +1,8 @@
 import { memo, useMemo, type ReactNode } from "react";
 import type { LiveRecord } from "@/db/recordReads";
 import { sortByName } from "@/domain/nameFilter";
-import { useDiary } from "@/hooks/contexts";
+import { getDefaultPortion } from "@/domain/portion";
+import { useUnits } from "@/hooks/contexts";
 import { openRecordEditor } from "@/hooks/myFoods/navigation";
 import { useRecords } from "@/hooks/useRecords";
 import { useDeleteWithUndo } from "@/hooks/useSaveChanges";
@@ -12,11 +13,11 @@ import { summarizePortion } from "./RowSummary";
 type CustomFoodRowProps = { food: LiveRecord<"food"> };
 
 const CustomFoodRow = memo(function CustomFoodRow({ food }: CustomFoodRowProps) {
-  const { units } = useDiary().profile;
+  const { foodUnit } = useUnits();
   const deleteWithUndo = useDeleteWithUndo();
   return (
     <RecordRow
-      summary={summarizePortion({ food, grams: food.defaultPortionG }, units)}
+      summary={summarizePortion(getDefaultPortion(food), foodUnit)}
       syncState={food.syncState}
       onEdit={() => openRecordEditor("food", food.id)}
       onDelete={() => deleteWithUndo({ kind: "food", id: food.id, data: food }, food.name)}

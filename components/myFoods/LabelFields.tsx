@@ -1,6 +1,6 @@
 import { useWatch, type UseFormReturn } from "react-hook-form";
 import { View } from "react-native";
-import type { CustomFood } from "@/domain/food";
+import type { CustomFood } from "@/domain/storedFood";
 import {
   convertLabelValues,
   convertPortionSize,
@@ -17,8 +17,8 @@ import {
   type LabelBasis,
   type LabelNutrient,
 } from "@/domain/products/foodDraft";
-import { FOOD_WEIGHT_UNITS, formatFoodWeight, type UnitSystem } from "@/domain/units";
-import { useDiary } from "@/hooks/contexts";
+import { FOOD_WEIGHT_UNITS, formatFoodWeight, type FoodUnit } from "@/domain/units";
+import { useUnits } from "@/hooks/contexts";
 import { NutrientLine } from "../logging/NutrientLine";
 import { AppText } from "../ui/AppText";
 import { Card, CardHeader } from "../ui/Card";
@@ -31,9 +31,9 @@ const BASIS_SEGMENTS: Segment<LabelBasis>[] = [
   { value: "perServing", label: "Per serving" },
 ];
 
-const PORTION_UNIT_SEGMENTS: Segment<UnitSystem>[] = [
-  { value: "imperial", label: "Ounces" },
-  { value: "metric", label: "Grams" },
+const PORTION_UNIT_SEGMENTS: Segment<FoodUnit>[] = [
+  { value: "oz", label: "Ounces" },
+  { value: "g", label: "Grams" },
 ];
 
 const DOUBTFUL_FIELD_PROPS = {
@@ -52,8 +52,8 @@ export function LabelFields({ form, draft, doubtfulNutrients }: LabelFieldsProps
   const { control } = form;
   const { isSubmitted, dirtyFields } = form.formState;
   const values = useWatch({ control });
-  const { units } = useDiary().profile;
-  const { portionUnit = units } = values;
+  const { foodUnit } = useUnits();
+  const { portionUnit = foodUnit } = values;
   const isPerServing = values.basis === "perServing";
   // The preview does not wait for the fields outside this card.
   const food = customFoodFormSchema.safeParse({ ...values, name: "Preview", barcode: "" }).data;
@@ -76,7 +76,7 @@ export function LabelFields({ form, draft, doubtfulNutrients }: LabelFieldsProps
     void revalidate();
   }
 
-  function changePortionUnit(nextUnit: UnitSystem) {
+  function changePortionUnit(nextUnit: FoodUnit) {
     form.setValue("portionSize", convertPortionSize(form.getValues(), draft, nextUnit));
     form.setValue("portionUnit", nextUnit, { shouldDirty: true });
     void revalidate();
@@ -123,7 +123,7 @@ export function LabelFields({ form, draft, doubtfulNutrients }: LabelFieldsProps
         />
       </View>
       {/* American labels give a serving in grams as often as in ounces. */}
-      {units === "imperial" && (
+      {foodUnit === "oz" && (
         <SegmentedControl
           label="Portion unit"
           segments={PORTION_UNIT_SEGMENTS}
@@ -134,7 +134,7 @@ export function LabelFields({ form, draft, doubtfulNutrients }: LabelFieldsProps
       {food ? (
         <NutrientLine
           nutrients={calculateNutrients(food, previewG)}
-          suffix={`per ${formatFoodWeight(previewG, isPerServing ? "metric" : portionUnit)}`}
+          suffix={`per ${formatFoodWeight(previewG, isPerServing ? "g" : portionUnit)}`}
         />
       ) : (
         <AppText variant="small" color="subtle">

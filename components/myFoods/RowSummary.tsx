@@ -1,9 +1,9 @@
 import { View } from "react-native";
-import type { Portion } from "@/domain/food";
-import { calculateNutrients, formatGrams, formatKcal, type Nutrients } from "@/domain/nutrients";
-import { sumPortions } from "@/domain/portionTotals";
-import type { SavedMeal } from "@/domain/savedMeal";
-import { formatFoodWeight, type UnitSystem } from "@/domain/units";
+import { formatGrams, formatKcal, type Nutrients } from "@/domain/nutrients";
+import { calculatePortionNutrients, sumPortions, type Portion } from "@/domain/portion";
+import { describeFoodBrand, formatPortionSize } from "@/domain/portionLabel";
+import type { FoodUnit } from "@/domain/units";
+import type { ResolvedMeal } from "@/hooks/myFoods/useSavedMeals";
 import { NutrientLine } from "../logging/NutrientLine";
 import { AppText } from "../ui/AppText";
 
@@ -14,20 +14,20 @@ export type RowSummaryProps = {
   detail: string | null;
 };
 
-export function summarizePortion({ food, grams }: Portion, units: UnitSystem): RowSummaryProps {
+export function summarizePortion(portion: Portion, foodUnit: FoodUnit): RowSummaryProps {
   return {
-    name: food.name,
-    nutrients: calculateNutrients(food, grams),
-    amount: formatFoodWeight(grams, units),
-    detail: food.brand,
+    name: portion.food.name,
+    nutrients: calculatePortionNutrients(portion),
+    amount: formatPortionSize(portion, foodUnit),
+    detail: describeFoodBrand(portion.food),
   };
 }
 
-export function summarizeMeal({ name, items }: SavedMeal): RowSummaryProps {
+export function summarizeMeal({ name, portions }: ResolvedMeal): RowSummaryProps {
   return {
     name,
-    nutrients: sumPortions(items),
-    detail: items.map(({ food }) => food.name).join(" · "),
+    nutrients: sumPortions(portions),
+    detail: portions.map(({ food }) => food.name).join(" · "),
   };
 }
 

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import pluralize from "pluralize";
 import { useEffect } from "react";
 import { useForm } from "react-hook-form";
-import { savedMealSchema } from "@/domain/savedMeal";
+import { createMealItem, savedMealSchema } from "@/domain/savedMeal";
 import { getMealItemsError } from "@/hooks/myFoods/mealItemActions";
 import type { MealEditorSource } from "@/hooks/myFoods/useMealEditorSource";
 import { useRecordEditor } from "@/hooks/myFoods/useRecordEditor";
@@ -31,7 +31,10 @@ export function SavedMealEditor({ source }: SavedMealEditorProps) {
   const { isDirty, isSubmitted } = form.formState;
   const hasUnsavedChanges = isDirty || items !== initialItems;
   const { saveRecord, deleteRecord } = useRecordEditor("savedMeal", record, hasUnsavedChanges);
-  const submitMeal = useSubmit(form, ({ name }) => !itemsError && saveRecord({ name, items }));
+  const submitMeal = useSubmit(
+    form,
+    ({ name }) => !itemsError && saveRecord({ name, items: items.map(createMealItem) }),
+  );
 
   useEffect(() => {
     resetMealDraft(initialItems);
@@ -42,7 +45,7 @@ export function SavedMealEditor({ source }: SavedMealEditorProps) {
     <EditorScreen kind="savedMeal" record={record} onSave={submitMeal} onDelete={deleteRecord}>
       {omittedQuickAddCount > 0 && (
         <Notice
-          message={`${pluralize("quick add", omittedQuickAddCount, true)} left out: a saved meal holds foods with a weight.`}
+          message={`${pluralize("quick add", omittedQuickAddCount, true)} left out: a saved meal holds only foods.`}
         />
       )}
       <TextField

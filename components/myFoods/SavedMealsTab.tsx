@@ -1,10 +1,9 @@
 import { Fragment } from "react";
 import { View } from "react-native";
-import { createWeighedContent, type DiarySlot } from "@/domain/entry";
-import type { SavedMeal } from "@/domain/savedMeal";
+import { createEntryContent, type DiarySlot } from "@/domain/entry";
 import { useLogFood } from "@/hooks/diary/useLogFood";
 import { openRecordEditor } from "@/hooks/myFoods/navigation";
-import { useSavedMeals } from "@/hooks/myFoods/useSavedMeals";
+import { useSavedMeals, type ResolvedMeal } from "@/hooks/myFoods/useSavedMeals";
 import { Button } from "../ui/Button";
 import { Divider } from "../ui/Divider";
 import { IconButton } from "../ui/IconButton";
@@ -14,10 +13,10 @@ import { Touchable } from "../ui/Touchable";
 import { NoRecordsState } from "./NoRecordsState";
 import { describeRowSummary, RowSummary, summarizeMeal } from "./RowSummary";
 
-type LoggableMealRowProps = { savedMeal: SavedMeal & { id: string }; slot: DiarySlot };
+type LoggableMealRowProps = { savedMeal: ResolvedMeal; slot: DiarySlot };
 
 function LoggableMealRow({ savedMeal, slot }: LoggableMealRowProps) {
-  const { id, name, items } = savedMeal;
+  const { id, name, portions } = savedMeal;
   const { logContents } = useLogFood();
   const summary = summarizeMeal(savedMeal);
   return (
@@ -25,7 +24,7 @@ function LoggableMealRow({ savedMeal, slot }: LoggableMealRowProps) {
       <Touchable
         ignoresDoubleTap
         aria-label={`Log ${describeRowSummary(summary)}`}
-        onPress={() => logContents(items.map(createWeighedContent), slot, `Logged ${name}`)}
+        onPress={() => logContents(portions.map(createEntryContent), slot, `Logged ${name}`)}
         className="flex-1 flex-row py-2.5"
       >
         <RowSummary {...summary} />

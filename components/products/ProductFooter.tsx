@@ -1,22 +1,22 @@
 import { View } from "react-native";
 import type { DiarySlot } from "@/domain/entry";
-import type { Food } from "@/domain/food";
+import type { Food, WeighedFood } from "@/domain/food";
+import { replacePortionFood } from "@/domain/portion";
 import { createFoodDraft } from "@/domain/products/foodDraft";
 import { openPrefilledFood } from "@/hooks/myFoods/navigation";
 import { setPortionDraft, usePortionDraftStore } from "@/stores/portionDraftStore";
 import { Button } from "../ui/Button";
 import { ProductCredit } from "./ProductCredit";
 
-type ProductFooterProps = { food: Food; slot: DiarySlot };
+type ProductFooterProps = { food: WeighedFood; slot: DiarySlot };
 
 /** Ends the Portion sheet of a product. */
 export function ProductFooter({ food, slot }: ProductFooterProps) {
   const draft = usePortionDraftStore((state) => state.draft);
 
   function showCorrectedFood(correctedFood: Food) {
-    const hasOwnAmount = draft && draft.portion.grams !== food.defaultPortionG;
-    const grams = hasOwnAmount ? draft.portion.grams : correctedFood.defaultPortionG;
-    setPortionDraft({ ...draft, portion: { food: correctedFood, grams }, slot });
+    if (!draft) return;
+    setPortionDraft({ ...draft, portion: replacePortionFood(draft.portion, correctedFood), slot });
   }
 
   function correctProduct() {

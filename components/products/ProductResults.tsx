@@ -1,8 +1,9 @@
 import { Keyboard, View } from "react-native";
 import type { Food } from "@/domain/food";
+import { getDefaultPortion } from "@/domain/portion";
 import { EMPTY_FOOD_DRAFT } from "@/domain/products/foodDraft";
 import type { FoodSearchResult } from "@/domain/search/foodSearch";
-import { resolveQueryGrams } from "@/domain/search/queryGrams";
+import { resolveQueryPortion } from "@/domain/search/queryGrams";
 import { openPrefilledFood } from "@/hooks/myFoods/navigation";
 import { useProductSearch } from "@/hooks/products/useProductSearch";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -27,7 +28,7 @@ export function ProductResults({ result: { terms, amount }, actions }: ProductRe
   }
 
   function adjustCreatedFood(food: Food) {
-    actions.onAdjust({ food, grams: resolveQueryGrams(amount, food, food.defaultPortionG).grams });
+    actions.onAdjust(resolveQueryPortion(amount, getDefaultPortion(food)).portion);
   }
 
   function createFood() {

@@ -1,8 +1,9 @@
 import { Fragment } from "react";
 import { View } from "react-native";
 import type { Food } from "@/domain/food";
+import { getDefaultPortion } from "@/domain/portion";
 import type { QueryAmount } from "@/domain/search/foodQuery";
-import { resolveQueryGrams } from "@/domain/search/queryGrams";
+import { resolveQueryPortion } from "@/domain/search/queryGrams";
 import { useCurrentFoodLookup } from "@/hooks/myFoods/useCurrentFoodLookup";
 import { FoodRow, type FoodRowActions } from "../logging/FoodRow";
 import { Divider } from "../ui/Divider";
@@ -16,13 +17,13 @@ export function ProductRows({ products, amount, actions }: ProductRowsProps) {
     <View className="-my-2">
       {products.map((product, index) => {
         const food = findCurrentFood?.(product) ?? product;
-        const { grams, error } = resolveQueryGrams(amount, food, food.defaultPortionG);
+        const { portion, error } = resolveQueryPortion(amount, getDefaultPortion(food));
         return (
           <Fragment key={index}>
             {index > 0 && <Divider />}
             <FoodRow
               {...actions}
-              portion={{ food, grams }}
+              portion={portion}
               note={error ? "Tap to set the amount" : undefined}
               onPick={error ? actions.onAdjust : actions.onPick}
             />

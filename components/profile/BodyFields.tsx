@@ -1,7 +1,7 @@
 import type { Control } from "react-hook-form";
 import { View } from "react-native";
 import type { BodyFormValues } from "@/domain/forms/bodyForm";
-import { BODY_WEIGHT_UNITS, type UnitSystem } from "@/domain/units";
+import { BODY_WEIGHT_UNITS, type BodyUnit } from "@/domain/units";
 import { SegmentedField } from "../ui/SegmentedField";
 import { NumberField } from "../ui/TextField";
 
@@ -13,23 +13,23 @@ const SEX_SEGMENTS = [
 
 type BodyFieldsProps<Output> = {
   control: Control<BodyFormValues, unknown, Output>;
-  units: UnitSystem;
+  bodyUnit: BodyUnit;
   hasCurrentWeight?: boolean;
   onSubmit(): void;
 };
 
 export function BodyFields<Output>({
   control,
-  units,
+  bodyUnit,
   hasCurrentWeight,
   onSubmit,
 }: BodyFieldsProps<Output>) {
-  const weightUnit = BODY_WEIGHT_UNITS[units].label;
+  const weightUnit = BODY_WEIGHT_UNITS[bodyUnit].label;
   return (
     <>
       <SegmentedField control={control} name="sex" label="Sex" segments={SEX_SEGMENTS} />
       <NumberField control={control} name="birthYear" label="Birth year" inputMode="numeric" />
-      {units === "metric" ? (
+      {bodyUnit === "kg" ? (
         <NumberField control={control} name="height.cm" label="Height" unit="cm" />
       ) : (
         <View className="flex-row gap-3">

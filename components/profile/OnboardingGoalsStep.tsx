@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { ESTIMATE_DISCLAIMER } from "@/domain/disclaimer";
 import type { GoalValues } from "@/domain/goal";
-import type { UnitSystem } from "@/domain/units";
+import type { BodyUnit } from "@/domain/units";
 import { useBackButton } from "@/hooks/useBackButton";
 import { useSubmit } from "@/hooks/useSubmit";
 import { LegalLinks } from "../account/LegalLinks";
@@ -13,20 +13,21 @@ import { FormScreen } from "../ui/FormScreen";
 import { Notice } from "../ui/Notice";
 import { GoalFields, useGoalForm } from "./GoalFields";
 
-const PROTEIN_RATE_TEXTS: Record<UnitSystem, string> = {
-  metric: "2 g of protein per kg",
-  imperial: "about 0.9 g of protein per lb",
+const PROTEIN_RATE_TEXTS: Record<BodyUnit, string> = {
+  kg: "2 g of protein per kg",
+  lb: "about 0.9 g of protein per lb",
+  st: "about 0.9 g of protein per lb",
 };
 
 type OnboardingGoalsStepProps = {
-  units: UnitSystem;
+  bodyUnit: BodyUnit;
   suggestedGoal: GoalValues;
   onBack(): void;
   onFinish(goal: GoalValues): unknown;
 };
 
 export function OnboardingGoalsStep({
-  units,
+  bodyUnit,
   suggestedGoal,
   onBack,
   onFinish,
@@ -55,7 +56,7 @@ export function OnboardingGoalsStep({
   return (
     <FormScreen title="Your daily goals" exit="back" onExit={onBack} footer={footer}>
       <AppText color="subtle">
-        Step 2 of 2. We suggest {PROTEIN_RATE_TEXTS[units]} of body weight, and calories from a
+        Step 2 of 2. We suggest {PROTEIN_RATE_TEXTS[bodyUnit]} of body weight, and calories from a
         standard formula. Change any of them.
       </AppText>
       <GoalFields form={form} initialGoal={suggestedGoal} onSubmit={submitGoal} />

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import type { CalendarDate } from "@/domain/calendarDate";
 import { describeLatestWeighIn } from "@/domain/progress/weightText";
 import { BODY_WEIGHT_UNITS, formatBodyWeight } from "@/domain/units";
-import { useDiary } from "@/hooks/contexts";
+import { useDiary, useUnits } from "@/hooks/contexts";
 import { useWeighInEditor } from "@/hooks/progress/useWeighInEditor";
 import { useLatestWeighIns, type StoredWeighIn } from "@/hooks/progress/useWeighIns";
 import { DateField } from "../diary/DateField";
@@ -21,13 +21,13 @@ type WeighInEditorProps = {
 };
 
 export function WeighInEditor({ weighIn, initialDate }: WeighInEditorProps) {
-  const { profile, today } = useDiary();
-  const { units } = profile;
+  const { today } = useDiary();
+  const { bodyUnit } = useUnits();
   // Moving or deleting the record makes `weighIn` null while the sheet is still closing.
   const [original] = useState(weighIn);
   const editor = useWeighInEditor(original, initialDate);
   const latestWeighIn = useLatestWeighIns(1).data?.[0];
-  const latestText = latestWeighIn && describeLatestWeighIn(latestWeighIn, units, today);
+  const latestText = latestWeighIn && describeLatestWeighIn(latestWeighIn, bodyUnit, today);
   const title = original ? "Edit weight" : "Add weight";
 
   return (
@@ -39,7 +39,7 @@ export function WeighInEditor({ weighIn, initialDate }: WeighInEditorProps) {
           control={editor.form.control}
           name="weight"
           label="Weight"
-          unit={BODY_WEIGHT_UNITS[units].label}
+          unit={BODY_WEIGHT_UNITS[bodyUnit].label}
           autoFocus={!original}
           returnKeyType="done"
           onSubmitEditing={editor.submitWeighIn}
@@ -47,7 +47,7 @@ export function WeighInEditor({ weighIn, initialDate }: WeighInEditorProps) {
         <DateField date={editor.date} onChange={editor.setDate} />
         {editor.replacedWeighIn && (
           <Notice
-            message={`Saving replaces this day’s ${formatBodyWeight(editor.replacedWeighIn.kg, units)}.`}
+            message={`Saving replaces this day’s ${formatBodyWeight(editor.replacedWeighIn.kg, bodyUnit)}.`}
           />
         )}
         <View className="flex-row gap-3">

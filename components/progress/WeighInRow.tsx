@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { formatDayHeading } from "@/domain/calendarDate";
 import { formatWeightChange } from "@/domain/progress/weightText";
 import { formatBodyWeight } from "@/domain/units";
-import { useDiary } from "@/hooks/contexts";
+import { useDiary, useUnits } from "@/hooks/contexts";
 import { openWeighIn } from "@/hooks/progress/navigation";
 import { useDeleteWeighIn, type StoredWeighIn } from "@/hooks/progress/useWeighIns";
 import { SYNC_STATE_LABELS, SyncMark } from "../sync/SyncMark";
@@ -21,12 +21,13 @@ type WeighInRowProps = {
 
 export const WeighInRow = memo(function WeighInRow(props: WeighInRowProps) {
   const { weighIn, previousKg, isFirst } = props;
-  const { profile, today } = useDiary();
+  const { today } = useDiary();
+  const { bodyUnit } = useUnits();
   const deleteWeighIn = useDeleteWeighIn();
   const isLast = previousKg === undefined;
   const dateText = formatDayHeading(weighIn.date, today);
-  const weightText = formatBodyWeight(weighIn.kg, profile.units);
-  const changeText = isLast ? null : formatWeightChange(weighIn.kg - previousKg, profile.units);
+  const weightText = formatBodyWeight(weighIn.kg, bodyUnit);
+  const changeText = isLast ? null : formatWeightChange(weighIn.kg - previousKg, bodyUnit);
   const labelParts = [dateText, SYNC_STATE_LABELS[weighIn.syncState], weightText, changeText];
 
   return (

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { addCalendarDays, SUPPORTED_DATES, type CalendarDate } from "@/domain/calendarDate";
 import { describeLatestWeighIn, describeWeightSeries } from "@/domain/progress/weightText";
-import { useDiary } from "@/hooks/contexts";
+import { useDiary, useUnits } from "@/hooks/contexts";
 import { openPaywall } from "@/hooks/navigation";
 import { openWeighIn } from "@/hooks/progress/navigation";
 import { useWeightProgress } from "@/hooks/progress/useWeightProgress";
@@ -31,7 +31,7 @@ function getRangeStart(range: ChartRange, today: CalendarDate): CalendarDate {
 
 export function WeightCard() {
   const { profile, today, tier, visibleDates } = useDiary();
-  const { units } = profile;
+  const { bodyUnit } = useUnits();
   const [chosenRange, setChosenRange] = useState<ChartRange>("3M");
   const isVisible = (range: ChartRange) => getRangeStart(range, today) >= visibleDates.from;
   const shownRange = isVisible(chosenRange) ? chosenRange : "1M";
@@ -64,9 +64,9 @@ export function WeightCard() {
     <Card>
       <WeightHeadline trend={trend} projection={projection} />
       <ChartFrame
-        summary={describeWeightSeries(series, units)}
+        summary={describeWeightSeries(series, bodyUnit)}
         height={WEIGHT_CHART_HEIGHT}
-        renderChart={(width) => <WeightChart series={series} units={units} width={width} />}
+        renderChart={(width) => <WeightChart series={series} bodyUnit={bodyUnit} width={width} />}
       />
       <SegmentedControl
         label="Chart range"
@@ -77,7 +77,7 @@ export function WeightCard() {
       <View className="-mx-4 -mb-4">
         <ListRow
           title="Weigh-ins"
-          detail={latestWeighIn && describeLatestWeighIn(latestWeighIn, units, today)}
+          detail={latestWeighIn && describeLatestWeighIn(latestWeighIn, bodyUnit, today)}
           onPress={() => router.navigate("/weigh-ins")}
         />
         {tier === "free" && (

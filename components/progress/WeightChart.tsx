@@ -4,7 +4,7 @@ import { colors } from "@/constants/theme";
 import { clampToRange } from "@/domain/numbers";
 import type { WeightSeries } from "@/domain/progress/weightSeries";
 import { isSegmentStart, type WeightPoint } from "@/domain/progress/weightTrend";
-import type { UnitSystem } from "@/domain/units";
+import type { BodyUnit } from "@/domain/units";
 import { DateLabels, TargetGuide, WeightRules } from "./WeightChartGuides";
 import { layOutWeightChart, WEIGHT_CHART_HEIGHT } from "./weightChartLayout";
 
@@ -15,11 +15,15 @@ function getDotDiameter(dotCount: number): number {
   return clampToRange(32 / Math.sqrt(dotCount), DOT_DIAMETERS);
 }
 
-type WeightChartProps = { series: WeightSeries; units: UnitSystem; width: number };
+type WeightChartProps = { series: WeightSeries; bodyUnit: BodyUnit; width: number };
 
-export const WeightChart = memo(function WeightChart({ series, units, width }: WeightChartProps) {
+export const WeightChart = memo(function WeightChart({
+  series,
+  bodyUnit,
+  width,
+}: WeightChartProps) {
   const { weighIns, trend, lastTrendPoint, projectionEnd } = series;
-  const layout = layOutWeightChart(series, units, width);
+  const layout = layOutWeightChart(series, bodyUnit, width);
   const { getX, getY } = layout;
   const getCenter = ({ epochDay, kg }: WeightPoint) => ({ cx: getX(epochDay), cy: getY(kg) });
   const formatPoint = ({ epochDay, kg }: WeightPoint) =>
@@ -33,7 +37,7 @@ export const WeightChart = memo(function WeightChart({ series, units, width }: W
   return (
     <Svg width={width} height={WEIGHT_CHART_HEIGHT} fill="none">
       <WeightRules layout={layout} />
-      <TargetGuide series={series} layout={layout} units={units} />
+      <TargetGuide series={series} layout={layout} bodyUnit={bodyUnit} />
       <DateLabels series={series} layout={layout} />
       {/* One path draws every dot, as the round caps of very short segments. */}
       <Path

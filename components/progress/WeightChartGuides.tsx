@@ -3,7 +3,7 @@ import { Line } from "react-native-svg";
 import { colors } from "@/constants/theme";
 import { formatCalendarDate, fromEpochDay } from "@/domain/calendarDate";
 import type { WeightSeries } from "@/domain/progress/weightSeries";
-import { formatBodyWeight, type UnitSystem } from "@/domain/units";
+import { formatBodyWeight, type BodyUnit } from "@/domain/units";
 import { ChartLabel } from "./ChartLabel";
 import { LABEL_ROW_HEIGHT, WEIGHT_CHART_HEIGHT, type WeightChartLayout } from "./weightChartLayout";
 
@@ -41,9 +41,9 @@ function isTargetLabelCovered({ series, layout: { left, getX, getY } }: GuidePro
 }
 
 /** A line at the target, or a label that points to it when it is off the axis. */
-export function TargetGuide({ series, layout, units }: GuideProps & { units: UnitSystem }) {
+export function TargetGuide({ series, layout, bodyUnit }: GuideProps & { bodyUnit: BodyUnit }) {
   const { isTargetAbove, isTargetBelow, left, width, top, bottom, getY } = layout;
-  const label = `Target ${formatBodyWeight(series.targetKg, units)}`;
+  const label = `Target ${formatBodyWeight(series.targetKg, bodyUnit)}`;
   if (isTargetAbove || isTargetBelow) {
     const rowBottom = isTargetAbove ? top : bottom + LABEL_ROW_HEIGHT;
     return (

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { describeProjection, formatWeeklyRate } from "@/domain/progress/weightText";
 import { formatBodyWeight } from "@/domain/units";
-import { useDiary } from "@/hooks/contexts";
+import { useDiary, useUnits } from "@/hooks/contexts";
 import type { WeightProgress } from "@/hooks/progress/useWeightProgress";
 import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { AppText } from "../ui/AppText";
@@ -12,7 +12,8 @@ type WeightHeadlineProps = Pick<WeightProgress, "trend" | "projection">;
 
 export function WeightHeadline({ trend, projection }: WeightHeadlineProps) {
   const { profile, today } = useDiary();
-  const { units, targetWeightKg } = profile;
+  const { targetWeightKg } = profile;
+  const { bodyUnit } = useUnits();
   const { currentKg, slopeKgPerDay } = trend;
   const isNarrow = useIsNarrowScreen();
 
@@ -21,17 +22,17 @@ export function WeightHeadline({ trend, projection }: WeightHeadlineProps) {
       <CardHeader icon="scale-bathroom" title={isNarrow ? "Trend" : "Weight trend"}>
         {slopeKgPerDay !== null && (
           <Pill
-            text={formatWeeklyRate(slopeKgPerDay, units)}
+            text={formatWeeklyRate(slopeKgPerDay, bodyUnit)}
             color={slopeKgPerDay * (targetWeightKg - currentKg) > 0 ? "positive" : "subtle"}
           />
         )}
       </CardHeader>
       <View className="flex-row flex-wrap items-baseline gap-x-2">
-        <AppText variant="figure">{formatBodyWeight(currentKg, units)}</AppText>
+        <AppText variant="figure">{formatBodyWeight(currentKg, bodyUnit)}</AppText>
         <AppText variant="small" color={projection?.status === "reached" ? "positive" : "subtle"}>
           {projection
-            ? describeProjection(projection, profile, today)
-            : `Target ${formatBodyWeight(targetWeightKg, units)}`}
+            ? describeProjection(projection, { targetWeightKg, bodyUnit }, today)
+            : `Target ${formatBodyWeight(targetWeightKg, bodyUnit)}`}
         </AppText>
       </View>
     </>

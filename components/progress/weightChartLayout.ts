@@ -1,6 +1,6 @@
 import { buildWeightAxis } from "@/domain/progress/weightAxis";
 import type { WeightSeries } from "@/domain/progress/weightSeries";
-import type { UnitSystem } from "@/domain/units";
+import type { BodyUnit } from "@/domain/units";
 
 export const WEIGHT_CHART_HEIGHT = 160;
 export const LABEL_ROW_HEIGHT = 18;
@@ -13,8 +13,8 @@ const EDGE_INSET = 6;
 export type WeightChartLayout = ReturnType<typeof layOutWeightChart>;
 
 /** The plot's bounds and scales, in points. A target off the axis gets a row on its side. */
-export function layOutWeightChart(series: WeightSeries, units: UnitSystem, width: number) {
-  const axis = buildWeightAxis(series, units);
+export function layOutWeightChart(series: WeightSeries, bodyUnit: BodyUnit, width: number) {
+  const axis = buildWeightAxis(series, bodyUnit);
   const isTargetAbove = series.targetKg > axis.maxKg;
   const isTargetBelow = series.targetKg < axis.minKg;
   const [left, right] = [TICK_LABEL_WIDTH, width - EDGE_INSET];

@@ -1,7 +1,7 @@
 import pluralize from "pluralize";
 import { formatNumber } from "@/domain/numbers";
 import { formatWeightChange } from "@/domain/progress/weightText";
-import { useDiary } from "@/hooks/contexts";
+import { useUnits } from "@/hooks/contexts";
 import type { ReportDetails } from "@/hooks/reports/useReport";
 import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { Card } from "../ui/Card";
@@ -14,11 +14,12 @@ const NO_VALUE = "–";
 type ReportCardProps = { details: ReportDetails };
 
 export function ReportCard({ details: { report, hitChangeText } }: ReportCardProps) {
-  const { units } = useDiary().profile;
+  const { bodyUnit } = useUnits();
   const { grade, goalHitDays, daysInPeriod, avgProteinG, daysLogged, weightChangeKg } = report;
   const proteinLabel = useIsNarrowScreen() ? "Avg protein" : "Average protein";
   const proteinText = avgProteinG === null ? NO_VALUE : `${formatNumber(avgProteinG)} g`;
-  const weightText = weightChangeKg === null ? NO_VALUE : formatWeightChange(weightChangeKg, units);
+  const weightText =
+    weightChangeKg === null ? NO_VALUE : formatWeightChange(weightChangeKg, bodyUnit);
 
   return (
     <Card>

@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { memo } from "react";
 import { View } from "react-native";
 import type { DiarySlot } from "@/domain/entry";
-import type { Portion } from "@/domain/food";
+import type { Portion } from "@/domain/portion";
 import type { FoodHabit } from "@/domain/habits/foodHabits";
 import { listUnloggedUsualPortions } from "@/domain/habits/usualFoods";
 import { MEAL_LABELS, MEALS, type Meal } from "@/domain/meal";

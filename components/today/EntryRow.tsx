@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { getEntryPortion } from "@/domain/entry";
 import { formatGrams, formatKcal } from "@/domain/nutrients";
 import { formatPortionAmount } from "@/domain/portionLabel";
-import { useDiary } from "@/hooks/contexts";
+import { useUnits } from "@/hooks/contexts";
 import type { DiaryEntry } from "@/hooks/diary/useDayEntries";
 import { openEntry } from "@/hooks/navigation";
 import { useDeleteWithUndo } from "@/hooks/useSaveChanges";
@@ -15,10 +15,10 @@ import { SwipeableRow } from "../ui/SwipeableRow";
 type EntryRowProps = { entry: DiaryEntry; isFirst: boolean };
 
 export const EntryRow = memo(function EntryRow({ entry, isFirst }: EntryRowProps) {
-  const { units } = useDiary().profile;
+  const { foodUnit } = useUnits();
   const deleteWithUndo = useDeleteWithUndo();
-  const amount =
-    entry.type === "weighed" ? formatPortionAmount(getEntryPortion(entry), units) : null;
+  const portion = getEntryPortion(entry);
+  const amount = portion && formatPortionAmount(portion, foodUnit);
   const detail = [amount, formatKcal(entry.kcal)].filter(Boolean).join(" · ");
   const protein = formatGrams(entry.proteinG);
   const labelParts = [

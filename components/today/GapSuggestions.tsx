@@ -1,7 +1,7 @@
 import { Fragment } from "react";
 import { View } from "react-native";
 import type { DiarySlot } from "@/domain/entry";
-import type { Portion } from "@/domain/food";
+import type { Portion } from "@/domain/portion";
 import type { Gap, GapSuggestion } from "@/domain/habits/gapSuggestions";
 import { MEAL_LABELS } from "@/domain/meal";
 import { useLogFood } from "@/hooks/diary/useLogFood";

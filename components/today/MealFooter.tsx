@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { addCalendarDays, isDateInRange } from "@/domain/calendarDate";
 import type { DiarySlot } from "@/domain/entry";
-import type { Portion } from "@/domain/food";
+import type { Portion } from "@/domain/portion";
 import { MEAL_LABELS } from "@/domain/meal";
 import { formatGrams, sumNutrients } from "@/domain/nutrients";
 import { useDiary } from "@/hooks/contexts";

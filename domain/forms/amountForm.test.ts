@@ -1,36 +1,97 @@
+import fc from "fast-check";
 import { expect, test } from "vitest";
-import { buildFood } from "@/test/support/records";
-import { createAmountInput, parseAmountGrams, stepAmount } from "./amountForm";
+import { buildFood, buildPortionEntry, buildServingFood } from "@/test/support/records";
+import { entrySchema } from "../entry";
+import { createGramsPortion, getDefaultPortion, type Portion } from "../portion";
+import { createAmountInput, listAmountUnits, parseAmountInput, stepAmount } from "./amountForm";
 
-const food = buildFood({ serving: { name: "scoop", grams: 30 } });
+const whey = buildFood({ defaultPortionG: 30, serving: { name: "scoop", grams: 30 } });
+const scoop = getDefaultPortion(whey);
+const bowl = getDefaultPortion(buildServingFood());
+const milk = getDefaultPortion(
+  buildFood({
+    defaultPortionG: 246,
+    serving: { name: "cup", grams: 246 },
+    measures: [{ name: "fl oz", grams: 30.5 }],
+  }),
+);
 
-test.each([
-  ["93,5", "metric", 93.5],
-  ["6", "imperial", 170.097],
-  ["1,5", "servings", 45],
-] as const)("%j in %s is %d g", (text, unit, expected) => {
-  expect(parseAmountGrams(food, { text, unit, exactGrams: null }).value).toBe(expected);
-});
-
-test("the range message is in the unit being typed", () => {
-  expect(parseAmountGrams(food, { text: "200", unit: "imperial", exactGrams: null }).error).toBe(
-    "Enter 0.04 to 176.36 oz",
-  );
-});
-
-test("showing an amount in another unit does not change it", () => {
-  expect(parseAmountGrams(food, createAmountInput({ food, grams: 100 }, "servings")).value).toBe(
-    100,
-  );
-});
+function parseText(initial: Portion, text: string, unit: string) {
+  return parseAmountInput(initial, { text, unit, exactQuantity: null });
+}
 
 test.each([
-  [153, "metric", 1, "160"],
-  [153, "metric", -1, "150"],
-  [10, "metric", -1, "10"],
-  [5000, "metric", 1, "5000"],
-  [30, "servings", 1, "1.5"],
-  [170.097, "imperial", -1, "5.5"],
+  ["93,5", "g", 93.5],
+  ["6", "oz", 170.097],
+  ["1,5", "serving", 45],
+  ["1/2", "serving", 15],
+  ["½", "serving", 15],
+  ["1 1/2", "serving", 45],
+  ["1.333", "serving", 39.99],
+  ["1.333 servings", "g", 39.99],
+  ["2 Scoops", "g", 60],
+  ["6oz", "g", 170.097],
+  ["250ml", "g", 250],
+])("%j in %s is %d g", (text, unit, expected) => {
+  expect(parseText(scoop, text, unit).value?.grams).toBe(expected);
+});
+
+test("a typed unit becomes the portion's unit", () => {
+  expect(parseText(scoop, "6oz", "g").value).toMatchObject({ quantity: 6, unit: "oz" });
+});
+
+test("millilitres use the density of the food's cup", () => {
+  expect(parseText(milk, "480", "ml").value?.grams).toBe(492);
+});
+
+test.each([
+  [scoop, "200", "oz", "Enter 0.04 to 176.36 oz"],
+  [scoop, "", "g", "Enter 1 to 5,000 g"],
+  [scoop, "1 5", "serving", "“1 5” is two numbers. Type 15 or 1.5"],
+  [scoop, "1 cup", "g", "This food can’t be measured in “cups”"],
+  [bowl, "200 g", "serving", "This food can’t be measured in “g”"],
+  [bowl, "16", "serving", "Enter 0.01 to 14.28 servings"],
+])("invalid amount %# is answered with its cause", (initial, text, unit, expected) => {
+  expect(parseText(initial, text, unit).error).toBe(expected);
+});
+
+test.each(["scoop", "oz"])("showing an amount in %s does not change it", (unit) => {
+  const initial = createGramsPortion(whey, 100);
+
+  expect(parseAmountInput(initial, createAmountInput(initial, unit)).value?.grams).toBe(100);
+});
+
+test("a drink offers its measures and millilitres", () => {
+  expect(listAmountUnits(milk, "g")).toEqual(["cup", "g", "ml", "fl oz", "oz"]);
+});
+
+test("a food without a weight offers no weight", () => {
+  const cookies = buildServingFood({ servingSize: { quantity: 2, unit: "cookie" } });
+
+  expect(listAmountUnits(getDefaultPortion(cookies), "g")).toEqual(["cookie", "serving"]);
+});
+
+test.each([
+  [153, "g", 1, "160"],
+  [153, "g", -1, "150"],
+  [10, "g", -1, "10"],
+  [5000, "g", 1, "5000"],
+  [30, "scoop", 1, "1.5"],
+  [170.097, "oz", -1, "5.5"],
 ] as const)("from %d g in %s, a step of %d gives %s", (grams, unit, direction, expected) => {
-  expect(stepAmount(food, createAmountInput({ food, grams }, unit), direction).text).toBe(expected);
+  const initial = createGramsPortion(whey, grams);
+
+  expect(stepAmount(initial, createAmountInput(initial, unit), direction).text).toBe(expected);
+});
+
+test("any text gives a message or a valid entry", () => {
+  const pieces = ["0", "1", "5", "999", " ", ".", ",", "/", "½", "oz", "lb", "ml", "scoops", "-"];
+  const texts = fc.string({ unit: fc.constantFrom(...pieces), maxLength: 6 });
+  const property = fc.property(fc.constantFrom(scoop, milk, bowl), texts, (initial, text) => {
+    const { value: portion, error } = parseText(initial, text, "serving");
+    if (!portion) return error !== "";
+    const entry = buildPortionEntry({ date: "2027-01-08", meal: "lunch" }, portion);
+    return entrySchema.safeParse(entry).success;
+  });
+  fc.assert(property, { seed: 1, numRuns: 2000 });
 });

@@ -1,66 +1,119 @@
 import { z } from "zod";
-import { GRAMS_RANGE, type Food, type Portion } from "../food";
-import { formatFieldValue, parseTypedNumber, type NumberParseResult } from "../numberInput";
-import { clampToRange, roundHalfUp } from "../numbers";
+import { hasWeight } from "../food";
 import {
-  convertFromMetric,
-  convertRange,
-  convertToMetric,
-  FOOD_WEIGHT_UNITS,
-  type DisplayUnit,
-  type UnitSystem,
-} from "../units";
-
-/** Grams, ounces or servings. */
-export type AmountUnit = UnitSystem | "servings";
+  formatFieldValue,
+  parseTypedAmount,
+  unwrapParseResult,
+  type ParseResult,
+} from "../numberInput";
+import { roundHalfUp } from "../numbers";
+import {
+  createPortion,
+  findPortionError,
+  findUnitSize,
+  getPortionSize,
+  listMeasures,
+  SERVING_UNIT,
+  type Portion,
+} from "../portion";
+import { inflectUnit } from "../unitNames";
+import { LIQUID_UNITS, MILLILITRES_PER_UNIT, type FoodUnit } from "../units";
 
 export type AmountInput = {
   text: string;
-  unit: AmountUnit;
-  /** The grams that `text` rounds, until the user types: changing `unit` alone must not drift. */
-  exactGrams: number | null;
+  unit: string;
+  /** The number that `text` rounds, until the user types: changing `unit` alone must not drift. */
+  exactQuantity: number | null;
 };
 
-const STEP_SIZES: Record<AmountUnit, number> = { metric: 10, imperial: 0.5, servings: 0.5 };
+/** What the user has changed. Without `text`, the amount follows the portion being edited. */
+export type AmountEdit = AmountInput | { text?: undefined; unit: string | null };
 
-export function getServingGrams(food: Food): number {
-  return food.serving?.grams ?? food.defaultPortionG;
+const STEP_SIZES = new Map([
+  ["g", 10],
+  ["kg", 0.1],
+  ["lb", 0.25],
+  ["ml", 50],
+  ["l", 0.1],
+  ["fl oz", 1],
+  ["cup", 0.25],
+]);
+const DEFAULT_STEP_SIZE = 0.5;
+
+/** As `findUnitSize`, but `unit` may also be the one that `initial` came with, or a liquid's. */
+function findEditorUnitSize(initial: Portion, unit: string): number | undefined {
+  if (unit === initial.unit) return getPortionSize(initial) / initial.quantity;
+  // Without a known density a liquid counts as 1 g/ml, as on labels. A cup could hold anything.
+  const isLiquid = initial.grams !== null && LIQUID_UNITS.has(unit);
+  return (
+    findUnitSize(initial.food, unit) ?? (isLiquid ? MILLILITRES_PER_UNIT.get(unit) : undefined)
+  );
 }
 
-function getDisplayUnit(food: Food, unit: AmountUnit): DisplayUnit {
-  if (unit === "servings") return { label: "servings", metricPerUnit: getServingGrams(food) };
-  return FOOD_WEIGHT_UNITS[unit];
+/** The units that the editor of `initial` offers. */
+export function listAmountUnits({ food, unit }: Portion, foodUnit: FoodUnit): string[] {
+  if (!hasWeight(food)) {
+    const { quantity = 1, unit: labelUnit = SERVING_UNIT } = food.servingSize ?? {};
+    return [...new Set([unit ?? labelUnit, labelUnit, ...(quantity === 1 ? [] : [SERVING_UNIT])])];
+  }
+  const measures = listMeasures(food);
+  const isLiquid = measures.some(({ name }) => LIQUID_UNITS.has(name));
+  const hasServingMeasure = measures.some(({ grams }) => grams === food.defaultPortionG);
+  const units = [
+    unit ?? foodUnit,
+    foodUnit,
+    ...(isLiquid ? ["ml"] : []),
+    ...measures.map(({ name }) => name),
+    ...(hasServingMeasure ? [] : [SERVING_UNIT]),
+    "g",
+    "oz",
+  ];
+  return [...new Set(units)];
 }
 
-export function createAmountInput({ food, grams }: Portion, unit: AmountUnit): AmountInput {
-  const text = formatFieldValue(convertFromMetric(grams, getDisplayUnit(food, unit)));
-  return { text, unit, exactGrams: grams };
+/** `portion`, an amount of `initial.food`, in `unit` or, if the food lacks that, in its own. */
+export function createAmountInput(initial: Portion, unit: string, portion = initial): AmountInput {
+  const unitSize = findEditorUnitSize(initial, unit);
+  if (!unitSize) return createAmountInput(portion, portion.unit ?? "g");
+  const exactQuantity = roundHalfUp(getPortionSize(portion) / unitSize, 8);
+  return { text: formatFieldValue(exactQuantity), unit, exactQuantity };
 }
 
-export function parseAmountGrams(food: Food, input: AmountInput): NumberParseResult {
-  if (input.exactGrams !== null) return { value: input.exactGrams };
-  const displayUnit = getDisplayUnit(food, input.unit);
-  const result = parseTypedNumber(input.text, convertRange(GRAMS_RANGE, displayUnit));
-  if (result.error !== undefined) return result;
-  return { value: convertToMetric(result.value, displayUnit) };
+export function applyAmountEdit(initial: Portion, edit: AmountEdit, foodUnit: FoodUnit) {
+  if (edit.text !== undefined) return edit;
+  return createAmountInput(initial, edit.unit ?? initial.unit ?? foodUnit);
 }
 
-/** Moves to the next multiple of the unit's step. Unreadable text steps from the default portion. */
-export function stepAmount(food: Food, input: AmountInput, direction: 1 | -1): AmountInput {
-  const grams = parseAmountGrams(food, input).value ?? food.defaultPortionG;
-  const stepGrams = STEP_SIZES[input.unit] * getDisplayUnit(food, input.unit).metricPerUnit;
-  const stepCount = roundHalfUp(grams / stepGrams, 2);
+/** A unit typed after the number takes precedence over `input.unit`. */
+export function parseAmountInput(initial: Portion, input: AmountInput): ParseResult<Portion> {
+  const { text, unit, exactQuantity } = input;
+  const { value: amount, error: textError } =
+    exactQuantity === null
+      ? parseTypedAmount(text.trim() || "0", unit)
+      : { value: { quantity: exactQuantity, unit } };
+  if (!amount) return { error: textError };
+
+  const portion = createPortion(initial.food, amount, findEditorUnitSize(initial, amount.unit));
+  if (!portion) return { error: `This food can’t be measured in “${inflectUnit(amount.unit, 2)}”` };
+  const error = findPortionError(portion);
+  return error === null ? { value: portion } : { error };
+}
+
+/** Moves to the next multiple of the unit's step. Unreadable text steps from `initial`. */
+export function stepAmount(initial: Portion, input: AmountInput, direction: 1 | -1): AmountInput {
+  const { unit } = input;
+  const current = createAmountInput(initial, unit, parseAmountInput(initial, input).value);
+  const stepSize = STEP_SIZES.get(unit) ?? DEFAULT_STEP_SIZE;
+  const stepCount = roundHalfUp(Number(current.text) / stepSize, 2);
   const nextStepCount = direction === 1 ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1;
-  const nextGrams = nextStepCount > 0 ? roundHalfUp(nextStepCount * stepGrams, 3) : grams;
-  return createAmountInput({ food, grams: clampToRange(nextGrams, GRAMS_RANGE) }, input.unit);
+  const next = { text: formatFieldValue(nextStepCount * stepSize), unit, exactQuantity: null };
+  return parseAmountInput(initial, next).error === undefined ? next : current;
 }
 
-/** The form schema of an amount of `food`: an `AmountInput` in, grams out. */
-export function createAmountField(food: Food) {
-  return z.custom<AmountInput>().transform((input, context) => {
-    const result = parseAmountGrams(food, input);
-    if (result.error === undefined) return result.value;
-    context.addIssue({ code: "custom", message: result.error });
-    return z.NEVER;
+/** The form schema of an amount that starts as `initial`: an `AmountEdit` in, a portion out. */
+export function createAmountField(initial: Portion, foodUnit: FoodUnit) {
+  return z.custom<AmountEdit>().transform((edit, context) => {
+    const input = applyAmountEdit(initial, edit, foodUnit);
+    return unwrapParseResult(parseAmountInput(initial, input), context);
   });
 }

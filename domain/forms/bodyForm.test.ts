@@ -19,14 +19,14 @@ const VALUES: BodyFormValues = {
 };
 
 test("imperial answers are stored in metric", () => {
-  expect(createOnboardingFormSchema("imperial", TODAY).parse(VALUES)).toMatchObject({
+  expect(createOnboardingFormSchema("lb", TODAY).parse(VALUES)).toMatchObject({
     height: 182.88,
     weight: 45.359,
   });
 });
 
 test("someone under 16 is refused", () => {
-  const result = createOnboardingFormSchema("metric", TODAY).safeParse({
+  const result = createOnboardingFormSchema("kg", TODAY).safeParse({
     ...VALUES,
     birthYear: "2012",
   });
@@ -38,9 +38,9 @@ test("someone under 16 is refused", () => {
 
 test("changing units converts the valid values and keeps the others", () => {
   const values = { ...VALUES, targetWeight: "9" };
-  const measurements = parseMeasurements(values, "metric", {});
+  const measurements = parseMeasurements(values, "kg", {});
 
-  expect(fillMeasurements(values, measurements, "imperial")).toMatchObject({
+  expect(fillMeasurements(values, measurements, "lb")).toMatchObject({
     height: { feet: "5", inches: "10.9" },
     weight: "220.5",
     targetWeight: "9",
@@ -49,22 +49,20 @@ test("changing units converts the valid values and keeps the others", () => {
 
 test("180 cm and 80 kg are unchanged after being shown in imperial units", () => {
   const measurements = { height: 180, weight: 80, targetWeight: 75 };
-  const imperialValues = fillMeasurements(VALUES, measurements, "imperial");
+  const imperialValues = fillMeasurements(VALUES, measurements, "lb");
 
-  expect(parseMeasurements(imperialValues, "imperial", measurements)).toEqual(measurements);
+  expect(parseMeasurements(imperialValues, "lb", measurements)).toEqual(measurements);
 });
 
 test("a value edited after a change of units replaces the converted one", () => {
   const measurements = { height: 180, weight: 80, targetWeight: 75 };
-  const editedValues = { ...fillMeasurements(VALUES, measurements, "imperial"), weight: "200" };
+  const editedValues = { ...fillMeasurements(VALUES, measurements, "lb"), weight: "200" };
 
-  expect(parseMeasurements(editedValues, "imperial", measurements).weight).toBe(90.718);
+  expect(parseMeasurements(editedValues, "lb", measurements).weight).toBe(90.718);
 });
 
 test.each([30, 300])("a target of %i kg shown in pounds can be saved", (targetWeightKg) => {
-  const values = getProfileFormValues(buildProfile({ units: "imperial", targetWeightKg }));
+  const values = getProfileFormValues(buildProfile({ targetWeightKg }), "lb");
 
-  expect(createProfileFormSchema("imperial", TODAY).parse(values).targetWeight).toBe(
-    targetWeightKg,
-  );
+  expect(createProfileFormSchema("lb", TODAY).parse(values).targetWeight).toBe(targetWeightKg);
 });

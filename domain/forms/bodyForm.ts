@@ -7,7 +7,8 @@ import {
   convertFromMetric,
   convertHeightToCm,
   convertHeightToImperial,
-  type UnitSystem,
+  formatBodyWeight,
+  type BodyUnit,
 } from "../units";
 import { createBodyWeightField } from "../weighIn";
 
@@ -44,13 +45,14 @@ const imperialHeightField = z
     error: "Enter 3 ft 4 in to 8 ft 2 in",
   });
 
-const HEIGHT_FIELDS: Record<UnitSystem, z.ZodType<number, BodyFormValues["height"]>> = {
-  metric: metricHeightField,
-  imperial: imperialHeightField,
+const HEIGHT_FIELDS: Record<BodyUnit, z.ZodType<number, BodyFormValues["height"]>> = {
+  kg: metricHeightField,
+  lb: imperialHeightField,
+  st: imperialHeightField,
 };
 
 /** The body fields of a profile. Heights come out in centimetres and weights in kilograms. */
-export function createProfileFormSchema(units: UnitSystem, today: CalendarDate) {
+export function createProfileFormSchema(bodyUnit: BodyUnit, today: CalendarDate) {
   const latestBirthYear = getYear(today) - MIN_AGE_YEARS;
   return z.object({
     sex: z.string().pipe(sexSchema),
@@ -61,14 +63,16 @@ export function createProfileFormSchema(units: UnitSystem, today: CalendarDate) 
       isInteger: true,
       rangeMessage: `Enter a year from ${MIN_BIRTH_YEAR} to ${latestBirthYear}`,
     }).refine((year) => year <= latestBirthYear, `You need to be ${MIN_AGE_YEARS} or older`),
-    height: HEIGHT_FIELDS[units],
+    height: HEIGHT_FIELDS[bodyUnit],
     weight: z.string(),
-    targetWeight: createBodyWeightField(units),
+    targetWeight: createBodyWeightField(bodyUnit),
   });
 }
 
-export function createOnboardingFormSchema(units: UnitSystem, today: CalendarDate) {
-  return createProfileFormSchema(units, today).extend({ weight: createBodyWeightField(units) });
+export function createOnboardingFormSchema(bodyUnit: BodyUnit, today: CalendarDate) {
+  return createProfileFormSchema(bodyUnit, today).extend({
+    weight: createBodyWeightField(bodyUnit),
+  });
 }
 
 function formatHeightValues(heightCm: number): BodyFormValues["height"] {
@@ -76,20 +80,21 @@ function formatHeightValues(heightCm: number): BodyFormValues["height"] {
   return { cm: formatFieldValue(heightCm, 1), feet: String(feet), inches: String(inches) };
 }
 
-export function formatBodyWeightValue(kg: number, units: UnitSystem): string {
+export function formatBodyWeightValue(kg: number, bodyUnit: BodyUnit): string {
+  if (bodyUnit === "st") return formatBodyWeight(kg, bodyUnit);
   return formatFieldValue(
-    convertFromMetric(kg, BODY_WEIGHT_UNITS[units]),
-    units === "metric" ? 2 : 1,
+    convertFromMetric(kg, BODY_WEIGHT_UNITS[bodyUnit]),
+    bodyUnit === "kg" ? 2 : 1,
   );
 }
 
-export function getProfileFormValues(profile: Profile): BodyFormValues {
+export function getProfileFormValues(profile: Profile, bodyUnit: BodyUnit): BodyFormValues {
   return {
     sex: profile.sex,
     birthYear: String(profile.birthYear),
     height: formatHeightValues(profile.heightCm),
     weight: "",
-    targetWeight: formatBodyWeightValue(profile.targetWeightKg, profile.units),
+    targetWeight: formatBodyWeightValue(profile.targetWeightKg, bodyUnit),
   };
 }
 
@@ -99,36 +104,38 @@ export type MetricMeasurements = { height?: number; weight?: number; targetWeigh
 /** A field that still shows the rounded text of its `previous` value keeps that exact value. */
 export function parseMeasurements(
   values: BodyFormValues,
-  units: UnitSystem,
+  bodyUnit: BodyUnit,
   previous: MetricMeasurements,
 ): MetricMeasurements {
-  const previousValues = fillMeasurements(EMPTY_BODY_FORM, previous, units);
+  const previousValues = fillMeasurements(EMPTY_BODY_FORM, previous, bodyUnit);
   const isHeightUnchanged = (["cm", "feet", "inches"] as const).every(
     (part) => values.height[part] === previousValues.height[part],
   );
   function parseWeight(name: "weight" | "targetWeight"): number | undefined {
     if (values[name] === previousValues[name]) return previous[name];
-    return createBodyWeightField(units).safeParse(values[name]).data;
+    return createBodyWeightField(bodyUnit).safeParse(values[name]).data;
   }
   return {
     height: isHeightUnchanged
       ? previous.height
-      : HEIGHT_FIELDS[units].safeParse(values.height).data,
+      : HEIGHT_FIELDS[bodyUnit].safeParse(values.height).data,
     weight: parseWeight("weight"),
     targetWeight: parseWeight("targetWeight"),
   };
 }
 
-/** `values` with each known measurement shown in `units`. The other fields stay as typed. */
+/** `values` with each known measurement shown in `bodyUnit`. The other fields stay as typed. */
 export function fillMeasurements(
   values: BodyFormValues,
   { height, weight, targetWeight }: MetricMeasurements,
-  units: UnitSystem,
+  bodyUnit: BodyUnit,
 ): BodyFormValues {
   return {
     ...values,
     height: height ? formatHeightValues(height) : values.height,
-    weight: weight ? formatBodyWeightValue(weight, units) : values.weight,
-    targetWeight: targetWeight ? formatBodyWeightValue(targetWeight, units) : values.targetWeight,
+    weight: weight ? formatBodyWeightValue(weight, bodyUnit) : values.weight,
+    targetWeight: targetWeight
+      ? formatBodyWeightValue(targetWeight, bodyUnit)
+      : values.targetWeight,
   };
 }

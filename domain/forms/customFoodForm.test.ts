@@ -12,7 +12,7 @@ import {
 
 function buildValues(fields: Partial<CustomFoodValues>): CustomFoodValues {
   return {
-    ...getCustomFoodValues(EMPTY_FOOD_DRAFT, "metric"),
+    ...getCustomFoodValues(EMPTY_FOOD_DRAFT, "g"),
     name: "Bar",
     protein: "20",
     ...fields,
@@ -34,7 +34,7 @@ test("one serving logs exactly what its label says", () => {
 test("a label entered per serving reopens as typed", () => {
   const food = buildFood(customFoodFormSchema.parse(SERVING_LABEL));
 
-  expect(getCustomFoodValues(createFoodDraft(food), "metric")).toEqual(SERVING_LABEL);
+  expect(getCustomFoodValues(createFoodDraft(food), "g")).toEqual(SERVING_LABEL);
 });
 
 test("blank fields take their defaults", () => {
@@ -73,7 +73,7 @@ test.each<[Partial<CustomFoodValues>, string, string]>([
 
 test("changing the basis converts stored values and keeps typed ones", () => {
   const draft = createFoodDraft(buildFood({ defaultPortionG: 60 }));
-  const values = { ...getCustomFoodValues(draft, "metric"), protein: "15" };
+  const values = { ...getCustomFoodValues(draft, "g"), protein: "15" };
 
   expect(convertLabelValues(values, draft, "perServing")).toEqual({
     protein: "15",
@@ -85,12 +85,12 @@ test("changing the basis converts stored values and keeps typed ones", () => {
 
 test("changing the basis uses the portion as edited", () => {
   const draft = createFoodDraft(buildFood({ defaultPortionG: 60 }));
-  const values = { ...getCustomFoodValues(draft, "metric"), portionSize: "50" };
+  const values = { ...getCustomFoodValues(draft, "g"), portionSize: "50" };
 
   expect(convertLabelValues(values, draft, "perServing").protein).toBe("10");
 });
 
-const OUNCE_LABEL = { ...SERVING_LABEL, portionUnit: "imperial", portionSize: "4" } as const;
+const OUNCE_LABEL = { ...SERVING_LABEL, portionUnit: "oz", portionSize: "4" } as const;
 const GRAM_DRAFT = { ...EMPTY_FOOD_DRAFT, portionG: 60 };
 
 test("a portion in ounces is stored in grams", () => {
@@ -100,22 +100,22 @@ test("a portion in ounces is stored in grams", () => {
 test("a portion in ounces reopens as typed", () => {
   const food = buildFood(customFoodFormSchema.parse(OUNCE_LABEL));
 
-  expect(getCustomFoodValues(createFoodDraft(food), "imperial")).toEqual(OUNCE_LABEL);
+  expect(getCustomFoodValues(createFoodDraft(food), "oz")).toEqual(OUNCE_LABEL);
 });
 
 test("a portion that ounces would round reopens in grams", () => {
-  expect(getCustomFoodValues(GRAM_DRAFT, "imperial")).toMatchObject({
-    portionUnit: "metric",
+  expect(getCustomFoodValues(GRAM_DRAFT, "oz")).toMatchObject({
+    portionUnit: "g",
     portionSize: "60",
   });
 });
 
 test("changing the unit converts a stored portion", () => {
-  const values = getCustomFoodValues(GRAM_DRAFT, "metric");
+  const values = getCustomFoodValues(GRAM_DRAFT, "g");
 
-  expect(convertPortionSize(values, GRAM_DRAFT, "imperial")).toBe("2.12");
+  expect(convertPortionSize(values, GRAM_DRAFT, "oz")).toBe("2.12");
 });
 
 test("changing the unit keeps a typed portion", () => {
-  expect(convertPortionSize(OUNCE_LABEL, GRAM_DRAFT, "metric")).toBe("4");
+  expect(convertPortionSize(OUNCE_LABEL, GRAM_DRAFT, "g")).toBe("4");
 });

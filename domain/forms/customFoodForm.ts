@@ -1,14 +1,13 @@
 import pluralize from "pluralize";
 import { z } from "zod";
-import { QUICK_KCAL_RANGE, QUICK_MACRO_RANGE } from "../entry";
+import { GRAMS_RANGE } from "../food";
 import {
-  GRAMS_RANGE,
-  hasPossibleMacroSum,
-  KCAL_PER_100G_RANGE,
-  MACRO_PER_100G_RANGE,
   MACRO_SUM_MESSAGE,
-  type CustomFood,
-} from "../food";
+  PER_100G_RANGES,
+  PER_SERVING_RANGES,
+  sumMacros,
+} from "../nutrientSchemas";
+import type { CustomFood } from "../storedFood";
 import { createNumberField, createOptionalNumberField, formatFieldValue } from "../numberInput";
 import { roundHalfUp } from "../numbers";
 import { calculateKcalFromMacros, formatGrams, formatKcal } from "../nutrients";
@@ -25,15 +24,15 @@ import {
   convertRange,
   convertToMetric,
   FOOD_WEIGHT_UNITS,
-  type UnitSystem,
+  type FoodUnit,
 } from "../units";
 
 const LABEL_RANGES = {
-  per100g: { kcal: KCAL_PER_100G_RANGE, macro: MACRO_PER_100G_RANGE },
-  perServing: { kcal: QUICK_KCAL_RANGE, macro: QUICK_MACRO_RANGE },
+  per100g: { kcal: PER_100G_RANGES.kcal, macro: PER_100G_RANGES.proteinG },
+  perServing: { kcal: PER_SERVING_RANGES.kcal, macro: PER_SERVING_RANGES.proteinG },
 };
 
-function createPortionField(portionUnit: UnitSystem, isRequired: boolean) {
+function createPortionField(portionUnit: FoodUnit, isRequired: boolean) {
   const unit = FOOD_WEIGHT_UNITS[portionUnit];
   const createField = isRequired ? createNumberField : createOptionalNumberField;
   return createField(convertRange(GRAMS_RANGE, unit)).transform(
@@ -42,15 +41,15 @@ function createPortionField(portionUnit: UnitSystem, isRequired: boolean) {
 }
 
 /** The grams of a valid, non-blank portion field. */
-function parsePortionGrams(portionSize: string, portionUnit: UnitSystem): number | null {
+function parsePortionGrams(portionSize: string, portionUnit: FoodUnit): number | null {
   return createPortionField(portionUnit, true).safeParse(portionSize).data ?? null;
 }
 
-export function formatPortionSize(grams: number | null, portionUnit: UnitSystem): string {
+export function formatPortionSize(grams: number | null, portionUnit: FoodUnit): string {
   return formatFieldValue(grams && convertFromMetric(grams, FOOD_WEIGHT_UNITS[portionUnit]));
 }
 
-function createLabelSchema(basis: LabelBasis, portionUnit: UnitSystem) {
+function createLabelSchema(basis: LabelBasis, portionUnit: FoodUnit) {
   const ranges = LABEL_RANGES[basis];
   return z.object({
     basis: z.literal(basis),
@@ -71,8 +70,8 @@ function createLabelSchema(basis: LabelBasis, portionUnit: UnitSystem) {
 
 function createBasisSchema(basis: LabelBasis) {
   return z.discriminatedUnion("portionUnit", [
-    createLabelSchema(basis, "metric"),
-    createLabelSchema(basis, "imperial"),
+    createLabelSchema(basis, "g"),
+    createLabelSchema(basis, "oz"),
   ]);
 }
 
@@ -98,14 +97,14 @@ export const customFoodFormSchema = z
           })
         : convertTo100g(label.kcal);
 
-    if (!hasPossibleMacroSum(macros)) {
+    if (sumMacros({ proteinG: protein, carbG: carb, fatG: fat }) > basisG) {
       const message =
         basis === "per100g"
           ? MACRO_SUM_MESSAGE
           : `Protein, carbs and fat add up to more than the ${formatGrams(basisG)} serving`;
       context.addIssue({ code: "custom", path: ["protein"], message });
-    } else if (kcal100 > KCAL_PER_100G_RANGE.max) {
-      const maxKcal = Math.floor((KCAL_PER_100G_RANGE.max * basisG) / 100);
+    } else if (kcal100 > PER_100G_RANGES.kcal.max) {
+      const maxKcal = Math.floor((PER_100G_RANGES.kcal.max * basisG) / 100);
       const message = `${formatGrams(basisG)} of food has at most ${formatKcal(maxKcal)}`;
       context.addIssue({ code: "custom", path: ["kcal"], message });
     }
@@ -127,11 +126,11 @@ export const customFoodFormSchema = z
 
 export type CustomFoodValues = z.input<typeof customFoodFormSchema>;
 
-/** The portion is in `units`, unless rounding would change it: a 60 g bar stays in grams. */
-export function getCustomFoodValues(draft: FoodDraft, units: UnitSystem): CustomFoodValues {
+/** The portion is in `foodUnit`, unless rounding would change it: a 60 g bar stays in grams. */
+export function getCustomFoodValues(draft: FoodDraft, foodUnit: FoodUnit): CustomFoodValues {
   const isExact =
-    parsePortionGrams(formatPortionSize(draft.portionG, units), units) === draft.portionG;
-  const portionUnit = isExact ? units : "metric";
+    parsePortionGrams(formatPortionSize(draft.portionG, foodUnit), foodUnit) === draft.portionG;
+  const portionUnit = isExact ? foodUnit : "g";
   return {
     basis: draft.basis,
     name: draft.name,
@@ -167,7 +166,7 @@ export function convertLabelValues(values: CustomFoodValues, draft: FoodDraft, b
 export function convertPortionSize(
   values: CustomFoodValues,
   draft: FoodDraft,
-  portionUnit: UnitSystem,
+  portionUnit: FoodUnit,
 ): string {
   const isTyped = values.portionSize !== formatPortionSize(draft.portionG, values.portionUnit);
   return isTyped ? values.portionSize : formatPortionSize(draft.portionG, portionUnit);

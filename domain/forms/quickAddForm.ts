@@ -1,20 +1,21 @@
 import { z } from "zod";
-import { QUICK_KCAL_RANGE, QUICK_MACRO_RANGE, type QuickContent } from "../entry";
+import type { EntryContent, QuickContent } from "../entry";
 import { createOptionalNumberField, formatFieldValue } from "../numberInput";
 import { roundHalfUp } from "../numbers";
 import { calculateKcalFromMacros, formatKcal } from "../nutrients";
+import { PER_SERVING_RANGES } from "../nutrientSchemas";
 import { textLineSchema } from "../text";
 
 const DEFAULT_NAME = "Quick add";
 
-const macroField = createOptionalNumberField(QUICK_MACRO_RANGE).transform((grams) =>
+const macroField = createOptionalNumberField(PER_SERVING_RANGES.proteinG).transform((grams) =>
   roundHalfUp(grams ?? 0, 1),
 );
 
 export const quickAddFormSchema = z
   .object({
     name: textLineSchema,
-    kcal: createOptionalNumberField({ ...QUICK_KCAL_RANGE, isInteger: true }),
+    kcal: createOptionalNumberField({ ...PER_SERVING_RANGES.kcal, isInteger: true }),
     proteinG: macroField,
     carbG: macroField,
     fatG: macroField,
@@ -24,8 +25,8 @@ export const quickAddFormSchema = z
     if (kcal + macros.proteinG + macros.carbG + macros.fatG === 0) {
       context.addIssue({ code: "custom", path: ["proteinG"], message: "Enter at least one value" });
     }
-    if (kcal > QUICK_KCAL_RANGE.max) {
-      const message = `These macros come to ${formatKcal(kcal)}. The limit is ${formatKcal(QUICK_KCAL_RANGE.max)}`;
+    if (kcal > PER_SERVING_RANGES.kcal.max) {
+      const message = `These macros come to ${formatKcal(kcal)}. The limit is ${formatKcal(PER_SERVING_RANGES.kcal.max)}`;
       context.addIssue({ code: "custom", path: ["kcal"], message });
     }
     return { type: "quick", nameSnapshot: name || DEFAULT_NAME, kcal, ...macros };
@@ -34,7 +35,7 @@ export const quickAddFormSchema = z
 export type QuickAddValues = z.input<typeof quickAddFormSchema>;
 
 /** Calories that follow from the macros stay blank, so that they follow an edit of the macros too. */
-export function getQuickAddValues(content?: QuickContent): QuickAddValues {
+export function getQuickAddValues(content?: EntryContent): QuickAddValues {
   if (!content) return { name: "", kcal: "", proteinG: "", carbG: "", fatG: "" };
   return {
     name: content.nameSnapshot === DEFAULT_NAME ? "" : content.nameSnapshot,

@@ -3,16 +3,17 @@ import { getEntryPortion, type Entry } from "../entry";
 import { compareEntriesByLogOrder } from "../entryOrder";
 import type { Food } from "../food";
 import type { Meal } from "../meal";
+import { repeatPortion, type Portion } from "../portion";
 
 /** How the user logs one food. */
 export type FoodHabit = {
   food: Food;
   logCount: number;
   /** The most recent amount; `null` for an own food that has not been logged. */
-  lastGrams: number | null;
+  lastPortion: Portion | null;
   /** Logs at any meal, each weighted by how recent it is. */
   score: number;
-  meals: Partial<Record<Meal, { score: number; lastGrams: number }>>;
+  meals: Partial<Record<Meal, { score: number; lastPortion: Portion }>>;
 };
 
 const SCORE_HALF_LIFE_DAYS = 14;
@@ -54,7 +55,7 @@ export function buildFoodHabits({
     const habit = habitsByFoodId.get(food.id) ?? {
       food,
       logCount: 0,
-      lastGrams: null,
+      lastPortion: null,
       score: 0,
       meals: {},
     };
@@ -64,16 +65,17 @@ export function buildFoodHabits({
 
   const todayEpochDay = toEpochDay(today);
   for (const entry of [...entries].sort(compareEntriesByLogOrder)) {
-    if (entry.type === "quick") continue;
-    const habit = findOrCreateHabit(getEntryPortion(entry).food);
+    const loggedPortion = getEntryPortion(entry);
+    const habit = loggedPortion && findOrCreateHabit(loggedPortion.food);
     if (!habit) continue;
+    const lastPortion = repeatPortion(loggedPortion, habit.food);
     const weight = 0.5 ** ((todayEpochDay - toEpochDay(entry.date)) / SCORE_HALF_LIFE_DAYS);
     habit.logCount += 1;
-    habit.lastGrams = entry.grams;
+    habit.lastPortion = lastPortion;
     habit.score += weight;
     habit.meals[entry.meal] = {
       score: (habit.meals[entry.meal]?.score ?? 0) + weight,
-      lastGrams: entry.grams,
+      lastPortion,
     };
   }
   for (const food of [...customFoods, ...products]) findOrCreateHabit(food);

@@ -1,6 +1,12 @@
-import { GRAMS_RANGE, type Food, type Portion } from "../food";
+import { GRAMS_RANGE, type Food, type WeighedFood } from "../food";
 import { roundHalfUp } from "../numbers";
 import { calculateNutrients, KCAL_PER_GRAM } from "../nutrients";
+import {
+  createGramsPortion,
+  getDefaultPortion,
+  type Portion,
+  type WeighedPortion,
+} from "../portion";
 
 /** What is left of the day's goals. */
 export type Gap = { proteinG: number; kcal: number };
@@ -21,7 +27,7 @@ const MAX_ENLARGED_PROTEIN_G = 75;
 /** Servings up to this size, such as eggs, scoops and slices, are suggested whole. */
 const MAX_COUNTED_SERVING_G = 70;
 
-function isProteinSource({ protein100, kcal100 }: Food): boolean {
+function isProteinSource({ protein100, kcal100 }: WeighedFood): boolean {
   return (
     protein100 >= MIN_PROTEIN_PER_100G &&
     protein100 * KCAL_PER_GRAM.protein >= kcal100 * MIN_PROTEIN_SHARE_OF_KCAL
@@ -29,7 +35,7 @@ function isProteinSource({ protein100, kcal100 }: Food): boolean {
 }
 
 /** The usual amount and the round amounts near it, smallest first. */
-function listRealisticGrams({ food, grams: usualGrams }: Portion): number[] {
+function listRealisticGrams({ food, grams: usualGrams }: WeighedPortion): number[] {
   const stepGrams =
     food.serving && food.serving.grams <= MAX_COUNTED_SERVING_G ? food.serving.grams : 10;
   const maxGrams = Math.min(usualGrams * REALISTIC_FACTORS.max, GRAMS_RANGE.max);
@@ -40,7 +46,7 @@ function listRealisticGrams({ food, grams: usualGrams }: Portion): number[] {
 }
 
 /** The smallest realistic portion that closes `gap` within its calories, or else the nearest. */
-function fitPortionToGap(usualPortion: Portion, gap: Gap): GapSuggestion | undefined {
+function fitPortionToGap(usualPortion: WeighedPortion, gap: Gap): GapSuggestion | undefined {
   const { food } = usualPortion;
   const candidates = listRealisticGrams(usualPortion)
     .map((grams) => ({ grams, ...calculateNutrients(food, grams) }))
@@ -49,8 +55,7 @@ function fitPortionToGap(usualPortion: Portion, gap: Gap): GapSuggestion | undef
       ({ grams, proteinG }) => grams <= usualPortion.grams || proteinG <= MAX_ENLARGED_PROTEIN_G,
     )
     .map(({ grams, proteinG }) => ({
-      food,
-      grams,
+      ...createGramsPortion(food, grams),
       shortfallG: Math.max(0, roundHalfUp(gap.proteinG - proteinG, 1)),
     }));
   return candidates.find(({ shortfallG }) => shortfallG === 0) ?? candidates.at(-1);
@@ -58,6 +63,7 @@ function fitPortionToGap(usualPortion: Portion, gap: Gap): GapSuggestion | undef
 
 function rankSuggestions(portions: Portion[], gap: Gap): GapSuggestion[] {
   return portions
+    .filter((portion) => portion.grams !== null)
     .filter(({ food }) => isProteinSource(food))
     .flatMap((portion) => fitPortionToGap(portion, gap) ?? [])
     .sort((left, right) => left.shortfallG - right.shortfallG);
@@ -72,7 +78,7 @@ export function suggestGapPortions(
   if (gap.proteinG <= 0) return [];
   const staplePortions = staples
     .filter((staple) => !usualPortions.some(({ food }) => food.id === staple.id))
-    .map((food) => ({ food, grams: food.defaultPortionG }));
+    .map(getDefaultPortion);
   return [...rankSuggestions(usualPortions, gap), ...rankSuggestions(staplePortions, gap)].slice(
     0,
     MAX_SUGGESTIONS,

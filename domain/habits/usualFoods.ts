@@ -1,11 +1,10 @@
 import type { Entry } from "../entry";
-import type { Portion } from "../food";
 import type { Meal } from "../meal";
-import { calculateNutrients } from "../nutrients";
+import { calculatePortionNutrients, getDefaultPortion, type Portion } from "../portion";
 import type { FoodHabit } from "./foodHabits";
 
-export function getHabitPortion({ food, lastGrams }: FoodHabit): Portion {
-  return { food, grams: lastGrams ?? food.defaultPortionG };
+export function getHabitPortion({ food, lastPortion }: FoodHabit): Portion {
+  return lastPortion ?? getDefaultPortion(food);
 }
 
 /** A portion with this much protein ranks as high as one without any that is eaten twice as often. */
@@ -13,12 +12,12 @@ const RANK_DOUBLING_PROTEIN_G = 10;
 
 /** The foods eaten at `meal`, each at its last amount for that meal, ranked by habit and protein. */
 export function listUsualPortions(habits: FoodHabit[], meal: Meal): Portion[] {
-  const rankedPortions = habits.flatMap(({ food, meals }) => {
+  const rankedPortions = habits.flatMap(({ meals }) => {
     const mealHabit = meals[meal];
     if (!mealHabit) return [];
-    const { proteinG } = calculateNutrients(food, mealHabit.lastGrams);
+    const { proteinG } = calculatePortionNutrients(mealHabit.lastPortion);
     const rank = mealHabit.score * (1 + proteinG / RANK_DOUBLING_PROTEIN_G);
-    return [{ rank, portion: { food, grams: mealHabit.lastGrams } }];
+    return [{ rank, portion: mealHabit.lastPortion }];
   });
   return rankedPortions.sort((left, right) => right.rank - left.rank).map(({ portion }) => portion);
 }
@@ -35,9 +34,7 @@ export function listUnloggedUsualPortions(
   dayEntries: Entry[],
 ): Portion[] {
   const loggedFoodIds = new Set(
-    dayEntries.flatMap((entry) =>
-      entry.meal === meal && entry.type === "weighed" ? [entry.foodId] : [],
-    ),
+    dayEntries.flatMap((entry) => (entry.meal === meal ? (entry.foodId ?? []) : [])),
   );
   return listUsualPortions(habits, meal).filter(({ food }) => !loggedFoodIds.has(food.id));
 }

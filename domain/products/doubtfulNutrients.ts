@@ -1,4 +1,4 @@
-import { hasPossibleMacroSum, KCAL_PER_100G_RANGE, MACRO_PER_100G_RANGE } from "../food";
+import { PER_100G_RANGES, sumMacros } from "../nutrientSchemas";
 import { calculateKcalFromMacros } from "../nutrients";
 import { LABEL_NUTRIENTS, type LabelNutrient, type LabelValues } from "./foodDraft";
 
@@ -44,14 +44,14 @@ export function listDoubtfulNutrients(
   otherSources: OtherEnergySources,
 ): LabelNutrient[] {
   const outOfRange = LABEL_NUTRIENTS.filter((nutrient) => {
-    const { min, max } = nutrient === "kcal" ? KCAL_PER_100G_RANGE : MACRO_PER_100G_RANGE;
+    const { min, max } = nutrient === "kcal" ? PER_100G_RANGES.kcal : PER_100G_RANGES.proteinG;
     const value = per100g[nutrient];
     return value !== null && (value < min || value > max);
   });
   if (outOfRange.length > 0) return outOfRange;
 
   const { protein, carb, fat } = per100g;
-  if (!hasPossibleMacroSum({ protein100: protein ?? 0, carb100: carb, fat100: fat })) {
+  if (sumMacros({ proteinG: protein, carbG: carb, fatG: fat }) > 100) {
     return ["protein", "carb", "fat"];
   }
   return isEnergyPlausible(per100g, otherSources) ? [] : ["kcal"];

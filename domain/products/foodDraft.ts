@@ -1,4 +1,4 @@
-import type { Food } from "../food";
+import type { WeighedFood } from "../food";
 import { roundHalfUp } from "../numbers";
 
 /** The default portion of a food that has no serving size. */
@@ -45,7 +45,7 @@ export const EMPTY_FOOD_DRAFT: FoodDraft = {
 };
 
 /** Values per 100 g that a field would round came from a serving, and are shown per serving again. */
-export function createFoodDraft(food: Food): FoodDraft {
+export function createFoodDraft(food: WeighedFood): FoodDraft {
   const values: LabelValues = {
     protein: food.protein100,
     kcal: food.kcal100,

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { foodSchema } from "../food";
+import { storedFoodSchema } from "../storedFood";
 import { parseProductReply, parseSearchReply } from "./productReply";
 
 const BARCODE = "2000000000015";
@@ -108,7 +108,7 @@ test("whatever a field holds, a found product can be stored", () => {
       createFields(Object.keys(NUTRIMENTS)),
       (fields, nutriments) => {
         const lookup = parseProduct(fields, nutriments);
-        return lookup.outcome !== "found" || foodSchema.safeParse(lookup.food).success;
+        return lookup.outcome !== "found" || storedFoodSchema.safeParse(lookup.food).success;
       },
     ),
     { seed: 1, numRuns: 300 },

@@ -1,5 +1,5 @@
 import { formatNumber } from "../numbers";
-import { BODY_WEIGHT_UNITS, convertFromMetric, type UnitSystem } from "../units";
+import { BODY_WEIGHT_UNITS, convertFromMetric, type BodyUnit } from "../units";
 import { chooseTickStep } from "./chartAxis";
 import type { WeightSeries } from "./weightSeries";
 
@@ -21,8 +21,8 @@ function calculateSpan(values: number[]): number {
   return Math.max(...values) - Math.min(...values);
 }
 
-function listTicks(minKg: number, maxKg: number, units: UnitSystem): WeightAxis["ticks"] {
-  const unit = BODY_WEIGHT_UNITS[units];
+function listTicks(minKg: number, maxKg: number, bodyUnit: BodyUnit): WeightAxis["ticks"] {
+  const unit = BODY_WEIGHT_UNITS[bodyUnit];
   const step = chooseTickStep(convertFromMetric(maxKg - minKg, unit), MAX_TICK_STEPS);
   const stepKg = step * unit.metricPerUnit;
   const firstMultiple = Math.ceil(minKg / stepKg);
@@ -32,7 +32,7 @@ function listTicks(minKg: number, maxKg: number, units: UnitSystem): WeightAxis[
   }));
 }
 
-export function buildWeightAxis(series: WeightSeries, units: UnitSystem): WeightAxis {
+export function buildWeightAxis(series: WeightSeries, bodyUnit: BodyUnit): WeightAxis {
   const { weighIns, trend, lastTrendPoint, projectionEnd, targetKg } = series;
   const dataKg = [...weighIns, ...trend, projectionEnd ?? lastTrendPoint].map(({ kg }) => kg);
   const dataAndTargetKg = [...dataKg, targetKg];
@@ -44,5 +44,5 @@ export function buildWeightAxis(series: WeightSeries, units: UnitSystem): Weight
   const spanKg = calculateSpan(shownKg);
   const paddingKg = Math.max(spanKg * PADDING_SHARE, (MIN_SPAN_KG - spanKg) / 2);
   const [minKg, maxKg] = [Math.min(...shownKg) - paddingKg, Math.max(...shownKg) + paddingKg];
-  return { minKg, maxKg, ticks: listTicks(minKg, maxKg, units) };
+  return { minKg, maxKg, ticks: listTicks(minKg, maxKg, bodyUnit) };
 }

@@ -48,19 +48,17 @@ describe("buildWeightSeries", () => {
 
 describe("buildWeightAxis", () => {
   it("includes a near target", () => {
-    expect(buildWeightAxis(buildMonthSeries(FALLING_WEIGH_INS, 80), "metric").minKg).toBeLessThan(
-      80,
-    );
+    expect(buildWeightAxis(buildMonthSeries(FALLING_WEIGH_INS, 80), "kg").minKg).toBeLessThan(80);
   });
 
   it("leaves out a target that would flatten the history", () => {
-    expect(
-      buildWeightAxis(buildMonthSeries(FALLING_WEIGH_INS, 60), "metric").minKg,
-    ).toBeGreaterThan(82);
+    expect(buildWeightAxis(buildMonthSeries(FALLING_WEIGH_INS, 60), "kg").minKg).toBeGreaterThan(
+      82,
+    );
   });
 
   it("puts ticks at round pounds", () => {
-    const { ticks } = buildWeightAxis(buildMonthSeries(FALLING_WEIGH_INS, 80), "imperial");
+    const { ticks } = buildWeightAxis(buildMonthSeries(FALLING_WEIGH_INS, 80), "lb");
     expect(ticks.map(({ label }) => label)).toEqual(["180", "185", "190"]);
   });
 
@@ -70,15 +68,15 @@ describe("buildWeightAxis", () => {
     const property = fc.property(
       weightsKg,
       weightKg,
-      fc.constantFrom("metric", "imperial"),
-      (values, targetKg, units) => {
+      fc.constantFrom("kg", "lb"),
+      (values, targetKg, bodyUnit) => {
         const weighIns = values.map((kg, index) => ({
           date: addCalendarDays(TODAY, index - 4),
           kg,
         }));
         const { minKg, maxKg, ticks } = buildWeightAxis(
           buildMonthSeries(weighIns, targetKg),
-          units,
+          bodyUnit,
         );
         expect(values.filter((kg) => kg <= minKg || kg >= maxKg)).toEqual([]);
         expect([2, 3, 4, 5, 6]).toContain(new Set(ticks.map(({ label }) => label)).size);

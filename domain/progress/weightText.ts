@@ -1,8 +1,7 @@
 import pluralize from "pluralize";
 import { formatRelativeDay, fromEpochDay, type CalendarDate } from "../calendarDate";
 import { formatNumber, roundHalfUp } from "../numbers";
-import type { Profile } from "../profile";
-import { BODY_WEIGHT_UNITS, convertFromMetric, formatBodyWeight, type UnitSystem } from "../units";
+import { BODY_WEIGHT_UNITS, convertFromMetric, formatBodyWeight, type BodyUnit } from "../units";
 import type { WeighIn } from "../weighIn";
 import { formatWithOptionalYear } from "./dateText";
 import type { Projection } from "./projection";
@@ -16,36 +15,36 @@ const PROJECTION_LABELS = {
 };
 
 /** "+0.4 kg" or "−0.9 lb". */
-export function formatWeightChange(kg: number, units: UnitSystem, decimalPlaces = 1): string {
-  const unit = BODY_WEIGHT_UNITS[units];
+export function formatWeightChange(kg: number, bodyUnit: BodyUnit, decimalPlaces = 1): string {
+  const unit = BODY_WEIGHT_UNITS[bodyUnit];
   const value = roundHalfUp(convertFromMetric(kg, unit), decimalPlaces);
   return `${value > 0 ? "+" : ""}${formatNumber(value, decimalPlaces)} ${unit.label}`;
 }
 
-export function formatWeeklyRate(slopeKgPerDay: number, units: UnitSystem): string {
-  return `${formatWeightChange(slopeKgPerDay * 7, units, 2)} a week`;
+export function formatWeeklyRate(slopeKgPerDay: number, bodyUnit: BodyUnit): string {
+  return `${formatWeightChange(slopeKgPerDay * 7, bodyUnit, 2)} a week`;
 }
 
 export function describeLatestWeighIn(
   { date, kg }: WeighIn,
-  units: UnitSystem,
+  bodyUnit: BodyUnit,
   today: CalendarDate,
 ): string {
-  return `Latest: ${formatBodyWeight(kg, units)} · ${formatRelativeDay(date, today)}`;
+  return `Latest: ${formatBodyWeight(kg, bodyUnit)} · ${formatRelativeDay(date, today)}`;
 }
 
 export function describeProjection(
   projection: Projection,
-  { targetWeightKg, units }: Pick<Profile, "targetWeightKg" | "units">,
+  { targetWeightKg, bodyUnit }: { targetWeightKg: number; bodyUnit: BodyUnit },
   today: CalendarDate,
 ): string {
   if (projection.status !== "onTrack") return PROJECTION_LABELS[projection.status];
   const dateText = formatWithOptionalYear(projection.date, "d MMMM", today);
-  return `${formatBodyWeight(targetWeightKg, units)} by ${dateText}`;
+  return `${formatBodyWeight(targetWeightKg, bodyUnit)} by ${dateText}`;
 }
 
 /** What a screen reader says in place of the chart. */
-export function describeWeightSeries(series: WeightSeries, units: UnitSystem): string {
+export function describeWeightSeries(series: WeightSeries, bodyUnit: BodyUnit): string {
   const { weighIns, firstTrendPoint, lastTrendPoint, targetKg } = series;
   const startText = formatWithOptionalYear(
     fromEpochDay(firstTrendPoint.epochDay),
@@ -54,7 +53,7 @@ export function describeWeightSeries(series: WeightSeries, units: UnitSystem): s
   );
   const countText = `${formatNumber(weighIns.length)} ${pluralize("weigh-in", weighIns.length)}`;
   const [from, to, target] = [firstTrendPoint.kg, lastTrendPoint.kg, targetKg].map((kg) =>
-    formatBodyWeight(kg, units),
+    formatBodyWeight(kg, bodyUnit),
   );
   return `Weight chart: ${countText} since ${startText}. Trend from ${from} to ${to}. Target ${target}.`;
 }

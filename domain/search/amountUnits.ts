@@ -5,8 +5,8 @@ export const GRAMS_PER_UNIT = new Map([
   ["mg", 0.001],
   ["g", 1],
   ["kg", 1000],
-  ["oz", FOOD_WEIGHT_UNITS.imperial.metricPerUnit],
-  ["lb", BODY_WEIGHT_UNITS.imperial.metricPerUnit * 1000],
+  ["oz", FOOD_WEIGHT_UNITS.oz.metricPerUnit],
+  ["lb", BODY_WEIGHT_UNITS.lb.metricPerUnit * 1000],
 ]);
 
 /** Household volumes have the rounded sizes that nutrition labels use. */

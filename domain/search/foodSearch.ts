@@ -1,11 +1,11 @@
-import { GRAMS_RANGE, type Food, type Portion } from "../food";
-import { clampToRange } from "../numbers";
+import type { Food } from "../food";
+import { getDefaultPortion, repeatPortion, type Portion } from "../portion";
 import { parseFoodQuery, type FoodQuery, type QueryAmount } from "./foodQuery";
 import { POPULARITY, type FoodTable, type Popularity } from "./foodTable";
 import { createNameIndex } from "./nameIndex";
 import type { PersonalFood } from "./personalFood";
 import { createPersonalIndex, findOwnFoods } from "./personalIndex";
-import { resolveQueryGrams } from "./queryGrams";
+import { resolveQueryPortion } from "./queryGrams";
 
 /**
  * While `amountError` is `null`, every portion has the amount of the query, if there is one.
@@ -44,11 +44,9 @@ export function createFoodSearch(table: FoodTable): FoodSearch {
     return tableIndex.hasPhrase(text) || personalIndex.labelIndex.hasPhrase(text);
   }
 
-  function resolvePortion(amount: QueryAmount | null, food: Food, lastGrams?: number | null) {
-    const usualGrams = clampToRange(lastGrams ?? food.defaultPortionG, GRAMS_RANGE);
-    const measures = table.findEntry(food)?.measures;
-    const { grams, error } = resolveQueryGrams(amount, food, usualGrams, measures);
-    return { portion: { food, grams }, error };
+  function resolvePortion(amount: QueryAmount | null, food: Food, lastPortion?: Portion | null) {
+    const usualPortion = lastPortion ? repeatPortion(lastPortion, food) : getDefaultPortion(food);
+    return resolveQueryPortion(amount, usualPortion, table.findEntry(food)?.measures);
   }
 
   function searchFoods(query: string, personalFoods: PersonalFood[]): FoodSearchResult {
@@ -60,12 +58,14 @@ export function createFoodSearch(table: FoodTable): FoodSearch {
     const ownFoods = findOwnFoods(terms, personalIndex, tableMatches);
     const ownEntries = new Set(ownFoods.map(({ food }) => table.findEntry(food)));
 
-    const ownRows = ownFoods.map(({ food, lastGrams }) => resolvePortion(amount, food, lastGrams));
+    const ownRows = ownFoods.map(({ food, lastPortion }) =>
+      resolvePortion(amount, food, lastPortion),
+    );
     const tableRows = tableMatches
       .filter(({ item }) => !ownEntries.has(item))
       .slice(0, MAX_TABLE_RESULTS)
       .map(({ item }) =>
-        resolvePortion(amount, item.getFood(), personalIndex.foodsByEntry.get(item)?.lastGrams),
+        resolvePortion(amount, item.getFood(), personalIndex.foodsByEntry.get(item)?.lastPortion),
       );
 
     // The first row decides: its error is reported, or else rows with an error are left out.

@@ -1,4 +1,4 @@
-import type { Food } from "../food";
+import type { Food, WeighedFood } from "../food";
 import { deriveFoodId } from "../ids";
 import type { WordPostings } from "./wordPostings";
 
@@ -37,7 +37,7 @@ export type TableEntry = {
   popularity: Popularity;
   measures: Measures;
   /** Builds the food on first use, because deriving its id costs a SHA-1. */
-  getFood(): Food;
+  getFood(): WeighedFood;
 };
 
 export type FoodTable = {
@@ -45,12 +45,19 @@ export type FoodTable = {
   wordPostings: WordPostings;
   /** The entry that `food` came from; `undefined` for custom foods and products. */
   findEntry(food: Pick<Food, "source" | "externalId">): TableEntry | undefined;
-  findFood(source: TableSource, code: string): Food | undefined;
+  findFood(source: TableSource, code: string): WeighedFood | undefined;
   /** Ready-to-eat or cooked protein foods to offer a user who has no history. */
-  listProteinStaples(): Food[];
+  listProteinStaples(): WeighedFood[];
 };
 
-function createFood([source, code, name, nutrients, defaultPortionG, measures]: FoodRow): Food {
+function createFood([
+  source,
+  code,
+  name,
+  nutrients,
+  defaultPortionG,
+  measures,
+]: FoodRow): WeighedFood {
   const [kcal100, protein100, carb100, fat100] = nutrients;
   const [serving] = Object.entries(measures);
   return {
@@ -71,7 +78,7 @@ function createFood([source, code, name, nutrients, defaultPortionG, measures]: 
 
 function createEntry(row: FoodRow): TableEntry {
   const [, , name, , , measures, popularity, aliases] = row;
-  let food: Food | undefined;
+  let food: WeighedFood | undefined;
   return { name, aliases, popularity, measures, getFood: () => (food ??= createFood(row)) };
 }
 

@@ -1,6 +1,7 @@
-import { GRAMS_RANGE, type Food } from "../food";
+import { GRAMS_RANGE, type WeighedFood } from "../food";
 import type { NumberParseResult } from "../numberInput";
 import { describeRange, formatNumber, roundHalfUp } from "../numbers";
+import { createGramsPortion, type Portion } from "../portion";
 import {
   BULK_UNITS,
   findUnit,
@@ -25,7 +26,7 @@ const MAX_SMALL_PIECES_TOTAL_G = 750;
 const MIN_EVIDENT_GRAMS = 20;
 const MIN_SHARE_OF_PORTION = 1 / 3;
 
-function collectWeights(food: Food, measures: Measures): FoodWeights {
+function collectWeights(food: WeighedFood, measures: Measures): FoodWeights {
   const namedWeights = Object.entries(measures);
   if (food.serving) namedWeights.push([food.serving.name, food.serving.grams]);
   const gramsByUnit = new Map(namedWeights.map(([name, grams]) => [findUnit(name) ?? name, grams]));
@@ -69,7 +70,11 @@ function classifyNumber(
   return canBeCount ? "count" : "grams";
 }
 
-function convertToGrams(amount: QueryAmount, food: Food, measures: Measures): NumberParseResult {
+function convertToGrams(
+  amount: QueryAmount,
+  food: WeighedFood,
+  measures: Measures,
+): NumberParseResult {
   const weights = collectWeights(food, measures);
   if (amount.kind === "measure") {
     const unitGrams = findUnitGrams(amount.unit, weights);
@@ -99,7 +104,7 @@ function convertToGrams(amount: QueryAmount, food: Food, measures: Measures): Nu
  */
 export function resolveQueryGrams(
   amount: QueryAmount | null,
-  food: Food,
+  food: WeighedFood,
   fallbackGrams: number,
   measures: Measures = {},
 ): QueryGrams {
@@ -110,4 +115,19 @@ export function resolveQueryGrams(
   return grams >= GRAMS_RANGE.min && grams <= GRAMS_RANGE.max
     ? { grams, error: null }
     : { grams: fallbackGrams, error: describeRange(GRAMS_RANGE) };
+}
+
+/** As `resolveQueryGrams`, with `usualPortion` as the fallback. */
+export function resolveQueryPortion(
+  amount: QueryAmount | null,
+  usualPortion: Portion,
+  measures?: Measures,
+): { portion: Portion; error: string | null } {
+  if (!amount) return { portion: usualPortion, error: null };
+  if (usualPortion.grams === null) {
+    return { portion: usualPortion, error: `“${usualPortion.food.name}” is logged in servings` };
+  }
+  const { food } = usualPortion;
+  const { grams, error } = resolveQueryGrams(amount, food, usualPortion.grams, measures);
+  return { portion: createGramsPortion(food, grams), error };
 }

@@ -1,10 +1,10 @@
 import { z } from "zod";
 import { calendarDateSchema } from "../calendarDate";
 import { entrySchema } from "../entry";
-import { customFoodSchema } from "../food";
 import { goalSchema } from "../goal";
 import { DEFAULT_REMINDER_TIME, profileSchema } from "../profile";
 import { savedMealSchema } from "../savedMeal";
+import { customFoodSchema } from "../storedFood";
 import { weighInSchema } from "../weighIn";
 
 type RecordSchema = z.ZodObject | z.ZodUnion<readonly z.ZodObject[]>;
@@ -95,7 +95,7 @@ export const RECORD_KINDS = {
     schema: customFoodSchema,
     idSource: "random",
     path: "foods",
-    fieldGroups: [{ allExcept: ["name", "brand", "barcode"] }],
+    fieldGroups: [{ allExcept: ["name", "brand", "barcode", "category"] }],
     fallbacks: {
       source: "custom",
       externalId: null,

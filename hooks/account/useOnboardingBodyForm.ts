@@ -11,37 +11,37 @@ import {
   type MetricMeasurements,
 } from "@/domain/forms/bodyForm";
 import type { BodyMeasurements } from "@/domain/goalSuggestion";
-import type { UnitSystem } from "@/domain/units";
+import type { BodyUnit } from "@/domain/units";
 import { useSubmit } from "../useSubmit";
 
-function getDeviceUnits(): UnitSystem {
-  return getLocales()[0]?.measurementSystem === "us" ? "imperial" : "metric";
+function getDeviceBodyUnit(): BodyUnit {
+  return getLocales()[0]?.measurementSystem === "us" ? "lb" : "kg";
 }
 
 export function useOnboardingBodyForm(
   today: CalendarDate,
   onSubmit: (body: BodyMeasurements) => void,
 ) {
-  const [units, setUnits] = useState(getDeviceUnits);
+  const [bodyUnit, setBodyUnit] = useState(getDeviceBodyUnit);
   // The exact values behind the text that the last change of units produced.
   const [converted, setConverted] = useState<MetricMeasurements>({});
   const form = useForm({
-    resolver: zodResolver(createOnboardingFormSchema(units, today)),
+    resolver: zodResolver(createOnboardingFormSchema(bodyUnit, today)),
     defaultValues: EMPTY_BODY_FORM,
   });
 
-  function changeUnits(nextUnits: UnitSystem) {
-    const measurements = parseMeasurements(form.getValues(), units, converted);
-    form.reset(fillMeasurements(form.getValues(), measurements, nextUnits));
+  function changeBodyUnit(nextUnit: BodyUnit) {
+    const measurements = parseMeasurements(form.getValues(), bodyUnit, converted);
+    form.reset(fillMeasurements(form.getValues(), measurements, nextUnit));
     setConverted(measurements);
-    setUnits(nextUnits);
+    setBodyUnit(nextUnit);
   }
 
   const submitBody = useSubmit(form, (values) => {
-    const measurements = parseMeasurements(form.getValues(), units, converted);
+    const measurements = parseMeasurements(form.getValues(), bodyUnit, converted);
     const { sex, birthYear, height, weight, targetWeight } = { ...values, ...measurements };
     onSubmit({ sex, birthYear, heightCm: height, weightKg: weight, targetWeightKg: targetWeight });
   });
 
-  return { form, units, changeUnits, submitBody };
+  return { form, bodyUnit, changeBodyUnit, submitBody };
 }

@@ -8,7 +8,7 @@ import { useDiscardGuard } from "../useDiscardGuard";
 import { useDeleteWithUndo, useSaveChanges } from "../useSaveChanges";
 import type { DiaryEntry } from "./useDayEntries";
 
-/** The part of Edit Entry that is the same for weighed and quick entries. */
+/** The part of Edit Entry that is the same for foods and quick adds. */
 export function useEntryEditor(entry: DiaryEntry, isContentEdited: boolean) {
   const { today } = useDiary();
   // Holds only what the user chose, so that the other half of the slot follows a sync.
@@ -28,8 +28,9 @@ export function useEntryEditor(entry: DiaryEntry, isContentEdited: boolean) {
     return saveChanges([{ ...key, fields: pickChangedFields("entry", before, after) }]);
   }
 
-  async function saveEntry(content: EntryContent) {
-    const editedEntry: Entry = { ...entry, ...(isContentEdited && content), ...slot };
+  /** `content` is `null` if the user has not touched it. */
+  async function saveEntry(content: EntryContent | null) {
+    const editedEntry: Entry = { ...entry, ...content, ...slot };
     if (!(await saveDifference(entry, editedEntry))) return;
     leaveAfterSave();
     if (slot.date === entry.date) return;

@@ -1,16 +1,16 @@
 import { useMemo } from "react";
-import { createWeighedContent, type DiarySlot, type EntryContent } from "@/domain/entry";
-import type { Portion } from "@/domain/food";
+import { createEntryContent, type DiarySlot, type EntryContent } from "@/domain/entry";
+import type { Portion } from "@/domain/portion";
+import { formatPortionSize } from "@/domain/portionLabel";
 import type { RecordChange } from "@/domain/sync/record";
-import { formatFoodWeight } from "@/domain/units";
 import { showToast } from "@/stores/toastStore";
-import { useDiary, useSession } from "../contexts";
+import { useSession, useUnits } from "../contexts";
 import { useSaveChanges } from "../useSaveChanges";
 
 /** Each function logs in one transaction, offers one Undo, and resolves to whether it saved. */
 export function useLogFood() {
   const { store } = useSession();
-  const { units } = useDiary().profile;
+  const { foodUnit } = useUnits();
   const saveChanges = useSaveChanges();
 
   return useMemo(() => {
@@ -30,10 +30,10 @@ export function useLogFood() {
     }
 
     function logPortion(portion: Portion, slot: DiarySlot) {
-      const message = `Logged ${portion.food.name}, ${formatFoodWeight(portion.grams, units)}`;
-      return logContents([createWeighedContent(portion)], slot, message);
+      const message = `Logged ${portion.food.name}, ${formatPortionSize(portion, foodUnit)}`;
+      return logContents([createEntryContent(portion)], slot, message);
     }
 
     return { logContents, logPortion };
-  }, [store, units, saveChanges]);
+  }, [store, foodUnit, saveChanges]);
 }

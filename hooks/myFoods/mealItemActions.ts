@@ -1,11 +1,11 @@
-import type { Portion } from "@/domain/food";
-import { savedMealSchema } from "@/domain/savedMeal";
+import type { Portion } from "@/domain/portion";
+import { createMealItem, savedMealSchema } from "@/domain/savedMeal";
 import { updateMealItems, useMealDraftStore } from "@/stores/mealDraftStore";
 import { showToast } from "@/stores/toastStore";
 
 /** Why a meal cannot consist of `items`, in the user's words. */
 export function getMealItemsError(items: Portion[]): string | undefined {
-  return savedMealSchema.shape.items.safeParse(items).error?.issues[0]?.message;
+  return savedMealSchema.shape.items.safeParse(items.map(createMealItem)).error?.issues[0]?.message;
 }
 
 /** Adds `portion` to the meal being edited, or says that the meal is full. */

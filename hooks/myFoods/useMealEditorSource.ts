@@ -4,14 +4,17 @@ import { findRecord, listRecords, type LiveRecord } from "@/db/recordReads";
 import { getEntryPortion, type DiarySlot } from "@/domain/entry";
 import { compareEntriesByLogOrder } from "@/domain/entryOrder";
 import { createCurrentFoodLookup } from "@/domain/habits/foodHabits";
-import { resolveMealPortions, type SavedMeal } from "@/domain/savedMeal";
+import type { Portion } from "@/domain/portion";
+import { getMealItemPortion, refreshPortions } from "@/domain/savedMeal";
 import { useSlotParams } from "../diary/useSlotParams";
 import { useStoreQuery } from "../useStoreQuery";
 
-export type MealEditorSource = SavedMeal & {
+export type MealEditorSource = {
+  name: string;
+  items: Portion[];
   /** Absent for a new meal. */
   record?: LiveRecord<"savedMeal">;
-  /** Quick adds have no food or weight, so a saved meal cannot hold them. */
+  /** Quick adds have no food, so a saved meal cannot hold them. */
   omittedQuickAddCount?: number;
 };
 
@@ -19,13 +22,13 @@ async function readLoggedMeal(store: AccountStore, slot: DiarySlot): Promise<Mea
   const entries = (await listRecords(store, "entry", { from: slot.date, to: slot.date }))
     .filter(({ meal }) => meal === slot.meal)
     .sort(compareEntriesByLogOrder);
-  const items = entries.filter((entry) => entry.type === "weighed").map(getEntryPortion);
+  const items = entries.flatMap((entry) => getEntryPortion(entry) ?? []);
   return { name: "", items, omittedQuickAddCount: entries.length - items.length };
 }
 
 async function readSavedMeal(store: AccountStore, id: string): Promise<MealEditorSource | null> {
   const record = await findRecord(store, "savedMeal", id);
-  return record && { name: record.name, items: record.items, record };
+  return record && { name: record.name, items: record.items.map(getMealItemPortion), record };
 }
 
 /** The saved meal or logged meal that the route names, else an empty one. `null` if it is deleted. */
@@ -41,7 +44,7 @@ export function useMealEditorSource() {
       if (!id && !meal) return { name: "", items: [] };
       const source = await (id ? readSavedMeal(store, id) : readLoggedMeal(store, slot));
       const findCurrentFood = createCurrentFoodLookup(await listRecords(store, "food"), []);
-      return source && { ...source, items: resolveMealPortions(source, findCurrentFood) };
+      return source && { ...source, items: refreshPortions(source.items, findCurrentFood) };
     },
   });
 }

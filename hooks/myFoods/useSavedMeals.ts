@@ -1,8 +1,12 @@
 import { useMemo } from "react";
+import type { LiveRecord } from "@/db/recordReads";
 import { sortByName } from "@/domain/nameFilter";
+import type { Portion } from "@/domain/portion";
 import { resolveMealPortions } from "@/domain/savedMeal";
 import { useRecords } from "../useRecords";
 import { useCurrentFoodLookup } from "./useCurrentFoodLookup";
+
+export type ResolvedMeal = LiveRecord<"savedMeal"> & { portions: Portion[] };
 
 /** The saved meals by name, with each item's food at its current values. */
 export function useSavedMeals() {
@@ -12,7 +16,7 @@ export function useSavedMeals() {
     if (!savedMeals || !findCurrentFood) return undefined;
     return sortByName(savedMeals).map((savedMeal) => ({
       ...savedMeal,
-      items: resolveMealPortions(savedMeal, findCurrentFood),
+      portions: resolveMealPortions(savedMeal, findCurrentFood),
     }));
   }, [savedMeals, findCurrentFood]);
   return { data, isError, refetch };

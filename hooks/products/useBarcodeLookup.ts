@@ -2,6 +2,7 @@ import { onlineManager, useMutation } from "@tanstack/react-query";
 import { useNavigation } from "expo-router";
 import type { DiarySlot } from "@/domain/entry";
 import type { Food } from "@/domain/food";
+import { getDefaultPortion, repeatPortion } from "@/domain/portion";
 import { EMPTY_FOOD_DRAFT } from "@/domain/products/foodDraft";
 import type { ProductLookup } from "@/domain/products/productReply";
 import { resolveBarcode } from "@/services/products/resolveBarcode";
@@ -38,8 +39,8 @@ export function useBarcodeLookup(slot: DiarySlot) {
   });
 
   function openFood(food: Food) {
-    const lastGrams = habits?.find((habit) => habit.food.id === food.id)?.lastGrams;
-    const portion = { food, grams: lastGrams ?? food.defaultPortionG };
+    const lastPortion = habits?.find((habit) => habit.food.id === food.id)?.lastPortion;
+    const portion = lastPortion ? repeatPortion(lastPortion, food) : getDefaultPortion(food);
     openPortion({ portion, slot, returnsToToday: true });
   }
 

@@ -8,7 +8,7 @@ import { formatBodyWeightValue } from "@/domain/forms/bodyForm";
 import { findContradictingWeighIn, getComparisonDates } from "@/domain/progress/weighInChanges";
 import { formatBodyWeight } from "@/domain/units";
 import { createBodyWeightField, type WeighIn } from "@/domain/weighIn";
-import { useDiary, useSession } from "../contexts";
+import { useSession, useUnits } from "../contexts";
 import { useConfirmation } from "../useConfirmation";
 import { useDiscardGuard } from "../useDiscardGuard";
 import { useSubmit } from "../useSubmit";
@@ -16,11 +16,11 @@ import { useChangeWeighIns, useDeleteWeighIn, useWeighInOnDate } from "./useWeig
 
 /** Edits `original`, or adds a weigh-in when that is `null`. */
 export function useWeighInEditor(original: WeighIn | null, initialDate: CalendarDate) {
-  const { units } = useDiary().profile;
+  const { bodyUnit } = useUnits();
   const [date, setDate] = useState(initialDate);
   const form = useForm({
-    resolver: zodResolver(z.object({ weight: createBodyWeightField(units) })),
-    defaultValues: { weight: original ? formatBodyWeightValue(original.kg, units) : "" },
+    resolver: zodResolver(z.object({ weight: createBodyWeightField(bodyUnit) })),
+    defaultValues: { weight: original ? formatBodyWeightValue(original.kg, bodyUnit) : "" },
   });
   const { isDirty } = form.formState;
   const hasUnsavedChanges = isDirty || (original !== null && date !== original.date);
@@ -37,8 +37,8 @@ export function useWeighInEditor(original: WeighIn | null, initialDate: Calendar
     const other = findContradictingWeighIn({ date, kg }, storedWeighIns, replacedWeighIns);
     if (!other) return true;
     return requestConfirmation({
-      title: `Is ${formatBodyWeight(kg, units)} right?`,
-      message: `You weighed ${formatBodyWeight(other.kg, units)} on ${formatCalendarDate(other.date, "d MMMM")}. A typo would throw off your trend for weeks.`,
+      title: `Is ${formatBodyWeight(kg, bodyUnit)} right?`,
+      message: `You weighed ${formatBodyWeight(other.kg, bodyUnit)} on ${formatCalendarDate(other.date, "d MMMM")}. A typo would throw off your trend for weeks.`,
       confirmLabel: "Yes, keep it",
       cancelLabel: "Correct it",
     });
@@ -49,7 +49,7 @@ export function useWeighInEditor(original: WeighIn | null, initialDate: Calendar
     const kg = original && !isDirty ? original.kg : weight;
     const before = [original, replacedWeighIn].filter((weighIn) => weighIn !== null);
     if (hasUnsavedChanges && !(await confirmIfImplausible(kg, before))) return;
-    const toast = { tone: "success", message: `Saved ${formatBodyWeight(kg, units)}` } as const;
+    const toast = { tone: "success", message: `Saved ${formatBodyWeight(kg, bodyUnit)}` } as const;
     if (await changeWeighIns(before, [{ date, kg }], toast)) leaveAfterSave();
   });
 

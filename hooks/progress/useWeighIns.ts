@@ -6,7 +6,7 @@ import { listWeighInChanges } from "@/domain/progress/weighInChanges";
 import { formatBodyWeight } from "@/domain/units";
 import type { WeighIn } from "@/domain/weighIn";
 import { showToast, type Toast } from "@/stores/toastStore";
-import { useDiary, useSession } from "../contexts";
+import { useDiary, useSession, useUnits } from "../contexts";
 import { useRecord } from "../useRecords";
 import { reportWriteFailure, useSaveChanges } from "../useSaveChanges";
 import { useStoreQuery } from "../useStoreQuery";
@@ -49,11 +49,11 @@ export function useChangeWeighIns() {
 
 /** Returns a function that deletes a weigh-in, offers Undo, and resolves to whether it did. */
 export function useDeleteWeighIn() {
-  const { units } = useDiary().profile;
+  const { bodyUnit } = useUnits();
   const changeWeighIns = useChangeWeighIns();
   return (weighIn: WeighIn) =>
     changeWeighIns([weighIn], [], {
       tone: "deletion",
-      message: `Deleted ${formatBodyWeight(weighIn.kg, units)}`,
+      message: `Deleted ${formatBodyWeight(weighIn.kg, bodyUnit)}`,
     });
 }

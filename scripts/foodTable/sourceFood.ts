@@ -1,4 +1,4 @@
-import { KCAL_PER_100G_RANGE, MACRO_PER_100G_RANGE } from "@/domain/food";
+import { PER_100G_RANGES } from "@/domain/nutrientSchemas";
 import { roundHalfUp } from "@/domain/numbers";
 import type { FoodRow, TableSource } from "@/domain/search/foodTable";
 
@@ -17,6 +17,6 @@ export type SourceFood = {
 export function packNutrients(nutrients: SourceNutrients): FoodRow[3] {
   const protein = roundHalfUp(nutrients.protein, 2);
   const carb = roundHalfUp(nutrients.carb, 2);
-  const fat = roundHalfUp(Math.min(nutrients.fat, MACRO_PER_100G_RANGE.max - protein - carb), 2);
-  return [roundHalfUp(Math.min(nutrients.kcal, KCAL_PER_100G_RANGE.max), 2), protein, carb, fat];
+  const fat = roundHalfUp(Math.min(nutrients.fat, PER_100G_RANGES.fatG.max - protein - carb), 2);
+  return [roundHalfUp(Math.min(nutrients.kcal, PER_100G_RANGES.kcal.max), 2), protein, carb, fat];
 }

@@ -1,4 +1,6 @@
 import { describe, expect, it } from "vitest";
+import { createGramsPortion } from "@/domain/portion";
+import { getTableFood } from "../support/records";
 import { createCustomFood, createLoggedFood, listNames, searchFoods } from "./searchFixture";
 
 describe("personal foods", () => {
@@ -21,13 +23,21 @@ describe("personal foods", () => {
 
   it("come at their last amount", () => {
     expect(
-      searchFoods("almonds", [createLoggedFood("Almonds", { lastGrams: 42 })]).own[0]?.grams,
+      searchFoods("almonds", [
+        createLoggedFood("Almonds", {
+          lastPortion: createGramsPortion(getTableFood("Almonds"), 42),
+        }),
+      ]).own[0]?.grams,
     ).toBe(42);
   });
 
   it("take the query's amount over their last amount", () => {
     expect(
-      searchFoods("almonds 15g", [createLoggedFood("Almonds", { lastGrams: 42 })]).own[0]?.grams,
+      searchFoods("almonds 15g", [
+        createLoggedFood("Almonds", {
+          lastPortion: createGramsPortion(getTableFood("Almonds"), 42),
+        }),
+      ]).own[0]?.grams,
     ).toBe(15);
   });
 
@@ -75,7 +85,10 @@ describe("personal foods", () => {
   it("reflect a new last amount", () => {
     const shake = createCustomFood("Morning shake");
     searchFoods("morning", [shake]);
-    expect(searchFoods("morning", [{ ...shake, lastGrams: 420 }]).own[0]?.grams).toBe(420);
+    expect(
+      searchFoods("morning", [{ ...shake, lastPortion: createGramsPortion(shake.food, 420) }])
+        .own[0]?.grams,
+    ).toBe(420);
   });
 
   it("reflect a rename", () => {

@@ -15,9 +15,9 @@ export function listNames(portions: Portion[]): string[] {
 }
 
 export function createLoggedFood(name: string, history: Partial<PersonalFood> = {}): PersonalFood {
-  return { food: getTableFood(name), logCount: 1, lastGrams: null, ...history };
+  return { food: getTableFood(name), logCount: 1, lastPortion: null, ...history };
 }
 
 export function createCustomFood(name: string, fields: Partial<Food> = {}): PersonalFood {
-  return { food: buildFood({ name, ...fields }), logCount: 0, lastGrams: null };
+  return { food: buildFood({ name, ...fields }), logCount: 0, lastPortion: null };
 }

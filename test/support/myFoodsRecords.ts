@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
-import type { Portion } from "@/domain/food";
+import { createGramsPortion } from "@/domain/portion";
+import { createMealItem } from "@/domain/savedMeal";
 import type { RecordChange } from "@/domain/sync/record";
-import { buildFood, createFoodChange } from "./records";
+import { buildFood, createFoodChange, type FoodAndGrams } from "./records";
 
-export function createSavedMealChange(name: string, items: Portion[]): RecordChange {
+export function createSavedMealChange(name: string, foods: FoodAndGrams[]): RecordChange {
+  const items = foods.map(({ food, grams }) => createMealItem(createGramsPortion(food, grams)));
   return { kind: "savedMeal", id: randomUUID(), data: { name, items } };
 }
 

@@ -1,15 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { loadFoodTable } from "@/data/foodTable";
 import type { CalendarDate } from "@/domain/calendarDate";
-import {
-  createWeighedContent,
-  type DiarySlot,
-  type Entry,
-  type QuickContent,
-} from "@/domain/entry";
-import type { Food, Portion } from "@/domain/food";
+import { createEntryContent, type DiarySlot, type Entry, type QuickContent } from "@/domain/entry";
+import type { Food, ServingFood, WeighedFood } from "@/domain/food";
 import type { Goal } from "@/domain/goal";
+import { createGramsPortion, type Portion } from "@/domain/portion";
 import type { Profile } from "@/domain/profile";
+import { addPlaceholderWeight } from "@/domain/storedFood";
 import type { RecordChange } from "@/domain/sync/record";
 
 export const LONG_FOOD_NAME =
@@ -45,7 +42,7 @@ export function buildGoal(date: CalendarDate, fields: Partial<Goal> = {}): Goal 
   };
 }
 
-export function buildFood(fields: Partial<Food> = {}): Food {
+export function buildFood(fields: Partial<WeighedFood> = {}): WeighedFood {
   return {
     id: randomUUID(),
     name: "Test food",
@@ -63,8 +60,21 @@ export function buildFood(fields: Partial<Food> = {}): Food {
   };
 }
 
+export function buildServingFood(fields: Partial<ServingFood> = {}): ServingFood {
+  return {
+    id: randomUUID(),
+    name: "Canteen bowl",
+    source: "custom",
+    externalId: null,
+    barcode: null,
+    brand: null,
+    perServing: { kcal: 650, proteinG: 42, carbG: 70, fatG: 20 },
+    ...fields,
+  };
+}
+
 /** The bundled table's food with exactly this name. */
-export function getTableFood(name: string): Food {
+export function getTableFood(name: string): WeighedFood {
   const entry = loadFoodTable().entries.find((tableEntry) => tableEntry.name === name);
   if (!entry) throw new Error(`The food table has no food named "${name}"`);
   return entry.getFood();
@@ -88,8 +98,14 @@ export function buildQuickEntry(
   };
 }
 
-export function buildWeighedEntry(slot: DiarySlot, portion: Portion): Entry {
-  return { ...createWeighedContent(portion), ...slot, createdAt: nextCreatedAt++ };
+export function buildPortionEntry(slot: DiarySlot, portion: Portion): Entry {
+  return { ...createEntryContent(portion), ...slot, createdAt: nextCreatedAt++ };
+}
+
+export type FoodAndGrams = { food: WeighedFood; grams: number };
+
+export function buildWeighedEntry(slot: DiarySlot, { food, grams }: FoodAndGrams): Entry {
+  return buildPortionEntry(slot, createGramsPortion(food, grams));
 }
 
 export function createEntryChange(entry: Entry, id: string = randomUUID()): RecordChange {
@@ -97,5 +113,5 @@ export function createEntryChange(entry: Entry, id: string = randomUUID()): Reco
 }
 
 export function createFoodChange({ id, ...food }: Food): RecordChange {
-  return { kind: "food", id, data: { ...food, source: "custom" } };
+  return { kind: "food", id, data: { ...addPlaceholderWeight(food), source: "custom" } };
 }

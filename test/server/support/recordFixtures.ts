@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { createWeighedContent, type Entry } from "@/domain/entry";
-import type { CustomFood } from "@/domain/food";
+import { createEntryContent, type Entry } from "@/domain/entry";
+import { createGramsPortion } from "@/domain/portion";
+import type { CustomFood } from "@/domain/storedFood";
 import { deriveDatedId, PROFILE_ID } from "@/domain/ids";
 import type { RecordChange, RecordKind, RecordVersion, SyncRecord } from "@/domain/sync/record";
 
@@ -94,7 +95,12 @@ export function createSampleRecords(): SyncRecord[] {
     {
       kind: "entry",
       id: SAMPLE_ID,
-      data: { date, meal: "snack", createdAt: 1000, ...createWeighedContent(portion) },
+      data: {
+        date,
+        meal: "snack",
+        createdAt: 1000,
+        ...createEntryContent(createGramsPortion(portion.food, portion.grams)),
+      },
     },
     { kind: "food", id: SAMPLE_ID, data: SAMPLE_FOOD },
     { kind: "savedMeal", id: SAMPLE_ID, data: { name: "Dessert", items: [portion] } },

@@ -1,12 +1,14 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { createWeighedContent, getEntryPortion } from "@/domain/entry";
+import { createEntryContent, getEntryPortion } from "@/domain/entry";
+import type { Food } from "@/domain/food";
+import type { Portion } from "@/domain/portion";
 import { describeFoodOrigin } from "@/domain/portionLabel";
 import type { DiaryEntry } from "@/hooks/diary/useDayEntries";
 import { useEntryEditor } from "@/hooks/diary/useEntryEditor";
 import { useSubmit } from "@/hooks/useSubmit";
 import { SlotFields } from "../diary/SlotFields";
-import { AmountFields, useAmountForm } from "../logging/AmountFields";
+import { AmountFields, useAmountEditor } from "../logging/AmountFields";
 import { FoodReferenceValues } from "../logging/PortionFigures";
 import { QuickAddFields, useQuickAddForm } from "../logging/QuickAddFields";
 import { SyncErrorNotice } from "../sync/SyncErrorNotice";
@@ -16,21 +18,21 @@ import { SheetHeader } from "../ui/SheetChrome";
 
 type EntrySheetProps = {
   editor: ReturnType<typeof useEntryEditor>;
-  subtitle?: string;
+  food?: Food;
   onSave(): unknown;
   children: ReactNode;
 };
 
-function EntrySheet({ editor, subtitle, onSave, children }: EntrySheetProps) {
+function EntrySheet({ editor, food, onSave, children }: EntrySheetProps) {
   const { entry } = editor;
   return (
     <Sheet label="Edit entry" hasUnsavedChanges={editor.hasUnsavedChanges}>
       <SheetScrollView>
-        <SheetHeader title={entry.nameSnapshot} subtitle={subtitle} />
+        <SheetHeader title={entry.nameSnapshot} subtitle={food && describeFoodOrigin(food)} />
         <SyncErrorNotice syncError={entry.syncError} />
         {children}
         <SlotFields slot={editor.slot} onChange={editor.setSlot} />
-        {entry.type === "weighed" && <FoodReferenceValues food={getEntryPortion(entry).food} />}
+        {food && <FoodReferenceValues food={food} />}
         <View className="flex-row gap-3">
           <Button
             variant="danger"
@@ -45,31 +47,40 @@ function EntrySheet({ editor, subtitle, onSave, children }: EntrySheetProps) {
   );
 }
 
-type WeighedEntryEditorProps = { entry: DiaryEntry & { type: "weighed" } };
+type PortionEntryEditorProps = { entry: DiaryEntry; portion: Portion };
 
-export function WeighedEntryEditor({ entry }: WeighedEntryEditorProps) {
-  const { food, grams } = getEntryPortion(entry);
-  const form = useAmountForm({ food, grams });
-  const editor = useEntryEditor(entry, form.formState.isDirty);
-  const submitEntry = useSubmit(form, ({ amount }) =>
-    editor.saveEntry(createWeighedContent({ food, grams: amount })),
+function PortionEntryEditor({ entry, portion }: PortionEntryEditorProps) {
+  const amountEditor = useAmountEditor(portion);
+  const editor = useEntryEditor(entry, amountEditor.isSizeChanged);
+  const submitEntry = useSubmit(amountEditor.form, ({ amount }) =>
+    editor.saveEntry(amountEditor.isTouched ? createEntryContent(amount) : null),
   );
   return (
-    <EntrySheet editor={editor} subtitle={describeFoodOrigin(food)} onSave={submitEntry}>
-      <AmountFields form={form} food={food} onSubmit={submitEntry} />
+    <EntrySheet editor={editor} food={portion.food} onSave={submitEntry}>
+      <AmountFields editor={amountEditor} onSubmit={submitEntry} />
     </EntrySheet>
   );
 }
 
-type QuickEntryEditorProps = { entry: DiaryEntry & { type: "quick" } };
+type EntryEditorProps = { entry: DiaryEntry };
 
-export function QuickEntryEditor({ entry }: QuickEntryEditorProps) {
+function QuickEntryEditor({ entry }: EntryEditorProps) {
   const form = useQuickAddForm(entry);
-  const editor = useEntryEditor(entry, form.formState.isDirty);
-  const submitEntry = useSubmit(form, editor.saveEntry);
+  const { isDirty } = form.formState;
+  const editor = useEntryEditor(entry, isDirty);
+  const submitEntry = useSubmit(form, (content) => editor.saveEntry(isDirty ? content : null));
   return (
     <EntrySheet editor={editor} onSave={submitEntry}>
       <QuickAddFields form={form} onSubmit={submitEntry} />
     </EntrySheet>
+  );
+}
+
+export function EntryEditor({ entry }: EntryEditorProps) {
+  const portion = getEntryPortion(entry);
+  return portion ? (
+    <PortionEntryEditor entry={entry} portion={portion} />
+  ) : (
+    <QuickEntryEditor entry={entry} />
   );
 }
