@@ -53,7 +53,7 @@ describe("decideAdaptiveGoals", () => {
   it.each([MONDAY, FRIDAY])(
     "gives the same values from %s, whatever this week has logged",
     (today) => {
-      const days = [...RECORDS.days, ...buildIntakeDays(MONDAY, 1, 6000)];
+      const days = [...RECORDS.days, { ...buildIntakeDays(MONDAY, 1, 6000)[0]!, proteinG: 90 }];
       const weighIns = [...RECORDS.weighIns, { date: MONDAY, kg: 95 }];
       expect(decideWith({ records: { ...RECORDS, days, weighIns }, today })).toEqual({
         action: "adjust",
