@@ -10,12 +10,15 @@ import { FormScreen } from "@/components/ui/FormScreen";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { formatKcal } from "@/domain/nutrients";
+import { REGION_LABELS } from "@/domain/search/region";
 import { formatBodyWeight } from "@/domain/units";
 import { useDiary, useUnits } from "@/hooks/contexts";
 import { useGoalOnDate } from "@/hooks/diary/useGoalOnDate";
+import { useRegion } from "@/hooks/useRegion";
 
 export default function SettingsScreen() {
   const { profile, today } = useDiary();
+  const region = useRegion();
   const goal = useGoalOnDate(today);
   const { bodyUnit } = useUnits();
 
@@ -39,6 +42,12 @@ export default function SettingsScreen() {
         />
         <BodyUnitRow />
         <FoodUnitRow />
+        <ListRow
+          icon="earth"
+          title="Food region"
+          detail={REGION_LABELS[region]}
+          onPress={() => router.navigate("/settings/region")}
+        />
       </RowGroup>
       <NotificationsSection />
       <PlanSection />

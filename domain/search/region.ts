@@ -14,3 +14,10 @@ export function resolveRegion(countryCode: string | null | undefined): Region {
   const code = countryCode?.trim().toUpperCase() ?? "";
   return COUNTRY_CODES.find(([, codes]) => codes.split(" ").includes(code))?.[0] ?? "EU";
 }
+
+export const REGION_LABELS: Record<Region, string> = {
+  US: "United States",
+  GB: "United Kingdom",
+  DE: "Germany",
+  EU: "Elsewhere",
+};
