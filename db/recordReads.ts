@@ -1,4 +1,5 @@
 import type { DateRange } from "@/domain/calendarDate";
+import { DEFAULT_QUICK_ADD_NAME } from "@/domain/forms/quickAddForm";
 import type { RecordData, RecordKind } from "@/domain/sync/record";
 import type { AccountStore } from "./accountStore";
 import type { SyncState } from "./recordRows";
@@ -58,6 +59,15 @@ export function listLatestRecords<Kind extends RecordKind>(
 ) {
   const clauses = "AND date BETWEEN ? AND ? ORDER BY date DESC LIMIT ?";
   return selectLiveRecords(store, kind, clauses, [dates.from, dates.to, limit]);
+}
+
+/** The `limit` latest quick adds within `dates` that the user named, newest first. */
+export function listNamedQuickAdds(store: AccountStore, dates: DateRange, limit: number) {
+  const clauses = `AND date BETWEEN ? AND ? AND data ->> 'foodId' IS NULL
+    AND data ->> 'totalOf' IS NULL AND data ->> 'nameSnapshot' != ?
+    ORDER BY date DESC, data ->> 'createdAt' DESC LIMIT ?`;
+  const parameters = [dates.from, dates.to, DEFAULT_QUICK_ADD_NAME, limit];
+  return selectLiveRecords(store, "entry", clauses, parameters);
 }
 
 export async function countRecords(store: AccountStore, kind: RecordKind): Promise<number> {

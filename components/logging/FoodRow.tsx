@@ -1,11 +1,14 @@
 import { View } from "react-native";
+import type { Food } from "@/domain/food";
 import { formatGrams, formatKcal } from "@/domain/nutrients";
 import { calculatePortionNutrients, type Portion } from "@/domain/portion";
-import { formatPortionCount, formatPortionSize } from "@/domain/portionLabel";
+import { describeFoodBrand, formatPortionCount, formatPortionSize } from "@/domain/portionLabel";
 import { useUnits } from "@/hooks/contexts";
 import { AppText } from "../ui/AppText";
+import { Icon } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
 import { ValueButton } from "../ui/ValueButton";
+import { FoodIcon } from "./FoodIcon";
 import { NutrientLine } from "./NutrientLine";
 
 export type FoodRowActions = {
@@ -16,16 +19,40 @@ export type FoodRowActions = {
   onAdjust(portion: Portion): unknown;
 };
 
-type FoodRowProps = FoodRowActions & { portion: Portion; note?: string };
+type FoodNameProps = {
+  food: Food;
+  /** Stands where a brand would: "Saved meal". */
+  kind?: string | null;
+};
 
-export function FoodRow({ portion, note, actionVerb, onPick, onAdjust }: FoodRowProps) {
+export function FoodName({ food, kind }: FoodNameProps) {
+  const suffix = kind ?? describeFoodBrand(food);
+  return (
+    <AppText numberOfLines={3}>
+      {food.name}
+      {suffix && <AppText variant="small" color="subtle">{` · ${suffix}`}</AppText>}
+    </AppText>
+  );
+}
+
+type FoodRowProps = FoodRowActions &
+  Pick<FoodNameProps, "kind"> & {
+    portion: Portion;
+    note?: string;
+    isQuickAdd?: boolean;
+    /** A tap opens the amount editor instead of picking the portion. */
+    needsReview?: boolean;
+  };
+
+export function FoodRow(props: FoodRowProps) {
+  const { portion, kind, note, isQuickAdd, needsReview, actionVerb, onPick, onAdjust } = props;
   const { food } = portion;
   const weight = formatPortionSize(portion, useUnits().foodUnit);
   const nutrients = calculatePortionNutrients(portion);
   const servings = formatPortionCount(portion);
   const labelParts = [
-    `${actionVerb} ${food.name}`,
-    food.brand,
+    `${needsReview ? "Open" : actionVerb} ${food.name}`,
+    kind ?? describeFoodBrand(food),
     `${formatGrams(nutrients.proteinG)} protein`,
     formatKcal(nutrients.kcal),
     servings,
@@ -38,26 +65,32 @@ export function FoodRow({ portion, note, actionVerb, onPick, onAdjust }: FoodRow
       <Touchable
         ignoresDoubleTap
         aria-label={labelParts.filter(Boolean).join(", ")}
-        onPress={() => onPick(portion)}
+        onPress={() => (needsReview ? onAdjust : onPick)(portion)}
         onLongPress={() => onAdjust(portion)}
-        className="min-h-[60px] flex-1 justify-center py-2.5"
+        className="min-h-[60px] flex-1 flex-row items-center gap-3 py-2.5"
       >
-        <AppText numberOfLines={3}>
-          {food.name}
-          {food.brand && <AppText color="subtle"> · {food.brand}</AppText>}
-        </AppText>
-        <NutrientLine nutrients={nutrients} suffix={servings} />
-        {note && (
-          <AppText variant="small" color="subtle">
-            {note}
-          </AppText>
-        )}
+        <FoodIcon food={isQuickAdd ? null : food} />
+        <View className="flex-1">
+          <FoodName food={food} kind={kind} />
+          <NutrientLine
+            nutrients={nutrients}
+            suffix={needsReview ? (servings ?? weight) : servings}
+          />
+          {note && (
+            <AppText variant="small" color="subtle">
+              {note}
+            </AppText>
+          )}
+        </View>
+        {needsReview && <Icon name="chevron-right" color="subtle" />}
       </Touchable>
-      <ValueButton
-        value={weight}
-        label={`Change amount of ${food.name}, ${weight}`}
-        onPress={() => onAdjust(portion)}
-      />
+      {!needsReview && (
+        <ValueButton
+          value={weight}
+          label={`Change amount of ${food.name}, ${weight}`}
+          onPress={() => onAdjust(portion)}
+        />
+      )}
     </View>
   );
 }

@@ -1,9 +1,14 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { BaseInput, type BaseInputProps } from "./BaseInput";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 
 const MAX_QUERY_LENGTH = 200;
+
+/** A multiline field grows with its text up to four lines. */
+const styles = StyleSheet.create({
+  multiline: { lineHeight: 22, maxHeight: 110, paddingTop: 11, paddingBottom: 11 },
+});
 
 type SearchFieldProps = BaseInputProps & {
   label: string;
@@ -20,8 +25,9 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        enterKeyHint="search"
-        maxLength={MAX_QUERY_LENGTH}
+        enterKeyHint={inputProps.multiline ? "enter" : "search"}
+        maxLength={inputProps.multiline ? undefined : MAX_QUERY_LENGTH}
+        style={inputProps.multiline && styles.multiline}
         {...inputProps}
       />
       {inputProps.value !== "" && (

@@ -12,7 +12,7 @@ export function ValueButton({ value, label, onPress }: ValueButtonProps) {
       onPress={onPress}
       className="min-h-touch flex-row items-center gap-1 rounded-control bg-raised pl-3 pr-2"
     >
-      <AppText variant="strong" isNumeric>
+      <AppText variant="strong" isNumeric className="shrink py-1">
         {value}
       </AppText>
       <Icon name="chevron-down" size={16} color="subtle" />

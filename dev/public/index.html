@@ -23,9 +23,14 @@
         overflow: clip !important;
       }
       /* A phone's text input has no focus ring and no minimum width. */
-      input[dir="auto"] {
+      input[dir="auto"],
+      textarea {
         min-width: 0;
         outline: none;
+      }
+      /* A phone's multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
       }
       /* A covered screen keeps its size, as on a phone. At zero size a FlashList mounts every row. */
       [aria-hidden="true"][style*="display: none"] {

@@ -6,7 +6,7 @@ import { calculateKcalFromMacros, formatKcal } from "../nutrients";
 import { PER_SERVING_RANGES } from "../nutrientSchemas";
 import { textLineSchema } from "../text";
 
-const DEFAULT_NAME = "Quick add";
+export const DEFAULT_QUICK_ADD_NAME = "Quick add";
 
 const macroField = createOptionalNumberField(PER_SERVING_RANGES.proteinG).transform((grams) =>
   roundHalfUp(grams ?? 0, 1),
@@ -29,7 +29,7 @@ export const quickAddFormSchema = z
       const message = `These macros come to ${formatKcal(kcal)}. The limit is ${formatKcal(PER_SERVING_RANGES.kcal.max)}`;
       context.addIssue({ code: "custom", path: ["kcal"], message });
     }
-    return { type: "quick", nameSnapshot: name || DEFAULT_NAME, kcal, ...macros };
+    return { type: "quick", nameSnapshot: name || DEFAULT_QUICK_ADD_NAME, kcal, ...macros };
   });
 
 export type QuickAddValues = z.input<typeof quickAddFormSchema>;
@@ -38,7 +38,7 @@ export type QuickAddValues = z.input<typeof quickAddFormSchema>;
 export function getQuickAddValues(content?: EntryContent): QuickAddValues {
   if (!content) return { name: "", kcal: "", proteinG: "", carbG: "", fatG: "" };
   return {
-    name: content.nameSnapshot === DEFAULT_NAME ? "" : content.nameSnapshot,
+    name: content.nameSnapshot === DEFAULT_QUICK_ADD_NAME ? "" : content.nameSnapshot,
     kcal: content.kcal === calculateKcalFromMacros(content) ? "" : formatFieldValue(content.kcal),
     proteinG: formatFieldValue(content.proteinG || null),
     carbG: formatFieldValue(content.carbG || null),
