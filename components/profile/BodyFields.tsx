@@ -1,9 +1,10 @@
 import type { Control } from "react-hook-form";
 import { View } from "react-native";
 import type { BodyFormValues } from "@/domain/forms/bodyForm";
-import { BODY_WEIGHT_UNITS, type BodyUnit } from "@/domain/units";
+import type { BodyUnit } from "@/domain/units";
 import { SegmentedField } from "../ui/SegmentedField";
 import { NumberField } from "../ui/TextField";
+import { BodyWeightField } from "./BodyWeightField";
 
 const SEX_SEGMENTS = [
   { value: "m", label: "Male" },
@@ -24,7 +25,7 @@ export function BodyFields<Output>({
   hasCurrentWeight,
   onSubmit,
 }: BodyFieldsProps<Output>) {
-  const weightUnit = BODY_WEIGHT_UNITS[bodyUnit].label;
+  const weightClass = bodyUnit === "st" ? "w-full" : "flex-1";
   return (
     <>
       <SegmentedField control={control} name="sex" label="Sex" segments={SEX_SEGMENTS} />
@@ -50,23 +51,23 @@ export function BodyFields<Output>({
           />
         </View>
       )}
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         {hasCurrentWeight && (
-          <NumberField
+          <BodyWeightField
             control={control}
             name="weight"
             label="Current weight"
-            unit={weightUnit}
-            className="flex-1"
+            bodyUnit={bodyUnit}
+            className={weightClass}
           />
         )}
-        <NumberField
+        <BodyWeightField
           control={control}
           name="targetWeight"
           onSubmitEditing={onSubmit}
           label="Target weight"
-          unit={weightUnit}
-          className="flex-1"
+          bodyUnit={bodyUnit}
+          className={weightClass}
         />
       </View>
     </>

@@ -2,17 +2,17 @@ import { useState } from "react";
 import { View } from "react-native";
 import type { CalendarDate } from "@/domain/calendarDate";
 import { describeLatestWeighIn } from "@/domain/progress/weightText";
-import { BODY_WEIGHT_UNITS, formatBodyWeight } from "@/domain/units";
+import { formatBodyWeight } from "@/domain/units";
 import { useDiary, useUnits } from "@/hooks/contexts";
 import { useWeighInEditor } from "@/hooks/progress/useWeighInEditor";
 import { useLatestWeighIns, type StoredWeighIn } from "@/hooks/progress/useWeighIns";
 import { DateField } from "../diary/DateField";
+import { BodyWeightField } from "../profile/BodyWeightField";
 import { SyncErrorNotice } from "../sync/SyncErrorNotice";
 import { Button } from "../ui/Button";
 import { Notice } from "../ui/Notice";
 import { Sheet, SheetScrollView } from "../ui/Sheet";
 import { SheetHeader } from "../ui/SheetChrome";
-import { NumberField } from "../ui/TextField";
 
 type WeighInEditorProps = {
   /** `null` adds a weigh-in. */
@@ -35,11 +35,11 @@ export function WeighInEditor({ weighIn, initialDate }: WeighInEditorProps) {
       <SheetScrollView>
         <SheetHeader title={title} subtitle={original ? undefined : latestText} />
         <SyncErrorNotice syncError={original?.syncError} />
-        <NumberField
+        <BodyWeightField
           control={editor.form.control}
           name="weight"
           label="Weight"
-          unit={BODY_WEIGHT_UNITS[bodyUnit].label}
+          bodyUnit={bodyUnit}
           autoFocus={!original}
           returnKeyType="done"
           onSubmitEditing={editor.submitWeighIn}

@@ -5,7 +5,7 @@ import type { BodyUnit } from "@/domain/units";
 export const WEIGHT_CHART_HEIGHT = 160;
 export const LABEL_ROW_HEIGHT = 18;
 
-const TICK_LABEL_WIDTH = 34;
+const TICK_LABEL_WIDTHS: Record<BodyUnit, number> = { kg: 34, lb: 34, st: 54 };
 
 /** Keeps a marker or a tick label on the plot's edge inside the drawing. */
 const EDGE_INSET = 6;
@@ -17,7 +17,7 @@ export function layOutWeightChart(series: WeightSeries, bodyUnit: BodyUnit, widt
   const axis = buildWeightAxis(series, bodyUnit);
   const isTargetAbove = series.targetKg > axis.maxKg;
   const isTargetBelow = series.targetKg < axis.minKg;
-  const [left, right] = [TICK_LABEL_WIDTH, width - EDGE_INSET];
+  const [left, right] = [TICK_LABEL_WIDTHS[bodyUnit], width - EDGE_INSET];
   const top = isTargetAbove ? LABEL_ROW_HEIGHT : EDGE_INSET;
   const bottom = WEIGHT_CHART_HEIGHT - LABEL_ROW_HEIGHT * (isTargetBelow ? 2 : 1);
   const dayCount = (series.projectionEnd ?? series.lastTrendPoint).epochDay - series.firstDay;

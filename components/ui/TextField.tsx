@@ -12,44 +12,57 @@ export type FieldBinding<Values extends FieldValues, Output> = {
   label: string;
 };
 
+type InputBoxProps = BaseInputProps & { unit?: string; accessory?: ReactNode; hasError: boolean };
+
+/** An input in its frame, with the unit after the text. */
+export function InputBox(props: InputBoxProps) {
+  const { unit, accessory, hasError, className = "", onBlur, ...inputProps } = props;
+  const [isFocused, setIsFocused] = useState(false);
+  const restingBorderClass = isFocused ? "border-brand" : "border-transparent";
+  return (
+    <View
+      className={`flex-row items-center gap-1.5 rounded-control border bg-raised px-3 ${hasError ? "border-danger" : restingBorderClass} ${className}`}
+    >
+      <BaseInput
+        onFocus={() => setIsFocused(true)}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        {...inputProps}
+      />
+      {unit ? <AppText color="subtle">{unit}</AppText> : null}
+      {accessory}
+    </View>
+  );
+}
+
 export type TextFieldProps<Values extends FieldValues, Output> = FieldBinding<Values, Output> &
-  Omit<BaseInputProps, "value" | "ref"> & { unit?: string; hint?: string; accessory?: ReactNode };
+  Omit<InputBoxProps, "value" | "ref" | "hasError"> & { hint?: string };
 
 export function TextField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
 ) {
-  const { control, name, label, unit, hint, accessory, className, onChangeText, ...inputProps } =
-    props;
+  const { control, name, label, hint, className, onChangeText, ...inputProps } = props;
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
-  const [isFocused, setIsFocused] = useState(false);
-  const restingBorderClass = isFocused ? "border-brand" : "border-transparent";
 
   return (
     <LabeledField label={label} error={error?.message} hint={hint} className={className}>
-      <View
-        className={`flex-row items-center gap-1.5 rounded-control border bg-raised px-3 ${error ? "border-danger" : restingBorderClass}`}
-      >
-        <BaseInput
-          ref={ref}
-          aria-label={unit ? `${label} (${unit})` : label}
-          value={value}
-          onChangeText={(text) => {
-            onChange(text);
-            onChangeText?.(text);
-          }}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => {
-            setIsFocused(false);
-            onBlur();
-          }}
-          {...inputProps}
-        />
-        {unit ? <AppText color="subtle">{unit}</AppText> : null}
-        {accessory}
-      </View>
+      <InputBox
+        ref={ref}
+        aria-label={props.unit ? `${label} (${props.unit})` : label}
+        hasError={Boolean(error)}
+        value={value}
+        onChangeText={(text) => {
+          onChange(text);
+          onChangeText?.(text);
+        }}
+        onBlur={onBlur}
+        {...inputProps}
+      />
     </LabeledField>
   );
 }

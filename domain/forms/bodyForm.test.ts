@@ -1,11 +1,14 @@
 import { expect, test } from "vitest";
 import { buildProfile } from "@/test/support/records";
+import { createBodyWeightField } from "../weighIn";
 import {
   createOnboardingFormSchema,
   createProfileFormSchema,
   fillMeasurements,
   getProfileFormValues,
+  joinStoneText,
   parseMeasurements,
+  splitStoneText,
   type BodyFormValues,
 } from "./bodyForm";
 
@@ -65,4 +68,22 @@ test.each([30, 300])("a target of %i kg shown in pounds can be saved", (targetWe
   const values = getProfileFormValues(buildProfile({ targetWeightKg }), "lb");
 
   expect(createProfileFormSchema("lb", TODAY).parse(values).targetWeight).toBe(targetWeightKg);
+});
+
+test.each([
+  [{ stone: "12", pounds: "7" }, 79.379],
+  [{ stone: "12", pounds: "7,5" }, 79.605],
+  [{ stone: "12.5", pounds: "" }, 79.379],
+  [{ stone: "", pounds: "175" }, 79.379],
+])("a weight of %j is %d kg", (parts, expected) => {
+  expect(createBodyWeightField("st").parse(joinStoneText(parts))).toBe(expected);
+});
+
+test.each([
+  { stone: "", pounds: "" },
+  { stone: "12", pounds: "" },
+  { stone: "", pounds: "7." },
+  { stone: "12", pounds: "7," },
+])("the stone and pound boxes keep %j as typed", (parts) => {
+  expect(splitStoneText(joinStoneText(parts))).toEqual(parts);
 });

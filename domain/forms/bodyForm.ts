@@ -88,6 +88,18 @@ export function formatBodyWeightValue(kg: number, bodyUnit: BodyUnit): string {
   );
 }
 
+type StoneParts = { stone: string; pounds: string };
+
+/** The text of a weight field, from that of its stone and pound boxes. */
+export function joinStoneText({ stone, pounds }: StoneParts): string {
+  return [stone && `${stone} st`, pounds && `${pounds} lb`].filter(Boolean).join(" ");
+}
+
+export function splitStoneText(text: string): StoneParts {
+  const match = /^(?:(.*) st ?)?(?:(.*) lb)?$/.exec(text);
+  return match ? { stone: match[1] ?? "", pounds: match[2] ?? "" } : { stone: text, pounds: "" };
+}
+
 export function getProfileFormValues(profile: Profile, bodyUnit: BodyUnit): BodyFormValues {
   return {
     sex: profile.sex,

@@ -1,5 +1,5 @@
 import { formatNumber } from "../numbers";
-import { BODY_WEIGHT_UNITS, convertFromMetric, type BodyUnit } from "../units";
+import { BODY_WEIGHT_UNITS, convertFromMetric, formatBodyWeight, type BodyUnit } from "../units";
 import { chooseTickStep } from "./chartAxis";
 import type { WeightSeries } from "./weightSeries";
 
@@ -26,10 +26,15 @@ function listTicks(minKg: number, maxKg: number, bodyUnit: BodyUnit): WeightAxis
   const step = chooseTickStep(convertFromMetric(maxKg - minKg, unit), MAX_TICK_STEPS);
   const stepKg = step * unit.metricPerUnit;
   const firstMultiple = Math.ceil(minKg / stepKg);
-  return Array.from({ length: Math.floor(maxKg / stepKg) - firstMultiple + 1 }, (_, index) => ({
-    kg: (firstMultiple + index) * stepKg,
-    label: formatNumber((firstMultiple + index) * step, 1),
-  }));
+  return Array.from({ length: Math.floor(maxKg / stepKg) - firstMultiple + 1 }, (_, index) => {
+    const multiple = firstMultiple + index;
+    const kg = multiple * stepKg;
+    const label =
+      bodyUnit === "st"
+        ? formatBodyWeight(kg, bodyUnit).replace(" lb", "")
+        : formatNumber(multiple * step, 1);
+    return { kg, label };
+  });
 }
 
 export function buildWeightAxis(series: WeightSeries, bodyUnit: BodyUnit): WeightAxis {
