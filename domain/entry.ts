@@ -52,6 +52,8 @@ const quickEntrySchema = z.object({
   type: z.literal("quick"),
   foodId: idSchema.optional(),
   servingSnapshot: servingSnapshotSchema.optional(),
+  /** Set on an imported total, which stands for foods that the other app's export did not list. */
+  totalOf: z.enum(["meal", "day"]).optional(),
   ...quickTotalsShape,
 });
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { GRAMS_RANGE, gramsSchema, hasWeight, type Food } from "./food";
-import { clampToRange, roundHalfUp } from "./numbers";
+import { clampToRange, createRangeSchema, roundHalfUp, type NumberRange } from "./numbers";
 import {
   countServings,
   replacePortionFood,
@@ -18,6 +18,8 @@ import {
 import { nameSchema } from "./text";
 
 export const MAX_SAVED_MEAL_ITEMS = 50;
+export const COOKED_GRAMS_RANGE: NumberRange = { min: 1, max: 50_000, unit: "g" };
+export const SERVING_COUNT_RANGE: NumberRange = { min: 1, max: 200, unit: "servings" };
 
 /** A stored `Portion`. Read it with `getMealItemPortion`: `grams` may be a placeholder. */
 const mealItemSchema = z.object({
@@ -32,6 +34,9 @@ export const savedMealSchema = z.object({
     .array(mealItemSchema)
     .min(1, "Add at least one food")
     .max(MAX_SAVED_MEAL_ITEMS, `A meal holds up to ${MAX_SAVED_MEAL_ITEMS} foods`),
+  /** What the items make. A meal with either field is a recipe. */
+  cookedGrams: createRangeSchema(COOKED_GRAMS_RANGE).optional(),
+  servingCount: createRangeSchema(SERVING_COUNT_RANGE).optional(),
 });
 
 export type SavedMeal = z.infer<typeof savedMealSchema>;
