@@ -9,7 +9,6 @@ import { Notice } from "@/components/ui/Notice";
 import { TextField } from "@/components/ui/TextField";
 import { useApiSubmit } from "@/hooks/account/useApiSubmit";
 import { useSession, useSessionManager } from "@/hooks/contexts";
-import { createAccountApi } from "@/services/api/accountApi";
 
 const confirmationSchema = z.object({
   confirmation: z.string().regex(/^\s*delete\s*$/i, "That doesn’t say DELETE"),
@@ -17,16 +16,13 @@ const confirmationSchema = z.object({
 
 export default function DeleteAccountScreen() {
   const session = useSession();
-  const { endSession } = useSessionManager();
+  const { deleteAccount } = useSessionManager();
   const form = useForm({
     resolver: zodResolver(confirmationSchema),
     defaultValues: { confirmation: "" },
   });
 
-  const submitDeletion = useApiSubmit(form, async () => {
-    await createAccountApi(session.httpClient).deleteAccount();
-    await endSession(session, "accountDeleted");
-  });
+  const submitDeletion = useApiSubmit(form, () => deleteAccount(session));
 
   return (
     <FormScreen

@@ -27,6 +27,7 @@ export default function FirstSyncScreen() {
       ) : (
         <EmptyState icon="cloud-download-outline" message="Fetching your diary…">
           <ActivityIndicator aria-hidden color={colors.brand} />
+          <Button variant="plain" title="Sign out" onPress={signOut} />
         </EmptyState>
       )}
     </FormScreen>

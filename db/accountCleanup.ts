@@ -1,5 +1,6 @@
 import type { AccountStore } from "./accountStore";
 import type { Database } from "./database";
+import { ACCOUNT_EMAIL_KEY } from "./signedOutAccounts";
 
 /** The write-ahead log keeps copies of deleted rows, which `secure_delete` does not overwrite. */
 async function truncateWriteAheadLog(database: Database): Promise<void> {
@@ -8,7 +9,7 @@ async function truncateWriteAheadLog(database: Database): Promise<void> {
 
 /**
  * Deletes the account's data from the device. With `keepUnsentRows`, rows that the server does not
- * have stay under the account's key until it signs in again.
+ * have stay, with the account's address, until it signs in again.
  */
 export async function clearAccountStore(
   { database, accountKey }: Pick<AccountStore, "database" | "accountKey">,
@@ -19,7 +20,8 @@ export async function clearAccountStore(
     "UPDATE records SET server_record = NULL WHERE account_key = ?",
     "DELETE FROM meal_totals WHERE account_key = ? AND entry_count = 0",
     "DELETE FROM scanned_products WHERE account_key = ?",
-    "DELETE FROM local_values WHERE account_key = ?",
+    `DELETE FROM local_values WHERE account_key = ? AND NOT (name = '${ACCOUNT_EMAIL_KEY.name}'
+       AND EXISTS (SELECT 1 FROM records WHERE account_key = local_values.account_key))`,
     keepUnsentRows
       ? "UPDATE accounts SET device_id = NULL, cursor = NULL, last_synced_at = NULL WHERE account_key = ?"
       : "DELETE FROM accounts WHERE account_key = ?",

@@ -4,10 +4,9 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { CredentialsForm } from "@/components/account/CredentialsForm";
 import { LegalLinks } from "@/components/account/LegalLinks";
 import { PlatformSignInButton } from "@/components/account/PlatformSignInButton";
+import { SignedOutNotice } from "@/components/account/SignedOutNotice";
 import { AppText } from "@/components/ui/AppText";
 import { Logo } from "@/components/ui/Logo";
-import { Notice } from "@/components/ui/Notice";
-import { useSessionEndReason } from "@/hooks/account/useSessionEndReason";
 import { useServices } from "@/hooks/contexts";
 
 const CENTERED_CONTENT = { flexGrow: 1, justifyContent: "center" } as const;
@@ -16,7 +15,6 @@ const CENTERED_CONTENT = { flexGrow: 1, justifyContent: "center" } as const;
 const FIELD_CLEARANCE = 110;
 
 export default function WelcomeScreen() {
-  const endReason = useSessionEndReason();
   const { platformSignIn } = useServices();
   return (
     <SafeAreaView className="flex-1 bg-screen">
@@ -38,12 +36,7 @@ export default function WelcomeScreen() {
               The quickest way to hit your protein.
             </AppText>
           </View>
-          {endReason === "unauthorized" && (
-            <Notice message="You’ve been signed out. Sign in again, and anything that hadn’t synced will be sent." />
-          )}
-          {endReason === "accountDeleted" && (
-            <Notice message="Your account and all its data have been deleted." />
-          )}
+          <SignedOutNotice />
           <CredentialsForm />
           {platformSignIn && <PlatformSignInButton platformSignIn={platformSignIn} />}
           <View className="pt-3">

@@ -1,8 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
-import { CODE_LENGTH, mailedCodeSchema, newPasswordSchema } from "@/domain/account";
+import { CODE_LENGTH, mailedCodeSchema, newPasswordSchema, type Session } from "@/domain/account";
 import { useApiSubmit } from "@/hooks/account/useApiSubmit";
 import { useAuthApi } from "@/hooks/account/useAuthApi";
 import { useRequestCode, type CodePurpose } from "@/hooks/account/useRequestCode";
@@ -12,13 +13,18 @@ import { describeApiError } from "@/services/api/apiError";
 import { showToast } from "@/stores/toastStore";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
+import { EmptyState } from "../ui/EmptyState";
 import { FormScreen } from "../ui/FormScreen";
 import { TextField } from "../ui/TextField";
 import { useCredentialsForm } from "./CredentialsFormProvider";
 import { FormErrorNotice } from "./FormErrorNotice";
 import { PasswordField } from "./PasswordField";
 
-type CodeFormProps = { purpose: CodePurpose; email: string; challengeId: string };
+type CodeFormProps = {
+  purpose: CodePurpose | "platformSignIn";
+  email: string;
+  challengeId: string;
+};
 
 export function CodeForm({ purpose, email, challengeId }: CodeFormProps) {
   const isPasswordReset = purpose === "passwordReset";
@@ -36,14 +42,18 @@ export function CodeForm({ purpose, email, challengeId }: CodeFormProps) {
   const requestCode = useRequestCode();
   const closeScreen = useCloseScreen();
   const { startSession } = useSessionManager();
+  const [isResending, setIsResending] = useState(false);
+  const [existingAccountSession, setExistingAccountSession] = useState<Session | null>(null);
 
   const submitCode = useApiSubmit(
     form,
     async ({ code, password }) => {
-      const session = isPasswordReset
-        ? await authApi.resetPassword({ challengeId, code, password })
-        : await authApi.confirmCode({ challengeId, code });
-      await startSession(session);
+      if (isPasswordReset) {
+        return startSession(await authApi.resetPassword({ challengeId, code, password }));
+      }
+      const { wasPasswordIgnored, ...session } = await authApi.confirmCode({ challengeId, code });
+      if (wasPasswordIgnored) setExistingAccountSession(session);
+      else await startSession(session);
     },
     { invalid_code: "code", common_password: "password" },
   );
@@ -52,6 +62,9 @@ export function CodeForm({ purpose, email, challengeId }: CodeFormProps) {
     const password = credentialsForm.getValues("password");
     // After a restart the sign-up's password is gone, and Welcome has to ask for it again.
     if (purpose === "signUp" && !password) return closeScreen();
+    // A new code needs a new identity token, which Welcome's button gets.
+    if (purpose === "platformSignIn") return closeScreen();
+    setIsResending(true);
     try {
       router.setParams({ challengeId: await requestCode(purpose, { email, password }) });
       form.resetField("code");
@@ -59,6 +72,20 @@ export function CodeForm({ purpose, email, challengeId }: CodeFormProps) {
     } catch (error) {
       form.setError("root", describeApiError(error));
     }
+    setIsResending(false);
+  }
+
+  if (existingAccountSession) {
+    return (
+      <FormScreen title="Welcome back" exit="none">
+        <EmptyState
+          icon="account-check-outline"
+          message="You already have an account, and its password hasn’t changed. The one you just typed wasn’t saved."
+        >
+          <Button title="Open my diary" onPress={() => startSession(existingAccountSession)} />
+        </EmptyState>
+      </FormScreen>
+    );
   }
 
   return (
@@ -75,7 +102,8 @@ export function CodeForm({ purpose, email, challengeId }: CodeFormProps) {
     >
       <AppText color="subtle">
         A {CODE_LENGTH}-digit code is on its way to <AppText variant="strong">{email}</AppText>
-        {purpose === "signUp" ? "" : ", if that address has an account"}. It works for 10 minutes.
+        {purpose === "signIn" || isPasswordReset ? ", if that address has an account" : ""}. It
+        works for 10 minutes.
       </AppText>
       <TextField
         control={form.control}
@@ -96,7 +124,12 @@ export function CodeForm({ purpose, email, challengeId }: CodeFormProps) {
         />
       )}
       <FormErrorNotice control={form.control} />
-      <Button variant="plain" title="Send it again" onPress={resendCode} />
+      <Button
+        variant="plain"
+        title={purpose === "platformSignIn" ? "Start again" : "Send it again"}
+        isBusy={isResending}
+        onPress={resendCode}
+      />
     </FormScreen>
   );
 }

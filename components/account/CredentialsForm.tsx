@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { useState } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { emailSchema } from "@/domain/account";
@@ -20,11 +21,17 @@ const MODE_SEGMENTS: Segment<CredentialsFormValues["mode"]>[] = [
   { value: "signIn", label: "I have an account" },
 ];
 
+const CODE_BUTTONS = [
+  { purpose: "signIn", title: "Send me a code" },
+  { purpose: "passwordReset", title: "Forgot password?" },
+] as const;
+
 export function CredentialsForm() {
   const form = useCredentialsForm();
   const { control } = form;
   const mode = useWatch({ control, name: "mode" });
   const { isSubmitting } = useFormState({ control });
+  const [pendingPurpose, setPendingPurpose] = useState<CodePurpose | null>(null);
   const authApi = useAuthApi();
   const requestCode = useRequestCode();
   const { startSession } = useSessionManager();
@@ -40,6 +47,7 @@ export function CredentialsForm() {
   async function requestCodeForEmail(purpose: CodePurpose) {
     form.clearErrors();
     if (!(await form.trigger("email", { shouldFocus: true }))) return;
+    setPendingPurpose(purpose);
     try {
       await openCodeScreen(purpose, {
         email: emailSchema.parse(form.getValues("email")),
@@ -48,11 +56,13 @@ export function CredentialsForm() {
     } catch (error) {
       form.setError("root", describeApiError(error));
     }
+    setPendingPurpose(null);
   }
 
   const submitCredentials = useApiSubmit(
     form,
     async ({ email, password }) => {
+      if (pendingPurpose) return;
       if (mode === "signUp") await openCodeScreen("signUp", { email, password });
       else await startSession(await authApi.signIn({ email, password }));
     },
@@ -60,7 +70,7 @@ export function CredentialsForm() {
   );
 
   function changeMode(nextMode: CredentialsFormValues["mode"]) {
-    form.setValue("mode", nextMode);
+    form.setValue("mode", nextMode, { shouldDirty: true });
     form.clearErrors();
   }
 
@@ -95,22 +105,22 @@ export function CredentialsForm() {
       <Button
         title={mode === "signUp" ? "Create account" : "Sign in"}
         isBusy={isSubmitting}
+        isDisabled={pendingPurpose !== null}
         onPress={submitCredentials}
       />
       {mode === "signIn" && (
         <View className="-my-1 flex-row flex-wrap justify-between">
-          <Button
-            isCompact
-            variant="plain"
-            title="Send me a code"
-            onPress={() => requestCodeForEmail("signIn")}
-          />
-          <Button
-            isCompact
-            variant="plain"
-            title="Forgot password?"
-            onPress={() => requestCodeForEmail("passwordReset")}
-          />
+          {CODE_BUTTONS.map(({ purpose, title }) => (
+            <Button
+              key={purpose}
+              isCompact
+              variant="plain"
+              title={title}
+              isBusy={pendingPurpose === purpose}
+              isDisabled={isSubmitting || (pendingPurpose !== null && pendingPurpose !== purpose)}
+              onPress={() => requestCodeForEmail(purpose)}
+            />
+          ))}
         </View>
       )}
     </View>

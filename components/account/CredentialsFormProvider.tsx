@@ -1,9 +1,10 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
-import { FormProvider, useForm, useFormContext } from "react-hook-form";
+import { FormProvider, useFormContext } from "react-hook-form";
 import { z } from "zod";
+import { useStore } from "zustand";
 import { signInRequestSchema, signUpRequestSchema } from "@/domain/account";
-import { useSessionEndReason } from "@/hooks/account/useSessionEndReason";
+import { useSessionManager } from "@/hooks/contexts";
+import { useEditForm } from "@/hooks/useEditForm";
 
 const credentialsFormSchema = z.discriminatedUnion("mode", [
   signUpRequestSchema.extend({ mode: z.literal("signUp") }),
@@ -20,11 +21,13 @@ type CredentialsFormProviderProps = { children: ReactNode };
 
 /** Holds Welcome's form above the code screen, which needs its values to request another code. */
 export function CredentialsFormProvider({ children }: CredentialsFormProviderProps) {
-  const endReason = useSessionEndReason();
-  const hasAccount = endReason === "signOut" || endReason === "unauthorized";
-  const form = useForm<CredentialsFormValues>({
-    resolver: zodResolver(credentialsFormSchema),
-    defaultValues: { mode: hasAccount ? "signIn" : "signUp", email: "", password: "" },
+  const { endReason, signedOutAccount } = useStore(useSessionManager().stateStore);
+  const wasSignedIn = endReason !== null || signedOutAccount !== null;
+  const isAccountGone = endReason === "accountDeleted" || endReason === "accountLost";
+  const form = useEditForm(credentialsFormSchema, {
+    mode: wasSignedIn && !isAccountGone ? "signIn" : "signUp",
+    email: signedOutAccount?.email ?? "",
+    password: "",
   });
   return <FormProvider {...form}>{children}</FormProvider>;
 }

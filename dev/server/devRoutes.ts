@@ -7,7 +7,7 @@ import type { Mailbox } from "./mailbox";
 const mailQuerySchema = z.object({ to: z.string().optional() });
 const tokenRequestSchema = platformSignInRequestSchema
   .pick({ provider: true, nonce: true })
-  .extend({ email: emailSchema });
+  .extend({ email: emailSchema, claims: z.object({ hd: z.string().optional() }).optional() });
 
 export function registerDevRoutes(
   server: HttpServer,

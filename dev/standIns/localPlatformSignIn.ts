@@ -1,7 +1,11 @@
 import type { PlatformSignIn } from "@/services/platformSignIn/platformSignIn";
 import { devHttpClient } from "../devApi";
 
-const IDENTITY = { provider: "google", email: "google@wheypoint.test" } as const;
+const IDENTITY = {
+  provider: "google",
+  email: "google@wheypoint.test",
+  claims: { hd: "wheypoint.test" },
+} as const;
 
 /** Signs in as `IDENTITY`, with a token from the dev server's local key server. */
 export function createLocalPlatformSignIn(): PlatformSignIn {

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useState } from "react";
 import { describeApiError } from "@/services/api/apiError";
 import type { PlatformSignIn } from "@/services/platformSignIn/platformSignIn";
@@ -13,13 +14,20 @@ export function usePlatformSignIn({ requestIdentity }: PlatformSignIn) {
   const [isSigningIn, setIsSigningIn] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
+  async function exchangeIdentity() {
+    const nonce = await authApi.requestNonce();
+    const identity = await requestIdentity(nonce);
+    if (!identity) return;
+    const reply = await authApi.signInWithPlatform({ ...identity, nonce });
+    if ("token" in reply) await startSession(reply);
+    else router.navigate({ pathname: "/confirm", params: { ...reply, purpose: "platformSignIn" } });
+  }
+
   const signIn = useSingleFlight(async () => {
     setIsSigningIn(true);
     setErrorMessage(null);
     try {
-      const nonce = await authApi.requestNonce();
-      const identity = await requestIdentity(nonce);
-      if (identity) await startSession(await authApi.signInWithPlatform({ ...identity, nonce }));
+      await exchangeIdentity();
     } catch (error) {
       const { code, message } = describeApiError(error);
       setErrorMessage(code === "unexpected" ? PROVIDER_FAILURE_MESSAGE : message);

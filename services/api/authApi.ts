@@ -1,11 +1,16 @@
 import type { AxiosInstance } from "axios";
 import type { z } from "zod";
 import {
+  accountStatusReplySchema,
   challengeSchema,
+  confirmedSessionSchema,
   nonceSchema,
+  platformSignInReplySchema,
   sessionSchema,
+  type AccountStatus,
   type platformSignInRequestSchema,
 } from "@/domain/account";
+import { describeApiError } from "./apiError";
 
 export type Credentials = { email: string; password: string };
 export type PlatformSignInRequest = z.infer<typeof platformSignInRequestSchema>;
@@ -13,24 +18,34 @@ type CodeAnswer = { challengeId: string; code: string };
 
 /** The calls that need no session. Those that mail a code return its `challengeId`. */
 export function createAuthApi(httpClient: AxiosInstance) {
-  async function requestChallenge(path: string, body: object) {
-    return challengeSchema.parse((await httpClient.post(path, body)).data).challengeId;
+  async function postRequest<Reply>(path: string, body: object, replySchema: z.ZodType<Reply>) {
+    return replySchema.parse((await httpClient.post(`/auth/${path}`, body)).data);
   }
-  async function requestSession(path: string, body: object) {
-    return sessionSchema.parse((await httpClient.post(path, body)).data);
+  async function requestChallenge(path: string, body: object) {
+    return (await postRequest(path, body, challengeSchema)).challengeId;
+  }
+
+  async function fetchAccountStatus(accountId: string): Promise<AccountStatus> {
+    try {
+      return (await postRequest("account-status", { accountId }, accountStatusReplySchema)).status;
+    } catch (error) {
+      // A 1.0.0 server lacks the route.
+      if (describeApiError(error).code === "not_found") return "active";
+      throw error;
+    }
   }
 
   return {
-    signUp: (credentials: Credentials) => requestChallenge("/auth/sign-up", credentials),
-    signIn: (credentials: Credentials) => requestSession("/auth/sign-in", credentials),
-    requestSignInCode: (email: string) => requestChallenge("/auth/code", { email }),
-    confirmCode: (answer: CodeAnswer) => requestSession("/auth/confirm", answer),
-    requestPasswordReset: (email: string) => requestChallenge("/auth/password-reset", { email }),
+    signUp: (credentials: Credentials) => requestChallenge("sign-up", credentials),
+    signIn: (credentials: Credentials) => postRequest("sign-in", credentials, sessionSchema),
+    requestSignInCode: (email: string) => requestChallenge("code", { email }),
+    confirmCode: (answer: CodeAnswer) => postRequest("confirm", answer, confirmedSessionSchema),
+    requestPasswordReset: (email: string) => requestChallenge("password-reset", { email }),
     resetPassword: (answer: CodeAnswer & { password: string }) =>
-      requestSession("/auth/password-reset/confirm", answer),
-    requestNonce: async () =>
-      nonceSchema.parse((await httpClient.post("/auth/nonce", {})).data).nonce,
+      postRequest("password-reset/confirm", answer, sessionSchema),
+    requestNonce: async () => (await postRequest("nonce", {}, nonceSchema)).nonce,
     signInWithPlatform: (request: PlatformSignInRequest) =>
-      requestSession("/auth/platform", request),
+      postRequest("platform", request, platformSignInReplySchema),
+    fetchAccountStatus,
   };
 }

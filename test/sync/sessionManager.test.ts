@@ -12,6 +12,7 @@ import {
 } from "@/services/session/sessionManager";
 import type { SessionStorage } from "@/services/session/sessionStorage";
 import { queryDatabase } from "../server/support/databaseInspection";
+import { fetchApi } from "../server/support/httpClient";
 import { openTestSqlDriver } from "../support/sqlite";
 import { countRowsByTable, readDiary, writeEntry } from "./support/diaryStore";
 import { startStubServer } from "./support/stubServer";
@@ -44,6 +45,11 @@ async function signIn(account?: Account): Promise<ActiveSession> {
   const activeSession = getState().session!;
   await activeSession.syncEngine.requestSync();
   return activeSession;
+}
+
+async function deleteAccountOnOtherDevice(): Promise<void> {
+  const { token } = await server.createSession(session.account);
+  await fetchApi("DELETE", `${server.url}/v1/account`, undefined, token);
 }
 
 beforeEach(async () => {
@@ -125,13 +131,44 @@ describe("a 401", () => {
   });
 
   it("ends the session and deletes the token", () => {
-    expect(getState()).toEqual({ session: null, endReason: "unauthorized" });
+    expect(getState()).toMatchObject({ session: null, endReason: "unauthorized" });
     expect(storedSession).toBeNull();
   });
 
-  it("keeps the unsent row and nothing else", async () => {
+  it("keeps the unsent row, the address and nothing else", async () => {
     expect(await readDiary(session.store)).toEqual({ Unsent: "pending" });
-    expect(await countRowsByTable(database)).toEqual({ accounts: 1, records: 1, meal_totals: 1 });
+    expect(await countRowsByTable(database)).toEqual({
+      accounts: 1,
+      records: 1,
+      meal_totals: 1,
+      local_values: 1,
+    });
+  });
+
+  it("reports the unsent row and its address at the next launch", async () => {
+    await launchApp();
+    expect(getState().signedOutAccount).toMatchObject({
+      email: session.account.email,
+      unsentCount: 1,
+    });
+  });
+
+  it("clears the unsent row when the user discards it", async () => {
+    await launchApp();
+    await manager.discardSignedOutAccount(getState().signedOutAccount!);
+    expect(await countRowsByTable(database)).toEqual({});
+  });
+
+  it("clears the unsent row at the first launch after the account is deleted", async () => {
+    await deleteAccountOnOtherDevice();
+    await launchApp();
+    await expect.poll(() => getState().endReason).toBe("accountDeleted");
+    expect(await countRowsByTable(database)).toEqual({});
+  });
+
+  it("hides the unsent row of a deleted account from a new one with its address", async () => {
+    await deleteAccountOnOtherDevice();
+    expect(await readDiary((await signIn(session.account)).store)).toEqual({});
   });
 
   it("hides the unsent row from another account", async () => {
@@ -186,6 +223,51 @@ describe("a 401 from a server restored to before the sign-in", () => {
     await database.runQuery("PRAGMA query_only = ON");
     await session.syncEngine.requestSync();
     expect(getState().session).toBe(session);
+  });
+});
+
+describe("a 401 from a server restored to before the sign-up", () => {
+  beforeEach(async () => {
+    await queryDatabase(
+      server.databaseUrl!,
+      "delete from accounts; insert into restores default values",
+    );
+    await session.syncEngine.requestSync();
+  });
+
+  it("reports the account as lost", () => {
+    expect(getState().endReason).toBe("accountLost");
+  });
+
+  it("returns the diary to a new account with the same address", async () => {
+    const { httpClient } = await signIn(session.account);
+    const { data } = await httpClient.get("/entries");
+    expect(data.records).toMatchObject([{ data: { nameSnapshot: "Sent" } }]);
+  });
+
+  it("hides the diary from an account with another address", async () => {
+    expect(await readDiary((await signIn()).store)).toEqual({});
+  });
+});
+
+describe("deleting the account", () => {
+  it("reports that nothing was deleted if the session had ended", async () => {
+    await createAccountApi(session.httpClient).signOut();
+    await manager.deleteAccount(session);
+    expect(getState().endReason).toBe("deletionRefused");
+  });
+
+  it("reports the deletion on a retry after a lost reply", async () => {
+    await createAccountApi(session.httpClient).deleteAccount();
+    await manager.deleteAccount(session);
+    expect(getState().endReason).toBe("accountDeleted");
+  });
+
+  it("clears the unsent rows of another device", async () => {
+    await deleteAccountOnOtherDevice();
+    await writeEntry(session.store, "Unsent");
+    await expect.poll(() => countRowsByTable(database)).toEqual({});
+    expect(getState().endReason).toBe("accountDeleted");
   });
 });
 
