@@ -1,4 +1,3 @@
-import "./services/intlPolyfills";
 import { registerRootComponent } from "expo";
 import { devicePlatformUi } from "./components/platform/devicePlatformUi";
 import { WheypointApp } from "./components/shell/WheypointApp";

@@ -1,7 +1,6 @@
 /** Packages that ship ES modules or uncompiled source, which Metro compiles for a phone. */
 const COMPILED_PACKAGE_PREFIXES = [
   "@expo",
-  "@formatjs",
   "@gorhom",
   "@react-native",
   "@shopify/flash-list",

@@ -8,6 +8,7 @@ export type CalendarDate = string;
 /** Both ends are inclusive. */
 export type DateRange = { from: CalendarDate; to: CalendarDate };
 
+export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
 
 export const SUPPORTED_DATES: DateRange = { from: "1970-01-01", to: "2199-12-31" };

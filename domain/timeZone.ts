@@ -1,8 +1,7 @@
-import { tzOffset } from "@date-fns/tz";
 import { z } from "zod";
-import { addCalendarDays, MS_PER_DAY, type CalendarDate } from "./calendarDate";
+import { addCalendarDays, MS_PER_DAY, MS_PER_MINUTE, type CalendarDate } from "./calendarDate";
+import offsetTable from "./timeZoneOffsets.json";
 
-const MS_PER_MINUTE = 60_000;
 const TIME_ZONE_MESSAGE = "Choose a time zone such as Europe/Berlin";
 
 export const timeZoneSchema = z
@@ -13,17 +12,21 @@ export const timeZoneSchema = z
 /** A wall-clock time as `HH:mm`. */
 export const clockTimeSchema = z.iso.time({ precision: -1, error: "Enter a time as HH:mm" });
 
+// Not `Intl.DateTimeFormat`: Hermes rejects valid zones, such as Asia/Kolkata on iOS.
+const RULE_INDEXES = new Map(Object.entries(offsetTable.ruleIndexes));
+
 function isKnownTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat("en", { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
+  return RULE_INDEXES.has(timeZone.toLowerCase());
 }
 
+/** The table covers 2000 to 2059. Outside those years the nearest known offset applies. */
 function getOffsetMs(instantMs: number, timeZone: string): number {
-  return tzOffset(timeZone, new Date(instantMs)) * MS_PER_MINUTE;
+  const rules = offsetTable.rules[RULE_INDEXES.get(timeZone.toLowerCase()) ?? -1];
+  if (!rules) throw new RangeError(`Unknown timeZone "${timeZone}"`);
+  const epochMinute = instantMs / MS_PER_MINUTE;
+  const nextIndex = rules.transitions.findIndex((transition) => transition > epochMinute);
+  // After the last transition `nextIndex` is -1, which selects the last offset.
+  return (rules.offsets.at(nextIndex) ?? 0) * MS_PER_MINUTE;
 }
 
 function formatWallClock(instantMs: number, timeZone: string): string {

@@ -1,7 +1,6 @@
 import { useSyncExternalStore } from "react";
+import { MS_PER_MINUTE } from "@/domain/calendarDate";
 import { subscribeToForeground } from "@/services/foreground";
-
-const MS_PER_MINUTE = 60_000;
 
 function subscribeToMinutes(listener: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
