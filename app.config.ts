@@ -48,6 +48,8 @@ const config: ExpoConfig = {
   },
   experiments: { typedRoutes: true },
   plugins: [
+    // Built with Xcode 27, an app without the UIScene life cycle crashes at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-router", { sitemap: false }],
     [
       "expo-splash-screen",
@@ -59,12 +61,15 @@ const config: ExpoConfig = {
         cameraPermission: "Wheypoint uses the camera to scan barcodes. No pictures are saved.",
         microphonePermission: false,
         recordAudioAndroid: false,
+        // With `buildFromSource` in package.json, this leaves out ML Kit. iOS still reads EAN and UPC.
+        barcodeScannerEnabled: false,
       },
     ],
     ["expo-notifications", { icon: "./assets/images/notification-icon.png", color: colors.brand }],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
     "expo-apple-authentication",
-    "expo-localization",
+    // The app is in English, which an Arabic or Hebrew phone would otherwise mirror.
+    ["expo-localization", { supportsRTL: false }],
     "expo-sqlite",
     "@bacons/apple-targets",
     "./plugins/withAndroidAccent.ts",

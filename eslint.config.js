@@ -56,6 +56,17 @@ module.exports = defineConfig([
     [devImports, serverImports],
   ),
   restrictImports(
+    ["{services,db,stores}/**/*.{ts,tsx}"],
+    [
+      devImports,
+      serverImports,
+      {
+        regex: "^(@/|(\\.\\./)+)(components|hooks)/",
+        message: "Only the UI imports components/ and hooks/.",
+      },
+    ],
+  ),
+  restrictImports(
     ["{app,components}/**/*.{ts,tsx}"],
     [
       devImports,
@@ -100,6 +111,10 @@ module.exports = defineConfig([
         {
           selector: "MemberExpression[property.name='toSorted']",
           message: "Array.prototype.toSorted is missing from some Hermes releases. Sort a copy.",
+        },
+        {
+          selector: "BinaryExpression > Literal[value='web'], Property[key.name='web']",
+          message: "Shipped code is for phones. Hand a browser substitute in from dev/.",
         },
       ],
     },

@@ -24,7 +24,8 @@ const NAVIGATION_THEME = {
 export default function RootLayout() {
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
+      {/* Preloading flashes the iOS keyboard at launch. */}
+      <KeyboardProvider preload={false}>
         <ThemeProvider value={NAVIGATION_THEME}>
           <StatusBar style="light" />
           <SessionGate />

@@ -1,7 +1,13 @@
 import fc from "fast-check";
 import { tz } from "moment-timezone";
 import { describe, expect, it } from "vitest";
-import { getDateInZone, getInstantInZone, getNextMidnight, getTimeInZone, timeZoneSchema } from "./timeZone";
+import {
+  getDateInZone,
+  getInstantInZone,
+  getNextMidnight,
+  getTimeInZone,
+  timeZoneSchema,
+} from "./timeZone";
 
 const MS_PER_HOUR = 3_600_000;
 
@@ -78,16 +84,24 @@ it("agrees with the installed IANA database on both sides of every transition", 
     [startMs, ...tz.zone(timeZone)!.untils]
       .filter((instantMs) => instantMs >= startMs && instantMs < endMs)
       .flatMap((instantMs) => [instantMs - 1, instantMs])
-      .filter((instantMs) => getTimeInZone(instantMs, timeZone) !== tz(instantMs, timeZone).format("HH:mm"))
+      .filter(
+        (instantMs) =>
+          getTimeInZone(instantMs, timeZone) !== tz(instantMs, timeZone).format("HH:mm"),
+      )
       .map((instantMs) => `${timeZone} at ${instantMs}`),
   );
   expect(mismatches).toEqual([]);
 });
 
-it.each(["UTC", "Asia/Kolkata", "Asia/Calcutta", "Europe/Kyiv", "Europe/Kiev", "US/Pacific", "europe/berlin"])(
-  "accepts the zone %s",
-  (timeZone) => expect(timeZoneSchema.parse(timeZone)).toBe(timeZone),
-);
+it.each([
+  "UTC",
+  "Asia/Kolkata",
+  "Asia/Calcutta",
+  "Europe/Kyiv",
+  "Europe/Kiev",
+  "US/Pacific",
+  "europe/berlin",
+])("accepts the zone %s", (timeZone) => expect(timeZoneSchema.parse(timeZone)).toBe(timeZone));
 
 it.each(["Mars/Olympus", "constructor", ""])("refuses the zone '%s'", (timeZone) => {
   expect(timeZoneSchema.safeParse(timeZone).success).toBe(false);

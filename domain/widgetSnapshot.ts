@@ -72,7 +72,7 @@ export function buildWidgetSnapshot(
   return {
     expiresAtMs: getNextMidnight(nowMs, timeZone),
     beforeMidnight: buildFigures(progress, today),
-    afterMidnight: buildFigures({ ...progress, days: [] }, addCalendarDays(today, 1)),
+    afterMidnight: buildFigures(progress, addCalendarDays(today, 1)),
     linkUrl: LOGGING_URL,
   };
 }

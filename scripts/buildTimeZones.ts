@@ -27,7 +27,11 @@ function writeOffsetTable(): void {
     if (!rules.includes(rulesJson)) rules.push(rulesJson);
     ruleIndexes[name.toLowerCase()] = rules.indexOf(rulesJson);
   }
-  const table = { version: tz.dataVersion, ruleIndexes, rules: rules.map((json) => JSON.parse(json)) };
+  const table = {
+    version: tz.dataVersion,
+    ruleIndexes,
+    rules: rules.map((json) => JSON.parse(json)),
+  };
   writeFileSync(OUTPUT_PATH, JSON.stringify(table));
 }
 

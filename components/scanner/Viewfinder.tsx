@@ -1,14 +1,12 @@
-import { CameraView, type BarcodeSettings } from "expo-camera";
 import { useState } from "react";
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ActivityIndicator, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors } from "@/constants/theme";
 import { clampToRange } from "@/domain/numbers";
 import { AppText } from "../ui/AppText";
 import { CONTINUOUS_CORNERS } from "../ui/Card";
 import { IconButton } from "../ui/IconButton";
-
-const SCANNER_SETTINGS: BarcodeSettings = { barcodeTypes: ["ean8", "ean13", "upc_a", "upc_e"] };
+import { BarcodeCamera } from "./BarcodeCamera";
 
 /** The sheet's header and tabs above the viewfinder, and two buttons below it. */
 const SURROUNDING_HEIGHT = 290;
@@ -41,14 +39,10 @@ export function Viewfinder({ isCameraOn, isLookingUp, onDecode, onCameraError }:
       style={[CONTINUOUS_CORNERS, { height }]}
     >
       {isCameraOn && (
-        <CameraView
-          facing="back"
-          enableTorch={isTorchOn}
-          barcodeScannerSettings={SCANNER_SETTINGS}
-          // Removing the handler during a lookup would restart the camera on Android.
-          onBarcodeScanned={({ data }) => !isLookingUp && onDecode(data)}
-          onMountError={onCameraError}
-          style={StyleSheet.absoluteFill}
+        <BarcodeCamera
+          isTorchOn={isTorchOn}
+          onDecode={(text) => !isLookingUp && onDecode(text)}
+          onError={onCameraError}
         />
       )}
       <View className="aspect-video w-4/5">

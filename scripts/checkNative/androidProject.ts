@@ -4,6 +4,21 @@ import { selectFiles, type ProjectFiles } from "./projectFiles";
 
 export const ANDROID_MANIFEST_PATH = "android/app/src/main/AndroidManifest.xml";
 export const APP_COLORS_PATH = "android/app/src/main/res/values/colors.xml";
+export const APP_STRINGS_PATH = "android/app/src/main/res/values/strings.xml";
+export const GRADLE_PROPERTIES_PATH = "android/gradle.properties";
+
+const REQUIRED_SETTINGS = [
+  {
+    filePath: APP_STRINGS_PATH,
+    pattern: /"ExpoLocalization_supportsRTL"[^>]*>false</,
+    fault: "Right-to-left locales mirror the layout",
+  },
+  {
+    filePath: GRADLE_PROPERTIES_PATH,
+    pattern: /^expo\.camera\.barcode-scanner-enabled=false$/m,
+    fault: "expo-camera links ML Kit",
+  },
+];
 
 const REQUIRED_RECEIVER_ACTIONS = [
   "android.appwidget.action.APPWIDGET_UPDATE",
@@ -103,5 +118,8 @@ export async function findAndroidProjectFaults(files: ProjectFiles): Promise<str
     ...findBackupFaults(manifest),
     ...findFirebaseFaults(manifest),
     ...findResourceFaults(files),
+    ...REQUIRED_SETTINGS.filter(
+      ({ filePath, pattern }) => !pattern.test(files[filePath] ?? ""),
+    ).map(({ fault }) => fault),
   ];
 }

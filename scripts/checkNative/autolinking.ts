@@ -20,10 +20,18 @@ export function resolveAutolinking(): AutolinkingResults {
   return { apple: resolvePlatform("apple"), android: resolvePlatform("android") };
 }
 
+/** The precompiled expo-camera library depends on ML Kit whatever `gradle.properties` says. */
+function findPrecompiledCameraFaults({ android }: AutolinkingResults): string[] {
+  const isBuiltFromSource =
+    JSON.parse(android).configuration?.buildFromSource?.includes("expo-camera");
+  return isBuiltFromSource ? [] : ["expo-camera is precompiled on android, which links ML Kit"];
+}
+
 export function findLinkingFaults(files: ProjectFiles, results: AutolinkingResults): string[] {
-  return listLocalModules(files).flatMap(({ platform, classNames }) =>
+  const unlinkedFaults = listLocalModules(files).flatMap(({ platform, classNames }) =>
     classNames
       .filter((className) => !results[platform].includes(JSON.stringify(className)))
       .map((className) => `${className} is not linked on ${platform}`),
   );
+  return [...unlinkedFaults, ...findPrecompiledCameraFaults(results)];
 }

@@ -1,5 +1,11 @@
 import { beforeAll, describe, expect, test } from "vitest";
-import { ANDROID_MANIFEST_PATH, APP_COLORS_PATH, findAndroidProjectFaults } from "./androidProject";
+import {
+  ANDROID_MANIFEST_PATH,
+  APP_COLORS_PATH,
+  APP_STRINGS_PATH,
+  GRADLE_PROPERTIES_PATH,
+  findAndroidProjectFaults,
+} from "./androidProject";
 import { findLinkingFaults, resolveAutolinking } from "./autolinking";
 import { findBundleFaults } from "./bundles";
 import { findIosProjectFaults, IOS_PATHS } from "./iosProject";
@@ -14,6 +20,7 @@ const MODULE_CONFIG = "modules/widgets/expo-module.config.json";
 const SWIFT_MODULE = "modules/widgets/ios/WidgetsModule.swift";
 const KOTLIN_MODULE =
   "modules/widgets/android/src/main/java/app/wheypoint/widgets/WidgetsModule.kt";
+const SCANNER_INDEX = "modules/barcode-scanner/index.ts";
 const WIDGET_LAYOUT = "modules/widgets/android/src/main/res/layout/widget_rings.xml";
 
 const sources = readNativeSources();
@@ -78,6 +85,8 @@ describe("module interfaces", () => {
     ["a function missing in TypeScript", MODULE_INDEX, /clearWidgets.*/, "", "has function"],
     ["another module name", SWIFT_MODULE, '"Widgets"', '"Rings"', "lacks module name Widgets"],
     ["a commented-out name", KOTLIN_MODULE, "Name(", "// Name(", "lacks module name Widgets"],
+    ["a renamed view prop", SCANNER_INDEX, "isTorchOn", "torch", "lacks prop torch"],
+    ["a renamed view event", SCANNER_INDEX, "onDecode", "onScan", "lacks prop onScan"],
     ["a class in another package", MODULE_CONFIG, ".widgets.", ".widget.", "lacks class"],
   ]);
 });
@@ -89,6 +98,13 @@ describe("linking", () => {
     () => sources,
     [["an unlinked class", MODULE_CONFIG, '"WidgetsModule"', '"Other"', "not linked on apple"]],
   );
+
+  test("reports a precompiled expo-camera", () => {
+    const android = results.android.replace("buildFromSource", "unused");
+    expect(findLinkingFaults(sources, { ...results, android })).toEqual([
+      expect.stringContaining("ML Kit"),
+    ]);
+  });
 });
 
 describe("prebuild", () => {
@@ -108,6 +124,7 @@ describe("prebuild", () => {
         "group.x",
         "application-groups",
       ],
+      ["a missing scene manifest", info, "UIApplicationSceneManifest", "", "SceneManifest"],
       ["a missing entitlement", appEntitlements, "applesignin", "", "applesignin"],
       [
         "disabled Live Activities",
@@ -135,6 +152,8 @@ describe("prebuild", () => {
       ["a needless permission", manifest, 'AUDIO" tools:node="remove"', 'AUDIO"', "RECORD_AUDIO"],
       ["a missing permission", manifest, /<uses-permission.*CAMERA.*/, "", "CAMERA"],
       ["enabled backups", manifest, 'allowBackup="false"', 'allowBackup="true"', "backups"],
+      ["ML Kit", GRADLE_PROPERTIES_PATH, "scanner-enabled=false", "scanner-enabled=true", "ML Kit"],
+      ["a mirrored layout", APP_STRINGS_PATH, "supportsRTL", "unused", "mirror"],
       ["Firebase auto-init", manifest, /<meta-data.*auto_init.*/, "", "Firebase"],
       ["an unknown view id", WIDGET_LAYOUT, "widget_kcal_text", "kcal", "id/widget_kcal_text"],
       ["a color without a value", APP_COLORS_PATH, "theme_card", "card", "color/theme_card"],

@@ -4,6 +4,7 @@ import { SNAPSHOT_PATHS } from "./snapshotFields";
 export const IOS_PATHS = {
   project: "ios/Wheypoint.xcodeproj/project.pbxproj",
   info: "ios/Wheypoint/Info.plist",
+  appDelegate: "ios/Wheypoint/AppDelegate.swift",
   privacyManifest: "ios/Wheypoint/PrivacyInfo.xcprivacy",
   appEntitlements: "ios/Wheypoint/Wheypoint.entitlements",
   widgetEntitlements: "ios/.targets/WheypointWidgets/generated.entitlements",
@@ -21,7 +22,14 @@ function findMissingSettings(files: ProjectFiles): string[] {
       `CODE_SIGN_ENTITLEMENTS = ${IOS_PATHS.widgetEntitlements.replace("ios/", "")}`,
       "PrivacyInfo.xcprivacy in Resources",
     ],
-    [IOS_PATHS.info]: ["<key>NSSupportsLiveActivities</key><true/>", ...ALLOWED_USAGE_DESCRIPTIONS],
+    [IOS_PATHS.info]: [
+      "<key>NSSupportsLiveActivities</key><true/>",
+      "<key>UIApplicationSceneManifest</key>",
+      "<key>UISceneDelegateClassName</key>",
+      "<key>ExpoLocalization_supportsRTL</key><false/>",
+      ...ALLOWED_USAGE_DESCRIPTIONS,
+    ],
+    [IOS_PATHS.appDelegate]: ["ExpoReactNativeFactoryProvider"],
     [IOS_PATHS.privacyManifest]: ["1C8F.1", "<key>NSPrivacyTracking</key><false/>"],
     [IOS_PATHS.appEntitlements]: [
       appGroupEntitlement,

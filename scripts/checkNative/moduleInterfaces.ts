@@ -4,24 +4,41 @@ import { declaresClass, listLocalModules, type LocalModule } from "./localModule
 import { selectFiles, type ProjectFiles } from "./projectFiles";
 import { findNodes, parseNativeFile } from "./syntax";
 
-/** The module's name and its functions, as `index.ts` declares them. */
+/** The module's name, its functions and its view's props, as `index.ts` declares them. */
 function listTypeScriptMembers(source: string): string[] {
   const file = ts.createSourceFile("index.ts", source, ts.ScriptTarget.Latest, true);
   const functions = file.statements
     .filter(ts.isClassDeclaration)
     .flatMap((declaration) => declaration.members.filter(ts.isMethodDeclaration))
     .map((method) => `function ${method.name.getText()}`);
-  const moduleName = source.match(/requireNativeModule(?:<\w+>)?\(\s*"(\w+)"/)?.[1];
-  return [`module name ${moduleName}`, ...functions];
+  const props = file.statements
+    .filter(ts.isInterfaceDeclaration)
+    .flatMap((declaration) => declaration.members.filter(ts.isPropertySignature))
+    .map((property) => `prop ${property.name.getText()}`);
+  const moduleName = source.match(/requireNative(?:Module|View)(?:<\w+>)?\(\s*"(\w+)"/)?.[1];
+  return [`module name ${moduleName}`, ...functions, ...props];
 }
+
+const MEMBER_KINDS: Record<string, string> = {
+  Name: "module name",
+  Function: "function",
+  AsyncFunction: "function",
+  Prop: "prop",
+  Events: "prop",
+};
 
 async function listNativeMembers(sources: [string, string][]): Promise<string[]> {
   const members = new Set<string>();
   for (const [filePath, source] of sources) {
     for (const call of findNodes(await parseNativeFile(filePath, source), "call_expression")) {
-      const [, callee, name] =
-        call.text.match(/^(Name|Function|AsyncFunction)(?:<[^(]+>)?\("(\w+)"/) ?? [];
-      if (name) members.add(`${callee === "Name" ? "module name" : "function"} ${name}`);
+      const [, callee = "", argumentList = ""] =
+        call.text.match(/^(\w+)(?:<[^(]+>)?\(([^)]*)/) ?? [];
+      // A view's events are props. A module's own events are not members of its class.
+      const isModuleEvent = callee === "Events" && !/\bView\(/.test(source);
+      if (!MEMBER_KINDS[callee] || isModuleEvent) continue;
+      for (const [, name] of argumentList.matchAll(/"(\w+)"/g)) {
+        members.add(`${MEMBER_KINDS[callee]} ${name}`);
+      }
     }
   }
   return [...members];

@@ -6,7 +6,8 @@ import path from "node:path";
 /** File contents by POSIX path, relative to the project's root. */
 export type ProjectFiles = Record<string, string>;
 
-const TEXT_FILE = /\.(swift|kt|ts|json|xml|gradle|podspec|plist|entitlements|xcprivacy|pbxproj)$/;
+const TEXT_FILE =
+  /\.(swift|kt|ts|json|xml|gradle|podspec|plist|entitlements|xcprivacy|pbxproj|properties)$/;
 
 /** Gradle writes its output inside each module. */
 const BUILD_OUTPUT = /\/android\/build\//;
@@ -29,7 +30,7 @@ export function readProjectFiles(rootDirectory: string, directories: string[]): 
 }
 
 export function readNativeSources(): ProjectFiles {
-  return readProjectFiles(".", ["modules", "targets", "domain/widgets"]);
+  return readProjectFiles(".", ["modules", "targets", "domain"]);
 }
 
 export function selectFiles(files: ProjectFiles, pathPattern: RegExp): [string, string][] {

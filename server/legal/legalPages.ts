@@ -29,8 +29,8 @@ export const LEGAL_PAGES: LegalPage[] = [
         "Until you delete your account. Copies in backups are gone within 30 days after that.",
       ],
       [
-        "Scanning and notifications",
-        "On Android, Google's ML Kit reads barcodes on your phone. No picture and nothing from your diary leaves it, but ML Kit sends Google diagnostics: your phone's model and system version, the app's name and version, identifiers of the device or installation, timings and errors. Google also sees your network address, and may process this outside the EU. Turning on the reminder registers your phone with Apple's or Google's notification service.",
+        "What your phone sends to Apple or Google",
+        "Barcodes are read on your phone, and no picture leaves it. On Android, the app asks Google Play for your purchases through Google's billing library. That library reports to Google whether its requests and connections succeed, with details such as the app's version and your phone's model, system version, time zone and network. It gets nothing from your diary. Google also sees your network address, and may process this outside the EU. Turning on the reminder registers your phone with Apple's or Google's notification service.",
       ],
       [
         "Your rights",

@@ -7,7 +7,8 @@ const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 
 export const secureSessionStorage: SessionStorage = {
   async loadSession() {
-    const json = await SecureStore.getItemAsync(SESSION_KEY, OPTIONS);
+    // Android's keystore can fail to decrypt at every launch. Signing in again replaces the item.
+    const json = await SecureStore.getItemAsync(SESSION_KEY, OPTIONS).catch(() => null);
     return json ? sessionSchema.parse(JSON.parse(json)) : null;
   },
   saveSession: (session) => SecureStore.setItemAsync(SESSION_KEY, JSON.stringify(session), OPTIONS),
