@@ -3,7 +3,7 @@ export const colors = {
   screen: "#0c0a09",
   card: "#1c1917",
   raised: "#292524",
-  /** Toasts, handles and switch tracks, which sit on raised parts. */
+  /** Toasts, handles, switch tracks and chosen segments, which sit on raised parts. */
   floating: "#44403c",
   scrim: "#000000",
   foreground: "#fafaf9",

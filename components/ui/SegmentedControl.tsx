@@ -17,7 +17,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row overflow-hidden rounded-control bg-raised"
+      className="flex-row rounded-control bg-raised px-[3px]"
     >
       {segments.map((segment) => {
         const isSelected = segment.value === value;
@@ -27,15 +27,19 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(segment.value)}
-            className={`min-h-touch flex-1 items-center justify-center ${isSelected ? "bg-brand" : ""}`}
+            className="min-h-touch flex-1 py-[3px]"
           >
-            <AppText
-              variant="smallStrong"
-              color={isSelected ? "screen" : "subtle"}
-              className="text-center"
+            <View
+              className={`grow justify-center rounded-[9px] ${isSelected ? "bg-floating" : "bg-raised"}`}
             >
-              {segment.label}
-            </AppText>
+              <AppText
+                variant="smallStrong"
+                color={isSelected ? "foreground" : "subtle"}
+                className="text-center"
+              >
+                {segment.label}
+              </AppText>
+            </View>
           </Touchable>
         );
       })}
