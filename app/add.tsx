@@ -56,7 +56,7 @@ export default function AddFoodSheet() {
           meal={slot.meal}
           actionVerb="Log"
           onPick={(portion) => logPortion(portion, slot)}
-          onAdjust={(portion, onSaved) => openPortion({ portion, slot, onSaved })}
+          onAdjust={async (portion) => (await openPortion({ portion, slot })) !== null}
         />
       )}
       {tab === "scan" && <ScanTab slot={slot} onSwitchTab={setTab} />}

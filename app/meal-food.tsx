@@ -8,8 +8,7 @@ import { SheetHeader } from "@/components/ui/SheetChrome";
 import { formatGrams } from "@/domain/nutrients";
 import { sumPortions } from "@/domain/portion";
 import { useCurrentMeal } from "@/hooks/diary/useCurrentMeal";
-import { addMealItem } from "@/hooks/myFoods/mealItemActions";
-import { openMealAmount } from "@/hooks/myFoods/navigation";
+import { addMealItem, addMealItemWithAmount } from "@/hooks/myFoods/mealItemActions";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useMealDraftStore } from "@/stores/mealDraftStore";
 
@@ -32,7 +31,7 @@ export default function MealFoodSheet() {
         meal={currentMeal}
         actionVerb="Add"
         onPick={addMealItem}
-        onAdjust={(portion, onSaved) => openMealAmount({ portion, itemIndex: null, onSaved })}
+        onAdjust={addMealItemWithAmount}
       />
     </Sheet>
   );

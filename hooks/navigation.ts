@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import type { DiarySlot } from "@/domain/entry";
 import type { PaywallReason } from "@/domain/freeLimits";
-import { setPortionDraft, type PortionDraft } from "@/stores/portionDraftStore";
+import type { Portion } from "@/domain/portion";
+import { createResultRoute } from "./resultRoute";
 
 export const ADD_FOOD_TABS = ["search", "scan", "quick", "meals"] as const;
 export type AddFoodTab = (typeof ADD_FOOD_TABS)[number];
@@ -12,10 +13,31 @@ export function openAddFood(slot: DiarySlot, tab: AddFoodTab = "search"): void {
   router.navigate({ pathname: "/add", params: { ...slot, tab } });
 }
 
-export function openPortion(draft: PortionDraft): void {
-  setPortionDraft(draft);
-  router.navigate("/portion");
-}
+export type PortionDraft = {
+  portion: Portion;
+  slot: DiarySlot;
+  /** After saving, return to Today instead of the sheet that opened Portion. */
+  returnsToToday?: boolean;
+};
+
+/** Portion logs the amount that the user chooses, and returns it. */
+export const { open: openPortion, useRequest: usePortionRequest } = createResultRoute<
+  PortionDraft,
+  Portion
+>("/portion");
+
+type AmountRequest = {
+  portion: Portion;
+  submitTitle: string;
+  /** Adds a button that returns "removed". */
+  removeTitle?: string;
+};
+
+/** The amount editor returns the amount that the user chooses, and writes nothing. */
+export const { open: openAmountEditor, useRequest: useAmountRequest } = createResultRoute<
+  AmountRequest,
+  Portion | "removed"
+>("/meal-amount");
 
 export function openEntry(id: string): void {
   router.navigate({ pathname: "/entry/[id]", params: { id } });

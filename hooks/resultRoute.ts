@@ -30,7 +30,8 @@ export function createResultRoute<Input, Result>(href: Href) {
     const request = useRequestStore((state) => state.request);
     useEffect(
       () => () => {
-        request?.resolve(null);
+        // Deferred, so that a screen can close itself and then resolve after an `await`.
+        setTimeout(() => request?.resolve(null));
         if (useRequestStore.getState().request === request)
           useRequestStore.setState({ request: null });
       },

@@ -17,8 +17,8 @@ const NO_HABITS: FoodHabit[] = [];
 type FoodPickerProps = Omit<FoodRowActions, "onAdjust"> & {
   /** Whose usual foods an empty search lists. */
   meal: Meal;
-  /** Opens the amount editor, which calls `onSaved` unless the user cancels. */
-  onAdjust(portion: Portion, onSaved: () => void): unknown;
+  /** Opens the amount editor, and resolves to whether the user saved an amount. */
+  onAdjust(portion: Portion): Promise<boolean>;
 };
 
 /** The search field and its results, for a full-height sheet. */
@@ -35,7 +35,7 @@ export function FoodPicker({ meal, actionVerb, onPick, onAdjust }: FoodPickerPro
   const actions: FoodRowActions = {
     actionVerb,
     onPick: pickAndClearQuery,
-    onAdjust: (portion) => onAdjust(portion, () => setQuery("")),
+    onAdjust: async (portion) => (await onAdjust(portion)) && setQuery(""),
   };
 
   return (

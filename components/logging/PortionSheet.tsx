@@ -1,14 +1,14 @@
 import { useState } from "react";
 import { formatRelativeDay } from "@/domain/calendarDate";
-import { hasWeight } from "@/domain/food";
+import { hasWeight, type Food } from "@/domain/food";
 import { MEAL_LABELS } from "@/domain/meal";
+import { replacePortionFood, type Portion } from "@/domain/portion";
 import { describeFoodOrigin } from "@/domain/portionLabel";
 import { useDiary } from "@/hooks/contexts";
 import { useLogFood } from "@/hooks/diary/useLogFood";
-import { returnToToday } from "@/hooks/navigation";
+import { returnToToday, type PortionDraft } from "@/hooks/navigation";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useSubmit } from "@/hooks/useSubmit";
-import type { PortionDraft } from "@/stores/portionDraftStore";
 import { MealSelector } from "../diary/MealSelector";
 import { ProductFooter } from "../products/ProductFooter";
 import { Button } from "../ui/Button";
@@ -17,9 +17,14 @@ import { SheetHeader } from "../ui/SheetChrome";
 import { AmountFields, useAmountEditor } from "./AmountFields";
 import { FoodReferenceValues } from "./PortionFigures";
 
-type PortionSheetProps = { draft: PortionDraft };
+type PortionSheetProps = {
+  draft: PortionDraft;
+  /** Receives `draft` with the user's corrected copy of its product. */
+  onCorrected(draft: PortionDraft): void;
+  onLogged(portion: Portion): void;
+};
 
-export function PortionSheet({ draft }: PortionSheetProps) {
+export function PortionSheet({ draft, onCorrected, onLogged }: PortionSheetProps) {
   const { food } = draft.portion;
   const { date } = draft.slot;
   const { today } = useDiary();
@@ -31,10 +36,15 @@ export function PortionSheet({ draft }: PortionSheetProps) {
 
   const submitPortion = useSubmit(editor.form, async ({ amount }) => {
     if (!(await logPortion(amount, { date, meal }))) return;
-    draft.onSaved?.();
     leaveSheet();
+    onLogged(amount);
   });
   const daySuffix = date === today ? "" : ` · ${formatRelativeDay(date, today)}`;
+
+  function showCorrectedFood(correctedFood: Food) {
+    const portion = replacePortionFood(draft.portion, correctedFood);
+    onCorrected({ ...draft, portion, slot: { date, meal } });
+  }
 
   return (
     <Sheet label="Portion">
@@ -45,7 +55,7 @@ export function PortionSheet({ draft }: PortionSheetProps) {
         <FoodReferenceValues food={food} />
         <Button title={`Add to ${MEAL_LABELS[meal]}${daySuffix}`} onPress={submitPortion} />
         {food.source === "off" && hasWeight(food) && (
-          <ProductFooter food={food} slot={{ date, meal }} />
+          <ProductFooter food={food} onCorrected={showCorrectedFood} />
         )}
       </SheetScrollView>
     </Sheet>

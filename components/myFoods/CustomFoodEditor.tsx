@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useWatch } from "react-hook-form";
+import type { Food } from "@/domain/food";
 import { customFoodFormSchema, getCustomFoodValues } from "@/domain/forms/customFoodForm";
 import { barcodeField, findFoodByBarcode, hasValidCheckDigit } from "@/domain/products/barcode";
 import { useUnits } from "@/hooks/contexts";
@@ -19,10 +20,10 @@ function getBarcodeHint(text: string): string | undefined {
     : undefined;
 }
 
-type CustomFoodEditorProps = { source: CustomFoodSource };
+type CustomFoodEditorProps = { source: CustomFoodSource; onSaved?(food: Food): void };
 
-export function CustomFoodEditor({ source }: CustomFoodEditorProps) {
-  const { record, draft, notice, doubtfulNutrients, onSaved } = source;
+export function CustomFoodEditor({ source, onSaved }: CustomFoodEditorProps) {
+  const { record, draft, notice, doubtfulNutrients } = source;
   const { foodUnit } = useUnits();
   const form = useForm({
     resolver: zodResolver(customFoodFormSchema),

@@ -2,8 +2,7 @@ import { Fragment } from "react";
 import { View } from "react-native";
 import { sumPortions, type Portion } from "@/domain/portion";
 import { useUnits } from "@/hooks/contexts";
-import { removeMealItem } from "@/hooks/myFoods/mealItemActions";
-import { openMealAmount } from "@/hooks/myFoods/navigation";
+import { editMealItem, removeMealItem } from "@/hooks/myFoods/mealItemActions";
 import { NutrientFigures } from "../logging/PortionFigures";
 import { Card, CONTINUOUS_CORNERS } from "../ui/Card";
 import { Divider } from "../ui/Divider";
@@ -34,7 +33,7 @@ export function MealItemsCard({ items }: MealItemsCardProps) {
           <Divider className="mx-4" />
           <RecordRow
             summary={summarizePortion(portion, foodUnit)}
-            onEdit={() => openMealAmount({ portion, itemIndex })}
+            onEdit={() => editMealItem(itemIndex, portion)}
             onDelete={() => removeMealItem(itemIndex, portion)}
           />
         </Fragment>

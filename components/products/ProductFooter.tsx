@@ -1,30 +1,20 @@
 import { View } from "react-native";
-import type { DiarySlot } from "@/domain/entry";
 import type { Food, WeighedFood } from "@/domain/food";
-import { replacePortionFood } from "@/domain/portion";
 import { createFoodDraft } from "@/domain/products/foodDraft";
 import { openPrefilledFood } from "@/hooks/myFoods/navigation";
-import { setPortionDraft, usePortionDraftStore } from "@/stores/portionDraftStore";
 import { Button } from "../ui/Button";
 import { ProductCredit } from "./ProductCredit";
 
-type ProductFooterProps = { food: WeighedFood; slot: DiarySlot };
+type ProductFooterProps = { food: WeighedFood; onCorrected(food: Food): void };
 
 /** Ends the Portion sheet of a product. */
-export function ProductFooter({ food, slot }: ProductFooterProps) {
-  const draft = usePortionDraftStore((state) => state.draft);
-
-  function showCorrectedFood(correctedFood: Food) {
-    if (!draft) return;
-    setPortionDraft({ ...draft, portion: replacePortionFood(draft.portion, correctedFood), slot });
-  }
-
-  function correctProduct() {
-    openPrefilledFood({
+export function ProductFooter({ food, onCorrected }: ProductFooterProps) {
+  async function correctProduct() {
+    const correctedFood = await openPrefilledFood({
       draft: createFoodDraft(food),
       notice: "Fix what’s wrong, and this barcode will open your version from now on.",
-      onSaved: showCorrectedFood,
     });
+    if (correctedFood) onCorrected(correctedFood);
   }
 
   return (

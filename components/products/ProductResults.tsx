@@ -31,9 +31,10 @@ export function ProductResults({ result: { terms, amount }, actions }: ProductRe
     actions.onAdjust(resolveQueryPortion(amount, getDefaultPortion(food)).portion);
   }
 
-  function createFood() {
+  async function createFood() {
     const name = terms.charAt(0).toUpperCase() + terms.slice(1);
-    openPrefilledFood({ draft: { ...EMPTY_FOOD_DRAFT, name }, onSaved: adjustCreatedFood });
+    const food = await openPrefilledFood({ draft: { ...EMPTY_FOOD_DRAFT, name } });
+    if (food) adjustCreatedFood(food);
   }
 
   return (

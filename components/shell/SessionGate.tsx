@@ -2,7 +2,8 @@ import { useEffect } from "react";
 import { useStore } from "zustand";
 import { useServices, useSessionManager } from "@/hooks/contexts";
 import { clearSystemData } from "@/services/systemUpdates";
-import { resetUiStores } from "@/stores/resetUiStores";
+import { selectToday } from "@/stores/selectedDateStore";
+import { dismissAllToasts } from "@/stores/toastStore";
 import { DiaryGate } from "./DiaryGate";
 import { RootStack } from "./RootStack";
 import { SessionProvider } from "./SessionProvider";
@@ -12,7 +13,8 @@ function SignedOutEffects() {
   const { fileSharer, notifier, widgetDisplay } = useServices();
   useEffect(() => {
     void clearSystemData(notifier, widgetDisplay);
-    resetUiStores();
+    dismissAllToasts();
+    selectToday();
     fileSharer.deleteSharedFiles();
   }, [fileSharer, notifier, widgetDisplay]);
   return null;

@@ -2,6 +2,7 @@ import type { Portion } from "@/domain/portion";
 import { createMealItem, savedMealSchema } from "@/domain/savedMeal";
 import { updateMealItems, useMealDraftStore } from "@/stores/mealDraftStore";
 import { showToast } from "@/stores/toastStore";
+import { openAmountEditor } from "../navigation";
 
 /** Why a meal cannot consist of `items`, in the user's words. */
 export function getMealItemsError(items: Portion[]): string | undefined {
@@ -26,8 +27,23 @@ export function addMealItem(portion: Portion): void {
   });
 }
 
-export function replaceMealItem(itemIndex: number, portion: Portion): void {
-  updateMealItems((items) => items.map((item, index) => (index === itemIndex ? portion : item)));
+/** Asks for the amount first. Resolves to whether the user chose one. */
+export async function addMealItemWithAmount(portion: Portion): Promise<boolean> {
+  const result = await openAmountEditor({ portion, submitTitle: "Add to meal" });
+  if (!result || result === "removed") return false;
+  addMealItem(result);
+  return true;
+}
+
+export async function editMealItem(itemIndex: number, portion: Portion): Promise<void> {
+  const result = await openAmountEditor({
+    portion,
+    submitTitle: "Set amount",
+    removeTitle: "Remove from meal",
+  });
+  if (result === "removed") removeMealItem(itemIndex, portion);
+  else if (result)
+    updateMealItems((items) => items.map((item, index) => (index === itemIndex ? result : item)));
 }
 
 export function removeMealItem(itemIndex: number, removedItem: Portion): void {

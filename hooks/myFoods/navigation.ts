@@ -1,7 +1,8 @@
 import { router } from "expo-router";
+import type { Food } from "@/domain/food";
 import type { LimitedRecordKind } from "@/domain/freeLimits";
-import { setCustomFoodRequest, type CustomFoodRequest } from "@/stores/customFoodRequestStore";
-import { setMealAmountDraft, type MealAmountDraft } from "@/stores/mealDraftStore";
+import type { FoodDraft, LabelNutrient } from "@/domain/products/foodDraft";
+import { createResultRoute } from "../resultRoute";
 
 const EDITOR_PATHS = { food: "/custom-food", savedMeal: "/saved-meal" } as const;
 
@@ -10,12 +11,15 @@ export function openRecordEditor(kind: LimitedRecordKind, id?: string): void {
   router.navigate({ pathname: EDITOR_PATHS[kind], params: id ? { id } : {} });
 }
 
-export function openPrefilledFood(request: CustomFoodRequest): void {
-  setCustomFoodRequest(request);
-  openRecordEditor("food");
-}
+export type CustomFoodRequest = {
+  draft: FoodDraft;
+  /** Tells the user why the editor opened. */
+  notice?: string;
+  doubtfulNutrients?: LabelNutrient[];
+};
 
-export function openMealAmount(draft: MealAmountDraft): void {
-  setMealAmountDraft(draft);
-  router.navigate("/meal-amount");
-}
+/** The Custom Food editor, started from a draft, returns the food that it saved. */
+export const { open: openPrefilledFood, useRequest: useCustomFoodRequest } = createResultRoute<
+  CustomFoodRequest,
+  Food
+>("/custom-food");

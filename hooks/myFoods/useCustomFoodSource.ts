@@ -1,22 +1,15 @@
 import { useLocalSearchParams } from "expo-router";
-import { useEffect, useState } from "react";
 import { findRecord, type LiveRecord } from "@/db/recordReads";
 import { createFoodDraft, EMPTY_FOOD_DRAFT } from "@/domain/products/foodDraft";
-import {
-  setCustomFoodRequest,
-  useCustomFoodRequestStore,
-  type CustomFoodRequest,
-} from "@/stores/customFoodRequestStore";
 import { useStoreQuery } from "../useStoreQuery";
+import type { CustomFoodRequest } from "./navigation";
 
 /** `record` is absent for a new food. */
 export type CustomFoodSource = CustomFoodRequest & { record?: LiveRecord<"food"> };
 
 /** The food that the route names, else the requested or an empty draft. `null` if it is deleted. */
-export function useCustomFoodSource() {
+export function useCustomFoodSource(request: CustomFoodRequest | undefined) {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const [request] = useState(() => useCustomFoodRequestStore.getState().request);
-  useEffect(() => setCustomFoodRequest(null), []);
 
   return useStoreQuery({
     key: ["customFoodSource", id, request?.draft],

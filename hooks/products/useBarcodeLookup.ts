@@ -6,10 +6,9 @@ import { getDefaultPortion, repeatPortion } from "@/domain/portion";
 import { EMPTY_FOOD_DRAFT } from "@/domain/products/foodDraft";
 import type { ProductLookup } from "@/domain/products/productReply";
 import { resolveBarcode } from "@/services/products/resolveBarcode";
-import type { CustomFoodRequest } from "@/stores/customFoodRequestStore";
 import { useServices, useSession } from "../contexts";
 import { useFoodHabits } from "../diary/useFoodHabits";
-import { openPrefilledFood } from "../myFoods/navigation";
+import { openPrefilledFood, type CustomFoodRequest } from "../myFoods/navigation";
 import { openPortion } from "../navigation";
 
 function buildEditorRequest(
@@ -44,18 +43,22 @@ export function useBarcodeLookup(slot: DiarySlot) {
     openPortion({ portion, slot, returnsToToday: true });
   }
 
+  async function createAndOpenFood(request: CustomFoodRequest) {
+    const food = await openPrefilledFood(request);
+    if (food) openFood(food);
+  }
+
   function openResult(lookup: ProductLookup, barcode: string) {
     if (!navigation.isFocused()) return;
     if (lookup.outcome === "found") openFood(lookup.food);
-    else openPrefilledFood({ ...buildEditorRequest(lookup, barcode), onSaved: openFood });
+    else void createAndOpenFood(buildEditorRequest(lookup, barcode));
   }
 
   return {
     isPending: mutation.isPending,
     failure: mutation.isError ? { barcode: mutation.variables, error: mutation.error } : null,
     lookUpBarcode: (barcode: string) => mutation.mutate(barcode, { onSuccess: openResult }),
-    enterLabel: (barcode: string) =>
-      openPrefilledFood({ draft: { ...EMPTY_FOOD_DRAFT, barcode }, onSaved: openFood }),
+    enterLabel: (barcode: string) => createAndOpenFood({ draft: { ...EMPTY_FOOD_DRAFT, barcode } }),
     dismissFailure: mutation.reset,
   };
 }
