@@ -10,12 +10,13 @@ import { ScanTab } from "@/components/scanner/ScanTab";
 import { Button } from "@/components/ui/Button";
 import { SegmentedControl, type Segment } from "@/components/ui/SegmentedControl";
 import { Sheet, SheetScrollView } from "@/components/ui/Sheet";
+import type { QuickContent } from "@/domain/entry";
 import { MEAL_LABELS } from "@/domain/meal";
+import type { Portion } from "@/domain/portion";
 import { useLogFood } from "@/hooks/diary/useLogFood";
 import { useSlotParams } from "@/hooks/diary/useSlotParams";
 import { ADD_FOOD_TABS, openPortion, type AddFoodTab } from "@/hooks/navigation";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
-import { useSubmit } from "@/hooks/useSubmit";
 
 const TAB_SEGMENTS: Segment<AddFoodTab>[] = [
   { value: "search", label: "Search" },
@@ -23,6 +24,11 @@ const TAB_SEGMENTS: Segment<AddFoodTab>[] = [
   { value: "quick", label: "Quick add" },
   { value: "meals", label: "Meals" },
 ];
+
+const DISCARD_WORDING = {
+  title: "Discard your quick add?",
+  message: "It isn’t in your diary yet. Anything else you logged here is saved.",
+};
 
 const tabParamSchema = z.enum(ADD_FOOD_TABS).catch("search");
 
@@ -33,12 +39,19 @@ export default function AddFoodSheet() {
   const { logContents, logPortion } = useLogFood();
 
   // The form lives here so that its text survives a visit to another tab.
-  const quickAddForm = useQuickAddForm();
+  const { form: quickAddForm, submitContent: submitQuickAdd } = useQuickAddForm(logQuickAdd);
   const { isDirty } = quickAddForm.formState;
-  const leaveAfterSave = useDiscardGuard(isDirty);
-  const submitQuickAdd = useSubmit(quickAddForm, async (content) => {
+  const leaveAfterSave = useDiscardGuard(isDirty, DISCARD_WORDING);
+
+  async function logQuickAdd(content: QuickContent): Promise<void> {
     if (await logContents([content], slot, `Logged ${content.nameSnapshot}`)) leaveAfterSave();
-  });
+  }
+
+  /** Closes this sheet too, unless it holds an unfinished quick add. */
+  async function logScannedPortion(portion: Portion) {
+    const loggedPortion = await openPortion({ portion, slot, returnsToToday: !isDirty });
+    if (loggedPortion && isDirty) setTab("quick");
+  }
 
   return (
     <Sheet label="Add food" isFullHeight hasUnsavedChanges={isDirty}>
@@ -59,7 +72,7 @@ export default function AddFoodSheet() {
           onAdjust={async (portion) => (await openPortion({ portion, slot })) !== null}
         />
       )}
-      {tab === "scan" && <ScanTab slot={slot} onSwitchTab={setTab} />}
+      {tab === "scan" && <ScanTab onFound={logScannedPortion} onQuickAdd={() => setTab("quick")} />}
       {tab === "quick" && (
         <SheetScrollView className="gap-3 pb-20">
           <QuickAddFields form={quickAddForm} autoFocus onSubmit={submitQuickAdd} />

@@ -1,3 +1,4 @@
+import { getEntryPortion } from "@/domain/entry";
 import type { Food } from "@/domain/food";
 import { listBarcodeForms } from "@/domain/products/barcode";
 import type { AccountStore } from "./accountStore";
@@ -28,6 +29,22 @@ export async function findScannedProduct(
   const placeholders = barcodeForms.map(() => "?").join(", ");
   const [food] = await selectProducts(store, `AND barcode IN (${placeholders})`, barcodeForms);
   return food;
+}
+
+/** The product with `barcode` as it was last logged, on this device or another. */
+export async function findLoggedProduct(
+  store: AccountStore,
+  barcode: string,
+): Promise<Food | undefined> {
+  const [row] = await store.database.runQuery<{ data: string }>(
+    `SELECT data FROM records
+     WHERE account_key = ? AND kind = 'entry'
+       AND data ->> '$.foodSnapshot.barcode' IN (SELECT value FROM json_each(?))
+       AND data ->> '$.foodSnapshot.source' != 'custom'
+     ORDER BY date DESC LIMIT 1`,
+    [store.accountKey, JSON.stringify(listBarcodeForms(barcode))],
+  );
+  return row && getEntryPortion(JSON.parse(row.data))?.food;
 }
 
 /** Stores `food` as the latest scan, replacing any earlier scan of its barcode. */

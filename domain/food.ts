@@ -7,6 +7,7 @@ import {
   NUTRIENTS,
   type FoodNutrients,
   type NutrientsPer100g,
+  type PartialNutrients,
 } from "./nutrients";
 import { PER_100G_RANGES, sumMacros } from "./nutrientSchemas";
 
@@ -86,7 +87,7 @@ export function hasWeight(food: Nutrition): boolean {
 }
 
 /** The food's values for 100 g, or for one serving if it has no weight. */
-export function getStatedNutrients(food: Food): FoodNutrients {
+export function getStatedNutrients(food: Nutrition): FoodNutrients {
   return hasWeight(food) ? getNutrientsPer100g(food) : food.perServing;
 }
 
@@ -94,7 +95,10 @@ export function getStatedNutrients(food: Food): FoodNutrients {
 const LABEL_ROUNDING = { g: 1.5, kcal: 10 };
 
 /** `values` trimmed to what `grams` of food can hold, or `null` if rounding cannot be the cause. */
-export function fitValuesToWeight(values: FoodNutrients, grams: number): FoodNutrients | null {
+export function fitValuesToWeight<Values extends PartialNutrients>(
+  values: Values,
+  grams: number,
+): Values | null {
   const maxima = mapNutrients((key) => (PER_100G_RANGES[key].max * grams) / 100);
   const macroSum = sumMacros(values);
   const isImpossible =
@@ -109,7 +113,7 @@ export function fitValuesToWeight(values: FoodNutrients, grams: number): FoodNut
     const value = values[key] ?? null;
     const scale = NUTRIENTS[key].unit === "g" ? gramScale : 1;
     return value && Math.min(value * scale, maxima[key]);
-  }) as FoodNutrients;
+  }) as Values;
 }
 
 /** The portion fields of a food whose default portion weighs `grams` and is named `servingSize`. */

@@ -1,6 +1,7 @@
 import type { z } from "zod";
 import { createRangeSchema, roundHalfUp, type NumberRange } from "./numbers";
 import {
+  formatKcal,
   mapNutrients,
   NUTRIENT_KEYS,
   NUTRIENTS,
@@ -25,6 +26,11 @@ export const PER_100G_RANGES = createRanges({ g: 100, kcal: 900 });
 export const PER_SERVING_RANGES = createRanges({ g: 1000, kcal: 10_000 });
 
 export const MACRO_SUM_MESSAGE = "Protein, carbs and fat add up to more than 100 g per 100 g";
+
+/** For calories that were calculated from the macros and exceed `PER_SERVING_RANGES`. */
+export function describeKcalLimit(kcal: number): string {
+  return `These macros come to ${formatKcal(kcal)}. The limit is ${formatKcal(PER_SERVING_RANGES.kcal.max)}`;
+}
 
 export function sumMacros({ proteinG, carbG, fatG }: PartialNutrients): number {
   return roundHalfUp((proteinG ?? 0) + (carbG ?? 0) + (fatG ?? 0), 6);

@@ -16,14 +16,17 @@ const DISCARD_CONFIRMATION: Confirmation = {
  * Asks before any navigation removes a screen that has unsaved changes. Returns the function to
  * call after saving: it closes the screen without the question.
  */
-export function useDiscardGuard(hasUnsavedChanges: boolean) {
+export function useDiscardGuard(
+  hasUnsavedChanges: boolean,
+  wording?: Pick<Confirmation, "title" | "message">,
+) {
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const requestConfirmation = useConfirmation();
   const isSaved = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isSaved.current || (await requestConfirmation(DISCARD_CONFIRMATION)))
+    if (isSaved.current || (await requestConfirmation({ ...DISCARD_CONFIRMATION, ...wording })))
       navigation.dispatch(data.action);
   });
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { createEntryContent, getEntryPortion } from "@/domain/entry";
+import { createEntryContent, getEntryPortion, type QuickContent } from "@/domain/entry";
 import type { Food } from "@/domain/food";
 import type { Portion } from "@/domain/portion";
 import { describeFoodOrigin } from "@/domain/portionLabel";
@@ -65,10 +65,14 @@ function PortionEntryEditor({ entry, portion }: PortionEntryEditorProps) {
 type EntryEditorProps = { entry: DiaryEntry };
 
 function QuickEntryEditor({ entry }: EntryEditorProps) {
-  const form = useQuickAddForm(entry);
+  const { form, submitContent: submitEntry } = useQuickAddForm(saveContent, entry);
   const { isDirty } = form.formState;
   const editor = useEntryEditor(entry, isDirty);
-  const submitEntry = useSubmit(form, (content) => editor.saveEntry(isDirty ? content : null));
+
+  function saveContent(content: QuickContent): Promise<void> {
+    return editor.saveEntry(isDirty ? content : null);
+  }
+
   return (
     <EntrySheet editor={editor} onSave={submitEntry}>
       <QuickAddFields form={form} onSubmit={submitEntry} />

@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { formatRelativeDay } from "@/domain/calendarDate";
-import { hasWeight, type Food } from "@/domain/food";
 import { MEAL_LABELS } from "@/domain/meal";
-import { replacePortionFood, type Portion } from "@/domain/portion";
+import { repeatPortion, type Portion } from "@/domain/portion";
 import { describeFoodOrigin } from "@/domain/portionLabel";
 import { useDiary } from "@/hooks/contexts";
 import { useLogFood } from "@/hooks/diary/useLogFood";
@@ -19,17 +18,16 @@ import { FoodReferenceValues } from "./PortionFigures";
 
 type PortionSheetProps = {
   draft: PortionDraft;
-  /** Receives `draft` with the user's corrected copy of its product. */
-  onCorrected(draft: PortionDraft): void;
   onLogged(portion: Portion): void;
 };
 
-export function PortionSheet({ draft, onCorrected, onLogged }: PortionSheetProps) {
-  const { food } = draft.portion;
+export function PortionSheet({ draft, onLogged }: PortionSheetProps) {
+  const [portion, setPortion] = useState(draft.portion);
+  const { food } = portion;
   const { date } = draft.slot;
   const { today } = useDiary();
   const [meal, setMeal] = useState(draft.slot.meal);
-  const editor = useAmountEditor(draft.portion);
+  const editor = useAmountEditor(portion);
   const { logPortion } = useLogFood();
   const closeScreen = useCloseScreen();
   const leaveSheet = draft.returnsToToday ? returnToToday : closeScreen;
@@ -41,11 +39,6 @@ export function PortionSheet({ draft, onCorrected, onLogged }: PortionSheetProps
   });
   const daySuffix = date === today ? "" : ` · ${formatRelativeDay(date, today)}`;
 
-  function showCorrectedFood(correctedFood: Food) {
-    const portion = replacePortionFood(draft.portion, correctedFood);
-    onCorrected({ ...draft, portion, slot: { date, meal } });
-  }
-
   return (
     <Sheet label="Portion">
       <SheetScrollView>
@@ -54,8 +47,11 @@ export function PortionSheet({ draft, onCorrected, onLogged }: PortionSheetProps
         <MealSelector meal={meal} onChange={setMeal} />
         <FoodReferenceValues food={food} />
         <Button title={`Add to ${MEAL_LABELS[meal]}${daySuffix}`} onPress={submitPortion} />
-        {food.source === "off" && hasWeight(food) && (
-          <ProductFooter food={food} onCorrected={showCorrectedFood} />
+        {food.barcode && food.source !== "custom" && (
+          <ProductFooter
+            food={food}
+            onCorrected={(correctedFood) => setPortion(repeatPortion(portion, correctedFood))}
+          />
         )}
       </SheetScrollView>
     </Sheet>

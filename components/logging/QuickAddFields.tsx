@@ -1,17 +1,29 @@
 import { useWatch } from "react-hook-form";
-import { View } from "react-native";
-import type { EntryContent } from "@/domain/entry";
+import type { EntryContent, QuickContent } from "@/domain/entry";
 import { getQuickAddValues, quickAddFormSchema } from "@/domain/forms/quickAddForm";
-import { formatNumber } from "@/domain/numbers";
-import { useEditForm } from "@/hooks/useEditForm";
-import { NumberField, TextField } from "../ui/TextField";
+import { NUTRIENT_KEYS } from "@/domain/nutrients";
+import { isFieldEdited, useEditForm } from "@/hooks/useEditForm";
+import { useEnergyCheck } from "@/hooks/useEnergyCheck";
+import { useSubmit } from "@/hooks/useSubmit";
+import { TextField } from "../ui/TextField";
+import { NutrientFields } from "./NutrientFields";
 
-export function useQuickAddForm(content?: EntryContent) {
-  return useEditForm(quickAddFormSchema, getQuickAddValues(content));
+/** `submitContent` validates the form, asks about unlikely values and then calls `onValid`. */
+export function useQuickAddForm(
+  onValid: (content: QuickContent) => unknown,
+  initial?: EntryContent,
+) {
+  const form = useEditForm(quickAddFormSchema, getQuickAddValues(initial));
+  const confirmEnergy = useEnergyCheck();
+  const submitContent = useSubmit(form, async (content) => {
+    const hasEditedValue = NUTRIENT_KEYS.some((key) => isFieldEdited(form, key));
+    if (!hasEditedValue || (await confirmEnergy(content))) await onValid(content);
+  });
+  return { form, submitContent };
 }
 
 type QuickAddFieldsProps = {
-  form: ReturnType<typeof useQuickAddForm>;
+  form: ReturnType<typeof useQuickAddForm>["form"];
   autoFocus?: boolean;
   onSubmit(): void;
 };
@@ -21,43 +33,24 @@ export function QuickAddFields({ form, autoFocus, onSubmit }: QuickAddFieldsProp
   const { isSubmitted } = form.formState;
   const calculatedKcal = quickAddFormSchema.safeParse(useWatch({ control })).data?.kcal;
   // One field's message can be answered in another, so an edit revalidates them all.
-  const sharedProps = {
-    control,
-    onSubmitEditing: onSubmit,
-    onChangeText: () => isSubmitted && form.trigger(),
-  };
+  const revalidate = () => isSubmitted && form.trigger();
 
   return (
     <>
-      <View className="flex-row gap-3">
-        <NumberField
-          {...sharedProps}
-          name="proteinG"
-          label="Protein"
-          unit="g"
-          autoFocus={autoFocus}
-          className="flex-1"
-        />
-        <NumberField
-          {...sharedProps}
-          name="kcal"
-          label="Calories"
-          unit="kcal"
-          inputMode="numeric"
-          placeholder={calculatedKcal === undefined ? undefined : formatNumber(calculatedKcal)}
-          className="flex-1"
-        />
-      </View>
-      <View className="flex-row gap-3">
-        <NumberField {...sharedProps} name="carbG" label="Carbs" unit="g" className="flex-1" />
-        <NumberField {...sharedProps} name="fatG" label="Fat" unit="g" className="flex-1" />
-      </View>
+      <NutrientFields
+        form={form}
+        calculatedKcal={calculatedKcal}
+        autoFocus={autoFocus}
+        onChange={revalidate}
+        onSubmit={onSubmit}
+      />
       <TextField
-        {...sharedProps}
+        control={control}
         name="name"
         label="Name"
         placeholder="Optional"
         hint="One value is enough. Blank calories are worked out from the macros."
+        onSubmitEditing={onSubmit}
       />
     </>
   );

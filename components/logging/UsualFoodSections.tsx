@@ -3,7 +3,8 @@ import { loadFoodTable } from "@/data/foodTable";
 import type { FoodHabit } from "@/domain/habits/foodHabits";
 import { listOtherPortions, listUsualPortions } from "@/domain/habits/usualFoods";
 import { MEAL_LABELS, type Meal } from "@/domain/meal";
-import { getDefaultPortion } from "@/domain/portion";
+import { getDefaultPortion, repeatPortion, type Portion } from "@/domain/portion";
+import { useCurrentFoodLookup } from "@/hooks/myFoods/useCurrentFoodLookup";
 import type { FoodRowActions } from "./FoodRow";
 import { FoodSection } from "./FoodSection";
 
@@ -32,7 +33,15 @@ type UsualFoodSectionsProps = { meal: Meal; habits: FoodHabit[]; actions: FoodRo
 export function UsualFoodSections({ meal, habits, actions }: UsualFoodSectionsProps) {
   // Computed once: logging one row must not reorder the others under the user's finger.
   const [sections] = useState(() => listSections(habits, meal));
-  return sections.map((section) => (
-    <FoodSection key={section.title} {...section} actions={actions} />
+  const findCurrentFood = useCurrentFoodLookup();
+  const getCurrentPortion = (portion: Portion) =>
+    repeatPortion(portion, findCurrentFood?.(portion.food) ?? portion.food);
+  return sections.map(({ title, portions }) => (
+    <FoodSection
+      key={title}
+      title={title}
+      portions={portions.map(getCurrentPortion)}
+      actions={actions}
+    />
   ));
 }

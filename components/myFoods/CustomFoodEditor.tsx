@@ -1,11 +1,23 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useWatch } from "react-hook-form";
 import type { Food } from "@/domain/food";
-import { customFoodFormSchema, getCustomFoodValues } from "@/domain/forms/customFoodForm";
-import { barcodeField, findFoodByBarcode, hasValidCheckDigit } from "@/domain/products/barcode";
+import {
+  customFoodFormSchema,
+  getCustomFoodValues,
+  LABEL_FIELDS,
+} from "@/domain/forms/customFoodForm";
+import {
+  barcodeField,
+  CHECK_DIGIT_MESSAGE,
+  findFoodByBarcode,
+  hasValidCheckDigit,
+} from "@/domain/products/barcode";
+import { getLabelValues } from "@/domain/products/foodDraft";
 import { useUnits } from "@/hooks/contexts";
 import type { CustomFoodSource } from "@/hooks/myFoods/useCustomFoodSource";
 import { useRecordEditor } from "@/hooks/myFoods/useRecordEditor";
+import { isFieldEdited } from "@/hooks/useEditForm";
+import { useEnergyCheck } from "@/hooks/useEnergyCheck";
 import { useRecords } from "@/hooks/useRecords";
 import { useSubmit } from "@/hooks/useSubmit";
 import { Notice } from "../ui/Notice";
@@ -15,9 +27,7 @@ import { LabelFields } from "./LabelFields";
 
 function getBarcodeHint(text: string): string | undefined {
   const { data: barcode } = barcodeField.safeParse(text);
-  return barcode && !hasValidCheckDigit(barcode)
-    ? "This number may have a typo. Compare it with the pack."
-    : undefined;
+  return barcode && !hasValidCheckDigit(barcode) ? CHECK_DIGIT_MESSAGE : undefined;
 }
 
 type CustomFoodEditorProps = { source: CustomFoodSource; onSaved?(food: Food): void };
@@ -33,6 +43,7 @@ export function CustomFoodEditor({ source, onSaved }: CustomFoodEditorProps) {
   const barcodeText = useWatch({ control, name: "barcode" });
   const { saveRecord, deleteRecord } = useRecordEditor("food", record, form.formState.isDirty);
   const { data: customFoods = [] } = useRecords("food");
+  const confirmEnergy = useEnergyCheck();
 
   const submitFood = useSubmit(form, async (food) => {
     const newBarcode = food.barcode === record?.barcode ? null : food.barcode;
@@ -42,8 +53,13 @@ export function CustomFoodEditor({ source, onSaved }: CustomFoodEditorProps) {
       form.setError("barcode", { message }, { shouldFocus: true });
       return;
     }
-    const id = await saveRecord(food);
-    if (id) onSaved?.({ ...food, id });
+    // An untouched label shows rounded values, which must not replace the stored ones.
+    const { name, brand, barcode } = food;
+    const keepsLabel = record && !LABEL_FIELDS.some((field) => isFieldEdited(form, field));
+    if (!keepsLabel && !(await confirmEnergy(getLabelValues(food)))) return;
+    const data = keepsLabel ? { ...record, name, brand, barcode } : food;
+    const id = await saveRecord(data);
+    if (id) onSaved?.({ ...data, id });
   });
 
   return (

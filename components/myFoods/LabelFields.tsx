@@ -1,28 +1,30 @@
 import { useWatch, type UseFormReturn } from "react-hook-form";
 import { View } from "react-native";
-import type { CustomFood } from "@/domain/storedFood";
+import { hasWeight, type Food } from "@/domain/food";
 import {
-  convertLabelValues,
+  changeLabelBasis,
   convertPortionSize,
   customFoodFormSchema,
-  formatPortionSize,
+  formatPortionField,
+  LABEL_FIELDS,
   type CustomFoodValues,
 } from "@/domain/forms/customFoodForm";
-import { formatNumber } from "@/domain/numbers";
-import { calculateNutrients } from "@/domain/nutrients";
+import { calculateNutrients, type NutrientKey } from "@/domain/nutrients";
+import { calculatePortionNutrients, getDefaultPortion } from "@/domain/portion";
+import { formatPortionAmount } from "@/domain/portionLabel";
 import {
   FALLBACK_PORTION_G,
-  LABEL_NUTRIENTS,
+  getLabelValues,
   type FoodDraft,
   type LabelBasis,
-  type LabelNutrient,
 } from "@/domain/products/foodDraft";
-import { FOOD_WEIGHT_UNITS, formatFoodWeight, type FoodUnit } from "@/domain/units";
+import type { CustomFood } from "@/domain/storedFood";
+import type { FoodUnit } from "@/domain/units";
 import { useUnits } from "@/hooks/contexts";
+import { NutrientFields } from "../logging/NutrientFields";
 import { NutrientLine } from "../logging/NutrientLine";
 import { AppText } from "../ui/AppText";
 import { Card, CardHeader } from "../ui/Card";
-import { Icon } from "../ui/Icon";
 import { SegmentedControl, type Segment } from "../ui/SegmentedControl";
 import { NumberField, TextField } from "../ui/TextField";
 
@@ -36,15 +38,35 @@ const PORTION_UNIT_SEGMENTS: Segment<FoodUnit>[] = [
   { value: "g", label: "Grams" },
 ];
 
-const DOUBTFUL_FIELD_PROPS = {
-  hint: "Check this value",
-  accessory: <Icon name="alert" size={16} />,
-};
+type LabelPreviewProps = { food: Food | undefined; portionUnit: FoodUnit };
+
+/** The food in the other basis than the one being typed, as a check on the typing. */
+function LabelPreview({ food, portionUnit }: LabelPreviewProps) {
+  if (!food || !hasWeight(food)) {
+    return (
+      <AppText variant="small" color="subtle">
+        {food
+          ? "Without a serving size, you’ll log this food in servings."
+          : "Blank calories are worked out from the macros."}
+      </AppText>
+    );
+  }
+  if (food.isLabelPerServing) {
+    return <NutrientLine nutrients={calculateNutrients(food, 100)} suffix="per 100 g" />;
+  }
+  const portion = getDefaultPortion(food);
+  return (
+    <NutrientLine
+      nutrients={calculatePortionNutrients(portion)}
+      suffix={`in ${formatPortionAmount(portion, portionUnit)}`}
+    />
+  );
+}
 
 type LabelFieldsProps = {
   form: UseFormReturn<CustomFoodValues, unknown, CustomFood>;
   draft: FoodDraft;
-  doubtfulNutrients?: LabelNutrient[];
+  doubtfulNutrients?: NutrientKey[];
 };
 
 /** A food's nutrients as its label gives them, and its portion. */
@@ -56,23 +78,20 @@ export function LabelFields({ form, draft, doubtfulNutrients }: LabelFieldsProps
   const { portionUnit = foodUnit } = values;
   const isPerServing = values.basis === "perServing";
   // The preview does not wait for the fields outside this card.
-  const food = customFoodFormSchema.safeParse({ ...values, name: "Preview", barcode: "" }).data;
-  const portionG = food?.defaultPortionG ?? FALLBACK_PORTION_G;
-  const [labelG, previewG] = isPerServing ? [portionG, 100] : [100, portionG];
+  const { data } = customFoodFormSchema.safeParse({ ...values, name: "Preview", barcode: "" });
+  const food = data && { ...data, id: "preview" };
 
   // One field's message can be answered in another, so an edit revalidates them all.
-  const revalidate = () => isSubmitted && form.trigger();
+  const revalidate = () => (isSubmitted ? form.trigger() : form.clearErrors());
   const sharedProps = { control, className: "flex-1", onChangeText: revalidate };
 
-  function getNutrientProps(name: LabelNutrient) {
-    const isDoubtful = doubtfulNutrients?.includes(name) && !dirtyFields[name];
-    return { ...sharedProps, name, ...(isDoubtful && DOUBTFUL_FIELD_PROPS) };
-  }
-
   function changeBasis(basis: LabelBasis) {
-    const convertedValues = convertLabelValues(form.getValues(), draft, basis);
-    for (const nutrient of LABEL_NUTRIENTS) form.setValue(nutrient, convertedValues[nutrient]);
-    form.setValue("basis", basis, { shouldDirty: true });
+    const nextValues = changeLabelBasis(form.getValues(), draft, basis);
+    if (!nextValues) {
+      form.setError("portionSize", { message: "Enter the weight first" }, { shouldFocus: true });
+      return;
+    }
+    for (const name of LABEL_FIELDS) form.setValue(name, nextValues[name], { shouldDirty: true });
     void revalidate();
   }
 
@@ -91,34 +110,28 @@ export function LabelFields({ form, draft, doubtfulNutrients }: LabelFieldsProps
         value={values.basis}
         onChange={changeBasis}
       />
-      <View className="flex-row gap-3">
-        <NumberField {...getNutrientProps("protein")} label="Protein" unit="g" />
-        <NumberField
-          {...getNutrientProps("kcal")}
-          label="Calories"
-          unit="kcal"
-          placeholder={food && formatNumber(calculateNutrients(food, labelG).kcal)}
-        />
-      </View>
-      <View className="flex-row gap-3">
-        <NumberField {...getNutrientProps("carb")} label="Carbs" unit="g" />
-        <NumberField {...getNutrientProps("fat")} label="Fat" unit="g" />
-      </View>
+      <NutrientFields
+        form={form}
+        calculatedKcal={(food && getLabelValues(food).kcal) ?? undefined}
+        doubtfulNutrients={doubtfulNutrients?.filter((key) => !dirtyFields[key])}
+        onChange={revalidate}
+      />
       <View className="flex-row gap-3">
         <NumberField
           {...sharedProps}
           name="portionSize"
           label={isPerServing ? "Serving size" : "Default portion"}
-          unit={FOOD_WEIGHT_UNITS[portionUnit].label}
+          unit={portionUnit}
+          maxLength={40}
           placeholder={
-            isPerServing ? undefined : formatPortionSize(FALLBACK_PORTION_G, portionUnit)
+            isPerServing ? "Optional" : formatPortionField(FALLBACK_PORTION_G, portionUnit)
           }
         />
         <TextField
           {...sharedProps}
           name="servingName"
           label="Portion name"
-          placeholder="e.g. scoop"
+          placeholder="e.g. 3/4 cup"
           autoCapitalize="none"
         />
       </View>
@@ -131,16 +144,7 @@ export function LabelFields({ form, draft, doubtfulNutrients }: LabelFieldsProps
           onChange={changePortionUnit}
         />
       )}
-      {food ? (
-        <NutrientLine
-          nutrients={calculateNutrients(food, previewG)}
-          suffix={`per ${formatFoodWeight(previewG, isPerServing ? "g" : portionUnit)}`}
-        />
-      ) : (
-        <AppText variant="small" color="subtle">
-          Blank calories are worked out from the macros.
-        </AppText>
-      )}
+      <LabelPreview food={food} portionUnit={portionUnit} />
     </Card>
   );
 }

@@ -1,11 +1,11 @@
 import { View } from "react-native";
-import type { Food, WeighedFood } from "@/domain/food";
+import type { Food } from "@/domain/food";
 import { createFoodDraft } from "@/domain/products/foodDraft";
 import { openPrefilledFood } from "@/hooks/myFoods/navigation";
 import { Button } from "../ui/Button";
 import { ProductCredit } from "./ProductCredit";
 
-type ProductFooterProps = { food: WeighedFood; onCorrected(food: Food): void };
+type ProductFooterProps = { food: Food; onCorrected(food: Food): void };
 
 /** Ends the Portion sheet of a product. */
 export function ProductFooter({ food, onCorrected }: ProductFooterProps) {
@@ -19,7 +19,9 @@ export function ProductFooter({ food, onCorrected }: ProductFooterProps) {
 
   return (
     <View className="-my-2 flex-row items-center justify-between gap-2">
-      <ProductCredit barcode={food.barcode} />
+      <View className="shrink">
+        {food.source === "off" && <ProductCredit barcode={food.barcode} />}
+      </View>
       <Button isCompact variant="plain" title="Correct values" onPress={correctProduct} />
     </View>
   );

@@ -1,12 +1,14 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
-import { barcodeField } from "@/domain/products/barcode";
+import { barcodeField, CHECK_DIGIT_MESSAGE, hasValidCheckDigit } from "@/domain/products/barcode";
 import { useSubmit } from "@/hooks/useSubmit";
 import { Button } from "../ui/Button";
 import { TextField } from "../ui/TextField";
 
 const barcodeFormSchema = z.object({ barcode: barcodeField });
+
+const TYPO_ERROR = { type: "checkDigit", message: CHECK_DIGIT_MESSAGE };
 
 export function useBarcodeForm() {
   return useForm({ resolver: zodResolver(barcodeFormSchema), defaultValues: { barcode: "" } });
@@ -19,7 +21,15 @@ type BarcodeFormProps = {
 };
 
 export function BarcodeForm({ form, isLookingUp, onSubmit }: BarcodeFormProps) {
-  const submitBarcode = useSubmit(form, ({ barcode }) => !isLookingUp && onSubmit(barcode));
+  const hasTypo = form.formState.errors.barcode?.type === TYPO_ERROR.type;
+
+  // Some shops print codes without a valid check digit, so a second submission goes through.
+  const submitBarcode = useSubmit(form, ({ barcode }) => {
+    if (isLookingUp) return;
+    if (hasTypo || hasValidCheckDigit(barcode)) onSubmit(barcode);
+    else form.setError("barcode", TYPO_ERROR);
+  });
+
   return (
     <>
       <TextField
@@ -32,7 +42,11 @@ export function BarcodeForm({ form, isLookingUp, onSubmit }: BarcodeFormProps) {
         autoComplete="off"
         onSubmitEditing={submitBarcode}
       />
-      <Button title="Look up" isBusy={isLookingUp} onPress={submitBarcode} />
+      <Button
+        title={hasTypo ? "Look up anyway" : "Look up"}
+        isBusy={isLookingUp}
+        onPress={submitBarcode}
+      />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { Button } from "../ui/Button";
 type LookupFailureProps = {
   error: Error;
   onRetry(): void;
-  onQuickAdd(): void;
+  onQuickAdd?(): void;
   onEnterLabel(): void;
   onDismiss(): void;
 };
@@ -18,12 +18,14 @@ export function LookupFailure(props: LookupFailureProps) {
     <>
       <StatusMessage {...describeLookupFailure(error, isOnline)} />
       {isOnline && <Button title="Try again" onPress={onRetry} />}
-      <Button
-        variant={isOnline ? "tinted" : "primary"}
-        icon="lightning-bolt"
-        title="Use quick add"
-        onPress={onQuickAdd}
-      />
+      {onQuickAdd && (
+        <Button
+          variant={isOnline ? "tinted" : "primary"}
+          icon="lightning-bolt"
+          title="Use quick add"
+          onPress={onQuickAdd}
+        />
+      )}
       <Button
         variant="tinted"
         icon="pencil-outline"

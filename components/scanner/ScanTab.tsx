@@ -1,6 +1,5 @@
 import { useState } from "react";
-import type { DiarySlot } from "@/domain/entry";
-import type { AddFoodTab } from "@/hooks/navigation";
+import type { Portion } from "@/domain/portion";
 import { useBarcodeLookup } from "@/hooks/products/useBarcodeLookup";
 import { useScanFilter } from "@/hooks/products/useScanFilter";
 import { Button } from "../ui/Button";
@@ -9,10 +8,16 @@ import { BarcodeForm, useBarcodeForm } from "./BarcodeForm";
 import { CameraScanner } from "./CameraScanner";
 import { LookupFailure } from "./LookupFailure";
 
-type ScanTabProps = { slot: DiarySlot; onSwitchTab(tab: AddFoodTab): void };
+type ScanTabProps = {
+  /** Receives the scanned food at its usual amount. */
+  onFound(portion: Portion): unknown;
+  /** Offered when the lookup fails. */
+  onQuickAdd?(): void;
+};
 
-export function ScanTab({ slot, onSwitchTab }: ScanTabProps) {
-  const { isPending, failure, lookUpBarcode, enterLabel, dismissFailure } = useBarcodeLookup(slot);
+export function ScanTab({ onFound, onQuickAdd }: ScanTabProps) {
+  const { isPending, failure, lookUpBarcode, enterLabel, dismissFailure } =
+    useBarcodeLookup(onFound);
   const { lastBarcode, handleDecode } = useScanFilter(lookUpBarcode);
   const [isTyping, setIsTyping] = useState(false);
   const barcodeForm = useBarcodeForm();
@@ -23,7 +28,7 @@ export function ScanTab({ slot, onSwitchTab }: ScanTabProps) {
         <LookupFailure
           error={failure.error}
           onRetry={() => lookUpBarcode(failure.barcode)}
-          onQuickAdd={() => onSwitchTab("quick")}
+          onQuickAdd={onQuickAdd}
           onEnterLabel={() => enterLabel(failure.barcode)}
           onDismiss={dismissFailure}
         />

@@ -8,6 +8,7 @@ export function createDevProductClient(): ProductClient {
   if (!baseUrl) return fixtureProductClient;
   return createOpenFoodFactsClient({
     baseUrl,
+    searchBaseUrl: baseUrl,
     headers: { "X-User-Agent": "Wheypoint/dev (development build)" },
   });
 }

@@ -113,6 +113,7 @@ export function stepAmount(initial: Portion, input: AmountInput, direction: 1 | 
 /** The form schema of an amount that starts as `initial`: an `AmountEdit` in, a portion out. */
 export function createAmountField(initial: Portion, foodUnit: FoodUnit) {
   return z.custom<AmountEdit>().transform((edit, context) => {
+    if (edit.unit === null && !findPortionError(initial)) return initial;
     const input = applyAmountEdit(initial, edit, foodUnit);
     return unwrapParseResult(parseAmountInput(initial, input), context);
   });

@@ -1,9 +1,12 @@
-import { expect, test } from "vitest";
-import { buildFood } from "@/test/support/records";
+import { describe, expect, test } from "vitest";
+import { buildFood, buildServingFood } from "@/test/support/records";
 import { calculateNutrients } from "../nutrients";
+import { calculatePortionNutrients, getDefaultPortion } from "../portion";
+import { formatPortionAmount } from "../portionLabel";
 import { createFoodDraft, EMPTY_FOOD_DRAFT } from "../products/foodDraft";
+import { customFoodSchema } from "../storedFood";
 import {
-  convertLabelValues,
+  changeLabelBasis,
   convertPortionSize,
   customFoodFormSchema,
   getCustomFoodValues,
@@ -14,13 +17,17 @@ function buildValues(fields: Partial<CustomFoodValues>): CustomFoodValues {
   return {
     ...getCustomFoodValues(EMPTY_FOOD_DRAFT, "g"),
     name: "Bar",
-    protein: "20",
+    proteinG: "20",
     ...fields,
   };
 }
 
+function reopenLabel(label: CustomFoodValues): CustomFoodValues {
+  return getCustomFoodValues(createFoodDraft(buildFood(customFoodFormSchema.parse(label))), "g");
+}
+
 const SERVING = { basis: "perServing", portionSize: "30" } as const;
-const SERVING_LABEL = buildValues({ ...SERVING, kcal: "145", carb: "5", fat: "5" });
+const SERVING_LABEL = buildValues({ ...SERVING, kcal: "145", carbG: "5", fatG: "5" });
 
 test("one serving logs exactly what its label says", () => {
   expect(calculateNutrients(customFoodFormSchema.parse(SERVING_LABEL), 30)).toEqual({
@@ -32,13 +39,11 @@ test("one serving logs exactly what its label says", () => {
 });
 
 test("a label entered per serving reopens as typed", () => {
-  const food = buildFood(customFoodFormSchema.parse(SERVING_LABEL));
-
-  expect(getCustomFoodValues(createFoodDraft(food), "g")).toEqual(SERVING_LABEL);
+  expect(reopenLabel(SERVING_LABEL)).toEqual(SERVING_LABEL);
 });
 
 test("blank fields take their defaults", () => {
-  expect(customFoodFormSchema.parse(buildValues({ fat: "2,0" }))).toMatchObject({
+  expect(customFoodFormSchema.parse(buildValues({ fatG: "2,0" }))).toMatchObject({
     kcal100: 98,
     carb100: null,
     defaultPortionG: 100,
@@ -55,39 +60,131 @@ test.each(["scoop", "scoops", " 1 scoop"])("the portion name %j is stored as sco
 });
 
 test.each<[Partial<CustomFoodValues>, string, string]>([
-  [{ protein: "101" }, "protein", "Enter 0 to 100 g"],
+  [{ proteinG: "101" }, "proteinG", "Enter 0 to 100 g"],
   [{ kcal: "901" }, "kcal", "Enter 0 to 900 kcal"],
-  [{ carb: "81" }, "protein", "Protein, carbs and fat add up to more than 100 g per 100 g"],
-  [{ ...SERVING, portionSize: "" }, "portionSize", "Enter 1 to 5,000 g"],
+  [{ carbG: "81" }, "proteinG", "Protein, carbs and fat add up to more than 100 g per 100 g"],
+  [{ ...SERVING, portionSize: "0" }, "portionSize", "Enter 1 to 5,000 g"],
+  [{ servingName: "2" }, "servingName", "Name it, such as bar or 2 cookies"],
   [
-    { ...SERVING, fat: "11" },
-    "protein",
+    { ...SERVING, fatG: "12" },
+    "proteinG",
     "Protein, carbs and fat add up to more than the 30 g serving",
   ],
-  [{ ...SERVING, kcal: "271" }, "kcal", "30 g of food has at most 270 kcal"],
+  [{ ...SERVING, kcal: "281" }, "kcal", "30 g of food has at most 270 kcal"],
 ])("%j is refused at %s", (fields, fieldName, message) => {
   expect(customFoodFormSchema.safeParse(buildValues(fields)).error?.issues).toMatchObject([
     { path: [fieldName], message },
   ]);
 });
 
-test("changing the basis converts stored values and keeps typed ones", () => {
-  const draft = createFoodDraft(buildFood({ defaultPortionG: 60 }));
-  const values = { ...getCustomFoodValues(draft, "g"), protein: "15" };
+test("a 50 g bar reopens per serving", () => {
+  const label = buildValues({ ...SERVING, portionSize: "50", proteinG: "21", kcal: "190" });
 
-  expect(convertLabelValues(values, draft, "perServing")).toEqual({
-    protein: "15",
-    kcal: "90",
-    carb: "6",
-    fat: "1.8",
+  expect(reopenLabel(label)).toEqual(label);
+});
+
+test("a label that rounding takes past the range is trimmed", () => {
+  const label = buildValues({
+    ...SERVING,
+    portionSize: "14",
+    proteinG: "0",
+    fatG: "14",
+    kcal: "130",
+  });
+
+  expect(customFoodFormSchema.parse(label).kcal100).toBe(900);
+});
+
+test("kilojoules and a label's <0.5 are read", () => {
+  expect(customFoodFormSchema.parse(buildValues({ kcal: "460 kJ", fatG: "<0.5" }))).toMatchObject({
+    kcal100: 109.943,
+    fat100: 0,
   });
 });
 
-test("changing the basis uses the portion as edited", () => {
-  const draft = createFoodDraft(buildFood({ defaultPortionG: 60 }));
-  const values = { ...getCustomFoodValues(draft, "g"), portionSize: "50" };
+describe.each([
+  ["", "", "1 serving"],
+  ["", "bowl", "1 bowl"],
+  ["", "2 cookies", "2 cookies"],
+  ["30", "3/4 cup", "3/4 cup, 30 g"],
+  ["28", "2 cookies", "2 cookies, 28 g"],
+  ["30", "55 pieces", "55 pieces, 30 g"],
+  ["30 ml", "", "30 ml"],
+  ["", "330ml", "330 ml"],
+  ["1oz", "", "28.4 g"],
+  ["⅔ Cups (55 g)", "", "2/3 cup, 55 g"],
+])("a serving of size %j named %j", (portionSize, servingName, expectedAmount) => {
+  const label = { ...SERVING_LABEL, portionSize, servingName, proteinG: "7" };
+  const getPortion = () =>
+    getDefaultPortion(buildFood(customFoodSchema.parse(customFoodFormSchema.parse(label))));
 
-  expect(convertLabelValues(values, draft, "perServing").protein).toBe("10");
+  test(`is logged as ${expectedAmount}`, () => {
+    expect(formatPortionAmount(getPortion(), "g")).toBe(expectedAmount);
+  });
+
+  test("has the label's values", () => {
+    expect(calculatePortionNutrients(getPortion())).toEqual({
+      kcal: 145,
+      proteinG: 7,
+      carbG: 5,
+      fatG: 5,
+    });
+  });
+
+  test("is unchanged by reopening and saving", () => {
+    expect(customFoodFormSchema.parse(reopenLabel(label))).toEqual(
+      customFoodFormSchema.parse(label),
+    );
+  });
+});
+
+describe("changing the basis", () => {
+  const draft = createFoodDraft(buildFood({ defaultPortionG: 60 }));
+  const values = getCustomFoodValues(draft, "g");
+
+  test("converts an edited value with the stored ones", () => {
+    expect(changeLabelBasis({ ...values, proteinG: "15" }, draft, "perServing")).toMatchObject({
+      proteinG: "9",
+      kcal: "90",
+      carbG: "6",
+      fatG: "1.8",
+      fibreG: "",
+    });
+  });
+
+  test("uses the portion as edited", () => {
+    expect(changeLabelBasis({ ...values, portionSize: "50" }, draft, "perServing")?.proteinG).toBe(
+      "10",
+    );
+  });
+
+  test("and changing it back does not drift", () => {
+    const smallPortion = { ...values, portionSize: "3.33" };
+    const perServing = changeLabelBasis(smallPortion, draft, "perServing");
+
+    expect(changeLabelBasis(perServing, draft, "per100g")).toEqual(smallPortion);
+  });
+
+  test("without a portion makes the serving 100 g", () => {
+    expect(changeLabelBasis({ ...values, portionSize: "" }, draft, "perServing")).toMatchObject({
+      portionSize: "100",
+      proteinG: "20",
+    });
+  });
+
+  test("is refused for a serving without a weight", () => {
+    const servingDraft = createFoodDraft(buildServingFood());
+
+    expect(
+      changeLabelBasis(getCustomFoodValues(servingDraft, "g"), servingDraft, "per100g"),
+    ).toBeNull();
+  });
+
+  test("keeps every value of a new food as typed", () => {
+    const typedValues = { ...SERVING_LABEL, basis: "per100g" };
+
+    expect(changeLabelBasis(typedValues, EMPTY_FOOD_DRAFT, "perServing")).toEqual(SERVING_LABEL);
+  });
 });
 
 const OUNCE_LABEL = { ...SERVING_LABEL, portionUnit: "oz", portionSize: "4" } as const;

@@ -1,53 +1,49 @@
-import pluralize from "pluralize";
 import { z } from "zod";
-import { GRAMS_RANGE } from "../food";
 import {
+  createPortionFields,
+  createServingNutrition,
+  fitValuesToWeight,
+  type Nutrition,
+} from "../food";
+import {
+  createNumberField,
+  createOptionalNumberField,
+  formatFieldValue,
+  parseTypedNumber,
+  unwrapParseResult,
+} from "../numberInput";
+import {
+  calculateKcalFromMacros,
+  convertToPer100g,
+  formatGrams,
+  formatKcal,
+  mapNutrients,
+  NUTRIENT_KEYS,
+  NUTRIENTS,
+  type FoodNutrients,
+  type NutrientKey,
+} from "../nutrients";
+import {
+  describeKcalLimit,
   MACRO_SUM_MESSAGE,
   PER_100G_RANGES,
   PER_SERVING_RANGES,
   sumMacros,
 } from "../nutrientSchemas";
-import type { CustomFood } from "../storedFood";
-import { createNumberField, createOptionalNumberField, formatFieldValue } from "../numberInput";
-import { roundHalfUp } from "../numbers";
-import { calculateKcalFromMacros, formatGrams, formatKcal } from "../nutrients";
+import { formatAmount } from "../portionLabel";
 import { optionalBarcodeField } from "../products/barcode";
-import {
-  FALLBACK_PORTION_G,
-  mapLabelNutrients,
-  type FoodDraft,
-  type LabelBasis,
-} from "../products/foodDraft";
+import { FALLBACK_PORTION_G, type FoodDraft, type LabelBasis } from "../products/foodDraft";
+import { addPlaceholderWeight, type CustomFood } from "../storedFood";
 import { nameSchema, textLineSchema } from "../text";
+import { convertFromMetric, FOOD_WEIGHT_UNITS, type FoodUnit } from "../units";
 import {
-  convertFromMetric,
-  convertRange,
-  convertToMetric,
-  FOOD_WEIGHT_UNITS,
-  type FoodUnit,
-} from "../units";
+  combineServingFields,
+  parseServingName,
+  parseServingSize,
+  type Serving,
+} from "./servingFields";
 
-const LABEL_RANGES = {
-  per100g: { kcal: PER_100G_RANGES.kcal, macro: PER_100G_RANGES.proteinG },
-  perServing: { kcal: PER_SERVING_RANGES.kcal, macro: PER_SERVING_RANGES.proteinG },
-};
-
-function createPortionField(portionUnit: FoodUnit, isRequired: boolean) {
-  const unit = FOOD_WEIGHT_UNITS[portionUnit];
-  const createField = isRequired ? createNumberField : createOptionalNumberField;
-  return createField(convertRange(GRAMS_RANGE, unit)).transform(
-    (size) => size && convertToMetric(size, unit),
-  );
-}
-
-/** The grams of a valid, non-blank portion field. */
-function parsePortionGrams(portionSize: string, portionUnit: FoodUnit): number | null {
-  return createPortionField(portionUnit, true).safeParse(portionSize).data ?? null;
-}
-
-export function formatPortionSize(grams: number | null, portionUnit: FoodUnit): string {
-  return formatFieldValue(grams && convertFromMetric(grams, FOOD_WEIGHT_UNITS[portionUnit]));
-}
+const LABEL_RANGES = { per100g: PER_100G_RANGES, perServing: PER_SERVING_RANGES };
 
 function createLabelSchema(basis: LabelBasis, portionUnit: FoodUnit) {
   const ranges = LABEL_RANGES[basis];
@@ -57,14 +53,14 @@ function createLabelSchema(basis: LabelBasis, portionUnit: FoodUnit) {
     brand: textLineSchema,
     barcode: optionalBarcodeField,
     portionUnit: z.literal(portionUnit),
-    portionSize: createPortionField(portionUnit, basis === "perServing"),
-    servingName: textLineSchema
-      .overwrite((text) => text.replace(/^1 /, ""))
-      .regex(/^(?!\d)/, "Name one portion, such as bar or scoop"),
-    protein: createNumberField(ranges.macro),
-    kcal: createOptionalNumberField(ranges.kcal),
-    carb: createOptionalNumberField(ranges.macro),
-    fat: createOptionalNumberField(ranges.macro),
+    portionSize: textLineSchema.transform((text, context) =>
+      unwrapParseResult(parseServingSize(text, portionUnit), context),
+    ),
+    servingName: textLineSchema.transform((text, context) =>
+      unwrapParseResult(parseServingName(text), context),
+    ),
+    ...mapNutrients((key) => createOptionalNumberField(ranges[key])),
+    proteinG: createNumberField(ranges.proteinG),
   });
 }
 
@@ -75,91 +71,136 @@ function createBasisSchema(basis: LabelBasis) {
   ]);
 }
 
+/** The value that exceeds what `grams` of food can hold, and what to tell the user. */
+function describeExcess(values: FoodNutrients, grams: number): [NutrientKey, string] {
+  const getMaxValue = (key: NutrientKey) => (PER_100G_RANGES[key].max * grams) / 100;
+  const key = NUTRIENT_KEYS.find((candidate) => (values[candidate] ?? 0) > getMaxValue(candidate));
+  if (!key || sumMacros(values) > grams) {
+    return [
+      "proteinG",
+      `Protein, carbs and fat add up to more than the ${formatGrams(grams)} serving`,
+    ];
+  }
+  const formatValue = NUTRIENTS[key].unit === "kcal" ? formatKcal : formatGrams;
+  return [key, `${formatGrams(grams)} of food has at most ${formatValue(getMaxValue(key))}`];
+}
+
+function createNutrition(
+  basis: LabelBasis,
+  values: FoodNutrients,
+  { grams, servingSize }: Serving,
+  context: z.RefinementCtx,
+): Nutrition {
+  if (basis === "per100g") {
+    if (sumMacros(values) > 100) {
+      context.addIssue({ code: "custom", path: ["proteinG"], message: MACRO_SUM_MESSAGE });
+    }
+    const portionFields = createPortionFields(grams ?? FALLBACK_PORTION_G, servingSize);
+    return { ...convertToPer100g(values, 100), ...portionFields, isLabelPerServing: false };
+  }
+  if (grams && !fitValuesToWeight(values, grams)) {
+    const [key, message] = describeExcess(values, grams);
+    context.addIssue({ code: "custom", path: [key], message });
+  }
+  return createServingNutrition(values, { grams: grams ?? null, servingSize });
+}
+
 export const customFoodFormSchema = z
   .discriminatedUnion("basis", [createBasisSchema("per100g"), createBasisSchema("perServing")])
   .transform((label, context): CustomFood => {
-    const { basis, protein, carb, fat } = label;
-    const portionG = label.portionSize ?? FALLBACK_PORTION_G;
-    const basisG = basis === "perServing" ? portionG : 100;
-    const convertTo100g = (value: number) => roundHalfUp((value * 100) / basisG, 8);
-
-    const macros = {
-      protein100: convertTo100g(protein),
-      carb100: carb && convertTo100g(carb),
-      fat100: fat && convertTo100g(fat),
+    const values = {
+      ...mapNutrients((key) => label[key]),
+      proteinG: label.proteinG,
+      kcal: label.kcal ?? calculateKcalFromMacros(label),
     };
-    const kcal100 =
-      label.kcal === null
-        ? calculateKcalFromMacros({
-            proteinG: macros.protein100,
-            carbG: macros.carb100 ?? 0,
-            fatG: macros.fat100 ?? 0,
-          })
-        : convertTo100g(label.kcal);
-
-    if (sumMacros({ proteinG: protein, carbG: carb, fatG: fat }) > basisG) {
-      const message =
-        basis === "per100g"
-          ? MACRO_SUM_MESSAGE
-          : `Protein, carbs and fat add up to more than the ${formatGrams(basisG)} serving`;
-      context.addIssue({ code: "custom", path: ["protein"], message });
-    } else if (kcal100 > PER_100G_RANGES.kcal.max) {
-      const maxKcal = Math.floor((PER_100G_RANGES.kcal.max * basisG) / 100);
-      const message = `${formatGrams(basisG)} of food has at most ${formatKcal(maxKcal)}`;
-      context.addIssue({ code: "custom", path: ["kcal"], message });
+    if (values.kcal > PER_SERVING_RANGES.kcal.max) {
+      context.addIssue({ code: "custom", path: ["kcal"], message: describeKcalLimit(values.kcal) });
     }
-
+    const serving = combineServingFields(label.portionSize, label.servingName);
     return {
       source: "custom",
       externalId: null,
       name: label.name,
       brand: label.brand || null,
       barcode: label.barcode,
-      kcal100,
-      ...macros,
-      defaultPortionG: portionG,
-      serving: label.servingName
-        ? { name: pluralize.singular(label.servingName), grams: portionG }
-        : null,
+      ...addPlaceholderWeight(createNutrition(label.basis, values, serving, context)),
     };
   });
 
 export type CustomFoodValues = z.input<typeof customFoodFormSchema>;
 
+/** The fields that together give the food's nutrients and portion. */
+export const LABEL_FIELDS = [
+  "basis",
+  "portionUnit",
+  "portionSize",
+  "servingName",
+  ...NUTRIENT_KEYS,
+] as const;
+
+export function formatPortionField(grams: number | null, portionUnit: FoodUnit): string {
+  return formatFieldValue(grams && convertFromMetric(grams, FOOD_WEIGHT_UNITS[portionUnit]));
+}
+
 /** The portion is in `foodUnit`, unless rounding would change it: a 60 g bar stays in grams. */
 export function getCustomFoodValues(draft: FoodDraft, foodUnit: FoodUnit): CustomFoodValues {
-  const isExact =
-    parsePortionGrams(formatPortionSize(draft.portionG, foodUnit), foodUnit) === draft.portionG;
-  const portionUnit = isExact ? foodUnit : "g";
+  const servingName = draft.servingSize ? formatAmount(draft.servingSize).replace(/^1 /, "") : "";
+  // A name such as "330 ml" states the size, which a second field could only contradict.
+  const portionG =
+    parseServingName(servingName).value?.grams === draft.portionG ? null : draft.portionG;
+  const shownG = parseServingSize(formatPortionField(portionG, foodUnit), foodUnit).value?.grams;
+  const portionUnit = (shownG ?? null) === portionG ? foodUnit : "g";
   return {
     basis: draft.basis,
     name: draft.name,
     brand: draft.brand ?? "",
     barcode: draft.barcode ?? "",
     portionUnit,
-    portionSize: formatPortionSize(draft.portionG, portionUnit),
-    servingName: draft.servingName ?? "",
-    ...mapLabelNutrients((nutrient) => formatFieldValue(draft[nutrient])),
+    portionSize: formatPortionField(portionG, portionUnit),
+    servingName,
+    ...mapNutrients((key) => formatFieldValue(draft.values[key])),
   };
 }
 
 /**
- * The nutrient fields after a change to `basis`. A value that came from `draft` is converted, so
- * that the food stays the same. A typed value is kept: it was read off the label in that basis.
+ * The form after a change to `basis`. A food that came with values stays the same food, so all its
+ * values are converted; that needs the serving's weight, and gives `null` without it. The values of
+ * a new food all stay as typed: the user is saying which column of the label they came from.
  */
-export function convertLabelValues(values: CustomFoodValues, draft: FoodDraft, basis: LabelBasis) {
-  const portionG = parsePortionGrams(values.portionSize, values.portionUnit);
+export function changeLabelBasis(
+  values: CustomFoodValues,
+  draft: FoodDraft,
+  basis: LabelBasis,
+): CustomFoodValues | null {
+  const isNewFood = NUTRIENT_KEYS.every((key) => draft.values[key] === null);
+  if (isNewFood || basis === values.basis) return { ...values, basis };
 
-  function formatDraftValue(value: number | null, targetBasis: LabelBasis): string {
-    if (value === null || targetBasis === draft.basis) return formatFieldValue(value);
-    if (portionG === null) return "";
-    return formatFieldValue(value * (targetBasis === "per100g" ? 100 / portionG : portionG / 100));
+  const size = parseServingSize(values.portionSize, values.portionUnit).value;
+  if (!size) return null;
+  const { grams } = combineServingFields(size, parseServingName(values.servingName).value ?? {});
+  if (!grams) {
+    if (basis === "per100g") return null;
+    return { ...values, basis, portionUnit: "g", portionSize: String(FALLBACK_PORTION_G) };
   }
 
-  return mapLabelNutrients((nutrient) => {
-    const isTyped = values[nutrient] !== formatDraftValue(draft[nutrient], values.basis);
-    return isTyped ? values[nutrient] : formatDraftValue(draft[nutrient], basis);
-  });
+  const factor = basis === "perServing" ? grams / 100 : 100 / grams;
+  function convertText(key: NutrientKey): string {
+    // Text that still rounds the draft's value returns to that value, so switching back does not drift.
+    const draftValue = draft.values[key];
+    if (
+      basis === draft.basis &&
+      values[key] === formatFieldValue(draftValue && draftValue / factor)
+    ) {
+      return formatFieldValue(draftValue);
+    }
+    const { value } = parseTypedNumber(values[key], {
+      min: 0,
+      max: Infinity,
+      unit: NUTRIENTS[key].unit,
+    });
+    return value === undefined ? values[key] : formatFieldValue(value * factor);
+  }
+  return { ...values, basis, ...mapNutrients(convertText) };
 }
 
 /** The portion field after a change to `portionUnit`: converted if from `draft`, kept if typed. */
@@ -168,6 +209,6 @@ export function convertPortionSize(
   draft: FoodDraft,
   portionUnit: FoodUnit,
 ): string {
-  const isTyped = values.portionSize !== formatPortionSize(draft.portionG, values.portionUnit);
-  return isTyped ? values.portionSize : formatPortionSize(draft.portionG, portionUnit);
+  const isTyped = values.portionSize !== formatPortionField(draft.portionG, values.portionUnit);
+  return isTyped ? values.portionSize : formatPortionField(draft.portionG, portionUnit);
 }

@@ -4,6 +4,8 @@ const SHORT_CODE_LENGTH = 8;
 const EAN_13_LENGTH = 13;
 const BARCODE_MESSAGE = "Enter the 8 to 14 digits under the bars";
 
+export const CHECK_DIGIT_MESSAGE = "This barcode seems to have a typo. Compare it with the pack.";
+
 /** Pads `digits` as Open Food Facts does, so that a UPC-A code equals its EAN-13 form. */
 export function normalizeBarcode(digits: string): string {
   const significantDigits = digits.replace(/^0+/, "");

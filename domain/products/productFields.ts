@@ -1,11 +1,8 @@
 import { decode as decodeHtmlEntities } from "html-entities";
-import { z } from "zod";
-import { roundHalfUp } from "../numbers";
-import { MAX_NAME_LENGTH, nameSchema } from "../text";
-import type { OtherEnergySources } from "./doubtfulNutrients";
-import type { LabelValues } from "./foodDraft";
+import { isInRange } from "../numbers";
+import { capitalize, MAX_NAME_LENGTH, nameSchema } from "../text";
+import { readNumber, readProductNutrition, type Fields } from "./productNutrition";
 
-const KJ_PER_KCAL = 4.184;
 const SERVING_RANGE_G = { min: 1, max: 750 };
 
 /** In order of preference. `xx` is the service's code for a name that has no language. */
@@ -22,22 +19,12 @@ export const PRODUCT_FIELDS = [
   ...NAME_FIELDS,
   "brands",
   "nutriments",
+  "nutrition",
   "no_nutrition_data",
   "serving_quantity",
+  "serving_quantity_unit",
+  "product_quantity_unit",
 ];
-
-export const fieldsSchema = z.record(z.string(), z.unknown());
-export type Fields = z.infer<typeof fieldsSchema>;
-
-const numberSchema = z.union([
-  z.number(),
-  z.string().trim().min(1).transform(Number).pipe(z.number()),
-]);
-
-function readNumber(value: unknown): number | null {
-  const { data } = numberSchema.safeParse(value);
-  return data === undefined ? null : roundHalfUp(data, 2);
-}
 
 function readText(value: unknown): string | null {
   if (typeof value !== "string") return null;
@@ -45,37 +32,22 @@ function readText(value: unknown): string | null {
   return nameSchema.safeParse(text).data ?? null;
 }
 
-function readLabelValues(nutriments: Fields, suffix: "100g" | "serving"): LabelValues {
-  const readNutriment = (name: string) => readNumber(nutriments[`${name}_${suffix}`]);
-  const kilojoules = readNutriment("energy-kj") ?? readNutriment("energy");
-  return {
-    protein: readNutriment("proteins"),
-    kcal: readNutriment("energy-kcal") ?? (kilojoules && roundHalfUp(kilojoules / KJ_PER_KCAL)),
-    carb: readNutriment("carbohydrates") ?? readNutriment("carbohydrates-total"),
-    fat: readNutriment("fat"),
-  };
-}
-
-function readServingGrams(value: unknown): number | null {
-  const grams = readNumber(value) ?? 0;
-  return grams >= SERVING_RANGE_G.min && grams <= SERVING_RANGE_G.max ? grams : null;
+/** The search service lists brands as tags, such as "xx:orchard-lane". */
+function readBrand(brands: unknown): string | null {
+  if (!Array.isArray(brands)) return readText(readText(brands)?.split(",")[0]);
+  const brand = readText(brands[0])?.replace(/^[a-z]{2}:/, "") ?? "";
+  const isTag = brand === brand.toLowerCase();
+  return readText(isTag ? brand.split("-").map(capitalize).join(" ") : brand);
 }
 
 /** Reads a product record, in which any field may be missing or of an unexpected type. */
 export function readProductFields(product: Fields) {
-  const hasNutritionData = product.no_nutrition_data !== "on";
-  const nutriments = hasNutritionData ? fieldsSchema.catch({}).parse(product.nutriments) : {};
-  const otherSources: OtherEnergySources = {
-    fibreG: readNumber(nutriments.fiber_100g) ?? 0,
-    polyolsG: readNumber(nutriments.polyols_100g) ?? readNumber(nutriments.erythritol_100g) ?? 0,
-    alcoholPercent: readNumber(nutriments.alcohol_100g) ?? 0,
-  };
+  const servingG = readNumber(product.serving_quantity) ?? 0;
   return {
     name: NAME_FIELDS.map((field) => readText(product[field])).find(Boolean) ?? null,
-    brand: readText(readText(product.brands)?.split(",")[0]),
-    servingG: readServingGrams(product.serving_quantity),
-    per100g: readLabelValues(nutriments, "100g"),
-    perServing: readLabelValues(nutriments, "serving"),
-    otherSources,
+    brand: readBrand(product.brands),
+    servingG: isInRange(servingG, SERVING_RANGE_G) ? servingG : null,
+    isLiquid: (product.serving_quantity_unit ?? product.product_quantity_unit) === "ml",
+    ...readProductNutrition(product),
   };
 }

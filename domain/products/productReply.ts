@@ -1,38 +1,53 @@
 import { z } from "zod";
-import type { Food } from "../food";
+import { createPortionFields, type Food } from "../food";
 import { deriveFoodId } from "../ids";
+import { convertToPer100g, type NutrientKey } from "../nutrients";
+import { listDoubtfulNutrients } from "../plausibility";
 import { barcodeField } from "./barcode";
-import { listDoubtfulNutrients } from "./doubtfulNutrients";
-import { FALLBACK_PORTION_G, type FoodDraft, type LabelNutrient } from "./foodDraft";
-import { fieldsSchema, readProductFields, type Fields } from "./productFields";
+import { FALLBACK_PORTION_G, type FoodDraft } from "./foodDraft";
+import { readProductFields } from "./productFields";
+import { fieldsSchema, type Fields } from "./productNutrition";
 
 export type ProductLookup =
   | { outcome: "found"; food: Food }
-  | { outcome: "incomplete"; draft: FoodDraft; doubtfulNutrients: LabelNutrient[] }
+  | { outcome: "incomplete"; draft: FoodDraft; doubtfulNutrients: NutrientKey[] }
   | { outcome: "notFound" };
 
 const productReplySchema = z.union([
-  z.object({ status: z.literal(0) }),
+  // API 2 answers an unknown code with 0, and API 3 with "failure".
+  z.object({ status: z.literal([0, "failure"]) }),
   z.object({ product: fieldsSchema }),
 ]);
 
-const searchReplySchema = z.object({ products: z.array(fieldsSchema) });
+const searchReplySchema = z.union([
+  z.object({ products: z.array(fieldsSchema) }).transform(({ products }) => products),
+  z.object({ hits: z.array(fieldsSchema) }).transform(({ hits }) => hits),
+]);
 
 function parseProduct(product: Fields, barcode: string): ProductLookup {
-  const { name, brand, servingG, per100g, perServing, otherSources } = readProductFields(product);
-  const doubtfulNutrients = listDoubtfulNutrients(per100g, otherSources);
-  const { kcal, protein, carb, fat } = per100g;
+  const { name, brand, servingG, isLiquid, basis, values, otherSources } =
+    readProductFields(product);
+  const { kcal, proteinG } = values;
+  const isPer100g = basis === "per100g";
+  const doubtfulNutrients = isPer100g ? listDoubtfulNutrients(values, otherSources) : [];
+  const portionG = servingG ?? FALLBACK_PORTION_G;
+  const volume = isLiquid ? { quantity: portionG, unit: "ml" } : undefined;
 
-  if (name === null || kcal === null || protein === null || doubtfulNutrients.length > 0) {
-    const isPerServing = protein === null && kcal === null && perServing.protein !== null;
+  if (
+    !isPer100g ||
+    name === null ||
+    kcal === null ||
+    proteinG === null ||
+    doubtfulNutrients.length > 0
+  ) {
     const draft: FoodDraft = {
       name: name ?? "",
       brand,
       barcode,
-      basis: isPerServing ? "perServing" : "per100g",
+      basis,
+      values,
       portionG: servingG,
-      servingName: null,
-      ...(isPerServing ? perServing : per100g),
+      servingSize: servingG && volume ? volume : null,
     };
     return { outcome: "incomplete", draft, doubtfulNutrients };
   }
@@ -44,12 +59,8 @@ function parseProduct(product: Fields, barcode: string): ProductLookup {
     barcode,
     name,
     brand,
-    kcal100: kcal,
-    protein100: protein,
-    carb100: carb,
-    fat100: fat,
-    defaultPortionG: servingG ?? FALLBACK_PORTION_G,
-    serving: null,
+    ...convertToPer100g({ ...values, kcal, proteinG }, 100),
+    ...createPortionFields(portionG, volume),
   };
   return { outcome: "found", food };
 }
@@ -60,9 +71,9 @@ export function parseProductReply(reply: unknown, barcode: string): ProductLooku
   return "product" in body ? parseProduct(body.product, barcode) : { outcome: "notFound" };
 }
 
-/** The loggable products in the body of a search reply. Throws if `reply` is not such a body. */
+/** The loggable products in either search service's reply. Throws if `reply` is not such a body. */
 export function parseSearchReply(reply: unknown): Food[] {
-  return searchReplySchema.parse(reply).products.flatMap((product) => {
+  return searchReplySchema.parse(reply).flatMap((product) => {
     const { data: barcode } = barcodeField.safeParse(product.code);
     const lookup = barcode === undefined ? undefined : parseProduct(product, barcode);
     return lookup?.outcome === "found" ? [lookup.food] : [];

@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import type { Food } from "@/domain/food";
 import type { LimitedRecordKind } from "@/domain/freeLimits";
-import type { FoodDraft, LabelNutrient } from "@/domain/products/foodDraft";
+import type { NutrientKey } from "@/domain/nutrients";
+import type { FoodDraft } from "@/domain/products/foodDraft";
 import { createResultRoute } from "../resultRoute";
 
 const EDITOR_PATHS = { food: "/custom-food", savedMeal: "/saved-meal" } as const;
@@ -15,7 +16,7 @@ export type CustomFoodRequest = {
   draft: FoodDraft;
   /** Tells the user why the editor opened. */
   notice?: string;
-  doubtfulNutrients?: LabelNutrient[];
+  doubtfulNutrients?: NutrientKey[];
 };
 
 /** The Custom Food editor, started from a draft, returns the food that it saved. */

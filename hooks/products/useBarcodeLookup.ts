@@ -1,8 +1,8 @@
 import { onlineManager, useMutation } from "@tanstack/react-query";
 import { useNavigation } from "expo-router";
-import type { DiarySlot } from "@/domain/entry";
 import type { Food } from "@/domain/food";
-import { getDefaultPortion, repeatPortion } from "@/domain/portion";
+import { getDefaultPortion, repeatPortion, type Portion } from "@/domain/portion";
+import { CHECK_DIGIT_MESSAGE, hasValidCheckDigit } from "@/domain/products/barcode";
 import { EMPTY_FOOD_DRAFT } from "@/domain/products/foodDraft";
 import type { ProductLookup } from "@/domain/products/productReply";
 import { resolveBarcode } from "@/services/products/resolveBarcode";
@@ -16,7 +16,9 @@ function buildEditorRequest(
   barcode: string,
 ): CustomFoodRequest {
   if (lookup.outcome === "notFound") {
-    return { draft: { ...EMPTY_FOOD_DRAFT, barcode }, notice: "Product not found — create it?" };
+    const typoWarning = hasValidCheckDigit(barcode) ? "" : `${CHECK_DIGIT_MESSAGE}\n`;
+    const notice = `${typoWarning}Product not found — create it?`;
+    return { draft: { ...EMPTY_FOOD_DRAFT, barcode }, notice };
   }
   const { draft, doubtfulNutrients } = lookup;
   const notice =
@@ -26,8 +28,8 @@ function buildEditorRequest(
   return { draft, doubtfulNutrients, notice };
 }
 
-/** Looks up a barcode and opens Portion for `slot`, by way of Custom Food where that is needed. */
-export function useBarcodeLookup(slot: DiarySlot) {
+/** Looks up a barcode and passes its food to `onFound`, by way of Custom Food where that is needed. */
+export function useBarcodeLookup(onFound: (portion: Portion) => unknown) {
   const { store } = useSession();
   const { products } = useServices();
   const navigation = useNavigation();
@@ -39,8 +41,7 @@ export function useBarcodeLookup(slot: DiarySlot) {
 
   function openFood(food: Food) {
     const lastPortion = habits?.find((habit) => habit.food.id === food.id)?.lastPortion;
-    const portion = lastPortion ? repeatPortion(lastPortion, food) : getDefaultPortion(food);
-    openPortion({ portion, slot, returnsToToday: true });
+    onFound(lastPortion ? repeatPortion(lastPortion, food) : getDefaultPortion(food));
   }
 
   async function createAndOpenFood(request: CustomFoodRequest) {

@@ -1,9 +1,17 @@
 import { expect, test, vi } from "vitest";
+import type { AccountStore } from "@/db/accountStore";
 import { writeRecords } from "@/db/recordWrites";
 import { listScannedProducts } from "@/db/scannedProducts";
 import { fixtureProductClient } from "@/dev/standIns/fixtureProductClient";
 import { PRODUCT_FIXTURES } from "@/dev/standIns/productFixtures";
-import { buildFood, createFoodChange } from "@/test/support/records";
+import type { Food } from "@/domain/food";
+import { getDefaultPortion } from "@/domain/portion";
+import {
+  buildFood,
+  buildPortionEntry,
+  createEntryChange,
+  createFoodChange,
+} from "@/test/support/records";
 import { openTestStore } from "@/test/support/sqlite";
 import { resolveBarcode } from "./resolveBarcode";
 
@@ -42,6 +50,29 @@ test("the user's own food wins over an earlier scan, offline too", async () => {
   expect(await resolveBarcode(EAN_13, { ...sources, isOnline: false })).toMatchObject({
     food: ownFood,
   });
+});
+
+async function logFood(store: AccountStore, food: Food) {
+  const entry = buildPortionEntry({ date: "2025-01-08", meal: "lunch" }, getDefaultPortion(food));
+  await writeRecords(store, [createEntryChange(entry)]);
+}
+
+test("a product logged from a search is found by its barcode offline", async () => {
+  const sources = await createSources();
+  const [shake] = await sources.products.searchProducts("shake", new AbortController().signal);
+  await logFood(sources.store, shake);
+
+  expect(await resolveBarcode(UPC_E, { ...sources, isOnline: false })).toEqual({
+    outcome: "found",
+    food: shake,
+  });
+});
+
+test("an entry of a deleted own food does not answer for its barcode", async () => {
+  const sources = await createSources();
+  await logFood(sources.store, buildFood({ barcode: EAN_13 }));
+
+  expect(await resolveBarcode(EAN_13, sources)).toMatchObject({ food: { source: "off" } });
 });
 
 test("a new barcode fails offline without a request", async () => {

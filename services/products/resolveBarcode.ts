@@ -1,6 +1,6 @@
 import type { AccountStore } from "@/db/accountStore";
 import { listRecords } from "@/db/recordReads";
-import { findScannedProduct, saveScannedProduct } from "@/db/scannedProducts";
+import { findLoggedProduct, findScannedProduct, saveScannedProduct } from "@/db/scannedProducts";
 import { findFoodByBarcode, listBarcodeForms } from "@/domain/products/barcode";
 import type { ProductLookup } from "@/domain/products/productReply";
 import { PRODUCT_TIMEOUT_MS, type ProductClient } from "./productClient";
@@ -20,7 +20,7 @@ async function fetchProduct(products: ProductClient, barcode: string): Promise<P
 }
 
 /**
- * Asks the user's own foods, then earlier scans, then the product database. Rejects when the
+ * Asks the user's own foods, then earlier scans and entries, then the product database. Rejects when the
  * database is needed and cannot be reached.
  */
 export async function resolveBarcode(
@@ -30,11 +30,12 @@ export async function resolveBarcode(
   const customFood = findFoodByBarcode(await listRecords(store, "food"), barcode);
   if (customFood) return { outcome: "found", food: customFood };
 
-  const scannedProduct = await findScannedProduct(store, barcode);
-  if (!scannedProduct && !isOnline) throw new Error(`Barcode ${barcode} is not stored locally`);
+  const knownProduct =
+    (await findScannedProduct(store, barcode)) ?? (await findLoggedProduct(store, barcode));
+  if (!knownProduct && !isOnline) throw new Error(`Barcode ${barcode} is not stored locally`);
 
-  const lookup: ProductLookup = scannedProduct
-    ? { outcome: "found", food: scannedProduct }
+  const lookup: ProductLookup = knownProduct
+    ? { outcome: "found", food: knownProduct }
     : await fetchProduct(products, barcode);
   if (lookup.outcome === "found") await saveScannedProduct(store, lookup.food);
   return lookup;
