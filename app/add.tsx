@@ -14,6 +14,7 @@ import type { QuickContent } from "@/domain/entry";
 import { MEAL_LABELS } from "@/domain/meal";
 import type { Portion } from "@/domain/portion";
 import { useLogFood } from "@/hooks/diary/useLogFood";
+import { useLoggingSlot } from "@/hooks/diary/useLoggingSlot";
 import { useSlotParams } from "@/hooks/diary/useSlotParams";
 import { ADD_FOOD_TABS, openPortion, type AddFoodTab } from "@/hooks/navigation";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
@@ -34,7 +35,7 @@ const tabParamSchema = z.enum(ADD_FOOD_TABS).catch("search");
 
 export default function AddFoodSheet() {
   const params = useLocalSearchParams();
-  const slot = useSlotParams();
+  const [slot, chooseSlot] = useLoggingSlot(useSlotParams());
   const [tab, setTab] = useState(() => tabParamSchema.parse(params.tab));
   const { logContents, logPortion } = useLogFood();
 
@@ -56,7 +57,7 @@ export default function AddFoodSheet() {
   return (
     <Sheet label="Add food" isFullHeight hasUnsavedChanges={isDirty}>
       <View className="gap-3 px-4 pb-3">
-        <AddFoodHeader slot={slot} />
+        <AddFoodHeader slot={slot} onChangeSlot={chooseSlot} />
         <SegmentedControl
           label="How to add"
           segments={TAB_SEGMENTS}

@@ -7,7 +7,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { SheetHeader } from "@/components/ui/SheetChrome";
 import { formatGrams } from "@/domain/nutrients";
 import { sumPortions } from "@/domain/portion";
-import { useCurrentMeal } from "@/hooks/diary/useCurrentMeal";
+import { useCurrentMeal } from "@/hooks/diary/useLoggingSlot";
 import { addMealItem, addMealItemWithAmount } from "@/hooks/myFoods/mealItemActions";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useMealDraftStore } from "@/stores/mealDraftStore";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { MonthCalendar } from "@/components/diary/MonthCalendar";
+import { CalendarLegend, MonthCalendar } from "@/components/diary/MonthCalendar";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
@@ -16,21 +16,21 @@ import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { selectDate } from "@/stores/selectedDateStore";
 
 export default function PickDaySheet() {
-  const { today, visibleDates, tier } = useDiary();
+  const { today, loggableDates, tier } = useDiary();
   const selectedDate = useSelectedDate();
   const closeScreen = useCloseScreen();
   const [month, setMonth] = useState(() => getMonthRange(selectedDate));
-  const isCurrentMonth = month.to >= today;
+  const isLastMonth = month.to >= loggableDates.to;
 
   function moveByMonths(monthOffset: number) {
     const nextMonth = getMonthRange(month.from, monthOffset);
-    if (nextMonth.from > today) setMonth(getMonthRange(today));
-    else if (nextMonth.to >= visibleDates.from) setMonth(nextMonth);
+    if (nextMonth.from > loggableDates.to) setMonth(getMonthRange(loggableDates.to));
+    else if (nextMonth.to >= loggableDates.from) setMonth(nextMonth);
     else if (tier === "free") openPaywall("history");
   }
 
   function showDate(date: CalendarDate) {
-    selectDate(date, today);
+    selectDate(date);
     closeScreen();
   }
 
@@ -48,7 +48,7 @@ export default function PickDaySheet() {
             <PeriodSwitcher
               periodName="month"
               onPrevious={() => moveByMonths(-1)}
-              onNext={isCurrentMonth ? undefined : () => moveByMonths(1)}
+              onNext={isLastMonth ? undefined : () => moveByMonths(1)}
             >
               <AppText variant="strong">{formatCalendarDate(month.from, "MMMM yyyy")}</AppText>
             </PeriodSwitcher>
@@ -56,14 +56,20 @@ export default function PickDaySheet() {
           <IconButton
             icon="chevron-double-right"
             label="Next year"
-            isDisabled={isCurrentMonth}
+            isDisabled={isLastMonth}
             onPress={() => moveByMonths(12)}
           />
         </View>
         {/* Room for six weeks, so that the arrows stay under the finger from month to month. */}
         <View className="min-h-[310px]">
-          <MonthCalendar month={month} selectedDate={selectedDate} onSelectDate={showDate} />
+          <MonthCalendar
+            allowsPlanning
+            month={month}
+            selectedDate={selectedDate}
+            onSelectDate={showDate}
+          />
         </View>
+        <CalendarLegend allowsPlanning />
         <Button variant="tinted" title="Go to today" onPress={() => showDate(today)} />
       </SheetScrollView>
     </Sheet>

@@ -58,9 +58,24 @@ export function formatDayHeading(date: CalendarDate, today: CalendarDate): strin
   return formatCalendarDate(date, pattern);
 }
 
-/** "Today", "Yesterday" or "Tue 5 Jan". */
+/** "Friday". */
+export function formatWeekday(date: CalendarDate): string {
+  return formatCalendarDate(date, "EEEE");
+}
+
+const DAY_NAMES_BY_OFFSET: Record<number, string> = {
+  [-1]: "Yesterday",
+  0: "Today",
+  1: "Tomorrow",
+};
+
+/** "Today", "Yesterday", "Tomorrow" or "Tue 5 Jan". */
 export function formatRelativeDay(date: CalendarDate, today: CalendarDate): string {
-  if (date === today) return "Today";
-  if (date === addCalendarDays(today, -1)) return "Yesterday";
-  return formatCalendarDate(date, getYear(date) === getYear(today) ? "EEE d MMM" : "d MMM yyyy");
+  const pattern = getYear(date) === getYear(today) ? "EEE d MMM" : "d MMM yyyy";
+  return DAY_NAMES_BY_OFFSET[countDaysBetween(today, date)] ?? formatCalendarDate(date, pattern);
+}
+
+/** As `formatRelativeDay`, but short enough for a screen's title: "5 Jan". */
+export function formatDayTitle(date: CalendarDate, today: CalendarDate): string {
+  return DAY_NAMES_BY_OFFSET[countDaysBetween(today, date)] ?? formatCalendarDate(date, "d MMM");
 }

@@ -36,7 +36,7 @@ export function canCreateRecord(kind: LimitedRecordKind, liveCount: number, tier
   return tier === "paid" || liveCount < FREE_RECORD_LIMITS[kind];
 }
 
-/** The days that `tier` can see and log into. */
+/** The days up to `today` that `tier` can see. */
 export function getVisibleDates(tier: Tier, today: CalendarDate): DateRange {
   const from = tier === "paid" ? SUPPORTED_DATES.from : addCalendarDays(today, -FREE_HISTORY_DAYS);
   return { from, to: today };

@@ -11,8 +11,11 @@ export const MEAL_LABELS: Record<Meal, string> = {
   snack: "Snacks",
 };
 
+/** When the night ends and breakfast begins. */
+export const MORNING_START_TIME = "04:00";
+
 const MEAL_TIMES: { meal: Meal; from: string; until: string }[] = [
-  { meal: "breakfast", from: "04:00", until: "11:00" },
+  { meal: "breakfast", from: MORNING_START_TIME, until: "11:00" },
   { meal: "lunch", from: "11:00", until: "15:00" },
   { meal: "dinner", from: "17:00", until: "22:00" },
 ];

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { SUPPORTED_DATES } from "./calendarDate";
+import { calendarDateSchema, SUPPORTED_DATES } from "./calendarDate";
 import { createRangeSchema, type NumberRange } from "./numbers";
 import { clockTimeSchema, timeZoneSchema } from "./timeZone";
 import { bodyUnitSchema, foodUnitSchema, unitSystemSchema } from "./units";
@@ -22,6 +22,8 @@ export const profileSchema = z.object({
   reminderOn: z.boolean(),
   reminderTime: clockTimeSchema,
   timezone: timeZoneSchema,
+  /** The latest day that had begun when `timezone` was last switched. */
+  latestStartedDate: calendarDateSchema.optional(),
   /** Read these three through `getUnits`. */
   units: unitSystemSchema,
   bodyUnit: bodyUnitSchema.optional(),

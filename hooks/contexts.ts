@@ -15,8 +15,10 @@ export type Diary = {
   today: CalendarDate;
   entitlement: Entitlement;
   tier: Tier;
-  /** The days that the tier can see and log into. */
+  /** The days up to today that the tier can see. */
   visibleDates: DateRange;
+  /** `visibleDates` and the days ahead on which food can be planned. */
+  loggableDates: DateRange;
 };
 
 export const ServicesContext = createContext<Services | null>(null);

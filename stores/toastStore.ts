@@ -16,11 +16,11 @@ export const useToastStore = create<{ toasts: Toast[] }>(() => ({ toasts: [] }))
 
 let nextToastId = 1;
 
-/** A toast replaces earlier ones, except deletions: each of those keeps its Undo for the full time. */
+/** A toast replaces earlier ones, except those with an Undo: each of those lasts its full time. */
 export function showToast(toast: Omit<Toast, "id">): void {
   const id = nextToastId++;
   useToastStore.setState(({ toasts }) => ({
-    toasts: [...toasts.filter(({ tone }) => tone === "deletion"), { ...toast, id }],
+    toasts: [...toasts.filter(({ onUndo }) => onUndo), { ...toast, id }],
   }));
   AccessibilityInfo.announceForAccessibility(toast.message);
   setTimeout(() => dismissToast(id), TOAST_DURATION_MS);

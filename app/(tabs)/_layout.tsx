@@ -3,14 +3,15 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { colors, fontFamilies, textSizes } from "@/constants/theme";
 import { playLightHaptic } from "@/services/haptics";
+import { selectToday } from "@/stores/selectedDateStore";
 
 export const unstable_settings = { anchor: "(today)" };
 
 const TAB_BAR_HEIGHT = 56;
 const [LABEL_SIZE, LABEL_LINE_HEIGHT] = textSizes.tiny;
 
-const TABS: { name: string; title: string; icon: IconName }[] = [
-  { name: "(today)", title: "Today", icon: "circle-slice-6" },
+const TABS: { name: string; title: string; icon: IconName; onPress?(): void }[] = [
+  { name: "(today)", title: "Today", icon: "circle-slice-6", onPress: selectToday },
   { name: "(progress)", title: "Progress", icon: "chart-line" },
   { name: "(reports)", title: "Reports", icon: "clipboard-text-outline" },
   { name: "(foods)", title: "My foods", icon: "food-drumstick-outline" },
@@ -34,10 +35,11 @@ export default function TabsLayout() {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
-      {TABS.map(({ name, title, icon }) => (
+      {TABS.map(({ name, title, icon, onPress }) => (
         <Tabs.Screen
           key={name}
           name={name}
+          listeners={{ tabPress: onPress }}
           options={{
             title,
             tabBarIcon: ({ focused }) => (

@@ -1,21 +1,22 @@
 import type { ReactNode } from "react";
-import { addCalendarDays, type CalendarDate } from "@/domain/calendarDate";
+import { addCalendarDays, type CalendarDate, type DateRange } from "@/domain/calendarDate";
 import { useDiary } from "@/hooks/contexts";
 import { openPaywall } from "@/hooks/navigation";
 import { PeriodSwitcher } from "../ui/PeriodSwitcher";
 
 type DayStepperProps = {
   date: CalendarDate;
+  selectableDates: DateRange;
   onChange(date: CalendarDate): void;
   children: ReactNode;
 };
 
-/** Arrows that stop at today, and lead to the Paywall at the end of free history. */
-export function DayStepper({ date, onChange, children }: DayStepperProps) {
-  const { visibleDates, tier } = useDiary();
+/** Arrows that stay within `selectableDates`, and lead to the Paywall at the end of free history. */
+export function DayStepper({ date, selectableDates, onChange, children }: DayStepperProps) {
+  const { tier } = useDiary();
 
   function goToPreviousDay() {
-    if (date > visibleDates.from) onChange(addCalendarDays(date, -1));
+    if (date > selectableDates.from) onChange(addCalendarDays(date, -1));
     else if (tier === "free") openPaywall("history");
   }
 
@@ -23,7 +24,7 @@ export function DayStepper({ date, onChange, children }: DayStepperProps) {
     <PeriodSwitcher
       periodName="day"
       onPrevious={goToPreviousDay}
-      onNext={date < visibleDates.to ? () => onChange(addCalendarDays(date, 1)) : undefined}
+      onNext={date < selectableDates.to ? () => onChange(addCalendarDays(date, 1)) : undefined}
     >
       {children}
     </PeriodSwitcher>

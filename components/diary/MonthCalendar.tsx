@@ -7,12 +7,13 @@ import {
   type CalendarDate,
   type DateRange,
 } from "@/domain/calendarDate";
-import type { DaySummary } from "@/domain/daySummary";
+import { describeDayProgress, type DayProgress } from "@/domain/daySummary";
 import { useDiary } from "@/hooks/contexts";
-import { useDaySummaries } from "@/hooks/diary/useDaySummaries";
+import { useDayProgress } from "@/hooks/diary/useDaySummaries";
 import { openPaywall } from "@/hooks/navigation";
 import { AppText } from "../ui/AppText";
 import { Touchable } from "../ui/Touchable";
+import { StreakBreakMark } from "./StreakBreakMark";
 
 const WEEKDAY_INITIALS = ["M", "T", "W", "T", "F", "S", "S"];
 
@@ -23,30 +24,33 @@ const CALENDAR_THEME: CalendarProps["theme"] = {
 const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0, marginHorizontal: -2 };
 
 const DAY_STYLES = {
-  unavailable: { className: "", color: "subtle", description: "not available" },
-  empty: { className: "bg-raised", color: "subtle", description: "nothing logged" },
-  logged: { className: "bg-floating", color: "foreground", description: "logged" },
-  missed: { className: "bg-brand/35", color: "foreground", description: "goal not met" },
-  met: { className: "bg-positive/40", color: "foreground", description: "goal met" },
-  selected: { className: "bg-brand", color: "screen", description: "selected" },
+  unavailable: { className: "", color: "subtle" },
+  empty: { className: "bg-raised", color: "subtle" },
+  planned: { className: "bg-floating", color: "foreground" },
+  unmet: { className: "bg-brand/35", color: "foreground" },
+  met: { className: "bg-positive/40", color: "foreground" },
+  selected: { className: "bg-brand", color: "screen" },
 } as const;
 
 const LEGEND_ITEMS = [
   { status: "met", label: "Goal met" },
-  { status: "missed", label: "Under goal" },
+  { status: "unmet", label: "Under goal" },
   { status: "empty", label: "Not logged" },
+  { status: "planned", label: "Planned" },
 ] as const;
 
 type MonthCalendarProps = {
   month: DateRange;
   selectedDate?: CalendarDate;
-  /** Colours logged days by whether they met the protein goal. */
-  isHeatmap?: boolean;
+  /** Also offers the days ahead on which food can be planned. */
+  allowsPlanning?: boolean;
   onSelectDate(date: CalendarDate): void;
 };
 
+type MonthState = MonthCalendarProps & { getProgress(date: CalendarDate): DayProgress };
+
 // The library renders the day cells and passes them only their date.
-const MonthContext = createContext<(MonthCalendarProps & { summaries: DaySummary[] }) | null>(null);
+const MonthContext = createContext<MonthState | null>(null);
 
 function WeekdayHeader() {
   return (
@@ -60,12 +64,6 @@ function WeekdayHeader() {
   );
 }
 
-function getLoggedStatus(summary: DaySummary | undefined, isHeatmap = false) {
-  if (!summary) return "empty";
-  if (!isHeatmap) return "logged";
-  return summary.goalHit ? "met" : "missed";
-}
-
 type GoalMetDotProps = { className?: string };
 
 /** Tells met days from missed ones without relying on colour. */
@@ -76,37 +74,44 @@ function GoalMetDot({ className = "" }: GoalMetDotProps) {
 type DayCellProps = { date?: DateData };
 
 function DayCell({ date: dateData }: DayCellProps) {
-  const { today, visibleDates } = useDiary();
+  const { today, visibleDates, loggableDates } = useDiary();
   const calendar = use(MonthContext);
   if (!calendar || !dateData) return null;
 
   const date = dateData.dateString;
-  const isVisible = isDateInRange(date, visibleDates);
-  const summary = calendar.summaries.find((day) => day.date === date);
-  const status =
-    date === calendar.selectedDate ? "selected" : getLoggedStatus(summary, calendar.isHeatmap);
-  const { className, color, description } = DAY_STYLES[isVisible ? status : "unavailable"];
+  const selectableDates = calendar.allowsPlanning ? loggableDates : visibleDates;
+  const isSelectable = isDateInRange(date, selectableDates);
+  const isSelected = date === calendar.selectedDate;
+  const progress = calendar.getProgress(date);
+  const status = isSelectable ? progress.status : "unavailable";
+  const { className, color } = DAY_STYLES[isSelected ? "selected" : status];
+  const labelParts = [
+    formatCalendarDate(date, "EEEE d MMMM yyyy"),
+    isSelectable ? describeDayProgress(progress) : "not available",
+    isSelected && "selected",
+  ];
 
   return (
     <Touchable
-      aria-label={`${formatCalendarDate(date, "EEEE d MMMM yyyy")}, ${description}`}
-      disabled={date > today}
-      onPress={() => (isVisible ? calendar.onSelectDate(date) : openPaywall("history"))}
+      aria-label={labelParts.filter(Boolean).join(", ")}
+      disabled={date > selectableDates.to}
+      onPress={() => (isSelectable ? calendar.onSelectDate(date) : openPaywall("history"))}
       className={`mx-0.5 min-h-touch items-center justify-center self-stretch rounded-control border-2 ${date === today ? "border-foreground" : "border-transparent"} ${className}`}
     >
       <AppText variant="smallStrong" color={color} isNumeric>
         {dateData.day}
       </AppText>
-      {isVisible && status === "met" && <GoalMetDot className="absolute bottom-1" />}
+      {status === "met" && <GoalMetDot className="absolute bottom-1" />}
+      {progress.brokeStreak && <StreakBreakMark className="absolute right-0.5 top-0.5" />}
     </Touchable>
   );
 }
 
 /** One month of rounded day cells, with today outlined. The caller draws the title and arrows. */
 export function MonthCalendar(props: MonthCalendarProps) {
-  const { data: summaries = [] } = useDaySummaries(props.month);
+  const getProgress = useDayProgress(props.month);
   return (
-    <MonthContext value={{ ...props, summaries }}>
+    <MonthContext value={{ ...props, getProgress }}>
       <Calendar
         key={props.month.from}
         current={props.month.from}
@@ -121,11 +126,14 @@ export function MonthCalendar(props: MonthCalendarProps) {
   );
 }
 
-/** Explains the heatmap's colours. Screen readers get the same from each day's name. */
-export function HeatmapLegend() {
+type CalendarLegendProps = Pick<MonthCalendarProps, "allowsPlanning">;
+
+/** Explains the calendar's colours. Screen readers get the same from each day's name. */
+export function CalendarLegend({ allowsPlanning }: CalendarLegendProps) {
+  const items = LEGEND_ITEMS.filter(({ status }) => allowsPlanning || status !== "planned");
   return (
     <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4 gap-y-1">
-      {LEGEND_ITEMS.map(({ status, label }) => (
+      {items.map(({ status, label }) => (
         <View key={status} className="flex-row items-center gap-1.5">
           <View
             className={`h-3 w-3 items-center justify-center rounded ${DAY_STYLES[status].className}`}
@@ -137,6 +145,12 @@ export function HeatmapLegend() {
           </AppText>
         </View>
       ))}
+      <View className="flex-row items-center gap-1.5">
+        <StreakBreakMark />
+        <AppText variant="tiny" color="subtle">
+          Broke a streak
+        </AppText>
+      </View>
     </View>
   );
 }

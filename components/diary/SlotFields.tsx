@@ -8,7 +8,7 @@ export function SlotFields({ slot, onChange }: SlotFieldsProps) {
   return (
     <>
       <MealSelector meal={slot.meal} onChange={(meal) => onChange({ ...slot, meal })} />
-      <DateField date={slot.date} onChange={(date) => onChange({ ...slot, date })} />
+      <DateField allowsPlanning date={slot.date} onChange={(date) => onChange({ ...slot, date })} />
     </>
   );
 }

@@ -5,10 +5,12 @@ import { repeatPortion, type Portion } from "@/domain/portion";
 import { describeFoodOrigin } from "@/domain/portionLabel";
 import { useDiary } from "@/hooks/contexts";
 import { useLogFood } from "@/hooks/diary/useLogFood";
+import { useLoggingSlot } from "@/hooks/diary/useLoggingSlot";
 import { returnToToday, type PortionDraft } from "@/hooks/navigation";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useSubmit } from "@/hooks/useSubmit";
 import { MealSelector } from "../diary/MealSelector";
+import { StillYesterdayPrompt } from "../diary/StillYesterdayPrompt";
 import { ProductFooter } from "../products/ProductFooter";
 import { Button } from "../ui/Button";
 import { Sheet, SheetScrollView } from "../ui/Sheet";
@@ -24,9 +26,8 @@ type PortionSheetProps = {
 export function PortionSheet({ draft, onLogged }: PortionSheetProps) {
   const [portion, setPortion] = useState(draft.portion);
   const { food } = portion;
-  const { date } = draft.slot;
   const { today } = useDiary();
-  const [meal, setMeal] = useState(draft.slot.meal);
+  const [{ date, meal }, chooseSlot] = useLoggingSlot(draft.slot);
   const editor = useAmountEditor(portion);
   const { logPortion } = useLogFood();
   const closeScreen = useCloseScreen();
@@ -44,7 +45,14 @@ export function PortionSheet({ draft, onLogged }: PortionSheetProps) {
       <SheetScrollView>
         <SheetHeader title={food.name} subtitle={describeFoodOrigin(food)} />
         <AmountFields autoFocus editor={editor} onSubmit={submitPortion} />
-        <MealSelector meal={meal} onChange={setMeal} />
+        <MealSelector
+          meal={meal}
+          onChange={(chosenMeal) => chooseSlot({ date, meal: chosenMeal })}
+        />
+        <StillYesterdayPrompt
+          date={date}
+          onChangeDate={(chosenDate) => chooseSlot({ date: chosenDate, meal })}
+        />
         <FoodReferenceValues food={food} />
         <Button title={`Add to ${MEAL_LABELS[meal]}${daySuffix}`} onPress={submitPortion} />
         {food.barcode && food.source !== "custom" && (

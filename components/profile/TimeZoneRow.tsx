@@ -1,22 +1,21 @@
 import { formatTimeZone } from "@/domain/timeZone";
-import { useDeviceTimeZone } from "@/hooks/account/useDeviceTimeZone";
-import { useUpdateProfile } from "@/hooks/account/useUpdateProfile";
 import { useDiary } from "@/hooks/contexts";
+import { useTimeZoneSwitch } from "@/hooks/diary/useTimeZoneSwitch";
 import { Button } from "../ui/Button";
 import { ListRow } from "../ui/ListRow";
 
 export function TimeZoneRow() {
   const { timezone } = useDiary().profile;
-  const deviceZone = useDeviceTimeZone();
-  const updateProfile = useUpdateProfile();
+  const offer = useTimeZoneSwitch();
+  const detail = [formatTimeZone(timezone), offer?.effectText].filter(Boolean).join(". ");
   return (
-    <ListRow icon="earth" title="Time zone" detail={formatTimeZone(timezone)}>
-      {deviceZone && deviceZone !== timezone && (
+    <ListRow icon="earth" title="Time zone" detail={detail}>
+      {offer && (
         <Button
           isCompact
           variant="plain"
-          title={`Use ${formatTimeZone(deviceZone)}`}
-          onPress={() => updateProfile({ timezone: deviceZone })}
+          title={`Use ${formatTimeZone(offer.deviceZone)}`}
+          onPress={offer.switchZone}
         />
       )}
     </ListRow>

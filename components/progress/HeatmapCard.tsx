@@ -4,7 +4,7 @@ import { getMonthRange } from "@/domain/month";
 import { formatWithOptionalYear } from "@/domain/progress/dateText";
 import { useDiary } from "@/hooks/contexts";
 import { openDiaryDay } from "@/hooks/progress/navigation";
-import { HeatmapLegend, MonthCalendar } from "../diary/MonthCalendar";
+import { CalendarLegend, MonthCalendar } from "../diary/MonthCalendar";
 import { Card, CardHeader } from "../ui/Card";
 import { IconButton } from "../ui/IconButton";
 
@@ -30,8 +30,8 @@ export function HeatmapCard() {
           />
         </View>
       </CardHeader>
-      <MonthCalendar isHeatmap month={month} onSelectDate={(date) => openDiaryDay(date, today)} />
-      <HeatmapLegend />
+      <MonthCalendar month={month} onSelectDate={(date) => openDiaryDay(date, today)} />
+      <CalendarLegend />
     </Card>
   );
 }

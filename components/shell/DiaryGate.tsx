@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 import { getVisibleDates } from "@/domain/freeLimits";
+import { getLoggableDates } from "@/domain/planning";
 import { getDateInZone } from "@/domain/timeZone";
 import { useAccountSetup } from "@/hooks/account/useAccountSetup";
 import { useAdaptiveGoals } from "@/hooks/adaptiveGoals/useAdaptiveGoals";
@@ -46,6 +47,7 @@ export function DiaryGate() {
       entitlement,
       tier,
       visibleDates: getVisibleDates(tier, today),
+      loggableDates: getLoggableDates(tier, today),
     };
   }, [profile, goalHistory, today, entitlement]);
 

@@ -18,6 +18,7 @@ const SHEET_ROUTES = [
   "close-gap",
   "pick-day",
   "copy-meal",
+  "copy-day",
   "meal-food",
   "meal-amount",
   "weigh-in",

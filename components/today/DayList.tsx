@@ -1,34 +1,42 @@
-import { FlashList } from "@shopify/flash-list";
-import { memo } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { router } from "expo-router";
+import { useRef } from "react";
 import { View } from "react-native";
 import type { DiarySlot } from "@/domain/entry";
 import type { Portion } from "@/domain/portion";
 import type { FoodHabit } from "@/domain/habits/foodHabits";
 import { listUnloggedUsualPortions } from "@/domain/habits/usualFoods";
-import { MEAL_LABELS, MEALS, type Meal } from "@/domain/meal";
+import { MEALS, type Meal } from "@/domain/meal";
 import { sumNutrients } from "@/domain/nutrients";
 import { useDiary } from "@/hooks/contexts";
-import { useCurrentMeal } from "@/hooks/diary/useCurrentMeal";
+import { useCurrentMeal } from "@/hooks/diary/useLoggingSlot";
 import type { DiaryDay, DiaryEntry } from "@/hooks/diary/useDayEntries";
-import { EmptyState } from "../ui/EmptyState";
-import { SectionLabel } from "../ui/SectionLabel";
+import { useFoodHabits } from "@/hooks/diary/useFoodHabits";
+import { useToastStore } from "@/stores/toastStore";
+import { StillYesterdayPrompt } from "../diary/StillYesterdayPrompt";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { DaySwitcher } from "./DaySwitcher";
 import { EntryRow } from "./EntryRow";
-import { LogShortcuts } from "./LogShortcuts";
+import { GapRow } from "./GapRow";
 import { MealFooter } from "./MealFooter";
-import { MealHeader } from "./MealHeader";
+import { MealHeader, type MealHeaderProps } from "./MealHeader";
 import { RingsCard } from "./RingsCard";
 import { TodayNotices } from "./TodayNotices";
-import { UsualFoodChips } from "./UsualFoodChips";
+import { WeighInPrompt } from "./WeighInPrompt";
 
-const MAX_CURRENT_MEAL_CHIPS = 4;
+const MAX_CURRENT_MEAL_CHIPS = 3;
 const MAX_EMPTY_MEAL_CHIPS = 2;
+
+/** About the height of an entry or a toast. */
+const ROW_HEIGHT = 60;
 
 // The bottom padding lets the last meal scroll clear of a toast.
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 56 };
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 type DayItem =
-  | { type: "mealHeader"; key: string; slot: DiarySlot; proteinG: number | null }
+  | { type: "mealHeader"; key: string; props: MealHeaderProps }
   | { type: "entry"; key: string; entry: DiaryEntry; isFirst: boolean }
   | {
       type: "mealFooter";
@@ -38,23 +46,20 @@ type DayItem =
       usualPortions: Portion[];
     };
 
-/** `featuredMeal` has its chips above the meals, so its card does not repeat them. */
-function buildDayItems(day: DiaryDay, habits: FoodHabit[], featuredMeal: Meal | null): DayItem[] {
+/** Empty meals offer their usual foods, and `currentMeal` goes on offering them as it fills. */
+function buildDayItems(day: DiaryDay, habits: FoodHabit[], currentMeal: Meal | null): DayItem[] {
   return MEALS.flatMap((meal): DayItem[] => {
     const slot = { date: day.date, meal };
     const entries = day.entries.filter((entry) => entry.meal === meal);
     const isEmpty = entries.length === 0;
+    const { proteinG, kcal } = sumNutrients(entries);
+    const maxChipCount = meal === currentMeal ? MAX_CURRENT_MEAL_CHIPS : MAX_EMPTY_MEAL_CHIPS;
     const usualPortions =
-      isEmpty && meal !== featuredMeal
-        ? listUnloggedUsualPortions(habits, meal, entries).slice(0, MAX_EMPTY_MEAL_CHIPS)
+      isEmpty || meal === currentMeal
+        ? listUnloggedUsualPortions(habits, meal, entries).slice(0, maxChipCount)
         : [];
     return [
-      {
-        type: "mealHeader",
-        key: `${meal}-header`,
-        slot,
-        proteinG: isEmpty ? null : sumNutrients(entries).proteinG,
-      },
+      { type: "mealHeader", key: `${meal}-header`, props: { ...slot, isEmpty, proteinG, kcal } },
       ...entries.map((entry, index): DayItem => ({
         type: "entry",
         key: entry.id,
@@ -66,62 +71,83 @@ function buildDayItems(day: DiaryDay, habits: FoodHabit[], featuredMeal: Meal | 
   });
 }
 
-function renderDayItem({ item }: { item: DayItem }) {
-  switch (item.type) {
-    case "mealHeader":
-      return <MealHeader {...item.slot} proteinG={item.proteinG} />;
-    case "entry":
-      return <EntryRow entry={item.entry} isFirst={item.isFirst} />;
-    case "mealFooter":
-      return (
-        <MealFooter slot={item.slot} isEmpty={item.isEmpty} usualPortions={item.usualPortions} />
-      );
-  }
+/** Scrolls just enough that the item at `index` stays clear of the toasts once a row is added above it. */
+function scrollClearOfToasts(list: FlashListRef<DayItem> | null, index: number): void {
+  const layout = list?.getLayout(index);
+  if (!list || !layout) return;
+  const toastCount = useToastStore.getState().toasts.length;
+  const itemBottom = list.getFirstItemOffset() + layout.y + layout.height + ROW_HEIGHT;
+  const offset = itemBottom + toastCount * ROW_HEIGHT - list.getWindowSize().height;
+  if (offset > list.getAbsoluteLastScrollOffset()) list.scrollToOffset({ offset, animated: true });
 }
 
-type DayListProps = { day: DiaryDay; habits?: FoodHabit[] };
+type DayListProps = { day: DiaryDay };
 
-export const DayList = memo(function DayList({ day, habits = [] }: DayListProps) {
+export function DayList({ day }: DayListProps) {
   const { today } = useDiary();
-  const currentSlot = { date: day.date, meal: useCurrentMeal() };
-  const featuredMeal = day.date === today ? currentSlot.meal : null;
-  const featuredPortions = featuredMeal
-    ? listUnloggedUsualPortions(habits, featuredMeal, day.entries)
-    : [];
+  const currentMeal = useCurrentMeal();
+  const { data: habits = [] } = useFoodHabits();
+  const isEmpty = day.entries.length === 0;
+  const list = useRef<FlashListRef<DayItem>>(null);
+
+  function renderDayItem({ item, index }: { item: DayItem; index: number }) {
+    switch (item.type) {
+      case "mealHeader":
+        return <MealHeader {...item.props} />;
+      case "entry":
+        return <EntryRow entry={item.entry} isFirst={item.isFirst} />;
+      case "mealFooter":
+        return (
+          <MealFooter
+            slot={item.slot}
+            isEmpty={item.isEmpty}
+            usualPortions={item.usualPortions}
+            onUsualFoodLogged={() => scrollClearOfToasts(list.current, index)}
+          />
+        );
+    }
+  }
 
   return (
     <FlashList
-      data={buildDayItems(day, habits, featuredMeal)}
+      ref={list}
+      data={buildDayItems(day, habits, day.date === today ? currentMeal : null)}
       renderItem={renderDayItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      contentInsetAdjustmentBehavior="automatic"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={CONTENT_STYLE}
       ListHeaderComponent={
         <View className="gap-3">
+          <DaySwitcher />
+          <StillYesterdayPrompt date={day.date} />
+          {day.date === today && <WeighInPrompt />}
           <TodayNotices />
-          <RingsCard day={day} />
-          <LogShortcuts {...currentSlot} />
-          {featuredPortions.length > 0 && (
-            <View className="gap-2 pt-1">
-              <SectionLabel>{`Usual for ${MEAL_LABELS[currentSlot.meal]}`}</SectionLabel>
-              <UsualFoodChips
-                slot={currentSlot}
-                portions={featuredPortions.slice(0, MAX_CURRENT_MEAL_CHIPS)}
-              />
-            </View>
-          )}
-          {day.entries.length === 0 && (
-            <View className="-mb-7 -mt-6">
-              <EmptyState
-                icon="silverware-fork-knife"
-                message="Nothing logged yet — scan or search to start."
-              />
-            </View>
+          <RingsCard day={day}>
+            <GapRow day={day} />
+          </RingsCard>
+          {isEmpty && (
+            <AppText variant="small" color="subtle" className="text-center">
+              {day.date > today
+                ? "Nothing planned yet. Food counts from its day."
+                : "Nothing logged yet — scan or search to start."}
+            </AppText>
           )}
         </View>
       }
+      ListFooterComponent={
+        isEmpty ? null : (
+          <Button
+            variant="plain"
+            icon="content-copy"
+            title="Copy this day"
+            className="mt-2"
+            onPress={() => router.navigate({ pathname: "/copy-day", params: { date: day.date } })}
+          />
+        )
+      }
     />
   );
-});
+}

@@ -7,6 +7,7 @@ import { useUnits } from "@/hooks/contexts";
 import type { DiaryEntry } from "@/hooks/diary/useDayEntries";
 import { openEntry } from "@/hooks/navigation";
 import { useDeleteWithUndo } from "@/hooks/useSaveChanges";
+import { FoodIcon } from "../logging/FoodIcon";
 import { SYNC_STATE_LABELS, SyncMark } from "../sync/SyncMark";
 import { AppText } from "../ui/AppText";
 import { Divider } from "../ui/Divider";
@@ -38,6 +39,7 @@ export const EntryRow = memo(function EntryRow({ entry, isFirst }: EntryRowProps
           deleteWithUndo({ kind: "entry", id: entry.id, data: entry }, entry.nameSnapshot)
         }
       >
+        <FoodIcon food={portion && portion.food} />
         <View className="flex-1">
           <AppText numberOfLines={2}>{entry.nameSnapshot}</AppText>
           <AppText variant="small" color="subtle" numberOfLines={2}>

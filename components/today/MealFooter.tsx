@@ -1,61 +1,116 @@
 import { View } from "react-native";
 import { addCalendarDays, isDateInRange } from "@/domain/calendarDate";
+import { formatWholeProtein } from "@/domain/daySummary";
 import type { DiarySlot } from "@/domain/entry";
-import type { Portion } from "@/domain/portion";
-import { MEAL_LABELS } from "@/domain/meal";
-import { formatGrams, sumNutrients } from "@/domain/nutrients";
-import { useDiary } from "@/hooks/contexts";
-import { useDayEntries } from "@/hooks/diary/useDayEntries";
+import { MEAL_LABELS, type Meal } from "@/domain/meal";
+import { describeEntries } from "@/domain/planning";
+import { calculatePortionNutrients, type Portion } from "@/domain/portion";
+import { formatPortionQuantity } from "@/domain/portionLabel";
+import { useDiary, useUnits } from "@/hooks/contexts";
+import { useMealEntries } from "@/hooks/diary/useDayEntries";
 import { useLogFood } from "@/hooks/diary/useLogFood";
+import { AppText } from "../ui/AppText";
 import { CONTINUOUS_CORNERS } from "../ui/Card";
-import { LogChip } from "./LogChip";
-import { UsualFoodChips } from "./UsualFoodChips";
+import { Icon, type IconName } from "../ui/Icon";
+import { Touchable } from "../ui/Touchable";
+import { blockScreenTouches } from "../ui/TouchBlocker";
+
+type LogChipProps = {
+  icon: IconName;
+  title: string;
+  detail: string;
+  meal: Meal;
+  onPress(): unknown;
+};
+
+/** As wide as its text needs, so chips share a row only when each can be read. */
+function LogChip({ icon, title, detail, meal, onPress }: LogChipProps) {
+  return (
+    <Touchable
+      aria-label={`${MEAL_LABELS[meal]}: add ${title}, ${detail}`}
+      onPress={() => {
+        blockScreenTouches();
+        onPress();
+      }}
+      className="min-h-12 max-w-full grow flex-row items-center gap-1.5 rounded-control bg-raised px-2.5 py-1.5"
+    >
+      <Icon name={icon} size={16} />
+      <View className="shrink">
+        <AppText variant="smallStrong" numberOfLines={2}>
+          {title}
+        </AppText>
+        <AppText variant="tiny" color="subtle" numberOfLines={1}>
+          {detail}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
 
 type SameAsYesterdayChipProps = { slot: DiarySlot };
 
 function SameAsYesterdayChip({ slot }: SameAsYesterdayChipProps) {
-  const { today, visibleDates } = useDiary();
+  const { today, loggableDates } = useDiary();
   const { logContents } = useLogFood();
   const previousDate = addCalendarDays(slot.date, -1);
-  const { data: previousDay } = useDayEntries(previousDate);
   const entries =
-    previousDay?.entries.filter(({ date, meal }) => date === previousDate && meal === slot.meal) ??
-    [];
-  if (entries.length === 0 || !isDateInRange(previousDate, visibleDates)) return null;
+    useMealEntries(previousDate, slot.meal)?.filter((entry) => !("totalOf" in entry)) ?? [];
+  if (entries.length === 0 || !isDateInRange(previousDate, loggableDates)) return null;
 
   const dayName = slot.date === today ? "yesterday" : "the day before";
-  const mealLabel = MEAL_LABELS[slot.meal];
   return (
     <LogChip
       icon="history"
       title={`Same as ${dayName}`}
-      detail={[
-        `${formatGrams(sumNutrients(entries).proteinG)} protein`,
-        ...entries.map((entry) => entry.nameSnapshot),
-      ].join(" · ")}
+      detail={describeEntries(entries)}
       meal={slot.meal}
-      onPress={() => logContents(entries, slot, `Logged ${mealLabel} from ${dayName}`)}
+      onPress={() => logContents(entries, slot, `Logged ${MEAL_LABELS[slot.meal]} from ${dayName}`)}
     />
   );
 }
 
-type MealFooterProps = { slot: DiarySlot; isEmpty: boolean; usualPortions: Portion[] };
+type UsualFoodChipProps = { slot: DiarySlot; portion: Portion; onLogged(): void };
 
-/** The bottom of a meal's card, with one-tap offers while the meal is empty. */
-export function MealFooter({ slot, isEmpty, usualPortions }: MealFooterProps) {
+function UsualFoodChip({ slot, portion, onLogged }: UsualFoodChipProps) {
+  const amountText = formatPortionQuantity(portion, useUnits().foodUnit);
+  const proteinText = formatWholeProtein(calculatePortionNutrients(portion).proteinG);
+  const { logPortion } = useLogFood();
   return (
-    <View className="min-h-2 justify-end overflow-hidden">
+    <LogChip
+      icon="plus"
+      title={portion.food.name}
+      detail={`${amountText} · ${proteinText} protein`}
+      meal={slot.meal}
+      onPress={async () => (await logPortion(portion, slot)) && onLogged()}
+    />
+  );
+}
+
+type MealFooterProps = {
+  slot: DiarySlot;
+  isEmpty: boolean;
+  usualPortions: Portion[];
+  onUsualFoodLogged(): void;
+};
+
+/** The bottom of a meal's card, with its one-tap offers. */
+export function MealFooter({ slot, isEmpty, usualPortions, onUsualFoodLogged }: MealFooterProps) {
+  return (
+    <View className="flex-row flex-wrap gap-1.5 overflow-hidden px-2 pb-2">
       {/* Taller than the footer, which can be shorter than the corner radius. */}
       <View
         className="absolute inset-x-0 -top-4 bottom-0 rounded-b-card bg-card"
         style={CONTINUOUS_CORNERS}
       />
-      {isEmpty && (
-        <View className="gap-1.5 px-2 pb-2">
-          <SameAsYesterdayChip slot={slot} />
-          {usualPortions.length > 0 && <UsualFoodChips slot={slot} portions={usualPortions} />}
-        </View>
-      )}
+      {isEmpty && <SameAsYesterdayChip slot={slot} />}
+      {usualPortions.map((portion) => (
+        <UsualFoodChip
+          key={portion.food.id}
+          slot={slot}
+          portion={portion}
+          onLogged={onUsualFoodLogged}
+        />
+      ))}
     </View>
   );
 }

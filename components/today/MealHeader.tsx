@@ -1,12 +1,15 @@
 import { router } from "expo-router";
 import { memo } from "react";
 import { View } from "react-native";
+import { formatWholeProtein } from "@/domain/daySummary";
 import type { DiarySlot } from "@/domain/entry";
 import { MEAL_LABELS, type Meal } from "@/domain/meal";
-import { formatGrams } from "@/domain/nutrients";
+import { formatGrams, formatKcal } from "@/domain/nutrients";
 import { openAddFood } from "@/hooks/navigation";
-import { CardHeader, CONTINUOUS_CORNERS } from "../ui/Card";
-import type { IconName } from "../ui/Icon";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
+import { AppText } from "../ui/AppText";
+import { CONTINUOUS_CORNERS } from "../ui/Card";
+import { Icon, type IconName } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { Pill } from "../ui/Pill";
 
@@ -17,39 +20,51 @@ const MEAL_ICONS: Record<Meal, IconName> = {
   snack: "food-apple-outline",
 };
 
-type MealHeaderProps = DiarySlot & {
-  /** `null` for a meal with no entries. */ proteinG: number | null;
-};
+export type MealHeaderProps = DiarySlot & { isEmpty: boolean; proteinG: number; kcal: number };
 
 /** The top of a meal's card. */
-export const MealHeader = memo(function MealHeader({ date, meal, proteinG }: MealHeaderProps) {
+export const MealHeader = memo(function MealHeader(props: MealHeaderProps) {
+  const { date, meal, isEmpty, proteinG, kcal } = props;
+  const isNarrow = useIsNarrowScreen();
   const label = MEAL_LABELS[meal];
   return (
-    <View className="mt-3 rounded-t-card bg-card pl-4 pr-2 pt-2" style={CONTINUOUS_CORNERS}>
-      <CardHeader icon={MEAL_ICONS[meal]} title={label}>
-        <View className="-ml-2 flex-row items-center">
-          {proteinG !== null && (
-            <>
-              <Pill
-                text={formatGrams(proteinG)}
-                label={`${label}: ${formatGrams(proteinG)} protein`}
-              />
-              <IconButton
-                icon="dots-horizontal"
-                label={`Copy or save ${label}`}
-                onPress={() => router.navigate({ pathname: "/copy-meal", params: { date, meal } })}
-              />
-            </>
-          )}
-          <IconButton
-            isRound
-            icon="plus"
-            color="brand"
-            label={`Add food to ${label}`}
-            onPress={() => openAddFood({ date, meal })}
+    <View
+      className="mt-3 flex-row items-center rounded-t-card bg-card pl-4 pr-2.5 pt-2"
+      style={CONTINUOUS_CORNERS}
+    >
+      <Icon name={MEAL_ICONS[meal]} />
+      <View
+        className={`flex-1 pl-2 ${isNarrow ? "" : "flex-row flex-wrap items-baseline gap-x-1"}`}
+      >
+        <AppText role="heading" variant="cardTitle">
+          {label}
+        </AppText>
+        {!isEmpty && (
+          <AppText variant="small" color="subtle">
+            {isNarrow ? formatKcal(kcal) : `· ${formatKcal(kcal)}`}
+          </AppText>
+        )}
+      </View>
+      {!isEmpty && (
+        <>
+          <Pill
+            text={formatWholeProtein(proteinG)}
+            label={`${label}: ${formatGrams(proteinG)} protein`}
           />
-        </View>
-      </CardHeader>
+          <IconButton
+            icon="dots-horizontal"
+            label={`${label} menu`}
+            onPress={() => router.navigate({ pathname: "/copy-meal", params: { date, meal } })}
+          />
+        </>
+      )}
+      <IconButton
+        isRound
+        icon="plus"
+        color="brand"
+        label={`Add food to ${label}`}
+        onPress={() => openAddFood({ date, meal })}
+      />
     </View>
   );
 });

@@ -1,9 +1,8 @@
 import { z } from "zod";
-import { useDeviceTimeZone } from "@/hooks/account/useDeviceTimeZone";
-import { useUpdateProfile } from "@/hooks/account/useUpdateProfile";
-import { useDiary } from "@/hooks/contexts";
-import { useLocalValue } from "@/hooks/useLocalValue";
 import { formatTimeZone } from "@/domain/timeZone";
+import { useDiary } from "@/hooks/contexts";
+import { useTimeZoneSwitch } from "@/hooks/diary/useTimeZoneSwitch";
+import { useLocalValue } from "@/hooks/useLocalValue";
 import { Button } from "../ui/Button";
 import { Notice } from "../ui/Notice";
 
@@ -12,16 +11,15 @@ const DECLINED_TIME_ZONE = { name: "declinedTimeZone", schema: z.string() };
 /** Offers the device's time zone when it differs from the profile's. */
 export function TimeZoneNotice() {
   const { timezone } = useDiary().profile;
-  const deviceZone = useDeviceTimeZone();
-  const updateProfile = useUpdateProfile();
+  const offer = useTimeZoneSwitch();
   const [declinedZone, saveDeclinedZone] = useLocalValue(DECLINED_TIME_ZONE);
-  if (!deviceZone || deviceZone === timezone) return null;
-  if (declinedZone === undefined || declinedZone === deviceZone) return null;
+  if (!offer || declinedZone === undefined || declinedZone === offer.deviceZone) return null;
+  const { deviceZone, effectText, switchZone } = offer;
 
   return (
     <Notice
       icon="earth"
-      message={`Your phone is on ${formatTimeZone(deviceZone)} time, but your days end at midnight ${formatTimeZone(timezone)} time. Switching doesn’t move anything you’ve logged.`}
+      message={`Your phone is on ${formatTimeZone(deviceZone)} time, but your days end at midnight ${formatTimeZone(timezone)} time. ${effectText}`}
     >
       <Button
         isCompact
@@ -35,7 +33,7 @@ export function TimeZoneNotice() {
         variant="plain"
         title="Switch"
         label="Switch time zone"
-        onPress={() => updateProfile({ timezone: deviceZone })}
+        onPress={switchZone}
       />
     </Notice>
   );

@@ -12,21 +12,21 @@ export function TodayActions() {
   const streak = useStreak();
   const isOnline = useIsOnline();
   const { today } = useDiary();
-  const isPastDay = useSelectedDate() < today;
-  const isNarrowScreen = useIsNarrowScreen();
-  const hasRoomForStatus = !isNarrowScreen || !isPastDay;
+  const isOtherDay = useSelectedDate() !== today;
+  // Another day's title is longer. Without room for the button, the tab still returns to today.
+  const hasRoom = !useIsNarrowScreen() || !isOtherDay;
   return (
     <>
-      {isPastDay && (
+      {isOtherDay && hasRoom && (
         <IconButton
           isRound
-          icon="calendar-arrow-right"
+          icon="calendar-today"
           color="brand"
           label="Back to today"
           onPress={selectToday}
         />
       )}
-      {!isOnline && hasRoomForStatus && (
+      {!isOnline && hasRoom && (
         <IconButton
           icon="cloud-off-outline"
           label="Offline. Show sync status"

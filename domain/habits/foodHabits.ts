@@ -5,6 +5,9 @@ import type { Food } from "../food";
 import type { Meal } from "../meal";
 import { repeatPortion, type Portion } from "../portion";
 
+/** How the user logs one food at one meal. */
+export type MealHabit = { score: number; dates: Set<CalendarDate>; lastPortion: Portion };
+
 /** How the user logs one food. */
 export type FoodHabit = {
   food: Food;
@@ -13,20 +16,20 @@ export type FoodHabit = {
   lastPortion: Portion | null;
   /** Logs at any meal, each weighted by how recent it is. */
   score: number;
-  meals: Partial<Record<Meal, { score: number; lastPortion: Portion }>>;
+  meals: Partial<Record<Meal, MealHabit>>;
 };
 
 const SCORE_HALF_LIFE_DAYS = 14;
 
 /**
  * Returns a function from a food's snapshot to its current version: the user's correction of a
- * product, the edited custom food, or `undefined` for a deleted one.
+ * product, the edited custom food or recipe, or `undefined` for a deleted one.
  */
 export function createCurrentFoodLookup(customFoods: Food[], products: Food[]) {
   const foodsById = new Map([...customFoods, ...products].map((food) => [food.id, food]));
   const customFoodsByBarcode = new Map(customFoods.map((food) => [food.barcode, food]));
   return (food: Food): Food | undefined => {
-    if (food.source === "custom") return foodsById.get(food.id);
+    if (food.source === "custom" || food.source === "recipe") return foodsById.get(food.id);
     const correction = food.barcode ? customFoodsByBarcode.get(food.barcode) : undefined;
     return correction ?? foodsById.get(food.id) ?? food;
   };
@@ -63,20 +66,29 @@ export function buildFoodHabits({
     return habit;
   }
 
-  const todayEpochDay = toEpochDay(today);
-  for (const entry of [...entries].sort(compareEntriesByLogOrder)) {
+  // The newest entry gives the last portion, so older ones of the same food and meal only count.
+  const knownHabits = new Map<string, { habit: FoodHabit; mealHabit: MealHabit }>();
+  function startMealHabit(entry: Entry) {
     const loggedPortion = getEntryPortion(entry);
     const habit = loggedPortion && findOrCreateHabit(loggedPortion.food);
-    if (!habit) continue;
+    if (!habit) return undefined;
     const lastPortion = repeatPortion(loggedPortion, habit.food);
+    habit.lastPortion ??= lastPortion;
+    const mealHabit = (habit.meals[entry.meal] ??= { score: 0, dates: new Set(), lastPortion });
+    return { habit, mealHabit };
+  }
+
+  const todayEpochDay = toEpochDay(today);
+  for (const entry of [...entries].sort(compareEntriesByLogOrder).reverse()) {
+    const key = `${entry.meal}:${entry.foodId}`;
+    const known = knownHabits.get(key) ?? startMealHabit(entry);
+    if (!known) continue;
+    knownHabits.set(key, known);
     const weight = 0.5 ** ((todayEpochDay - toEpochDay(entry.date)) / SCORE_HALF_LIFE_DAYS);
-    habit.logCount += 1;
-    habit.lastPortion = lastPortion;
-    habit.score += weight;
-    habit.meals[entry.meal] = {
-      score: (habit.meals[entry.meal]?.score ?? 0) + weight,
-      lastPortion,
-    };
+    known.habit.logCount += 1;
+    known.habit.score += weight;
+    known.mealHabit.score += weight;
+    known.mealHabit.dates.add(entry.date);
   }
   for (const food of [...customFoods, ...products]) findOrCreateHabit(food);
 

@@ -47,6 +47,24 @@ test("a protein food outranks a condiment that is logged more often", () => {
   expect(listLunchPortions(entries).map(({ food }) => food.name)).toEqual(["Tuna", "Oil"]);
 });
 
+const beer = buildFood({ name: "Beer", source: "ciqual", protein100: 0.4, kcal100: 43 });
+
+test("one evening's beers do not make a usual food", () => {
+  expect(listLunchPortions([buildEntry(beer, 1, 500), buildEntry(beer, 1, 500)])).toEqual([]);
+});
+
+test("one dessert does not make a usual food, whatever its protein", () => {
+  const cheesecake = buildFood({ source: "ciqual", category: "dessert", protein100: 7 });
+
+  expect(listLunchPortions([buildEntry(cheesecake, 1)])).toEqual([]);
+});
+
+test("a food without protein is usual from its second day", () => {
+  expect(listLunchPortions([buildEntry(beer, 1), buildEntry(beer, 2)])).toMatchObject([
+    { food: beer },
+  ]);
+});
+
 test("a food already in the meal is not offered", () => {
   expect(listLunchPortions([buildEntry(tuna, 1), buildEntry(tuna, 0)])).toEqual([]);
 });

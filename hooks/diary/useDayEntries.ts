@@ -1,6 +1,7 @@
 import { listRecords, type LiveRecord } from "@/db/recordReads";
 import type { CalendarDate } from "@/domain/calendarDate";
 import { compareEntriesByLogOrder } from "@/domain/entryOrder";
+import type { Meal } from "@/domain/meal";
 import { sumNutrients, type Nutrients } from "@/domain/nutrients";
 import { useStoreQuery } from "../useStoreQuery";
 
@@ -20,4 +21,11 @@ export function useDayEntries(date: CalendarDate) {
       return { date, entries, totals: sumNutrients(entries) };
     },
   });
+}
+
+/** The entries of `meal` on `date`, or of the whole day without one. `undefined` while they load. */
+export function useMealEntries(date: CalendarDate, meal?: Meal): DiaryEntry[] | undefined {
+  const { data: day } = useDayEntries(date);
+  if (day?.date !== date) return undefined;
+  return day.entries.filter((entry) => !meal || entry.meal === meal);
 }

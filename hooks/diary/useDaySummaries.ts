@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { listDayTotals } from "@/db/dayTotals";
-import type { DateRange } from "@/domain/calendarDate";
-import { summarizeDay } from "@/domain/daySummary";
+import { addCalendarDays, type CalendarDate, type DateRange } from "@/domain/calendarDate";
+import { getDayProgress, summarizeDay } from "@/domain/daySummary";
 import { useDiary } from "../contexts";
 import { useStoreQuery } from "../useStoreQuery";
 
@@ -23,4 +23,12 @@ export function useDaySummaries(dates: DateRange) {
     [days, goalHistory],
   );
   return { data, isError, refetch };
+}
+
+/** Returns a function from a date within `dates` to its progress. Hidden history counts as empty. */
+export function useDayProgress(dates: DateRange) {
+  const { today, visibleDates } = useDiary();
+  const { data = [] } = useDaySummaries({ from: addCalendarDays(dates.from, -1), to: dates.to });
+  const summaries = data.filter(({ date }) => date >= visibleDates.from);
+  return (date: CalendarDate) => getDayProgress(summaries, date, today);
 }

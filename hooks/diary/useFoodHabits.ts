@@ -4,7 +4,7 @@ import { listScannedProducts } from "@/db/scannedProducts";
 import { addCalendarDays, SUPPORTED_DATES } from "@/domain/calendarDate";
 import { buildFoodHabits } from "@/domain/habits/foodHabits";
 import { useDiary } from "../contexts";
-import { useRecords } from "../useRecords";
+import { useOwnFoods } from "../myFoods/useOwnFoods";
 import { combineQueryStatuses, useStoreQuery } from "../useStoreQuery";
 import { useDayEntries } from "./useDayEntries";
 
@@ -24,7 +24,7 @@ export function useFoodHabits() {
     dates: pastDates,
     read: (store) => listLatestRecords(store, "entry", pastDates, MAX_PAST_ENTRIES),
   });
-  const customFoodsQuery = useRecords("food");
+  const customFoodsQuery = useOwnFoods();
   const productsQuery = useStoreQuery({
     key: ["scannedProducts"],
     topics: ["scannedProduct"],

@@ -14,12 +14,12 @@ export function useLogFood() {
   const saveChanges = useSaveChanges();
 
   return useMemo(() => {
-    async function logContents(contents: EntryContent[], slot: DiarySlot, message: string) {
+    async function logEntries(entries: (EntryContent & DiarySlot)[], message: string) {
       const nowMs = store.getNowMs();
-      const changes = contents.map((content, index): RecordChange => ({
+      const changes = entries.map((entry, index): RecordChange => ({
         kind: "entry",
         id: store.createId(),
-        data: { ...content, ...slot, createdAt: nowMs + index },
+        data: { ...entry, createdAt: nowMs + index },
       }));
       const isSaved = await saveChanges(changes);
       if (isSaved) {
@@ -29,11 +29,18 @@ export function useLogFood() {
       return isSaved;
     }
 
+    function logContents(contents: EntryContent[], slot: DiarySlot, message: string) {
+      return logEntries(
+        contents.map((content) => ({ ...content, ...slot })),
+        message,
+      );
+    }
+
     function logPortion(portion: Portion, slot: DiarySlot) {
       const message = `Logged ${portion.food.name}, ${formatPortionSize(portion, foodUnit)}`;
       return logContents([createEntryContent(portion)], slot, message);
     }
 
-    return { logContents, logPortion };
+    return { logEntries, logContents, logPortion };
   }, [store, foodUnit, saveChanges]);
 }

@@ -9,6 +9,6 @@ export function openWeighIn(date?: CalendarDate): void {
 
 /** Switches from another tab to Today, showing `date`. A future `date` shows `today`. */
 export function openDiaryDay(date: CalendarDate, today: CalendarDate): void {
-  selectDate(date, today);
+  selectDate(date < today ? date : today);
   router.navigate("/");
 }

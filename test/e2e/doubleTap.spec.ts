@@ -3,6 +3,7 @@ import {
   expectProtein,
   findButton,
   findField,
+  openSearch,
   waitForSheet,
 } from "../support/appActions";
 import { expect, test } from "./fixtures";
@@ -16,7 +17,7 @@ test("a double tap opens a sheet and leaves it open", async ({ page }) => {
 });
 
 test("a double tap on Add does not reach the Undo that appears under it", async ({ page }) => {
-  await findButton(page, "Search").click();
+  await openSearch(page);
   await findField(page, "Search foods").fill("whey");
   await findButton(page, /^Change amount of Whey protein powder/).click();
   const addButton = findButton(page, "Add to Lunch");

@@ -4,6 +4,7 @@ import {
   findButton,
   findEntryRows,
   findSegment,
+  openSearch,
   quickAdd,
 } from "../support/appActions";
 import { buildWeighedEntry, createEntryChange, getTableFood } from "../support/records";
@@ -36,7 +37,7 @@ test("a chip logs a usual food at its last amount and then goes", async ({ page 
 });
 
 test("an empty search lists the meal's usual foods first", async ({ page }) => {
-  await findButton(page, "Search").click();
+  await openSearch(page);
 
   await expect(findButton(page, /^Log /).first()).toHaveAccessibleName(
     /^Log Chicken breast, grilled, .*, 170 g$/,
@@ -53,9 +54,9 @@ test("Same as yesterday logs the whole meal with one undo", async ({ page }) => 
 
 test("a logged meal is copied to another day and meal", async ({ page }) => {
   await findButton(page, "Previous day").click();
-  await findButton(page, "Copy or save Lunch").click();
+  await findButton(page, "Lunch menu").click();
   await findSegment(page, "Breakfast").click();
-  await findButton(page, "Copy 1 entry").click();
+  await findButton(page, "Copy to Today").click();
   await expect(page.getByRole("dialog")).toBeHidden();
   await findButton(page, "Next day").click();
 

@@ -6,6 +6,7 @@ import {
   findEntryRows,
   findField,
   findSegment,
+  openSearch,
   openTab,
   quickAdd,
 } from "../support/appActions";
@@ -15,7 +16,7 @@ import { expect, test } from "./fixtures";
 
 async function logSavedMeal(page: Page, name: string): Promise<void> {
   await openTab(page, "Today");
-  await findButton(page, "Search").click();
+  await openSearch(page);
   await findSegment(page.getByRole("dialog"), "Meals").click();
   await findButton(page, new RegExp(`^Log ${name},`)).click();
   await findButton(page, "Done").click();
@@ -62,7 +63,7 @@ test("a meal still logs a food that was deleted", async ({ page }) => {
 test("a logged meal is saved without its quick adds", async ({ page }) => {
   await logSavedMeal(page, "Quark bowl");
   await quickAdd(page, { "Protein (g)": "20" });
-  await findButton(page, "Copy or save Lunch").click();
+  await findButton(page, "Lunch menu").click();
   await findButton(page, "Save as a meal").click();
   await expect(page.getByText(/^1 quick add left out/)).toBeVisible();
   await fillFields(page, { Name: "Desk lunch" });

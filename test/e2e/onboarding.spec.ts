@@ -6,6 +6,7 @@ import {
   findEntryRows,
   findField,
   findSegment,
+  openSearch,
   openSettings,
   signIn,
   waitUntilSynced,
@@ -66,7 +67,7 @@ test("a first entry survives a reload and reaches a second device", async ({
 }) => {
   await submitBody(page, METRIC_BODY);
   await finishWithProteinGoal(page, "150");
-  await findButton(page, "Search").click();
+  await openSearch(page);
   await findField(page, "Search foods").fill("chicken breast");
   await findButton(page, /^Log Chicken breast, grilled, 45.2 g protein/).click();
   await findButton(page, "Done").click();

@@ -5,6 +5,7 @@ import {
   findEntryRows,
   findField,
   findSegment,
+  openSearch,
   quickAdd,
   swipeRow,
 } from "../support/appActions";
@@ -22,7 +23,7 @@ import { captureScreen, scrollDown } from "./captureScreen";
 test("a new diary", async ({ page, signInToNewAccount }) => {
   await signInToNewAccount();
   await captureScreen(page, "today-empty");
-  await findButton(page, "Search").click();
+  await openSearch(page);
   await captureScreen(page, "add-staples");
   await findField(page, "Search foods").fill("chicken");
   await captureScreen(page, "add-search");
@@ -65,7 +66,7 @@ test("a diary with history", async ({ page, signInToNewAccount }) => {
   await captureScreen(page, "pick-day");
   await findButton(page, "Go to today").click();
   await scrollDown(page, -10_000);
-  await findButton(page, "Copy or save Breakfast").click();
+  await findButton(page, "Breakfast menu").click();
   await captureScreen(page, "copy-meal");
 });
 

@@ -1,6 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { test } from "../e2e/fixtures";
-import { fillFields, findButton, findField, findSegment, openTab } from "../support/appActions";
+import {
+  fillFields,
+  findButton,
+  findField,
+  findSegment,
+  openSearch,
+  openTab,
+} from "../support/appActions";
 import { createNumberedFoodChanges, createSavedMealChange } from "../support/myFoodsRecords";
 import {
   buildFood,
@@ -17,7 +24,7 @@ test.use({ allowsNetworkErrors: true });
 
 test("no foods or meals yet", async ({ page, signInToNewAccount }) => {
   await signInToNewAccount();
-  await findButton(page, "Search").click();
+  await openSearch(page);
   await findSegment(page, "Meals").click();
   await captureScreen(page, "meals-tab-empty");
   await findButton(page, "Done").click();
@@ -90,12 +97,12 @@ test("foods and meals at the free limit, offline", async ({ page, signInToNewAcc
   await findButton(page, "Save meal").click();
 
   await openTab(page, "Today");
-  await findButton(page, "Search").click();
+  await openSearch(page);
   await findSegment(page.getByRole("dialog"), "Meals").click();
   await findButton(page, /^Log Post-workout/).click();
   await captureScreen(page, "meals-tab");
   await findButton(page, "Done").click();
-  await findButton(page, "Copy or save Lunch").click();
+  await findButton(page, "Lunch menu").click();
   await findButton(page, "Save as a meal").click();
   await captureScreen(page, "meal-editor-from-diary");
 });

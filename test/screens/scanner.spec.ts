@@ -1,6 +1,6 @@
 import { PRODUCT_FIXTURES, UNKNOWN_BARCODE } from "@/dev/standIns/productFixtures";
 import { test, toggleDevSwitch, typeBarcode } from "../e2e/cameraFixtures";
-import { findButton, findField, findSegment } from "../support/appActions";
+import { findButton, findField, findSegment, openSearch } from "../support/appActions";
 import { captureScreen, scrollDown } from "./captureScreen";
 
 const { proteinBar, doubtfulCalories } = PRODUCT_FIXTURES;
@@ -67,7 +67,7 @@ test("a camera that does not start", async ({ page, showBarcode }) => {
 });
 
 test("product search", async ({ page }) => {
-  await findButton(page, "Search").click();
+  await openSearch(page);
   await findField(page, "Search foods").fill("skyr");
   await captureScreen(page, "products-on-request");
   await findField(page, "Search foods").fill("zzzzqx");

@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
+export const SEARCH_BUTTON_LABEL = "Add a food or a meal";
+
 const DOUBLE_TAP_GAP_MS = 250;
 
 export function findButton(scope: Page | Locator, name: string | RegExp): Locator {
@@ -7,7 +9,9 @@ export function findButton(scope: Page | Locator, name: string | RegExp): Locato
 }
 
 export function findField(scope: Page | Locator, name: string | RegExp): Locator {
-  return scope.getByLabel(name, { exact: true }).and(scope.locator("input:visible"));
+  return scope
+    .getByLabel(name, { exact: true })
+    .and(scope.locator("input:visible, textarea:visible"));
 }
 
 export function findSegment(scope: Page | Locator, name: string): Locator {
@@ -61,6 +65,11 @@ export async function openTab(page: Page, title: string): Promise<void> {
 export async function openSettings(page: Page, rowName?: RegExp): Promise<void> {
   await findButton(page, "Settings").click();
   if (rowName) await findButton(page, rowName).click();
+}
+
+/** From Today: opens Add Food on its Search tab, for the current meal. */
+export async function openSearch(page: Page): Promise<void> {
+  await findButton(page, SEARCH_BUTTON_LABEL).click();
 }
 
 /** From Today: fills Quick add's fields, keyed by label, and saves. */

@@ -1,0 +1,26 @@
+import { countDaysBetween, type CalendarDate } from "../calendarDate";
+import { MORNING_START_TIME } from "../meal";
+
+const MORNING_END_TIME = "12:00";
+const DAYS_PER_WEEK = 7;
+
+export const WEIGH_IN_HABIT_DAYS = 2 * DAYS_PER_WEEK;
+
+export function isMorning(time: string): boolean {
+  return time >= MORNING_START_TIME && time < MORNING_END_TIME;
+}
+
+/**
+ * Whether `today` lacks the weigh-in of someone who weighs in regularly: three times in the last
+ * week, four times in the last two, or on this weekday in both.
+ */
+export function isWeighInDue(weighInDates: CalendarDate[], today: CalendarDate): boolean {
+  const agesInDays = weighInDates.map((date) => countDaysBetween(date, today));
+  const countWithin = (dayCount: number) => agesInDays.filter((age) => age <= dayCount).length;
+  if (countWithin(0) > 0) return false;
+  return (
+    countWithin(DAYS_PER_WEEK) >= 3 ||
+    countWithin(WEIGH_IN_HABIT_DAYS) >= 4 ||
+    (agesInDays.includes(DAYS_PER_WEEK) && agesInDays.includes(WEIGH_IN_HABIT_DAYS))
+  );
+}
