@@ -1,8 +1,16 @@
 import type { CalendarDate, DateRange } from "@/domain/calendarDate";
 import type { RecordKind } from "@/domain/sync/record";
+import type { LocalRecord } from "@/domain/sync/recordEdits";
 import type { Database } from "./database";
 
-export type StoreTopic = RecordKind | "syncState" | "bootstrap" | "scannedProduct" | "localValue";
+/** `entrySyncState` is a change to the `syncState` of entries whose data stayed the same. */
+export type StoreTopic =
+  | RecordKind
+  | `${RecordKind}SyncState`
+  | "syncState"
+  | "bootstrap"
+  | "scannedProduct"
+  | "localValue";
 
 export type StoreChange = {
   topics: StoreTopic[];
@@ -19,6 +27,8 @@ export type AccountStore = StoreEnvironment & {
   database: Database;
   accountKey: number;
   deviceId: string;
+  /** The latest deletions by `formatRecordKey`, so that Undo restores a later release's fields too. */
+  deletedRecords: Map<string, LocalRecord>;
   publishChange(change: StoreChange): void;
   /** Returns the function that unsubscribes `listener`. */
   subscribeToChanges(listener: (change: StoreChange) => void): () => void;
@@ -65,6 +75,7 @@ export async function openAccountStore(
     ...environment,
     ...account,
     database,
+    deletedRecords: new Map(),
     publishChange: (change) => listeners.forEach((listener) => listener(change)),
     subscribeToChanges(listener) {
       listeners.add(listener);

@@ -1,5 +1,6 @@
 import pLimit from "p-limit";
 import { applyMigrations } from "./migrations";
+import { refreshRepairedRows } from "./recordRows";
 import type { Queryable, SqlDriver } from "./sqlDriver";
 
 export type Database = Queryable & {
@@ -39,7 +40,10 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
   }
 
   await driver.executeScript(CONNECTION_SETTINGS);
-  await runTransaction(applyMigrations);
+  await runTransaction(async (transaction) => {
+    await applyMigrations(transaction);
+    await refreshRepairedRows(transaction);
+  });
 
   return {
     runQuery: (sql, parameters) => enqueueTask(() => driver.runQuery(sql, parameters)),

@@ -1,9 +1,13 @@
-import { isSameWrite } from "@/domain/sync/conflict";
-import type { BootstrapResponse, PullResponse } from "@/domain/sync/protocol";
+import type { BootstrapResponse, PullResponse, ServerSchema } from "@/domain/sync/protocol";
 import type { SyncRecord } from "@/domain/sync/record";
-import type { AccountStore, StoreChange } from "./accountStore";
-import { createSyncedRow, describeRowChange, loadRecordRows, saveRecordRows } from "./recordRows";
+import { runStoreTransaction, type AccountStore } from "./accountStore";
+import { retryFailedRows } from "./outbox";
+import { updateRecordRows } from "./recordRows";
+import { mergePulledRecord } from "./serverVersions";
 import type { Queryable } from "./sqlDriver";
+
+/** Validating this many records does not hold up a frame for long. */
+const RECORDS_PER_STATEMENT = 500;
 
 export type PullState = {
   /** The server has said whether the account has a profile. */
@@ -25,37 +29,33 @@ export async function readPullState(store: AccountStore): Promise<PullState> {
   };
 }
 
-/** An unsent row keeps its local version: the server decides between the two when it is pushed. */
 async function mergeServerRecords(
-  transaction: Queryable,
-  accountKey: number,
-  records: SyncRecord[],
-): Promise<StoreChange> {
-  const findLocalRow = await loadRecordRows(transaction, accountKey, records);
-  const rows = records.flatMap((record) => {
-    const local = findLocalRow(record);
-    if (!local) return [createSyncedRow(record)];
-    if (local.syncState !== "synced") return [{ ...local, serverRecord: record }];
-    const isUnchanged =
-      isSameWrite(local.record, record) && local.record.updatedAt === record.updatedAt;
-    return isUnchanged ? [] : [createSyncedRow(record)];
-  });
-  await saveRecordRows(transaction, accountKey, rows);
-  return describeRowChange([...rows, ...rows.map((row) => findLocalRow(row.record))]);
+  store: AccountStore,
+  { records, schemaId }: ServerSchema & { records: SyncRecord[] },
+): Promise<void> {
+  for (let offset = 0; offset < records.length; offset += RECORDS_PER_STATEMENT) {
+    const change = await updateRecordRows(
+      store.database,
+      store.accountKey,
+      records.slice(offset, offset + RECORDS_PER_STATEMENT),
+      (row, record) => mergePulledRecord(row, record, { schemaId }),
+    );
+    store.publishChange(change);
+  }
 }
 
-export async function applyBootstrap(
+export function applyBootstrap(
   store: AccountStore,
-  { records, cursor }: BootstrapResponse,
+  bootstrap: BootstrapResponse & ServerSchema,
 ): Promise<void> {
-  const change = await store.database.runTransaction(async (transaction) => {
-    await transaction.runQuery("UPDATE accounts SET cursor = ? WHERE account_key = ?", [
-      cursor,
-      store.accountKey,
-    ]);
-    return mergeServerRecords(transaction, store.accountKey, records);
+  return runStoreTransaction(store, async (transactionStore) => {
+    await transactionStore.database.runQuery(
+      "UPDATE accounts SET cursor = ? WHERE account_key = ?",
+      [bootstrap.cursor, store.accountKey],
+    );
+    await mergeServerRecords(transactionStore, bootstrap);
+    transactionStore.publishChange({ topics: ["syncState", "bootstrap"] });
   });
-  store.publishChange({ ...change, topics: [...change.topics, "bootstrap"] });
 }
 
 /** After a restore from backup, the device cannot tell which versions the server has. */
@@ -78,15 +78,42 @@ export async function applyDatabaseEpoch(
 }
 
 /** Stores the page's records and its cursor in one transaction. */
-export async function applyPullPage(store: AccountStore, page: PullResponse): Promise<void> {
-  const change = await store.database.runTransaction(async (transaction) => {
-    if (page.wasReset) await markAllRowsUnsent(transaction, store.accountKey);
-    await transaction.runQuery(
+export function applyPullPage(
+  store: AccountStore,
+  page: PullResponse & ServerSchema,
+): Promise<void> {
+  return runStoreTransaction(store, async (transactionStore) => {
+    const { database, accountKey, publishChange } = transactionStore;
+    if (page.wasReset) await markAllRowsUnsent(database, accountKey);
+    await database.runQuery(
       `UPDATE accounts SET cursor = ?, last_synced_at = coalesce(?, last_synced_at)
        WHERE account_key = ?`,
-      [page.cursor, page.hasMore ? null : store.getNowMs(), store.accountKey],
+      [page.cursor, page.hasMore ? null : store.getNowMs(), accountKey],
     );
-    return mergeServerRecords(transaction, store.accountKey, page.records);
+    await mergeServerRecords(transactionStore, page);
+    publishChange({ topics: ["syncState"] });
   });
-  store.publishChange(change);
+}
+
+/**
+ * A server with other schemas than at the last pull may take the rows that it refused, so they are
+ * queued again. Resolves to whether there were any.
+ */
+export async function applyServerSchema(
+  store: AccountStore,
+  { schemaId }: ServerSchema,
+): Promise<boolean> {
+  const parameters = [schemaId ?? null, store.accountKey];
+  const unchangedRows = await store.database.runQuery(
+    "SELECT 1 FROM accounts WHERE server_schema_id IS ? AND account_key = ?",
+    parameters,
+  );
+  if (unchangedRows.length > 0) return false;
+
+  const hasRowsToResend = await retryFailedRows(store);
+  await store.database.runQuery(
+    "UPDATE accounts SET server_schema_id = ? WHERE account_key = ?",
+    parameters,
+  );
+  return hasRowsToResend;
 }

@@ -1,9 +1,10 @@
-import { getEditTimestamp } from "@/domain/sync/conflict";
-import { parseSyncRecord } from "@/domain/sync/record";
-import type { RecordWrite } from "@/domain/sync/recordEdits";
+import { formatRecordKey } from "@/domain/sync/record";
+import { applyWrite, type LocalRecord, type RecordWrite } from "@/domain/sync/recordEdits";
 import type { AccountStore, StoreChange } from "./accountStore";
-import { describeRowChange, loadRecordRows, saveRecordRows, type RecordRow } from "./recordRows";
+import { updateRecordRows } from "./recordRows";
 import type { Queryable } from "./sqlDriver";
+
+const MAX_DELETED_RECORDS = 200;
 
 export type WriteOptions = {
   /** The app wrote this without the user: any concurrent edit from another device outranks it. */
@@ -21,36 +22,46 @@ async function takeDeviceSequence(transaction: Queryable, store: AccountStore): 
   return account.device_sequence;
 }
 
+function rememberDeletedRecord({ deletedRecords }: AccountStore, deleted: LocalRecord): void {
+  deletedRecords.set(formatRecordKey(deleted.record), deleted);
+  const [oldestKey] = deletedRecords.keys();
+  if (oldestKey && deletedRecords.size > MAX_DELETED_RECORDS) deletedRecords.delete(oldestKey);
+}
+
 async function storeWrites(
   transaction: Queryable,
   store: AccountStore,
   writes: RecordWrite[],
   { isAutomatic = false }: WriteOptions,
 ): Promise<StoreChange> {
+  const { accountKey, deviceId, deletedRecords } = store;
   const deviceSequence = await takeDeviceSequence(transaction, store);
-  const findPreviousRow = await loadRecordRows(transaction, store.accountKey, writes);
-  const writeTimeMs = isAutomatic ? 0 : store.getNowMs();
+  const timeMs = isAutomatic ? 0 : store.getNowMs();
 
-  const rows = writes.flatMap((write): RecordRow[] => {
-    const previous = findPreviousRow(write);
-    const baseData = "fields" in write ? (previous?.record.data ?? write.initial) : null;
-    if (baseData === undefined) return [];
-    const { record, error } = parseSyncRecord({
-      kind: write.kind,
-      id: write.id,
-      data: "fields" in write ? { ...baseData, ...write.fields } : write.data,
-      updatedAt: getEditTimestamp(previous?.record.updatedAt, writeTimeMs),
-      deviceId: store.deviceId,
+  return updateRecordRows(transaction, accountKey, writes, (previous, write) => {
+    const deletedRecord = previous && deletedRecords.get(formatRecordKey(write));
+    const written = applyWrite(previous, write, {
+      timeMs,
+      deviceId,
       deviceSequence,
+      deletedRecord,
     });
-    if (!record) throw new Error(`Invalid ${write.kind} ${write.id}: ${error}`);
+    // Saving a failed row unchanged sends it again.
+    const next = written ?? (previous?.syncState === "failed" ? previous : undefined);
+    if (!next) return undefined;
+
+    if (previous?.readableData && !next.record.data) rememberDeletedRecord(store, previous);
     const serverRecord =
       previous?.syncState === "synced" ? previous.record : previous?.serverRecord;
-    return [{ record, syncState: "pending", syncError: null, serverRecord: serverRecord ?? null }];
+    return {
+      record: next.record,
+      readableData: next.readableData,
+      syncState: "pending",
+      syncError: null,
+      holdReason: null,
+      serverRecord: serverRecord ?? null,
+    };
   });
-
-  await saveRecordRows(transaction, store.accountKey, rows);
-  return describeRowChange([...rows, ...writes.map(findPreviousRow)]);
 }
 
 /** Validates `writes` and stores all of them as pending, or none. */

@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
-import { parseSyncRecord, type RecordKind } from "@/domain/sync/record";
+import type { RecordKind } from "@/domain/sync/record";
+import { parseSyncRecord } from "@/domain/sync/recordValidation";
 import { getWeekdayIndex } from "@/domain/week";
 import { addFirstVersion } from "@/test/server/support/recordFixtures";
 import { generateDemoDiary } from "./demoDiary";

@@ -6,7 +6,7 @@ import { useStoreQuery } from "./useStoreQuery";
 export function useRecord<Kind extends RecordKind>(kind: Kind, id: string) {
   return useStoreQuery({
     key: ["record", kind, id],
-    topics: [kind],
+    topics: [kind, `${kind}SyncState`],
     isUncached: true,
     read: (store) => findRecord(store, kind, id),
   });
@@ -15,7 +15,7 @@ export function useRecord<Kind extends RecordKind>(kind: Kind, id: string) {
 export function useRecords<Kind extends RecordKind>(kind: Kind) {
   return useStoreQuery({
     key: ["records", kind],
-    topics: [kind],
+    topics: [kind, `${kind}SyncState`],
     read: (store) => listRecords(store, kind),
   });
 }

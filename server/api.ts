@@ -8,6 +8,7 @@ import { registerLegalRoutes } from "./legal/legalRoutes";
 import { registerHealthRoutes } from "./operations/healthRoutes";
 import { scheduleMaintenance } from "./operations/maintenance";
 import { registerPlatformSignInRoutes } from "./platformSignIn/platformSignInRoutes";
+import { limitRequestsByAccount } from "./rateLimits/accountLimits";
 import { limitRequestsByClient } from "./rateLimits/clientLimits";
 import { registerRecordRoutes } from "./records/recordRoutes";
 import { requireSessionByDefault } from "./sessions/authentication";
@@ -18,6 +19,7 @@ import { registerSyncRoutes } from "./sync/syncRoutes";
 export async function registerApi(server: HttpServer, dependencies: Dependencies): Promise<void> {
   await server.register(async (apiScope: HttpServer) => {
     requireSessionByDefault(apiScope, dependencies);
+    limitRequestsByAccount(apiScope, dependencies);
     scheduleMaintenance(apiScope, dependencies);
 
     registerHealthRoutes(apiScope, dependencies);

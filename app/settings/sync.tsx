@@ -1,5 +1,5 @@
 import { FailedRowCard } from "@/components/sync/FailedRowCard";
-import { PullProgressNotice } from "@/components/sync/SyncNotices";
+import { PullProgressNotice, SyncProblemNotice } from "@/components/sync/SyncNotices";
 import { SyncStatusRow } from "@/components/sync/SyncStatusRow";
 import { Button } from "@/components/ui/Button";
 import { FormScreen } from "@/components/ui/FormScreen";
@@ -15,6 +15,7 @@ export default function SyncScreen() {
       <RowGroup footnote="Everything is saved on this phone first, and syncs to your account whenever there’s a connection.">
         <SyncStatusRow />
       </RowGroup>
+      <SyncProblemNotice />
       <PullProgressNotice />
       {failedRows.map((row) => (
         <FailedRowCard

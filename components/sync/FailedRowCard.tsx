@@ -8,9 +8,10 @@ import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { formatSyncError } from "./SyncErrorNotice";
 
-function describeRecord(record: SyncRecord): { title: string; editorHref?: Href } {
+function describeRow(row: RecordRow): { title: string; editorHref?: Href } {
+  const record = { ...row.record, data: row.readableData } as SyncRecord;
   const { id } = record;
-  if (!record.data) return { title: "A deletion" };
+  if (!record.data) return { title: row.record.data ? "Data from a newer version" : "A deletion" };
   switch (record.kind) {
     case "entry":
       return {
@@ -38,7 +39,7 @@ function describeRecord(record: SyncRecord): { title: string; editorHref?: Href 
 type FailedRowCardProps = { row: RecordRow; onDiscard(): unknown };
 
 export function FailedRowCard({ row, onDiscard }: FailedRowCardProps) {
-  const { title, editorHref } = describeRecord(row.record);
+  const { title, editorHref } = describeRow(row);
   const requestConfirmation = useConfirmation();
 
   async function confirmDiscard() {

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import pluralize from "pluralize";
-import { useSyncStatus, useUnsentCounts } from "@/hooks/sync/useSyncStatus";
+import { STORAGE_FULL_MESSAGE } from "@/domain/sync/protocol";
+import { useSyncHoldReason, useSyncStatus, useUnsentCounts } from "@/hooks/sync/useSyncStatus";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -20,9 +21,13 @@ export function PullProgressNotice() {
 
 export function FailedRowsNotice() {
   const { failedCount } = useUnsentCounts();
-  if (failedCount === 0) return null;
+  const isStorageFull = useSyncHoldReason() === "storage_full";
+  if (failedCount === 0 && !isStorageFull) return null;
+  const message = isStorageFull
+    ? "Your account’s storage is full."
+    : `${pluralize("change", failedCount, true)} couldn’t be synced.`;
   return (
-    <Notice tone="error" message={`${pluralize("change", failedCount, true)} couldn’t be synced.`}>
+    <Notice tone="error" message={message}>
       <Button
         isCompact
         variant="plain"
@@ -30,5 +35,27 @@ export function FailedRowsNotice() {
         onPress={() => router.navigate("/settings/sync")}
       />
     </Notice>
+  );
+}
+
+const PROBLEM_MESSAGES = {
+  storage_full: STORAGE_FULL_MESSAGE,
+  server_outdated:
+    "Some details can’t sync until our server is updated. They’re safe on this phone, and will be sent by themselves.",
+  diskFull: "Free some space on this phone, and sync will carry on.",
+  bug: "It isn’t your connection. Your diary is safe on this phone; check for an update to Wheypoint.",
+};
+
+/** Why sync is stuck and what to do, where waiting for a connection won't help. */
+export function SyncProblemNotice() {
+  const failure = useSyncStatus((status) => status.failure);
+  const holdReason = useSyncHoldReason();
+  const problem = failure && failure !== "outage" ? failure : holdReason;
+  if (!problem) return null;
+  return (
+    <Notice
+      tone={problem === "server_outdated" ? "info" : "error"}
+      message={PROBLEM_MESSAGES[problem]}
+    />
   );
 }

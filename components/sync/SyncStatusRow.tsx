@@ -4,12 +4,19 @@ import { getDateInZone, getTimeInZone } from "@/domain/timeZone";
 import { useDiary } from "@/hooks/contexts";
 import { useLastSyncedAt, useSyncStatus, useUnsentCounts } from "@/hooks/sync/useSyncStatus";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import type { SyncFailure } from "@/services/sync/syncFailures";
 import { ListRow, type ListRowProps } from "../ui/ListRow";
+
+const FAILURE_HEADLINES: Record<SyncFailure, string> = {
+  outage: "Can’t sync right now",
+  diskFull: "This phone’s storage is full",
+  bug: "Sync ran into a problem",
+};
 
 function useSyncHeadline(): Pick<ListRowProps, "icon" | "title" | "isDestructive"> {
   const { pendingCount, failedCount } = useUnsentCounts();
   const isOnline = useIsOnline();
-  const isUnreachable = useSyncStatus((status) => status.failureCount > 0);
+  const failure = useSyncStatus((status) => status.failure);
   const isSyncing = useSyncStatus((status) => status.isSyncing);
 
   if (failedCount > 0) {
@@ -21,8 +28,8 @@ function useSyncHeadline(): Pick<ListRowProps, "icon" | "title" | "isDestructive
   }
   const pendingText =
     pendingCount > 0 && `${pluralize("change", pendingCount, true)} waiting to sync`;
-  if (!isOnline || isUnreachable) {
-    const cause = isOnline ? "Can’t sync right now" : "Offline";
+  if (!isOnline || failure) {
+    const cause = isOnline && failure ? FAILURE_HEADLINES[failure] : "Offline";
     return { icon: "cloud-off-outline", title: pendingText ? `${cause} · ${pendingText}` : cause };
   }
   if (pendingText) return { icon: "cloud-upload-outline", title: pendingText };

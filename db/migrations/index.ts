@@ -1,8 +1,9 @@
 import type { SqlDriver } from "../sqlDriver";
 import { INITIAL_SCHEMA } from "./001InitialSchema";
+import { FIELD_VERSIONS } from "./002FieldVersions";
 
 /** Append only: `PRAGMA user_version` is the number of these that a database has applied. */
-const MIGRATIONS = [INITIAL_SCHEMA];
+const MIGRATIONS = [INITIAL_SCHEMA, FIELD_VERSIONS];
 
 export async function applyMigrations(transaction: SqlDriver): Promise<void> {
   const [row] = await transaction.runQuery<{ user_version: number }>("PRAGMA user_version");

@@ -1,6 +1,6 @@
 import cors from "@fastify/cors";
 import type { FastifyRequest } from "fastify";
-import { DATABASE_EPOCH_HEADER } from "@/domain/sync/protocol";
+import { DATABASE_EPOCH_HEADER, SCHEMA_ID_HEADER } from "@/domain/sync/protocol";
 import { registerApi } from "@/server/api";
 import { createHttpServer } from "@/server/http/httpServer";
 import { registerLapseRoute } from "./devAppStore";
@@ -51,7 +51,7 @@ export async function startDevServer({
       delegator: async (request: FastifyRequest) => ({
         origin: isAppOrigin(request.headers.origin, request.hostname),
         methods: ["GET", "POST", "PUT", "DELETE"],
-        exposedHeaders: ["retry-after", DATABASE_EPOCH_HEADER],
+        exposedHeaders: ["retry-after", DATABASE_EPOCH_HEADER, SCHEMA_ID_HEADER],
         maxAge: 7200,
       }),
     });

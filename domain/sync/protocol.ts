@@ -7,13 +7,25 @@ export const MAX_PULL_RECORDS = 2000;
 /** Sent with a 401. A cursor that does not start with its value predates a restore from backup. */
 export const DATABASE_EPOCH_HEADER = "database-epoch";
 
+/** Sent with each push and pull reply. Its value changes whenever the server's record schemas do. */
+export const SCHEMA_ID_HEADER = "schema-id";
+
+/** A 1.0.0 server sends no `schemaId`. It accepts a record and drops the fields that it lacks. */
+export type ServerSchema = { schemaId?: string };
+
+/** Why a valid record was not stored: the account is full, or the push has to be sent in parts. */
+export type RejectionCode = "storage_full" | "send_again";
+
+export const STORAGE_FULL_MESSAGE =
+  "Your account’s storage is full. New changes stay on this phone, and sync once you delete some old entries, foods or meals.";
+
 export type PushResult =
   /** The server holds this write, under `updatedAt`, which it may have corrected. */
   | { status: "accepted"; updatedAt: number }
-  /** Another write won; `record` is the server's version. */
+  /** Another write won at least one field; `record` is the server's merged version. */
   | { status: "superseded"; record: SyncRecord }
-  /** The record failed validation and was not stored. */
-  | { status: "rejected"; reason: string };
+  /** The record was not stored. Without a `code`, it failed validation. */
+  | { status: "rejected"; reason: string; code?: RejectionCode };
 
 /** Reply to `POST /v1/sync/push` with `{ records }`: one result per record, in the same order. */
 export type PushResponse = { results: PushResult[] };

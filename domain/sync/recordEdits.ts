@@ -1,6 +1,9 @@
-import { isSameJson, type JsonObject } from "./json";
-import type { RecordChange } from "./record";
-import { RECORD_KINDS, type RecordData, type RecordKind } from "./recordKinds";
+import { getEditTimestamp, type AcceptedWrite } from "./conflict";
+import { buildRecord, readFieldStates, type FieldStates } from "./fieldStates";
+import { containsJson, isSameJson, type JsonObject } from "./json";
+import type { RecordChange, RecordKey, RecordVersion, SyncRecord } from "./record";
+import { listFieldGroups, RECORD_KINDS, type RecordData, type RecordKind } from "./recordKinds";
+import { getReadableData, parseRecordData } from "./recordValidation";
 
 /**
  * Sets `fields` of one record and leaves the others as they are. A field that is present as
@@ -18,14 +21,17 @@ export type RecordEdit = {
 
 export type RecordWrite = RecordChange | RecordEdit;
 
-/** `fieldNames` and the other members of their groups. */
-export function expandFieldGroups(kind: RecordKind, fieldNames: string[]): string[] {
-  const { fieldGroups } = RECORD_KINDS[kind];
-  const groupMembers = fieldGroups.filter((group) =>
-    group.some((name) => fieldNames.includes(name)),
-  );
-  return [...new Set([...fieldNames, ...groupMembers.flat()])];
-}
+/** A record on a device. `readableData` is `record.data` itself unless that is invalid here. */
+export type LocalRecord = { record: SyncRecord; readableData: JsonObject | null };
+
+export type WriteContext = AcceptedWrite & {
+  timeMs: number;
+  /** The record as it was before this device deleted it, if that is still known. */
+  deletedRecord?: LocalRecord;
+};
+
+/** Values that an edit only inherits from `initial` outrank an automatic write, and nothing else. */
+const INITIAL_VALUE_TIME_MS = 1;
 
 /** The `fields` of the edit that turns `before` into `after`, in whole groups. */
 export function pickChangedFields<Kind extends RecordKind>(
@@ -37,6 +43,108 @@ export function pickChangedFields<Kind extends RecordKind>(
   const changedNames = RECORD_KINDS[kind].fieldNames.filter(
     (name) => !isSameJson(oldValues[name], newValues[name]),
   );
-  const entries = expandFieldGroups(kind, changedNames).map((name) => [name, newValues[name]]);
-  return Object.fromEntries(entries);
+  const names = listFieldGroups(kind, changedNames).flat();
+  return Object.fromEntries(names.map((name) => [name, newValues[name]])) as Partial<
+    RecordData[Kind]
+  >;
+}
+
+function parseKnownFields({ kind, id }: RecordKey, input: unknown): JsonObject {
+  const { value, error } = parseRecordData(kind, id, input);
+  if (error !== undefined) throw new Error(`Invalid ${kind} ${id}: ${error}`);
+  return value ?? {};
+}
+
+/** `newValue`, except that what equals `knownValue` is taken from `rawValue`, unknown members too. */
+function keepUnknownMembers(newValue: unknown, knownValue: unknown, rawValue: unknown): unknown {
+  if (!containsJson(rawValue, knownValue)) return newValue;
+  if (isSameJson(newValue, knownValue)) return rawValue;
+  if (!Array.isArray(newValue) || !Array.isArray(knownValue) || !Array.isArray(rawValue)) {
+    return newValue;
+  }
+  return newValue.map(
+    (item) => rawValue[knownValue.findIndex((knownItem) => isSameJson(knownItem, item))] ?? item,
+  );
+}
+
+function editRecord(
+  { record, readableData }: LocalRecord,
+  write: RecordWrite,
+  version: RecordVersion,
+): SyncRecord | undefined {
+  const states = readFieldStates(record);
+  const oldData = parseKnownFields(write, readableData);
+  const input = "fields" in write ? { ...oldData, ...write.fields } : write.data;
+  const newData = parseKnownFields(write, input);
+
+  // Naming a field also replaces a value that screens only see the fallback of.
+  const isChanged = (name: string) =>
+    !isSameJson(oldData[name], newData[name]) ||
+    ("fields" in write &&
+      name in write.fields &&
+      !containsJson(states.get(name)?.value, newData[name]));
+  const changedNames = RECORD_KINDS[write.kind].fieldNames.filter(isChanged);
+  if (changedNames.length === 0) return undefined;
+
+  for (const name of listFieldGroups(write.kind, changedNames).flat()) {
+    const value = keepUnknownMembers(newData[name], oldData[name], states.get(name)?.value);
+    states.set(name, { value, version });
+  }
+  return buildRecord(write, version, states);
+}
+
+function createRecord(
+  previous: SyncRecord | undefined,
+  write: RecordWrite,
+  version: RecordVersion,
+  deletedRecord: LocalRecord | undefined,
+): LocalRecord {
+  const { kind, id } = write;
+  const { idSource, fieldNames } = RECORD_KINDS[kind];
+  const input = "fields" in write ? { ...write.initial, ...write.fields } : write.data;
+  const knownData = parseKnownFields(write, input);
+  // No other version of this record exists, so it needs no `fieldVersions`.
+  if (!previous && idSource === "random") {
+    return {
+      record: { kind, id, ...version, data: knownData } as SyncRecord,
+      readableData: knownData,
+    };
+  }
+
+  const isUndo =
+    deletedRecord && isSameJson(parseKnownFields(write, deletedRecord.readableData), knownData);
+  const data: JsonObject = (isUndo && deletedRecord.record.data) || knownData;
+  const initialUpdatedAt = getEditTimestamp(previous?.updatedAt, INITIAL_VALUE_TIME_MS);
+  const initialVersion = { ...version, updatedAt: Math.min(initialUpdatedAt, version.updatedAt) };
+
+  const states: FieldStates = previous ? readFieldStates(previous) : new Map();
+  for (const name of [...fieldNames, ...Object.keys(data)]) {
+    const isInherited = "fields" in write && !(name in write.fields);
+    states.set(name, { value: data[name], version: isInherited ? initialVersion : version });
+  }
+  return toLocalRecord(buildRecord(write, version, states));
+}
+
+function toLocalRecord(record: SyncRecord): LocalRecord {
+  return { record, readableData: getReadableData(record) };
+}
+
+/** The record after `write`, or `undefined` if it changes nothing. Throws if the result is invalid. */
+export function applyWrite(
+  previous: LocalRecord | undefined,
+  write: RecordWrite,
+  { timeMs, deviceId, deviceSequence, deletedRecord }: WriteContext,
+): LocalRecord | undefined {
+  const updatedAt = getEditTimestamp(previous?.record.updatedAt, timeMs);
+  const version = { updatedAt, deviceId, deviceSequence };
+
+  if ("data" in write && write.data === null) {
+    return toLocalRecord({ kind: write.kind, id: write.id, ...version, data: null });
+  }
+  if (previous?.readableData) {
+    const record = editRecord(previous, write, version);
+    return record && toLocalRecord(record);
+  }
+  if ("fields" in write && !write.initial) return undefined;
+  return createRecord(previous?.record, write, version, deletedRecord);
 }

@@ -23,7 +23,7 @@ type KindOptions<Schema extends RecordSchema> = {
   fallbacks: Partial<z.infer<Schema>>;
   /** How many of its latest-dated records a new device fetches before its first pull. */
   bootstrapCount: number;
-  /** A record can take tens of kilobytes, so its list pages are shorter and its uploads cost more. */
+  /** A record can take tens of kilobytes, so its list pages are shorter. */
   isLarge: boolean;
 };
 
@@ -133,3 +133,15 @@ export type RecordKind = keyof typeof RECORD_KINDS;
 export type RecordData = { [Kind in RecordKind]: z.infer<(typeof RECORD_KINDS)[Kind]["schema"]> };
 
 export const RECORD_KIND_NAMES = Object.keys(RECORD_KINDS) as RecordKind[];
+
+/** A pulled record can be of a kind that a later release added. */
+export function isKnownKind(kind: string): boolean {
+  return Object.hasOwn(RECORD_KINDS, kind);
+}
+
+/** The groups that hold `fieldNames`. A field outside the kind's groups forms one of its own. */
+export function listFieldGroups(kind: RecordKind, fieldNames: string[]): string[][] {
+  const groups = isKnownKind(kind) ? RECORD_KINDS[kind].fieldGroups : [];
+  const findGroup = (name: string) => groups.find((group) => group.includes(name)) ?? [name];
+  return [...new Set(fieldNames.map(findGroup))];
+}

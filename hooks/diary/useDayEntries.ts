@@ -13,7 +13,7 @@ export function useDayEntries(date: CalendarDate) {
   const dates = { from: date, to: date };
   return useStoreQuery({
     key: ["dayEntries"],
-    topics: ["entry"],
+    topics: ["entry", "entrySyncState"],
     dates,
     keepsPreviousData: true,
     async read(store): Promise<DiaryDay> {

@@ -22,7 +22,7 @@ export function useLatestWeighIns(limit: number) {
   const { tier, visibleDates } = useDiary();
   return useStoreQuery({
     key: ["latestWeighIns", limit],
-    topics: ["weight"],
+    topics: ["weight", "weightSyncState"],
     dates: visibleDates,
     keepsPreviousData: tier === "paid",
     read: (store) => listLatestRecords(store, "weight", visibleDates, limit),

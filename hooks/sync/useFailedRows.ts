@@ -8,7 +8,7 @@ const MAX_LISTED_ROWS = 50;
 
 /** The rows that the server rejected, and the two ways to resolve them without an edit. */
 export function useFailedRows() {
-  const { store } = useSession();
+  const { store, syncEngine } = useSession();
   const { data: failedRows = [] } = useStoreQuery({
     key: ["failedRows"],
     topics: ["syncState"],
@@ -17,6 +17,8 @@ export function useFailedRows() {
   return {
     failedRows,
     discardRow: (key: RecordKey) => reportWriteFailure(discardFailedRow(store, key)),
-    retryAndSync: () => reportWriteFailure(retryFailedRows(store)),
+    async retryAndSync() {
+      if (await reportWriteFailure(retryFailedRows(store))) void syncEngine.requestSync();
+    },
   };
 }

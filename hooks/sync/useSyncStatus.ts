@@ -1,5 +1,5 @@
 import { useStore } from "zustand";
-import { countUnsentRows } from "@/db/outbox";
+import { countUnsentRows, findSyncHoldReason } from "@/db/outbox";
 import { readPullState } from "@/db/pulledRecords";
 import type { SyncStatus } from "@/services/sync/syncEngine";
 import { useSession } from "../contexts";
@@ -16,6 +16,15 @@ export function useUnsentCounts() {
     read: countUnsentRows,
   });
   return data ?? { pendingCount: 0, failedCount: 0 };
+}
+
+export function useSyncHoldReason() {
+  const { data } = useStoreQuery({
+    key: ["syncHoldReason"],
+    topics: ["syncState"],
+    read: findSyncHoldReason,
+  });
+  return data ?? null;
 }
 
 export function useLastSyncedAt(): number | null {

@@ -42,6 +42,8 @@ export const accounts = pgTable("accounts", {
   /** Counts password changes and resets. The revocation log holds the latest value. */
   passwordVersion: integer().notNull().default(0),
   lastCommitNumber: bigint({ mode: "number" }).notNull().default(0),
+  /** The sum of `byteCount` over the account's records. */
+  storedBytes: bigint({ mode: "number" }).notNull().default(0),
   syncEpoch: uuid().notNull().defaultRandom(),
   createdAt: instant()
     .notNull()

@@ -10,6 +10,7 @@ import Fastify, {
 import { validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
 import { ApiError } from "./apiError";
 import { sendError } from "./errorHandler";
+import { limitJsonBodies } from "./jsonBody";
 import { createLoggerOptions, logResponse, type LogOptions } from "./logging";
 
 const MAX_BODY_BYTES = 16 * 1024;
@@ -59,6 +60,7 @@ export function createHttpServer({ log, trustedProxies }: HttpServerOptions): Ht
   }).withTypeProvider<ZodTypeProvider>();
 
   server.setValidatorCompiler(validatorCompiler);
+  limitJsonBodies(server);
   server.setErrorHandler(sendError);
   server.setNotFoundHandler((request, reply) =>
     sendError(new ApiError("not_found"), request, reply),

@@ -22,9 +22,9 @@ export const DEFAULT_RATE_LIMIT_RULES = {
   mailPerClient: { limit: 1000, windowMinutes: 60 },
   /** This also bounds the number of guesses at mailed codes. */
   mailPerEmail: { limit: 30, windowMinutes: MINUTES_PER_DAY },
-  /** Authenticated calls, per account. */
+  /** Authenticated calls, per account and process. */
   accountRequests: { limit: 1200, windowMinutes: 1 },
-  /** Bytes of valid records, per account. */
+  /** Bytes of record writes and of the stored records that they meet, per account and process. */
   uploadedBytes: { limit: 256 * 1024 * 1024, windowMinutes: MINUTES_PER_DAY },
   /** Per account. */
   exports: { limit: 20, windowMinutes: 60 },

@@ -20,6 +20,14 @@ export function getWindowEnd({ windowMinutes }: RateLimitRule, nowMs: number): n
   return (Math.floor(nowMs / windowMs) + 1) * windowMs;
 }
 
+function createRateLimitError(windowEnd: number, nowMs: number): ApiError {
+  const delay = formatDistanceStrict(windowEnd, nowMs, { roundingMethod: "ceil" });
+  return new ApiError("rate_limited", {
+    message: `Too many tries. Try again in ${delay}.`,
+    retryAfterSeconds: Math.ceil((windowEnd - nowMs) / 1000),
+  });
+}
+
 /** Counts `hitCount` hits against `subject`, and throws `rate_limited` past the rule's limit. */
 export async function enforceRateLimit(
   dependencies: Dependencies,
@@ -37,11 +45,24 @@ export async function enforceRateLimit(
     subjectHash: hashSubject(dependencies, subject),
     expiresAt,
   };
-  if ((await dependencies.stores.rateLimits.addHits(window, hitCount)) <= rule.limit) return;
+  const totalHitCount = await dependencies.stores.rateLimits.addHits(window, hitCount);
+  if (totalHitCount > rule.limit) throw createRateLimitError(expiresAt, nowMs);
+}
 
-  const delay = formatDistanceStrict(expiresAt, nowMs, { roundingMethod: "ceil" });
-  throw new ApiError("rate_limited", {
-    message: `Too many tries. Try again in ${delay}.`,
-    retryAfterSeconds: Math.ceil((expiresAt - nowMs) / 1000),
-  });
+/** Like `enforceRateLimit`, for a hot path: each process counts on its own, in memory. */
+export function createProcessLimiter(dependencies: Dependencies, ruleName: RateLimitName) {
+  const rule = dependencies.rateLimitRules[ruleName];
+  const hitCountsBySubject = new Map<string, number>();
+  let currentWindowEnd = 0;
+
+  return function countHits(subject: string, hitCount: number): void {
+    const nowMs = dependencies.getNowMs();
+    const windowEnd = getWindowEnd(rule, nowMs);
+    if (windowEnd !== currentWindowEnd) hitCountsBySubject.clear();
+    currentWindowEnd = windowEnd;
+
+    const totalHitCount = (hitCountsBySubject.get(subject) ?? 0) + hitCount;
+    if (totalHitCount > rule.limit) throw createRateLimitError(windowEnd, nowMs);
+    hitCountsBySubject.set(subject, totalHitCount);
+  };
 }

@@ -3,7 +3,12 @@ import { z } from "zod";
 import { calendarDateSchema, type DateRange } from "@/domain/calendarDate";
 import { idSchema } from "@/domain/ids";
 import { RECORD_KINDS, type RecordKind } from "@/domain/sync/recordKinds";
-import type { ListPosition, RecordJson, RecordStore } from "../sync/recordStore";
+import {
+  MAX_READ_BYTES,
+  type ListPosition,
+  type RecordJson,
+  type RecordStore,
+} from "../sync/recordStore";
 
 const PAGE_SIZE = 500;
 const LARGE_RECORD_PAGE_SIZE = 50;
@@ -30,5 +35,11 @@ export async function readRecordPage(
   const pageSize = RECORD_KINDS[kind].isLarge ? LARGE_RECORD_PAGE_SIZE : PAGE_SIZE;
   const query = { kind, start, lastDate: range.to, limit: pageSize + 1 };
   const rows = await store.listLiveRecords(accountId, query);
-  return { records: rows.slice(0, pageSize).map((row) => row.json), nextStart: rows[pageSize] };
+  const byteCount = rows.reduce((sum, row) => sum + row.byteCount, 0);
+  // The last row of a read that reached either limit starts the next page.
+  const nextStart =
+    rows.length > pageSize || (byteCount >= MAX_READ_BYTES && rows.length > 1)
+      ? rows.pop()
+      : undefined;
+  return { records: rows.map((row) => row.json), nextStart };
 }

@@ -1,3 +1,4 @@
+import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 import { calendarDateSchema, SUPPORTED_DATES } from "@/domain/calendarDate";
 import { idSchema, PROFILE_ID } from "@/domain/ids";
@@ -6,7 +7,7 @@ import { RECORD_KIND_NAMES, RECORD_KINDS } from "@/domain/sync/recordKinds";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/apiError";
 import type { HttpServer } from "../http/httpServer";
-import { createUploadLimiter } from "../rateLimits/accountLimits";
+import { countUpload } from "../rateLimits/accountLimits";
 import { pushRecords } from "../sync/push";
 import { sendRecords } from "../sync/sendRecords";
 import { formatPageToken, pageTokenSchema, readRecordPage } from "./recordPages";
@@ -41,7 +42,6 @@ const putBodySchema = z.looseObject({});
 
 export function registerRecordRoutes(server: HttpServer, dependencies: Dependencies): void {
   const store = dependencies.stores.records;
-  const countUpload = createUploadLimiter(dependencies);
 
   async function getRecord(accountId: string, key: RecordKey) {
     const [stored] = await store.findRecords(accountId, [key]);
@@ -49,8 +49,14 @@ export function registerRecordRoutes(server: HttpServer, dependencies: Dependenc
     return stored.record;
   }
 
-  async function putRecord(accountId: string, key: RecordKey, body: object) {
-    const [result] = await pushRecords(dependencies, accountId, [{ ...body, ...key }], countUpload);
+  async function putRecord(request: FastifyRequest & { body: object }, key: RecordKey) {
+    const input = { ...request.body, ...key };
+    const [result] = await pushRecords(
+      dependencies,
+      request.accountId,
+      [input],
+      countUpload(request),
+    );
     if (result?.status === "rejected") {
       throw new ApiError("invalid_record", { message: result.reason });
     }
@@ -62,7 +68,7 @@ export function registerRecordRoutes(server: HttpServer, dependencies: Dependenc
   server.put(
     "/v1/profile",
     { bodyLimit: MAX_RECORD_BYTES, schema: { body: putBodySchema } },
-    ({ accountId, body }) => putRecord(accountId, profileKey, body),
+    (request) => putRecord(request, profileKey),
   );
 
   for (const kind of COLLECTION_KINDS) {
@@ -83,7 +89,7 @@ export function registerRecordRoutes(server: HttpServer, dependencies: Dependenc
     server.put(
       `${url}/:id`,
       { bodyLimit: MAX_RECORD_BYTES, schema: { params: idParamsSchema, body: putBodySchema } },
-      ({ accountId, params, body }) => putRecord(accountId, { kind, id: params.id }, body),
+      (request) => putRecord(request, { kind, id: request.params.id }),
     );
   }
 }

@@ -2,7 +2,6 @@ import { DATABASE_EPOCH_HEADER } from "@/domain/sync/protocol";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/apiError";
 import type { HttpServer } from "../http/httpServer";
-import { createAccountRequestLimiter } from "../rateLimits/accountLimits";
 import { hashToken } from "../tokens";
 import { resumeSession } from "./sessions";
 
@@ -23,8 +22,6 @@ const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 export const PUBLIC_ROUTE = { isPublic: true };
 
 export function requireSessionByDefault(server: HttpServer, dependencies: Dependencies): void {
-  const countRequest = createAccountRequestLimiter(dependencies);
-
   server.decorateRequest("accountId", "");
   server.decorateRequest("tokenHash", "");
   server.addHook("onRequest", async (request, reply) => {
@@ -38,6 +35,5 @@ export function requireSessionByDefault(server: HttpServer, dependencies: Depend
       throw new ApiError("unauthorized");
     }
     request.accountId = accountId;
-    await countRequest(accountId, reply);
   });
 }

@@ -18,6 +18,7 @@ import {
   type ListedRecord,
   type RecordJson,
   type RecordStore,
+  type RecordUpdate,
   type StoredRecord,
 } from "./recordStore";
 
@@ -28,16 +29,15 @@ type ChangeRow = {
   json: RecordJson | null;
 };
 
-function toWriteRow({ record, acceptedWrites, revision }: StoredRecord, index: number) {
+function toWriteRow({ record, ...update }: RecordUpdate, index: number) {
   return {
+    ...update,
     ordinal: index + 1,
     kind: record.kind,
     id: record.id,
-    revision,
     sortDate: getSortDate(record),
     isDeleted: record.data === null,
     record,
-    acceptedWrites,
   };
 }
 
@@ -56,8 +56,11 @@ export function createPostgresRecordStore(database: Database): RecordStore {
 
     async compareAndSet(accountId, writes) {
       const values = [accountId, writes.length, JSON.stringify(writes.map(toWriteRow))];
-      const [row] = await queryRows<{ keys: RecordKey[] }>(COMPARE_AND_SET, values);
-      return row?.keys ?? null;
+      const [row] = await queryRows<{ keys: RecordKey[]; isFull: boolean }>(
+        COMPARE_AND_SET,
+        values,
+      );
+      return row ?? null;
     },
 
     async listChanges(accountId, { afterCommitNumber, maxRecords, maxBytes }) {

@@ -1,85 +1,140 @@
-import { isSameWrite, resolveWrite } from "@/domain/sync/conflict";
-import type { PushResult } from "@/domain/sync/protocol";
-import { parseSyncRecord, type SyncRecord } from "@/domain/sync/record";
+import { findAcceptedTimestamp, resolveWrite, type ServerRecord } from "@/domain/sync/conflict";
+import { MAX_PUSH_BYTES, STORAGE_FULL_MESSAGE, type PushResult } from "@/domain/sync/protocol";
+import { formatRecordKey, type SyncRecord } from "@/domain/sync/record";
+import { parseSyncRecord } from "@/domain/sync/recordValidation";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/apiError";
-import type { UploadLimiter } from "../rateLimits/accountLimits";
-import { formatRecordKey, type RecordStore, type StoredRecord } from "./recordStore";
+import type { RecordUpdate, StoredRecord } from "./recordStore";
 
-type RecordsByKey = Map<string, StoredRecord>;
+const STORAGE_FULL: PushResult = {
+  status: "rejected",
+  code: "storage_full",
+  reason: STORAGE_FULL_MESSAGE,
+};
+const SEND_AGAIN: PushResult = {
+  status: "rejected",
+  code: "send_again",
+  reason: "That was too much to send at once. Sync again.",
+};
 
-/** The new state of each record that `incoming` changes. `incoming` may repeat a key. */
-function planWrites(current: RecordsByKey, incoming: SyncRecord[], nowMs: number): RecordsByKey {
-  const writes: RecordsByKey = new Map();
-  for (const record of incoming) {
-    const key = formatRecordKey(record);
-    const stored = current.get(key);
-    const resolved = resolveWrite(writes.get(key) ?? stored, record, nowMs);
-    if (resolved) writes.set(key, { ...resolved, revision: (stored?.revision ?? 0) + 1 });
-  }
-  return writes;
-}
+/** A valid record, and its index in the request. */
+type PushedRecord = { record: SyncRecord; index: number };
 
-/**
- * Merges `incoming` with optimistic concurrency, and returns the resulting state of each key.
- * The first attempt assumes that every record is new, so logging an entry takes one statement.
- * Records that conflict are read and resolved again.
- */
-async function mergeRecords(
-  store: RecordStore,
-  accountId: string,
-  incoming: SyncRecord[],
+/** What the records of one key in a request make of `stored`. */
+type MergePlan = {
+  pushed: PushedRecord[];
+  merged: SyncRecord;
+  byteCount: number;
+  /** Absent if they change nothing. */
+  update?: RecordUpdate;
+  /** Set if the merged record is invalid, although each of its parts is valid. */
+  error?: string;
+};
+
+function planMerge(
+  pushed: PushedRecord[],
+  stored: StoredRecord | undefined,
   nowMs: number,
-): Promise<RecordsByKey> {
-  const current: RecordsByKey = new Map();
-  let writes = planWrites(current, incoming, nowMs);
-
-  while (writes.size > 0) {
-    const writtenKeys = await store.compareAndSet(accountId, [...writes.values()]);
-    if (!writtenKeys) throw new ApiError("unauthorized");
-
-    const conflictingKeys = new Set(writes.keys());
-    for (const key of writtenKeys) conflictingKeys.delete(formatRecordKey(key));
-    for (const [key, write] of writes) {
-      if (conflictingKeys.has(key)) current.delete(key);
-      else current.set(key, write);
-    }
-    if (conflictingKeys.size === 0) break;
-
-    const conflicts = incoming.filter((record) => conflictingKeys.has(formatRecordKey(record)));
-    for (const stored of await store.findRecords(accountId, conflicts)) {
-      current.set(formatRecordKey(stored.record), stored);
-    }
-    writes = planWrites(current, conflicts, nowMs);
+): MergePlan {
+  let resolved: ServerRecord | undefined = stored;
+  for (const { record } of pushed) {
+    const next = resolveWrite(resolved, record, nowMs);
+    const error = resolved && next ? parseSyncRecord(next.record).error : undefined;
+    if (error) return { pushed, merged: record, byteCount: 0, error };
+    resolved = next ?? resolved;
   }
-  return current;
+  if (!resolved) throw new Error("planMerge needs at least one pushed record");
+  if (resolved === stored) return { pushed, merged: stored.record, byteCount: stored.byteCount };
+
+  const byteCount = Buffer.byteLength(JSON.stringify(resolved.record));
+  const revision = (stored?.revision ?? 0) + 1;
+  const addedBytes = byteCount - (stored?.byteCount ?? 0);
+  const update = { ...resolved, revision, byteCount, addedBytes };
+  return { pushed, merged: resolved.record, byteCount, update };
 }
 
-function getPushResult(pushed: SyncRecord, merged: RecordsByKey): PushResult {
-  const record = merged.get(formatRecordKey(pushed))?.record;
-  if (!record) throw new Error(`mergeRecords returned no state for a pushed ${pushed.kind}`);
-  return isSameWrite(record, pushed)
-    ? { status: "accepted", updatedAt: record.updatedAt }
-    : { status: "superseded", record };
+/** Collects the results, whose `superseded` records take about `MAX_PUSH_BYTES` at most. */
+function createResultList() {
+  const results: PushResult[] = [];
+  let replyByteCount = 0;
+
+  function getResult({ merged, byteCount, error }: MergePlan, record: SyncRecord): PushResult {
+    if (error) return { status: "rejected", reason: error };
+    const updatedAt = findAcceptedTimestamp(merged, record);
+    if (updatedAt !== null) return { status: "accepted", updatedAt };
+    if (replyByteCount >= MAX_PUSH_BYTES) return SEND_AGAIN;
+    replyByteCount += byteCount;
+    return { status: "superseded", record: merged };
+  }
+
+  function addResults(plan: MergePlan): void {
+    for (const { record, index } of plan.pushed) results[index] = getResult(plan, record);
+  }
+
+  function addStorageFull(pushed: PushedRecord[]): void {
+    for (const { index } of pushed) results[index] = STORAGE_FULL;
+  }
+
+  return { results, addResults, addStorageFull };
 }
 
 /**
- * Validates and stores `inputs`. Returns one result per input, in the same order. Nothing is
- * stored if `countUpload` rejects.
+ * Validates and stores `inputs`, and returns one result per input, in the same order.
+ *
+ * It merges with optimistic concurrency. The first attempt assumes that every record is new, so
+ * logging an entry takes one statement. Records that conflict are read, `MAX_READ_BYTES` at a
+ * time, and resolved again. `countReadBytes` may throw to stop that.
  */
 export async function pushRecords(
   { stores, getNowMs }: Pick<Dependencies, "stores" | "getNowMs">,
   accountId: string,
   inputs: unknown[],
-  countUpload?: UploadLimiter,
+  countReadBytes?: (byteCount: number) => void,
 ): Promise<PushResult[]> {
-  const parsedInputs = inputs.map(parseSyncRecord);
-  const validRecords = parsedInputs.flatMap(({ record }) => record ?? []);
-  await countUpload?.(accountId, validRecords);
-  const merged = await mergeRecords(stores.records, accountId, validRecords, getNowMs());
-  return parsedInputs.map((parsed) =>
-    parsed.record
-      ? getPushResult(parsed.record, merged)
-      : { status: "rejected", reason: parsed.error },
-  );
+  const { results, addResults, addStorageFull } = createResultList();
+  const unresolved = new Map<string, PushedRecord[]>();
+  for (const [index, input] of inputs.entries()) {
+    const { value: record, error } = parseSyncRecord(input);
+    if (record) {
+      const key = formatRecordKey(record);
+      unresolved.set(key, [...(unresolved.get(key) ?? []), { record, index }]);
+    } else {
+      results[index] = { status: "rejected", reason: error };
+    }
+  }
+
+  const nowMs = getNowMs();
+  let plans = Array.from(unresolved.values(), (pushed) => planMerge(pushed, undefined, nowMs));
+  while (plans.length > 0) {
+    const updates = plans.flatMap(({ update }) => update ?? []);
+    const outcome =
+      updates.length > 0
+        ? await stores.records.compareAndSet(accountId, updates)
+        : { keys: [], isFull: false };
+    if (!outcome) throw new ApiError("unauthorized");
+
+    const writtenKeys = new Set(outcome.keys.map(formatRecordKey));
+    for (const plan of plans) {
+      const { merged, update, pushed } = plan;
+      const key = formatRecordKey(merged);
+      if (!update || writtenKeys.has(key)) addResults(plan);
+      else if (outcome.isFull && update.revision > 1 && update.addedBytes > 0)
+        addStorageFull(pushed);
+      else continue;
+      unresolved.delete(key);
+    }
+    if (unresolved.size === 0) break;
+
+    const keys = [...unresolved.values()].flatMap(([first]) => first?.record ?? []);
+    const storedRecords = await stores.records.findRecords(accountId, keys);
+    plans = storedRecords.map((stored) => {
+      const pushed = unresolved.get(formatRecordKey(stored.record)) ?? [];
+      countReadBytes?.(stored.byteCount);
+      return planMerge(pushed, stored, nowMs);
+    });
+  }
+
+  // These were neither inserted nor found, so they are new records of a full account.
+  unresolved.forEach(addStorageFull);
+  return results;
 }

@@ -7,11 +7,20 @@ import {
   type SyncRecord,
 } from "@/domain/sync/record";
 
+/** The JSON of an account's records. A hundred years of 20 entries a day take under half of it. */
+export const MAX_ACCOUNT_BYTES = 2 * 1024 ** 3;
+
+/** A read of several records ends with the one that reaches this size. */
+export const MAX_READ_BYTES = 2 * 1024 ** 2;
+
 /** A `SyncRecord` as JSON text. Replies concatenate these without parsing them. */
 export type RecordJson = string;
 
 /** `revision` is 1 for a new record and increases by 1 with each write. */
-export type StoredRecord = ServerRecord & { revision: number };
+export type StoredRecord = ServerRecord & { revision: number; byteCount: number };
+
+/** `addedBytes` is `byteCount` less that of the revision before. */
+export type RecordUpdate = StoredRecord & { addedBytes: number };
 
 export type ChangeQuery = { afterCommitNumber: number; maxRecords: number; maxBytes: number };
 
@@ -36,17 +45,21 @@ export type ListQuery = {
   lastDate: CalendarDate;
   limit: number;
 };
-export type ListedRecord = ListPosition & { json: RecordJson };
+export type ListedRecord = ListPosition & { json: RecordJson; byteCount: number };
 
 export type RecordStore = {
-  /** Includes deletion markers. */
+  /** In the order of `keys`, up to `MAX_READ_BYTES`. Includes deletion markers. */
   findRecords(accountId: string, keys: RecordKey[]): Promise<StoredRecord[]>;
   /**
-   * Stores each write whose `revision` directly follows the stored one, under the account's next
-   * commit numbers. Keys must be distinct. Returns the keys that were stored, or `null` if the
-   * account does not exist.
+   * Stores each update whose `revision` directly follows the stored one, under the account's next
+   * commit numbers. Keys must be distinct. An account that has reached `MAX_ACCOUNT_BYTES` takes
+   * no update that adds bytes. Returns the keys that were stored, or `null` if the account does
+   * not exist.
    */
-  compareAndSet(accountId: string, writes: StoredRecord[]): Promise<RecordKey[] | null>;
+  compareAndSet(
+    accountId: string,
+    updates: RecordUpdate[],
+  ): Promise<{ keys: RecordKey[]; isFull: boolean } | null>;
   /**
    * Records in commit order, up to and including the one that reaches `maxBytes`. Returns `null`
    * if the account does not exist.
@@ -55,16 +68,13 @@ export type RecordStore = {
   /** The prefix that every account's epoch shares. It changes with a restore from backup. */
   readDatabaseEpoch(): Promise<string>;
   rotateEpoch(accountId: string): Promise<void>;
+  /** Up to `MAX_READ_BYTES`. */
   listLiveRecords(accountId: string, query: ListQuery): Promise<ListedRecord[]>;
-  /** The live records with the latest dates, latest first. */
+  /** The live records with the latest dates, latest first, up to `MAX_READ_BYTES`. */
   listLatestRecords(accountId: string, kind: RecordKind, limit: number): Promise<RecordJson[]>;
 };
 
 /** Records without a date sort under the first supported date. */
 export function getSortDate(record: SyncRecord): CalendarDate {
   return getRecordDate(record) ?? SUPPORTED_DATES.from;
-}
-
-export function formatRecordKey({ kind, id }: RecordKey): string {
-  return `${kind}:${id}`;
 }

@@ -1,7 +1,18 @@
+import { isAxiosError } from "axios";
 import type { AccountStore } from "@/db/accountStore";
 import { applyPushResults, listUnsentRows } from "@/db/outbox";
-import { applyBootstrap, applyPullPage, readPullState } from "@/db/pulledRecords";
-import { MAX_PUSH_BYTES, MAX_PUSH_RECORDS } from "@/domain/sync/protocol";
+import {
+  applyBootstrap,
+  applyPullPage,
+  applyServerSchema,
+  readPullState,
+} from "@/db/pulledRecords";
+import {
+  MAX_PUSH_BYTES,
+  MAX_PUSH_RECORDS,
+  type PullResponse,
+  type ServerSchema,
+} from "@/domain/sync/protocol";
 import type { SyncRecord } from "@/domain/sync/record";
 import type { SyncApi } from "../api/syncApi";
 
@@ -11,6 +22,8 @@ export type SyncCycleOptions = {
   signal: AbortSignal;
   /** Called after each page of a pull that has more pages, with a value from 0 to 1. */
   onPullProgress?(progress: number): void;
+  /** Called once the store has all of the server's records, even if a push was refused. */
+  onPullEnd?(): void;
 };
 
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
@@ -20,7 +33,7 @@ async function readPushBatch(store: AccountStore): Promise<SyncRecord[]> {
   let byteCount = 0;
   for (const { record } of await listUnsentRows(store, "pending", MAX_PUSH_RECORDS)) {
     byteCount += JSON.stringify(record).length * MAX_UTF8_BYTES_PER_CODE_UNIT;
-    if (byteCount > MAX_PUSH_BYTES) break;
+    if (byteCount > MAX_PUSH_BYTES && batch.length > 0) break;
     batch.push(record);
   }
   return batch;
@@ -29,8 +42,7 @@ async function readPushBatch(store: AccountStore): Promise<SyncRecord[]> {
 async function pushPendingRecords({ store, api, signal }: SyncCycleOptions): Promise<void> {
   let batch = await readPushBatch(store);
   while (batch.length > 0) {
-    const { results } = await api.pushRecords(batch, signal);
-    await applyPushResults(store, batch, results);
+    await applyPushResults(store, batch, await api.pushRecords(batch, signal));
     batch = await readPushBatch(store);
   }
 }
@@ -44,20 +56,35 @@ async function bootstrapStore({ store, api, signal }: SyncCycleOptions): Promise
 
 /**
  * Pushes every pending row and pulls to the end. Each step commits on its own, so a cycle that
- * throws loses nothing and the next one resumes from there.
+ * throws loses nothing and the next one resumes from there. The error of a push is thrown only
+ * after the pull, unless the server did not answer at all.
  */
 export async function runSyncCycle(options: SyncCycleOptions): Promise<void> {
-  const { store, api, signal, onPullProgress } = options;
-  let cursor = (await readPullState(store)).cursor ?? (await bootstrapStore(options));
-  let isComplete = false;
-  while (!isComplete) {
-    await pushPendingRecords(options);
+  const { store, api, signal, onPullProgress, onPullEnd } = options;
+  const pushErrors: unknown[] = [];
 
-    const page = await api.pullPage(cursor, signal);
+  async function attemptPush(): Promise<void> {
+    if (pushErrors.length > 0) return;
+    try {
+      await pushPendingRecords(options);
+    } catch (error) {
+      if (isAxiosError(error) && (!error.response || error.response.status === 401)) throw error;
+      pushErrors.push(error);
+    }
+  }
+
+  let cursor = (await readPullState(store)).cursor ?? (await bootstrapStore(options));
+  let page: PullResponse & ServerSchema;
+  do {
+    await attemptPush();
+    page = await api.pullPage(cursor, signal);
     await applyPullPage(store, page);
     if (page.hasMore) onPullProgress?.(page.progress);
-
     cursor = page.cursor;
-    isComplete = !page.hasMore && !page.wasReset;
-  }
+  } while (page.hasMore || page.wasReset);
+
+  const hasRowsToResend = await applyServerSchema(store, page);
+  if (hasRowsToResend) await attemptPush();
+  onPullEnd?.();
+  if (pushErrors.length > 0) throw pushErrors[0];
 }

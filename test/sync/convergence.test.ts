@@ -18,6 +18,7 @@ describe.each([
       const { clock } = server;
       const simulation = await startSimulation({ api, clock, doesServerShareClock: true });
       for (const operation of operations) await simulation.applyOperation(operation);
+      await simulation.editConcurrently();
       expect(await simulation.finishSimulation()).toEqual({ lost: 0, duplicated: 0, diverged: 0 });
     });
     await fc.assert(property, { seed, numRuns, unbiased: true, endOnFailure: true });

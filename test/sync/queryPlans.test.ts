@@ -11,7 +11,8 @@ const DATES = { from: DIARY_DATE, to: DIARY_DATE };
 const BY_KEY = "sqlite_autoindex_records_1 (account_key=? AND kind=? AND id=?)";
 const BY_KIND = "live_records (account_key=? AND kind=?)";
 const BY_DATE = "live_records (account_key=? AND kind=? AND date>? AND date<?)";
-const BY_SYNC_STATE = "unsent_records (account_key=? AND sync_state=?)";
+const BY_SYNC_STATE = "unsent_records (account_key=? AND sync_state=? AND hold_reason=?)";
+const ALL_UNSENT = "unsent_records (account_key=?)";
 
 type StoreCall = (store: AccountStore) => Promise<unknown>;
 
@@ -38,9 +39,9 @@ it.each<[string, StoreCall, string[]]>([
   ["listRecords by date", (store) => listRecords(store, "entry", DATES), [BY_DATE]],
   ["listLatestRecords", (store) => listLatestRecords(store, "entry", DATES, 10), [BY_DATE]],
   ["countRecords", (store) => countRecords(store, "food"), [BY_KIND]],
-  ["countUnsentRows", countUnsentRows, ["unsent_records (account_key=?)"]],
+  ["countUnsentRows", countUnsentRows, [ALL_UNSENT]],
   ["listUnsentRows", (store) => listUnsentRows(store, "pending", 10), [BY_SYNC_STATE]],
-  ["retryFailedRows", retryFailedRows, ["(rowid=?)", BY_SYNC_STATE]],
+  ["retryFailedRows", retryFailedRows, [ALL_UNSENT]],
   [
     "listDayTotals",
     (store) => listDayTotals(store, DATES),

@@ -11,7 +11,8 @@ import { readPullState } from "@/db/pulledRecords";
 import { findRecord } from "@/db/recordReads";
 import { listScannedProducts } from "@/db/scannedProducts";
 import { SUPPORTED_DATES } from "@/domain/calendarDate";
-import { recordDataSchemas, type SyncRecord } from "@/domain/sync/record";
+import type { SyncRecord } from "@/domain/sync/record";
+import { RECORD_KINDS } from "@/domain/sync/recordKinds";
 import { openTestSqlDriver, openTestStore, type TestSqlDriver } from "../support/sqlite";
 import sample from "./samples/format-1.json";
 import { DIARY_DATE, readDiary, writeEntry } from "./support/diaryStore";
@@ -30,7 +31,7 @@ beforeEach(async () => {
 it.each(sample.syncedRecords as SyncRecord[])(
   "reads a stored $kind, which is still valid",
   async ({ kind, id, data }) => {
-    expect(recordDataSchemas[kind].parse(await findRecord(store, kind, id))).toEqual(data);
+    expect(RECORD_KINDS[kind].schema.parse(await findRecord(store, kind, id))).toEqual(data);
   },
 );
 

@@ -1,8 +1,9 @@
 import { randomBytes } from "node:crypto";
-import type { RecordKind } from "@/domain/sync/record";
+import { formatRecordKey, type RecordKind } from "@/domain/sync/record";
 import {
-  formatRecordKey,
   getSortDate,
+  MAX_ACCOUNT_BYTES,
+  MAX_READ_BYTES,
   type ListPosition,
   type RecordStore,
 } from "@/server/sync/recordStore";
@@ -16,6 +17,18 @@ function isBefore(left: ListPosition, right: ListPosition): boolean {
   return left.sortDate + left.id < right.sortDate + right.id;
 }
 
+/** The first of `rows`, up to and including the one that reaches `maxBytes`. */
+function takeBytes<Row extends { byteCount: number }>(
+  rows: Row[],
+  maxBytes = MAX_READ_BYTES,
+): Row[] {
+  let byteOffset = 0;
+  return rows.filter(({ byteCount }) => {
+    byteOffset += byteCount;
+    return byteOffset - byteCount < maxBytes;
+  });
+}
+
 export function createRecordLog(): RecordLog {
   return { epoch: generateEpoch(), lastCommitNumber: 0, rows: new Map() };
 }
@@ -26,20 +39,29 @@ export function createMemoryRecordStore({ recordLogs }: MemoryTables): RecordSto
   function sortLiveRecords(accountId: string, kind: RecordKind) {
     return [...(recordLogs.get(accountId)?.rows.values() ?? [])]
       .filter(({ record }) => record.kind === kind && record.data !== null)
-      .map(({ record }) => ({ sortDate: getSortDate(record), id: record.id, record }))
+      .map(({ record, byteCount }) => ({
+        sortDate: getSortDate(record),
+        id: record.id,
+        record,
+        byteCount,
+      }))
       .sort((left, right) => (isBefore(left, right) ? -1 : 1));
   }
 
   return {
     async findRecords(accountId, keys) {
-      return keys.flatMap((key) => recordLogs.get(accountId)?.rows.get(formatRecordKey(key)) ?? []);
+      const rows = recordLogs.get(accountId)?.rows;
+      return takeBytes(keys.flatMap((key) => rows?.get(formatRecordKey(key)) ?? []));
     },
 
     async compareAndSet(accountId, writes) {
       const log = recordLogs.get(accountId);
       if (!log) return null;
+      const storedBytes = [...log.rows.values()].reduce((sum, row) => sum + row.byteCount, 0);
+      const isFull = storedBytes >= MAX_ACCOUNT_BYTES;
       const validWrites = writes.filter(
-        ({ record, revision }) =>
+        ({ record, revision, addedBytes }) =>
+          (!isFull || addedBytes <= 0) &&
           revision - 1 === (log.rows.get(formatRecordKey(record))?.revision ?? 0),
       );
       for (const write of validWrites) {
@@ -49,7 +71,7 @@ export function createMemoryRecordStore({ recordLogs }: MemoryTables): RecordSto
           commitNumber: log.lastCommitNumber,
         });
       }
-      return validWrites.map((write) => write.record);
+      return { keys: validWrites.map((write) => write.record), isFull };
     },
 
     async listChanges(accountId, { afterCommitNumber, maxRecords, maxBytes }) {
@@ -59,14 +81,9 @@ export function createMemoryRecordStore({ recordLogs }: MemoryTables): RecordSto
         .filter((row) => row.commitNumber > afterCommitNumber)
         .sort((left, right) => left.commitNumber - right.commitNumber);
 
-      const records: string[] = [];
-      let byteCount = 0;
-      for (const { record } of changes) {
-        if (records.length >= maxRecords || byteCount >= maxBytes) break;
-        const json = JSON.stringify(record);
-        records.push(json);
-        byteCount += Buffer.byteLength(json);
-      }
+      const records = takeBytes(changes.slice(0, maxRecords), maxBytes).map(({ record }) =>
+        JSON.stringify(record),
+      );
       return {
         epoch: databaseEpoch + log.epoch,
         latestCommitNumber: log.lastCommitNumber,
@@ -83,15 +100,18 @@ export function createMemoryRecordStore({ recordLogs }: MemoryTables): RecordSto
     },
 
     async listLiveRecords(accountId, { kind, start, lastDate, limit }) {
-      return sortLiveRecords(accountId, kind)
+      const rows = sortLiveRecords(accountId, kind)
         .filter((row) => !isBefore(row, start) && row.sortDate <= lastDate)
-        .slice(0, limit)
-        .map(({ record, ...position }) => ({ ...position, json: JSON.stringify(record) }));
+        .slice(0, limit);
+      return takeBytes(rows).map(({ record, ...position }) => ({
+        ...position,
+        json: JSON.stringify(record),
+      }));
     },
 
     async listLatestRecords(accountId, kind, limit) {
       const latestRows = sortLiveRecords(accountId, kind).reverse().slice(0, limit);
-      return latestRows.map(({ record }) => JSON.stringify(record));
+      return takeBytes(latestRows).map(({ record }) => JSON.stringify(record));
     },
   };
 }

@@ -1,38 +1,28 @@
-import { v5 as createNameBasedUuid } from "uuid";
-import { findRecord } from "@/db/recordReads";
+import { isDeepStrictEqual } from "node:util";
+import { loadRecordRows } from "@/db/recordRows";
 import { writeRecords } from "@/db/recordWrites";
-import { addCalendarDays } from "@/domain/calendarDate";
-import type { SyncRecord } from "@/domain/sync/record";
-import type { SyncApi } from "@/services/api/syncApi";
-import { buildQuickEntry } from "../../support/records";
-import { SHARED_ENTRY_COUNT, type Action, type Edit, type PushFault } from "./operations";
+import { formatRecordKey, type SyncRecord } from "@/domain/sync/record";
+import type { RecordWrite } from "@/domain/sync/recordEdits";
+import type { Action, Edit, PushFault } from "./operations";
 import { startSimulatedDevice } from "./simulatedDevice";
-import type { SyncModel } from "./syncModel";
+import {
+  createEntryData,
+  createFieldValues,
+  deriveId,
+  getServerTimeMs,
+  SHARED_ENTRY_IDS,
+  toModelValues,
+  type SimulationContext,
+} from "./simulatedEntries";
 
-export type SimulationContext = {
-  api: SyncApi;
-  model: SyncModel;
-  clock: { nowMs: number };
-  /** Otherwise the model reads the server's time from the time stamps that the server accepts. */
-  doesServerShareClock: boolean;
-  takeSerialNumber(): number;
-  countEvent(eventName: string): void;
-};
-
-function deriveId(name: string): string {
-  return createNameBasedUuid(name, createNameBasedUuid.URL);
-}
-
-const SHARED_ENTRY_IDS = Array.from({ length: SHARED_ENTRY_COUNT }, (_, index) =>
-  deriveId(`shared ${index}`),
-);
+const SHARED_ENTRY_KEYS = SHARED_ENTRY_IDS.map((id) => ({ kind: "entry", id }) as const);
 
 /** Applies each action to a simulated device and to its counterpart in the model. */
 export async function startModelledDevice(context: SimulationContext) {
   const { api, clock, takeSerialNumber, countEvent } = context;
   const expected = context.model.addDevice();
   const sentPushes: SyncRecord[][] = [];
-  const acceptedTimesById = new Map<string, number>();
+  const serverTimesById = new Map<string, number>();
   let armedFault: PushFault | null = null;
 
   const device = await startSimulatedDevice({
@@ -43,36 +33,52 @@ export async function startModelledDevice(context: SimulationContext) {
       sentPushes.push(records);
       for (const [index, result] of results.entries()) {
         countEvent(`write ${result.status}`);
-        if (result.status === "accepted")
-          acceptedTimesById.set(records[index]!.id, result.updatedAt);
+        serverTimesById.set(records[index]!.id, getServerTimeMs(context, result));
       }
       if (armedFault) await injectFault(armedFault);
     },
   });
   const { conditions } = device;
 
-  function getServerTimeMs(id: string): number {
-    return context.doesServerShareClock ? clock.nowMs : (acceptedTimesById.get(id) ?? 0);
+  function pushModelWrites(): void {
+    expected.pushWrites((id) => serverTimesById.get(id) ?? 0);
+  }
+
+  /** Applies `edit` to the model, and returns the same write for the device. */
+  function prepareWrite(edit: Edit): RecordWrite {
+    const { deviceId, getNowMs } = device.getStore();
+    const serialNumber = takeSerialNumber();
+    const id =
+      edit.type === "create"
+        ? deriveId(`entry ${serialNumber}`)
+        : SHARED_ENTRY_IDS[edit.entryIndex]!;
+    const fields =
+      edit.type === "update" &&
+      expected.getValues(id) &&
+      createFieldValues(serialNumber)[edit.field];
+    const data = edit.type === "delete" ? null : createEntryData(id, serialNumber);
+
+    expected.writeValues(id, toModelValues(fields || data), {
+      timeMs: getNowMs(),
+      deviceId,
+      serialNumber,
+    });
+    return fields ? { kind: "entry", id, fields } : { kind: "entry", id, data };
   }
 
   async function applyEdit(edit: Edit): Promise<void> {
-    const store = device.getStore();
-    const serialNumber = takeSerialNumber();
-    const nameSnapshot = `Write ${serialNumber}`;
-    const id = edit.type === "create" ? deriveId(nameSnapshot) : SHARED_ENTRY_IDS[edit.entryIndex]!;
-    const date = addCalendarDays("2027-01-01", serialNumber % 5);
-    const data = edit.type === "delete" ? null : buildQuickEntry(date, { nameSnapshot });
-
     countEvent(edit.type);
-    const value = data && nameSnapshot;
-    expected.writeValue(id, { value, timeMs: store.getNowMs(), deviceId: store.deviceId });
-    await writeRecords(store, [{ kind: "entry", id, data }]);
+    const length = edit.type === "create" ? edit.entryCount : 1;
+    await writeRecords(
+      device.getStore(),
+      Array.from({ length }, () => prepareWrite(edit)),
+    );
   }
 
   async function injectFault(fault: PushFault): Promise<void> {
     armedFault = null;
     countEvent(`${fault.type} during a push`);
-    expected.pushWrites(getServerTimeMs);
+    pushModelWrites();
     if (fault.type === "edit") await applyEdit(fault.edit);
     else conditions.isOnline = false;
   }
@@ -102,6 +108,8 @@ export async function startModelledDevice(context: SimulationContext) {
       case "restart":
         return device.restartApp();
       case "signInAgain":
+        // The bootstrap comes before the first push.
+        expected.pullWrites();
         return device.signInAgain();
       case "setClock":
         conditions.clockOffsetMs = action.offsetMs;
@@ -119,16 +127,19 @@ export async function startModelledDevice(context: SimulationContext) {
 
     const startsSync = action.type !== "setClock" && action.type !== "duplicatePush";
     if (conditions.isOnline && startsSync) {
-      expected.pushWrites(getServerTimeMs);
+      pushModelWrites();
       expected.pullWrites();
     }
 
-    const divergedIds: string[] = [];
-    for (const id of SHARED_ENTRY_IDS) {
-      const entry = await findRecord(device.getStore(), "entry", id);
-      if ((entry?.nameSnapshot ?? null) !== expected.getValue(id)) divergedIds.push(id);
-    }
-    return divergedIds;
+    const { database, accountKey } = device.getStore();
+    const rows = await loadRecordRows(database, accountKey, SHARED_ENTRY_KEYS);
+    return SHARED_ENTRY_IDS.filter((id) => {
+      const record = rows.get(formatRecordKey({ kind: "entry", id }))?.record;
+      return !isDeepStrictEqual(
+        [toModelValues(record?.data), record?.updatedAt],
+        [expected.getValues(id), expected.getTimeMs(id)],
+      );
+    });
   }
 
   await device.waitUntilIdle();

@@ -3,12 +3,19 @@ import { MS_PER_DAY } from "@/domain/calendarDate";
 
 export const DEVICE_COUNT = 3;
 
-/** Every device edits these few entries, so conflicts are frequent. */
+/** Every device edits these few entries, so conflicts are frequent. The first is never deleted. */
 export const SHARED_ENTRY_COUNT = 3;
 
 const TEN_YEARS_MS = 3650 * MS_PER_DAY;
 
-export type Edit = { type: "create" } | { type: "update" | "delete"; entryIndex: number };
+export const EDITED_FIELDS = ["name", "order", "amount"] as const;
+
+export type Release = "1.0.0" | "later";
+
+export type Edit =
+  | { type: "create"; entryCount: number }
+  | { type: "update"; entryIndex: number; field: (typeof EDITED_FIELDS)[number] }
+  | { type: "delete"; entryIndex: number };
 
 /** What happens after the server has committed a push, before the device reads the reply. */
 export type PushFault = { type: "lostReply" } | { type: "crash" } | { type: "edit"; edit: Edit };
@@ -20,12 +27,27 @@ export type Action =
   /** A copy of one of the device's earlier push requests reaches the server late. */
   | { type: "duplicatePush"; pushesAgo: number };
 
-export type Operation = { deviceIndex: number; elapsedMs: number; action: Action };
+export type Operation = {
+  deviceIndex: number;
+  elapsedMs: number;
+  action: Action | { type: "otherRelease"; release: Release };
+};
 
-const editArbitrary: fc.Arbitrary<Edit> = fc.record({
-  type: fc.constantFrom("update", "update", "delete", "create"),
-  entryIndex: fc.nat(SHARED_ENTRY_COUNT - 1),
-});
+const editArbitrary: fc.Arbitrary<Edit> = fc.oneof(
+  {
+    weight: 4,
+    arbitrary: fc.record({
+      type: fc.constant("update"),
+      entryIndex: fc.nat(SHARED_ENTRY_COUNT - 1),
+      field: fc.constantFrom(...EDITED_FIELDS),
+    }),
+  },
+  fc.record({
+    type: fc.constant("delete"),
+    entryIndex: fc.integer({ min: 1, max: SHARED_ENTRY_COUNT - 1 }),
+  }),
+  fc.constant({ type: "create", entryCount: 1 }),
+);
 
 const pushFaultArbitrary: fc.Arbitrary<PushFault | null> = fc.oneof(
   fc.constant(null),
@@ -39,7 +61,7 @@ const editActionArbitrary: fc.Arbitrary<Action> = fc.record({
   pushFault: pushFaultArbitrary,
 });
 
-const actionArbitrary: fc.Arbitrary<Action> = fc.oneof(
+const actionArbitrary: fc.Arbitrary<Operation["action"]> = fc.oneof(
   { weight: 8, arbitrary: editActionArbitrary },
   { weight: 3, arbitrary: fc.record({ type: fc.constant("reconnect") }) },
   {
@@ -51,6 +73,13 @@ const actionArbitrary: fc.Arbitrary<Action> = fc.oneof(
     offsetMs: fc.constantFrom(0, -90_000, 90_000, -TEN_YEARS_MS, TEN_YEARS_MS),
   }),
   fc.record({ type: fc.constant("duplicatePush"), pushesAgo: fc.nat(3) }),
+  {
+    weight: 2,
+    arbitrary: fc.record({
+      type: fc.constant("otherRelease"),
+      release: fc.constantFrom("1.0.0", "later"),
+    }),
+  },
 );
 
 export const operationArbitrary: fc.Arbitrary<Operation> = fc.record({

@@ -1,3 +1,4 @@
+import { AxiosError } from "axios";
 import { clearAccountStore } from "@/db/accountCleanup";
 import type { PushResult } from "@/domain/sync/protocol";
 import type { SyncRecord } from "@/domain/sync/record";
@@ -19,9 +20,9 @@ export async function startSimulatedDevice(options: DeviceOptions) {
   const conditions = { isOnline: true, clockOffsetMs: 0 };
 
   async function sendRequest<Reply>(request: () => Promise<Reply>): Promise<Reply> {
-    if (!conditions.isOnline) throw new Error("The device is offline");
+    if (!conditions.isOnline) throw new AxiosError("The device is offline");
     const reply = await request();
-    if (!conditions.isOnline) throw new Error("The reply was lost");
+    if (!conditions.isOnline) throw new AxiosError("The reply was lost");
     return reply;
   }
 
@@ -71,8 +72,8 @@ export async function startSimulatedDevice(options: DeviceOptions) {
   function waitUntilIdle(): Promise<void> {
     const { statusStore } = app.engine;
     return new Promise((resolve) => {
-      function checkStatus({ isSyncing, failureCount }: SyncStatus) {
-        if (isSyncing || (conditions.isOnline && failureCount > 0)) return;
+      function checkStatus({ isSyncing, failure }: SyncStatus) {
+        if (isSyncing || (conditions.isOnline && failure === "outage")) return;
         unsubscribe();
         resolve();
       }

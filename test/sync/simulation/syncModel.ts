@@ -1,49 +1,115 @@
 // The sync rules on a perfect network: each write reaches the server exactly once, and a pull copies
-// everything. It has no cursors, sequence numbers or retries, and imports nothing from the app.
+// everything. It has no cursors or retries, and imports nothing from the app.
 
-/** An entry's name, which is unique to the write that set it, or `null` once it is deleted. */
-export type Value = string | null;
+/** An entry's fields. Every write sets values that no other write has. */
+export type Values = Record<string, unknown>;
 
-type Write = { value: Value; timeMs: number; deviceId: string };
-type Replica = Map<string, Write>;
+type Write = { timeMs: number; deviceId: string; serialNumber: number };
+type Fields = Record<string, { value: unknown; write: Write }>;
+
+/** `write` is the latest one. `fields` is `null` once the entry is deleted. */
+type Entry = { write: Write; fields: Fields | null };
+type Replica = Map<string, Entry>;
 
 function isLater(left: Write, right: Write): boolean {
-  return left.timeMs === right.timeMs ? left.deviceId > right.deviceId : left.timeMs > right.timeMs;
+  if (left.timeMs !== right.timeMs) return left.timeMs > right.timeMs;
+  if (left.deviceId !== right.deviceId) return left.deviceId > right.deviceId;
+  return left.serialNumber > right.serialNumber;
+}
+
+function mapValues<From, To>(object: Record<string, From>, map: (value: From, name: string) => To) {
+  return Object.fromEntries(
+    Object.entries(object).map(([name, value]) => [name, map(value, name)]),
+  );
+}
+
+function getValues(entry: Entry | undefined): Values | null {
+  return entry?.fields ? mapValues(entry.fields, ({ value }) => value) : null;
+}
+
+function mergeEntries(current: Entry, incoming: Entry, isNew: (write: Write) => boolean): Entry {
+  const outranks = (write: Write, other: Write) => isNew(write) && isLater(write, other);
+  const latest = outranks(incoming.write, current.write) ? incoming : current;
+  if (!incoming.fields || !latest.fields) return latest;
+
+  const mergedFields = mapValues(incoming.fields, (field, name) => {
+    const other = current.fields ? current.fields[name] : { ...field, write: current.write };
+    return !other || outranks(field.write, other.write) ? field : other;
+  });
+  return { write: latest.write, fields: { ...current.fields, ...mergedFields } };
+}
+
+function limitTimes({ write, fields }: Entry, maxTimeMs: number): Entry {
+  const limit = (late: Write) => ({ ...late, timeMs: Math.min(late.timeMs, maxTimeMs) });
+  return {
+    write: limit(write),
+    fields: fields && mapValues(fields, (field) => ({ ...field, write: limit(field.write) })),
+  };
 }
 
 export function createSyncModel() {
   const server: Replica = new Map();
+  const unsentSerialNumbers = new Set<number>();
+  const isUnsent = (write: Write) => unsentSerialNumbers.has(write.serialNumber);
 
-  function addDevice() {
+  function receiveEntry(stored: Entry | undefined, incoming: Entry, serverTimeMs: number): Entry {
+    if (!stored) return limitTimes(incoming, serverTimeMs);
+    const merged = mergeEntries(stored, incoming, isUnsent);
+    const latestValues = getValues(merged.write === stored.write ? stored : incoming);
+    const isBlend = Object.entries(getValues(merged) ?? {}).some(
+      ([name, value]) => latestValues?.[name] !== value,
+    );
+    const entry = limitTimes(merged, Math.max(serverTimeMs, stored.write.timeMs + 1));
+    if (isBlend) entry.write.timeMs += 1;
+    return entry;
+  }
+
+  function addDevice({ dropsOtherFields = false } = {}) {
     let visible: Replica = new Map();
-    const outbox: Replica = new Map();
+    let outbox: { id: string; serialNumber: number }[] = [];
+    const listUnsentIds = () => new Set(outbox.map(({ id }) => id));
     return {
-      getValue: (id: string): Value => visible.get(id)?.value ?? null,
+      getValues: (id: string) => getValues(visible.get(id)),
+      getTimeMs: (id: string) => visible.get(id)?.write.timeMs,
 
-      writeValue(id: string, write: Write) {
-        const timeMs = Math.max(write.timeMs, (visible.get(id)?.timeMs ?? -1) + 1);
-        for (const replica of [visible, outbox]) replica.set(id, { ...write, timeMs });
+      /** Sets the fields in `values`, or deletes the entry. */
+      writeValues(id: string, values: Values | null, clockWrite: Write) {
+        const previous = visible.get(id);
+        const timeMs = Math.max(clockWrite.timeMs, (previous?.write.timeMs ?? -1) + 1);
+        const write = { ...clockWrite, timeMs };
+        const newFields = values && mapValues(values, (value) => ({ value, write }));
+        const otherFields = dropsOtherFields ? {} : previous?.fields;
+        visible.set(id, { write, fields: newFields && { ...otherFields, ...newFields } });
+        outbox.push({ id, serialNumber: write.serialNumber });
+        unsentSerialNumbers.add(write.serialNumber);
       },
 
       pushWrites(getServerTimeMs: (id: string) => number) {
-        for (const [id, write] of outbox) {
-          const stored = server.get(id);
-          if (stored && !isLater(write, stored)) continue;
-          const maxTimeMs = Math.max(getServerTimeMs(id), (stored?.timeMs ?? -1) + 1);
-          server.set(id, { ...write, timeMs: Math.min(write.timeMs, maxTimeMs) });
+        for (const id of listUnsentIds()) {
+          server.set(id, receiveEntry(server.get(id), visible.get(id)!, getServerTimeMs(id)));
         }
-        outbox.clear();
+        for (const { serialNumber } of outbox) unsentSerialNumbers.delete(serialNumber);
+        outbox = [];
       },
 
+      /** Unsent entries keep their own writes. */
       pullWrites() {
-        visible = new Map(server);
+        const pulled = new Map(server);
+        for (const id of listUnsentIds()) {
+          const [own, stored] = [visible.get(id)!, server.get(id)];
+          pulled.set(
+            id,
+            own.fields && stored?.fields ? mergeEntries(own, stored, () => true) : own,
+          );
+        }
+        visible = pulled;
       },
     };
   }
 
   return {
     addDevice,
-    listServerValues: () => [...server].map(([id, { value }]) => ({ id, value })),
+    listServerEntries: () => [...server].map(([id, entry]) => ({ id, values: getValues(entry) })),
   };
 }
 

@@ -1,3 +1,4 @@
+import { AxiosError } from "axios";
 import type { AccountStore } from "@/db/accountStore";
 import type { SyncApi } from "@/services/api/syncApi";
 import { openTestStore } from "../../support/sqlite";
@@ -49,5 +50,5 @@ export async function openTestDevice(api: SyncApi, getNowMs: () => number): Prom
 }
 
 export function dropConnection(): Promise<never> {
-  return Promise.reject(new Error("Connection dropped"));
+  return Promise.reject(new AxiosError("Connection dropped"));
 }
