@@ -1,19 +1,24 @@
 import { request as createHttpRequest } from "node:http";
 import { beforeEach, expect, it } from "vitest";
+import { MAX_PUSH_BYTES } from "@/domain/sync/protocol";
 import { startTestApi, type TestApi, type TestUser } from "./support/testApi";
 
 let api: TestApi;
 let user: TestUser;
+let origin: string;
 
 const getAccountStatus = async () => (await user.request("GET", "/v1/account")).statusCode;
 
 /** Starts a push whose body never arrives, and waits until the server has authenticated it. */
-async function startUnfinishedPush() {
-  const origin = await api.server.listen({ host: "127.0.0.1", port: 0 });
+async function startUnfinishedPush(byteCount = 100) {
   const bodyRead = new Promise((resolve) =>
     api.server.server.once("request", (incoming) => incoming.once("resume", resolve)),
   );
-  const headers = { ...user.headers, "content-type": "application/json", "content-length": 100 };
+  const headers = {
+    ...user.headers,
+    "content-type": "application/json",
+    "content-length": byteCount,
+  };
   const push = createHttpRequest(`${origin}/v1/sync/push`, { method: "POST", headers });
   // `destroy` emits an error.
   push.on("error", () => {});
@@ -25,6 +30,7 @@ async function startUnfinishedPush() {
 beforeEach(async () => {
   api = await startTestApi("memory", { concurrentRequestLimit: 1 });
   user = await api.signUp();
+  origin = await api.server.listen({ host: "127.0.0.1", port: 0 });
   return async () => {
     api.server.server.closeAllConnections();
     await api.close();
@@ -34,6 +40,13 @@ beforeEach(async () => {
 it("refuses a request while the account is at its limit", async () => {
   await startUnfinishedPush();
   expect(await getAccountStatus()).toBe(429);
+});
+
+it("refuses a body while two of the largest are open", async () => {
+  api.dependencies.concurrentRequestLimit = 32;
+  await startUnfinishedPush(MAX_PUSH_BYTES);
+  await startUnfinishedPush(MAX_PUSH_BYTES);
+  expect((await user.request("POST", "/v1/sync/push", { records: [] })).statusCode).toBe(429);
 });
 
 it("serves another account meanwhile", async () => {

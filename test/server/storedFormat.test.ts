@@ -37,6 +37,17 @@ it("recognises a retry of each stored write", async () => {
   expect((await user.pull(cursor)).records).toEqual([]);
 });
 
+it("counts the stored records against the account's storage", async () => {
+  const byteCount = Buffer.byteLength(
+    sample.records.map((record) => JSON.stringify(record)).join(""),
+  );
+  const rows = await queryDatabase(
+    api.databaseUrl!,
+    `select stored_bytes::int from accounts where id = '${account.id}'`,
+  );
+  expect(rows).toEqual([{ stored_bytes: byteCount }]);
+});
+
 it("accepts the stored password", async () => {
   expect((await api.signIn(account.email, sample.password)).json().account).toEqual(account);
 });

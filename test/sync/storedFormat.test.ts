@@ -11,6 +11,7 @@ import { readPullState } from "@/db/pulledRecords";
 import { findRecord } from "@/db/recordReads";
 import { listScannedProducts } from "@/db/scannedProducts";
 import { SUPPORTED_DATES } from "@/domain/calendarDate";
+import { PROFILE_ID } from "@/domain/ids";
 import type { SyncRecord } from "@/domain/sync/record";
 import { RECORD_KINDS } from "@/domain/sync/recordKinds";
 import { openTestSqlDriver, openTestStore, type TestSqlDriver } from "../support/sqlite";
@@ -69,6 +70,15 @@ it("reads the local value", async () => {
 it("keeps the unsent row of a signed-out account", async () => {
   const otherStore = await openTestStore({ driver, accountId: sample.signedOutAccountId });
   expect(await readDiary(otherStore)).toEqual({ "Kept after a 401": "pending" });
+});
+
+it("repairs a value that format 1 stored unchecked", async () => {
+  const oldDriver = openTestSqlDriver(DATABASE_IMAGE);
+  await oldDriver.executeScript(
+    "UPDATE records SET data = json_set(data, '$.units', 'lunar') WHERE kind = 'profile'",
+  );
+  store = await openTestStore({ driver: oldDriver, accountId: sample.signedInAccountId });
+  expect(await findRecord(store, "profile", PROFILE_ID)).toHaveProperty("units", "metric");
 });
 
 it("refuses a database from a later release, and leaves it unchanged", async () => {

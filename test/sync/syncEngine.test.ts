@@ -1,10 +1,12 @@
-import { beforeEach, expect, it, vi } from "vitest";
+import { AxiosError, type AxiosResponse } from "axios";
+import { beforeEach, describe, expect, it, vi } from "vitest";
 import type { AccountStore } from "@/db/accountStore";
 import type { PullResponse } from "@/domain/sync/protocol";
-import type { SyncApi } from "@/services/api/syncApi";
+import { UnexpectedReplyError, type SyncApi } from "@/services/api/syncApi";
 import { createSyncEngine, type SyncEngine } from "@/services/sync/syncEngine";
+import { addFirstVersion } from "../server/support/recordFixtures";
 import { openTestStore } from "../support/sqlite";
-import { readDiary, writeEntry } from "./support/diaryStore";
+import { createEntries, fillDisk, readDiary, writeEntry } from "./support/diaryStore";
 import { dropConnection } from "./support/testDevice";
 
 const LATENCY_MS = 100;
@@ -35,6 +37,11 @@ beforeEach(async () => {
   });
   return () => vi.resetAllMocks().restoreAllMocks().useRealTimers();
 });
+
+function createReplyError(status: number, code: string, headers: object = {}) {
+  const response = { status, headers, data: { code, message: "Refused" } } as AxiosResponse;
+  return new AxiosError("Refused", undefined, undefined, undefined, response);
+}
 
 async function measureRetryDelays(retryCount: number): Promise<number[]> {
   pullPage.mockImplementation(dropConnection);
@@ -115,4 +122,70 @@ it("sends nothing once stopped", async () => {
   await vi.runAllTimersAsync();
   expect(pullPage).toHaveBeenCalledOnce();
   expect(pushRecords).not.toHaveBeenCalled();
+});
+
+describe.each([
+  { "retry-after": "120" },
+  { "retry-after": "Fri, 08 Jan 2027 12:02:00 GMT", date: "Fri, 08 Jan 2027 12:00:00 GMT" },
+])("a push answered 429 with %j", (headers) => {
+  beforeEach(async () => {
+    pushRecords.mockRejectedValueOnce(createReplyError(429, "rate_limited", headers));
+    await writeEntry(store, "Shake");
+    await vi.advanceTimersByTimeAsync(0);
+  });
+
+  it("lets pulls go on", async () => {
+    await engine.requestSync();
+    expect(pullPage).toHaveBeenCalledTimes(2);
+  });
+
+  it("is not repeated early, even after another write", async () => {
+    await writeEntry(store, "Bar");
+    await vi.advanceTimersByTimeAsync(119_999);
+    expect(pushRecords).toHaveBeenCalledOnce();
+  });
+
+  it("is repeated once the time has passed", async () => {
+    await vi.advanceTimersByTimeAsync(120_000 + LATENCY_MS);
+    expect(await readDiary(store)).toEqual({ Shake: "synced" });
+  });
+});
+
+it("sends no pull until a pull's Retry-After has passed", async () => {
+  pullPage.mockRejectedValueOnce(createReplyError(503, "unavailable", { "retry-after": "30" }));
+  await engine.requestSync();
+  await engine.requestSync();
+  await vi.advanceTimersByTimeAsync(29_999);
+  expect(pullPage).toHaveBeenCalledOnce();
+});
+
+describe("a failed cycle", () => {
+  beforeEach(() => void vi.spyOn(console, "error").mockImplementation(() => {}));
+
+  it.each([
+    ["no connection", new AxiosError("Network Error"), "outage"],
+    ["a 500", createReplyError(500, "internal_error"), "outage"],
+    ["a captive portal", new UnexpectedReplyError(), "outage"],
+    ["a request that the API cannot read", createReplyError(400, "invalid_request"), "bug"],
+    ["a TypeError", new TypeError(), "bug"],
+  ])("through %s is classified", async (_cause, error, expectedFailure) => {
+    pullPage.mockRejectedValue(error);
+    await engine.requestSync();
+    expect(engine.statusStore.getState().failure).toBe(expectedFailure);
+  });
+
+  it("on a full disk is classified as that", async () => {
+    await fillDisk(store.database);
+    pullPage.mockResolvedValue({ ...LAST_PAGE, records: createEntries(100).map(addFirstVersion) });
+    await engine.requestSync();
+    expect(engine.statusStore.getState().failure).toBe("diskFull");
+  });
+
+  it("through a bug is logged once, not retried", async () => {
+    const error = new TypeError();
+    pullPage.mockRejectedValue(error);
+    await engine.requestSync();
+    await vi.runAllTimersAsync();
+    expect(vi.mocked(console.error).mock.calls).toEqual([[expect.any(String), error]]);
+  });
 });

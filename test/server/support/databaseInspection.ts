@@ -2,6 +2,7 @@ import { execFileSync } from "node:child_process";
 import { escapeIdentifier } from "pg";
 import { expect } from "vitest";
 import { withConnection } from "@/server/database/connection";
+import { MAX_ACCOUNT_BYTES } from "@/server/sync/recordStore";
 
 export async function queryDatabase(databaseUrl: string, text: string, values?: unknown[]) {
   const { rows } = await withConnection(databaseUrl, (client) => client.query(text, values));
@@ -37,4 +38,14 @@ export function backUpDatabase(databaseUrl: string) {
     const options = ["--clean", "--if-exists", "--no-owner", "--single-transaction"];
     execFileSync("pg_restore", [...options, "--dbname", targetUrl], { input });
   };
+}
+
+/** Sets the account's counter of stored bytes to the limit. */
+export async function fillAccountStorage(databaseUrl: string, accountId: string): Promise<void> {
+  await withConnection(databaseUrl, (client) =>
+    client.query("update accounts set stored_bytes = $1 where id = $2", [
+      MAX_ACCOUNT_BYTES,
+      accountId,
+    ]),
+  );
 }

@@ -52,3 +52,7 @@ export async function openTestDevice(api: SyncApi, getNowMs: () => number): Prom
 export function dropConnection(): Promise<never> {
   return Promise.reject(new AxiosError("Connection dropped"));
 }
+
+export async function syncInOrder(...devices: TestDevice[]): Promise<void> {
+  for (const device of devices) await device.runSync();
+}
