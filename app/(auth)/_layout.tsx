@@ -1,12 +1,13 @@
+import { Stack } from "expo-router";
 import { CredentialsFormProvider } from "@/components/account/CredentialsFormProvider";
-import { PlainStack } from "@/components/shell/stacks";
+import { HEADER_OPTIONS } from "@/components/ui/nativeHeader";
 
 export const unstable_settings = { anchor: "welcome" };
 
 export default function AuthLayout() {
   return (
     <CredentialsFormProvider>
-      <PlainStack />
+      <Stack screenOptions={HEADER_OPTIONS}><Stack.Screen name="welcome" options={{ headerShown: false }} /></Stack>
     </CredentialsFormProvider>
   );
 }

@@ -1,3 +1,3 @@
-export { PlainStack as default } from "@/components/shell/stacks";
+export { FormStack as default } from "@/components/shell/stacks";
 
 export const unstable_settings = { anchor: "index" };

@@ -1,12 +1,15 @@
 import { useMemo } from "react";
+import { addCalendarDays } from "@/domain/calendarDate";
 import { getVisibleDates } from "@/domain/freeLimits";
 import { getLoggableDates } from "@/domain/planning";
 import { getDateInZone } from "@/domain/timeZone";
+import type { GoalProgress } from "@/domain/widgetSnapshot";
 import { useAccountSetup } from "@/hooks/account/useAccountSetup";
 import { useAdaptiveGoals } from "@/hooks/adaptiveGoals/useAdaptiveGoals";
 import { useEntitlement } from "@/hooks/billing/useEntitlement";
 import { usePurchaseUpdates } from "@/hooks/billing/usePurchaseUpdates";
 import { DiaryContext, useDiary, type Diary } from "@/hooks/contexts";
+import { useDayEntries } from "@/hooks/diary/useDayEntries";
 import { useDaySummaries } from "@/hooks/diary/useDaySummaries";
 import { useDeviceTokenRegistration } from "@/hooks/notifications/useDeviceTokenRegistration";
 import { useReminderSchedule, useReminderTaps } from "@/hooks/notifications/useReminders";
@@ -15,12 +18,20 @@ import { useSnapshotPublishing } from "@/hooks/useWidgets";
 import { FatalErrorScreen } from "./FatalErrorScreen";
 import { RootStack } from "./RootStack";
 
+/** Today's totals, from the query that the Today tab shares, and those of the planned days. */
+function useGoalProgress(): GoalProgress | undefined {
+  const { today, goalHistory, loggableDates } = useDiary();
+  const { data: day } = useDayEntries(today);
+  const { data: plannedDays } = useDaySummaries({ from: addCalendarDays(today, 1), to: loggableDates.to });
+  return useMemo(() => {
+    if (day?.date !== today || !plannedDays) return undefined;
+    return { days: [{ ...day.totals, date: today }, ...plannedDays], goalHistory };
+  }, [day, today, plannedDays, goalHistory]);
+}
+
 /** The work that runs on every screen of an onboarded account. */
 function DiaryEffects() {
-  const { today, goalHistory } = useDiary();
-  const { data: days } = useDaySummaries({ from: today, to: today });
-  const progress = useMemo(() => days && { days, goalHistory }, [days, goalHistory]);
-
+  const progress = useGoalProgress();
   useAdaptiveGoals();
   useSnapshotPublishing(progress);
   useReminderSchedule(progress);

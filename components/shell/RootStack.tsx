@@ -1,16 +1,18 @@
 import { Stack } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
+import { HEADER_OPTIONS } from "../ui/nativeHeader";
 import { ScreenTouchBlocker } from "../ui/TouchBlocker";
 
-const MODAL_OPTIONS = { presentation: "modal" } as const;
+const MODAL_OPTIONS = { ...HEADER_OPTIONS, presentation: "modal" } as const;
 const SHEET_OPTIONS = {
   presentation: "transparentModal",
   animation: "fade",
   contentStyle: { backgroundColor: "transparent" },
 } as const;
 
-const MODAL_ROUTES = ["settings", "custom-food", "saved-meal", "paywall"];
+/** Each of these renders a `FormScreen`. */
+const MODAL_ROUTES = ["custom-food", "saved-meal", "paywall"];
 const SHEET_ROUTES = [
   "add",
   "portion",
@@ -46,6 +48,7 @@ export function RootStack({ stage }: RootStackProps) {
     <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
       <Stack.Protected guard={stage === "diary"}>
         <Stack.Screen name="(tabs)" />
+<Stack.Screen name="settings" options={{ presentation: "modal" }} />
         {MODAL_ROUTES.map((name) => (
           <Stack.Screen key={name} name={name} options={MODAL_OPTIONS} />
         ))}
@@ -57,10 +60,10 @@ export function RootStack({ stage }: RootStackProps) {
         <Stack.Screen name="(auth)" />
       </Stack.Protected>
       <Stack.Protected guard={stage === "firstSync"}>
-        <Stack.Screen name="first-sync" />
+        <Stack.Screen name="first-sync" options={HEADER_OPTIONS} />
       </Stack.Protected>
       <Stack.Protected guard={stage === "onboarding"}>
-        <Stack.Screen name="onboarding" />
+        <Stack.Screen name="onboarding" options={HEADER_OPTIONS} />
       </Stack.Protected>
       <Stack.Protected guard={stage === "diary" || stage === "onboarding"}>
         <Stack.Screen name="delete-account" options={MODAL_OPTIONS} />

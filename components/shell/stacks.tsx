@@ -1,10 +1,10 @@
 import { Stack, useIsFocused } from "expo-router";
 import { IsSubscribedContext } from "@/hooks/useStoreQuery";
-import { LARGE_HEADER_OPTIONS } from "../ui/nativeHeader";
+import { HEADER_OPTIONS, LARGE_HEADER_OPTIONS } from "../ui/nativeHeader";
 
-/** A stack whose screens draw their own title bars. */
-export function PlainStack() {
-  return <Stack screenOptions={{ headerShown: false }} />;
+/** A stack of `FormScreen`s. */
+export function FormStack() {
+  return <Stack screenOptions={HEADER_OPTIONS} />;
 }
 
 /** A stack of `TabScreen`s. */

@@ -1,3 +1,4 @@
+import { Stack } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
@@ -5,6 +6,7 @@ import { SafeAreaProvider, SafeAreaView, useSafeAreaInsets } from "react-native-
 import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
+import { HAS_NATIVE_HEADER } from "./nativeHeader";
 import { BottomToasts } from "./ToastList";
 
 const EXIT_BUTTONS = {
@@ -25,6 +27,24 @@ type FormScreenProps = {
   children: ReactNode;
 };
 
+type TitleBarProps = Required<Pick<FormScreenProps, "title" | "exit" | "onExit">>;
+
+function TitleBar({ title, exit, onExit }: TitleBarProps) {
+  const exitButton = exit !== "none" && <IconButton isRound={!HAS_NATIVE_HEADER} {...EXIT_BUTTONS[exit]} onPress={onExit} />;
+  if (HAS_NATIVE_HEADER) {
+    const headerLeft = exitButton ? () => exitButton : undefined;
+    return <Stack.Screen options={{ title, headerLeft, headerBackVisible: false }} />;
+  }
+  return (
+    <View className="min-h-14 flex-row items-center px-2.5">
+      <View className="w-touch">{exitButton}</View>
+      <AppText role="heading" variant="barTitle" className="mr-touch flex-1 text-center">
+        {title}
+      </AppText>
+    </View>
+  );
+}
+
 /** A full screen with a title bar and content that scrolls clear of the keyboard. */
 export function FormScreen({ title, exit, onExit, footer, children }: FormScreenProps) {
   const closeScreen = useCloseScreen();
@@ -35,16 +55,7 @@ export function FormScreen({ title, exit, onExit, footer, children }: FormScreen
     // An iOS modal is outside the root provider's native view, where SafeAreaView gets no insets.
     <SafeAreaProvider>
       <SafeAreaView className="flex-1 bg-screen">
-        <View className="min-h-14 flex-row items-center px-2.5">
-          <View className="w-touch">
-            {exit !== "none" && (
-              <IconButton isRound {...EXIT_BUTTONS[exit]} onPress={onExit ?? closeScreen} />
-            )}
-          </View>
-          <AppText role="heading" variant="barTitle" className="mr-touch flex-1 text-center">
-            {title}
-          </AppText>
-        </View>
+        <TitleBar title={title} exit={exit} onExit={onExit ?? closeScreen} />
         <View className="flex-1">
           <KeyboardAwareScrollView
             bottomOffset={footerHeight + FIELD_CLEARANCE}
