@@ -7,7 +7,9 @@ export const unstable_settings = { anchor: "welcome" };
 export default function AuthLayout() {
   return (
     <CredentialsFormProvider>
-      <Stack screenOptions={HEADER_OPTIONS}><Stack.Screen name="welcome" options={{ headerShown: false }} /></Stack>
+      <Stack screenOptions={HEADER_OPTIONS}>
+        <Stack.Screen name="welcome" options={{ headerShown: false }} />
+      </Stack>
     </CredentialsFormProvider>
   );
 }

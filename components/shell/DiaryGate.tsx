@@ -22,7 +22,10 @@ import { RootStack } from "./RootStack";
 function useGoalProgress(): GoalProgress | undefined {
   const { today, goalHistory, loggableDates } = useDiary();
   const { data: day } = useDayEntries(today);
-  const { data: plannedDays } = useDaySummaries({ from: addCalendarDays(today, 1), to: loggableDates.to });
+  const { data: plannedDays } = useDaySummaries({
+    from: addCalendarDays(today, 1),
+    to: loggableDates.to,
+  });
   return useMemo(() => {
     if (day?.date !== today || !plannedDays) return undefined;
     return { days: [{ ...day.totals, date: today }, ...plannedDays], goalHistory };

@@ -48,7 +48,7 @@ export function RootStack({ stage }: RootStackProps) {
     <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
       <Stack.Protected guard={stage === "diary"}>
         <Stack.Screen name="(tabs)" />
-<Stack.Screen name="settings" options={{ presentation: "modal" }} />
+        <Stack.Screen name="settings" options={{ presentation: "modal" }} />
         {MODAL_ROUTES.map((name) => (
           <Stack.Screen key={name} name={name} options={MODAL_OPTIONS} />
         ))}

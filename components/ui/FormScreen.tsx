@@ -30,7 +30,9 @@ type FormScreenProps = {
 type TitleBarProps = Required<Pick<FormScreenProps, "title" | "exit" | "onExit">>;
 
 function TitleBar({ title, exit, onExit }: TitleBarProps) {
-  const exitButton = exit !== "none" && <IconButton isRound={!HAS_NATIVE_HEADER} {...EXIT_BUTTONS[exit]} onPress={onExit} />;
+  const exitButton = exit !== "none" && (
+    <IconButton isRound={!HAS_NATIVE_HEADER} {...EXIT_BUTTONS[exit]} onPress={onExit} />
+  );
   if (HAS_NATIVE_HEADER) {
     const headerLeft = exitButton ? () => exitButton : undefined;
     return <Stack.Screen options={{ title, headerLeft, headerBackVisible: false }} />;

@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { router } from "expo-router";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 import {
   advanceTime,
   buildOnboardingRecords,
   launchApp,
+  navigateTo,
   pressButton,
   storeAccount,
 } from "./support/app";
@@ -16,8 +16,7 @@ const KEYBOARD_CLOSE_MS = 2_000;
 beforeEach(async () => {
   await storeAccount(buildOnboardingRecords());
   await launchApp();
-  act(() => router.navigate("/add"));
-  await advanceTime();
+  await navigateTo("/add");
   fireEvent.changeText(screen.getByLabelText("Search foods"), "chicken 180g");
 });
 

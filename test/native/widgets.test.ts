@@ -7,6 +7,8 @@ import {
   advanceTime,
   buildOnboardingRecords,
   launchApp,
+  logProtein,
+  pressAlertButton,
   pressButton,
   returnToForeground,
   storeAccount,
@@ -24,12 +26,6 @@ async function launchDiary({ reminderOn = false } = {}): Promise<void> {
   const entry = createEntryChange(buildQuickEntry(TODAY, { proteinG: 60 }));
   await storeAccount([...buildOnboardingRecords({ reminderOn }), entry]);
   await launchApp();
-}
-
-async function logProtein(grams: string): Promise<void> {
-  await pressButton("Quick add");
-  fireEvent.changeText(await screen.findByLabelText("Protein (g)"), grams);
-  await pressButton("Add to Lunch");
 }
 
 async function turnOnSetting(label: string): Promise<void> {
@@ -63,6 +59,16 @@ describe("widgets", () => {
         beforeMidnight: { proteinText: "84 / 150 g protein" },
       }),
     );
+  });
+
+  test("show tomorrow's planned food after midnight", async () => {
+    const plannedEntry = createEntryChange(buildQuickEntry("2027-01-09", { proteinG: 40 }));
+    await storeAccount([...buildOnboardingRecords(), plannedEntry]);
+    await launchApp();
+    expect(phone.widgetSnapshot).toMatchObject({
+      beforeMidnight: { ringValue: "0" },
+      afterMidnight: { ringValue: "40" },
+    });
   });
 
   test("their link opens Add Food above Today from a cold start", async () => {
@@ -191,7 +197,7 @@ test("sign-out clears the widgets, the live activity and the reminders", async (
   await launchDiary({ reminderOn: true });
   await turnOnSetting("Live Activity");
   await pressButton("Sign out");
-  await pressButton("Sign out anyway");
+  await pressAlertButton("Sign out anyway");
   await screen.findByRole("button", { name: "Sign in" });
   expect(phone).toMatchObject({
     widgetSnapshot: null,

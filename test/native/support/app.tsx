@@ -1,8 +1,9 @@
-import { act, render, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, userEvent } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
+import { router } from "expo-router";
 import { randomUUID } from "node:crypto";
 import { cloneElement, type ReactElement } from "react";
-import { AppState, type AppStateStatus } from "react-native";
+import { Alert, AppState, type AppStateStatus } from "react-native";
 import { z } from "zod";
 import { writeLocalValue } from "@/db/localValues";
 import { applyPullPage } from "@/db/pulledRecords";
@@ -18,13 +19,18 @@ import { openTestStore } from "../../support/sqlite";
 import { phone, PHONE_TIME_ZONE } from "./phone";
 
 export const TODAY = "2027-01-08";
+const TIME_STEP_MS = 50;
 const NOON_MS = Date.parse(`${TODAY}T12:00+05:30`);
-const LIFETIME_ENTITLEMENT = { ...FREE_ENTITLEMENT, tier: "paid", tierSource: "lifetime" };
+export const LIFETIME_ENTITLEMENT = { ...FREE_ENTITLEMENT, tier: "paid", tierSource: "lifetime" };
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
   appStateListeners.add(listener);
   return { remove: () => appStateListeners.delete(listener) };
+});
+
+jest.spyOn(Alert, "alert").mockImplementation((_title, _message, buttons = []) => {
+  phone.alertButtons = buttons;
 });
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
@@ -75,7 +81,10 @@ export async function storeAccount(records: RecordChange[], tier: Tier = "free")
 
 /** Lets pending queries, effects and animations finish. */
 export async function advanceTime(durationMs = 500): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  // React commits when `act` returns, so one long step would hold back the timers that effects set.
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += TIME_STEP_MS) {
+    await act(() => jest.advanceTimersByTimeAsync(TIME_STEP_MS));
+  }
 }
 
 export async function launchApp(): Promise<void> {
@@ -100,3 +109,33 @@ async function pressFirstMatch(role: string, name: string | RegExp): Promise<voi
 
 export const pressButton = (name: string | RegExp) => pressFirstMatch("button", name);
 export const selectSegment = (name: string) => pressFirstMatch("radio", name);
+
+export async function pressAlertButton(text: string): Promise<void> {
+  const button = phone.alertButtons.find((candidate) => candidate.text === text);
+  if (!button) throw new Error(`No open alert has the button "${text}"`);
+  phone.alertButtons = [];
+  await act(async () => button.onPress?.());
+  await advanceTime();
+}
+
+export async function navigateTo(path: string): Promise<void> {
+  act(() => router.navigate(path));
+  await advanceTime();
+}
+
+export function fillFields(valuesByLabel: Record<string, string>): void {
+  for (const [label, value] of Object.entries(valuesByLabel)) {
+    fireEvent.changeText(screen.getByLabelText(label), value);
+  }
+}
+
+/** From Today: logs a quick add. */
+export async function logProtein(grams: string): Promise<void> {
+  await pressButton("Quick add");
+  fillFields({ "Protein (g)": grams });
+  await pressButton(/^Add to /);
+}
+
+export async function expectProtein(loggedG: number): Promise<void> {
+  expect(await screen.findByLabelText(`Protein: ${loggedG} of 150 g`)).toBeOnTheScreen();
+}

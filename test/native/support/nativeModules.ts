@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { NativeModule } from "expo-modules-core";
 import { URL_SCHEME } from "@/domain/deepLinks";
 import { notificationModules } from "./notificationModules";
-import { phone, PHONE_TIME_ZONE } from "./phone";
+import { phone } from "./phone";
 import { sqliteModule } from "./sqliteModule";
 
 const GRANTED = { status: "granted", granted: true, canAskAgain: true };
@@ -29,16 +29,21 @@ const MODULE_MEMBERS = {
   ExpoCrypto: { randomUUID },
   ExpoLinking: { getLinkingURL: () => phone.launchUrl },
   ExpoLocalization: {
-    getCalendars: () => [{ timeZone: PHONE_TIME_ZONE }],
+    getCalendars: () => [{ timeZone: phone.timeZone }],
     getLocales: () => [{ languageTag: "en-IN", languageCode: "en", measurementSystem: "metric" }],
   },
-  ExpoNetwork: { getNetworkStateAsync: async () => ({ isConnected: true }) },
+  ExpoNetwork: { getNetworkStateAsync: async () => ({ isConnected: phone.isConnected }) },
   ExpoSecureStore: {
-    getValueWithKeyAsync: async (key: string) => phone.keychain.get(key) ?? null,
+    async getValueWithKeyAsync(key: string) {
+      if (phone.keychainError) throw phone.keychainError;
+      return phone.keychain.get(key) ?? null;
+    },
     setValueWithKeyAsync: async (value: string, key: string) => phone.keychain.set(key, value),
     deleteValueWithKeyAsync: async (key: string) => phone.keychain.delete(key),
   },
-  ExpoSharing: { shareAsync: async (uri: string) => phone.sharedFileUris.push(uri) },
+  ExpoSharing: {
+    shareAsync: async (uri: string, options: object) => phone.sharedFiles.push({ uri, ...options }),
+  },
   Widgets: {
     updateWidgets: async (json: string) => void (phone.widgetSnapshot = JSON.parse(json)),
     clearWidgets: async () => void (phone.widgetSnapshot = null),
@@ -51,6 +56,11 @@ const MODULE_MEMBERS = {
     getProducts: async (productIds: string[]) =>
       productIds.map((id) => ({ id, displayPrice: "€24.00", price: 24, currencyCode: "EUR" })),
     getPurchases: async () => [],
+    purchase: async (productId: string) => ({
+      status: "purchased",
+      purchases: [{ id: "purchase-1", productId, token: "store-token" }],
+    }),
+    finishPurchase: async (id: string) => void phone.finishedPurchaseIds.push(id),
   },
 };
 

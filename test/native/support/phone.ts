@@ -1,3 +1,4 @@
+import type { AlertButton } from "react-native";
 import type { WidgetSnapshot } from "@/domain/widgetSnapshot";
 import { openTestSqlDriver } from "../../support/sqlite";
 
@@ -14,6 +15,14 @@ function createPhoneState() {
   return {
     sqlDriver: openTestSqlDriver(),
     keychain: new Map<string, string>(),
+    /** What reading the keychain throws. */
+    keychainError: null as Error | null,
+    timeZone: PHONE_TIME_ZONE,
+    isConnected: true,
+    /** Handlers by path below `/v1`. A request to any other path fails as an unreachable server does. */
+    apiRoutes: {} as Record<string, (body: never) => unknown>,
+    alertButtons: [] as AlertButton[],
+    finishedPurchaseIds: [] as string[],
     launchUrl: null as string | null,
     notificationStatus: "undetermined" as "undetermined" | "granted" | "denied",
     /** What the user answers when the app prompts. */
@@ -23,7 +32,7 @@ function createPhoneState() {
     lastNotificationResponse: null as object | null,
     widgetSnapshot: null as WidgetSnapshot | null,
     liveActivitySnapshot: null as WidgetSnapshot | null,
-    sharedFileUris: [] as string[],
+    sharedFiles: [] as { uri: string; mimeType?: string; UTI?: string }[],
   };
 }
 
