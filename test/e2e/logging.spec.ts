@@ -56,7 +56,6 @@ test.describe("search", () => {
     await page.mouse.down();
     await page.getByRole("dialog", { name: "Portion" }).waitFor();
     await page.mouse.up();
-    await findSegment(page, "Servings").click();
     await findField(page, /^Amount/).fill("2");
     await expect(page.getByRole("group", { name: "Protein: 13.5 g" })).toBeVisible();
     await findButton(page, "Add to Breakfast").click();
@@ -84,7 +83,7 @@ test.describe("search", () => {
     await findButton(page, /^Change amount of /)
       .first()
       .click();
-    await findField(page, "Amount (g)").fill("5001");
+    await findField(page, /^Amount/).fill("5001 g");
     await findButton(page, "Add to Breakfast").click();
 
     await expect(page.getByRole("alert")).toHaveText("Enter 1 to 5,000 g");

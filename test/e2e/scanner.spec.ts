@@ -25,7 +25,7 @@ test("acceptance 2: a scanned product opens Portion, and saving adds to the ring
   await showBarcode(skyr.code);
   await findButton(page, "Scan").click();
   await expect(findPortionSheet(page)).toContainText(
-    "Per 100 g: 74 kcal · 10.4 g protein · 7.5 g carbs · 0.2 g fat",
+    "Per 100 g: 10.4 g protein · 74 kcal · 7.5 g carbs · 0.2 g fat",
   );
   await findField(page, "Amount (g)").fill("250");
   await findButton(page, "Add to Lunch").click();
@@ -108,7 +108,44 @@ test("a corrected product wins for its barcode", async ({ page, showBarcode }) =
   await expectProtein(page, 18);
   await findButton(page, "Scan").click();
 
-  await expect(findPortionSheet(page)).toContainText("Per 100 g: 74 kcal · 12 g protein");
+  await expect(findPortionSheet(page)).toContainText("Per 100 g: 12 g protein · 74 kcal");
+});
+
+test("a correction keeps the typed amount and replaces the product's row", async ({ page }) => {
+  await findButton(page, "Scan").click();
+  await typeBarcode(page, skyr.code);
+  await findButton(page, "Close").click();
+  await findSegment(page, "Search").click();
+  await findButton(page, /^Change amount of Vanilla skyr/).click();
+  await findField(page, "Amount (g)").fill("275");
+  await findButton(page, "Correct values").click();
+  await fillFields(page, { "Protein (g)": "12" });
+  await findButton(page, "Save food").click();
+  await expect(page.getByRole("group", { name: "Protein: 33 g" })).toBeVisible();
+  await findButton(page, "Close").click();
+
+  await expect(findButton(page, /^Log Vanilla skyr/)).toHaveText([/18 g protein/]);
+});
+
+test("a scan beside an unfinished quick add logs once and keeps the draft", async ({ page }) => {
+  await findButton(page, "Quick add").click();
+  await fillFields(page, { "Protein (g)": "20" });
+  await findSegment(page, "Scan").click();
+  await typeBarcode(page, skyr.code);
+  await findButton(findPortionSheet(page), "Add to Lunch").click();
+  await expect(findField(page, "Protein (g)")).toHaveValue("20");
+  await findButton(page, "Add to Lunch").click();
+
+  await expect(findEntryRows(page)).toHaveText([/Vanilla skyr/, /Quick add/]);
+});
+
+test("a wrong check digit is named before any lookup", async ({ page }) => {
+  await findButton(page, "Scan").click();
+  await typeBarcode(page, "2000000000016");
+  await expect(page.getByRole("alert")).toHaveText(/seems to have a typo/);
+  await findButton(page, "Look up anyway").click();
+
+  await expect(page.getByText(/typo.*\sProduct not found/)).toBeInViewport();
 });
 
 test("without camera access, the barcode can be typed", async ({ page }) => {
