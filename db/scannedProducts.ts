@@ -36,15 +36,17 @@ export async function findLoggedProduct(
   store: AccountStore,
   barcode: string,
 ): Promise<Food | undefined> {
-  const [row] = await store.database.runQuery<{ data: string }>(
-    `SELECT data FROM records
-     WHERE account_key = ? AND kind = 'entry'
-       AND data ->> '$.foodSnapshot.barcode' IN (SELECT value FROM json_each(?))
-       AND data ->> '$.foodSnapshot.source' != 'custom'
-     ORDER BY date DESC LIMIT 1`,
-    [store.accountKey, JSON.stringify(listBarcodeForms(barcode))],
-  );
-  return row && getEntryPortion(JSON.parse(row.data))?.food;
+  for (const barcodeForm of listBarcodeForms(barcode)) {
+    const [row] = await store.database.runQuery<{ data: string }>(
+      `SELECT data FROM records INDEXED BY logged_barcodes
+       WHERE account_key = ? AND kind = 'entry' AND data ->> '$.foodSnapshot.barcode' = ?
+         AND data ->> '$.foodSnapshot.source' != 'custom'
+       ORDER BY date DESC LIMIT 1`,
+      [store.accountKey, barcodeForm],
+    );
+    if (row) return getEntryPortion(JSON.parse(row.data))?.food;
+  }
+  return undefined;
 }
 
 /** Stores `food` as the latest scan, replacing any earlier scan of its barcode. */

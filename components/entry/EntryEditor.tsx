@@ -51,7 +51,7 @@ type PortionEntryEditorProps = { entry: DiaryEntry; portion: Portion };
 
 function PortionEntryEditor({ entry, portion }: PortionEntryEditorProps) {
   const amountEditor = useAmountEditor(portion);
-  const editor = useEntryEditor(entry, amountEditor.isSizeChanged);
+  const editor = useEntryEditor(entry, amountEditor.isAmountEdited);
   const submitEntry = useSubmit(amountEditor.form, ({ amount }) =>
     editor.saveEntry(amountEditor.isTouched ? createEntryContent(amount) : null),
   );

@@ -31,9 +31,10 @@ export function useAmountEditor(initial: Portion) {
   const input = applyAmountEdit(initial, edit, foodUnit);
   const { value: portion, error } = parseAmountInput(initial, input);
   const isStillTyping = !formState.isSubmitted && /^[0\s.,]*$|\/$/.test(input.text);
+  const hasInitialSize = portion && getPortionSize(portion) === getPortionSize(initial);
 
   function changeUnit(unit: string) {
-    field.onChange(edit.text === undefined ? { unit } : createAmountInput(initial, unit, portion));
+    field.onChange(hasInitialSize ? { unit } : createAmountInput(initial, unit, portion));
   }
 
   return {
@@ -45,8 +46,8 @@ export function useAmountEditor(initial: Portion) {
     error: isStillTyping ? undefined : error,
     units: listAmountUnits(initial, foodUnit),
     isTouched: edit.unit !== null,
-    /** False for the same amount in another unit. */
-    isSizeChanged: !portion || getPortionSize(portion) !== getPortionSize(initial),
+    /** False after a choice of unit alone. */
+    isAmountEdited: edit.text !== undefined && !hasInitialSize,
     changeInput: (nextInput: AmountInput) => field.onChange(nextInput),
     changeUnit,
   };

@@ -1,9 +1,10 @@
 import type { SqlDriver } from "../sqlDriver";
 import { INITIAL_SCHEMA } from "./001InitialSchema";
 import { FIELD_VERSIONS } from "./002FieldVersions";
+import { LOGGED_BARCODES } from "./003LoggedBarcodes";
 
 /** Append only: `PRAGMA user_version` is the number of these that a database has applied. */
-const MIGRATIONS = [INITIAL_SCHEMA, FIELD_VERSIONS];
+const MIGRATIONS = [INITIAL_SCHEMA, FIELD_VERSIONS, LOGGED_BARCODES];
 
 export async function applyMigrations(transaction: SqlDriver): Promise<void> {
   const [row] = await transaction.runQuery<{ user_version: number }>("PRAGMA user_version");

@@ -61,6 +61,22 @@ test.each(["scoop", "oz"])("showing an amount in %s does not change it", (unit) 
   expect(parseAmountInput(initial, createAmountInput(initial, unit)).value?.grams).toBe(100);
 });
 
+test.each([
+  ["large", "2"],
+  ["small bag", "4"],
+  ["g", "240"],
+])("two bananas shown in %j are %s", (unit, expected) => {
+  const banana = buildFood({
+    serving: { name: "banana", grams: 120 },
+    measures: [
+      { name: "large", grams: 136 },
+      { name: "small bag", grams: 60 },
+    ],
+  });
+
+  expect(createAmountInput(createGramsPortion(banana, 240), unit).text).toBe(expected);
+});
+
 test("a drink offers its measures and millilitres", () => {
   expect(listAmountUnits(milk, "g")).toEqual(["cup", "g", "ml", "fl oz", "oz"]);
 });

@@ -17,7 +17,7 @@ import {
   type Portion,
 } from "../portion";
 import { inflectUnit } from "../unitNames";
-import { LIQUID_UNITS, MILLILITRES_PER_UNIT, type FoodUnit } from "../units";
+import { GRAMS_PER_UNIT, LIQUID_UNITS, MILLILITRES_PER_UNIT, type FoodUnit } from "../units";
 
 export type AmountInput = {
   text: string;
@@ -39,6 +39,17 @@ const STEP_SIZES = new Map([
   ["cup", 0.25],
 ]);
 const DEFAULT_STEP_SIZE = 0.5;
+
+const SIZE_PREFIX = /^(mini|miniature|small|medium|(extra )?large|jumbo|thin|thick)\b ?/;
+
+/** True for "large" after "banana" or "thick slice" after "slice", not for "small bag" after "chip". */
+function isOtherSizeOf(unit: string, previousUnit: string | null): boolean {
+  if (previousUnit === null || !(SIZE_PREFIX.test(unit) || SIZE_PREFIX.test(previousUnit)))
+    return false;
+  const nouns = [unit, previousUnit].map((name) => name.replace(SIZE_PREFIX, "")).filter(Boolean);
+  const isCounted = (noun: string) => !GRAMS_PER_UNIT.has(noun) && !MILLILITRES_PER_UNIT.has(noun);
+  return new Set(nouns).size <= 1 && nouns.every(isCounted);
+}
 
 /** As `findUnitSize`, but `unit` may also be the one that `initial` came with, or a liquid's. */
 function findEditorUnitSize(initial: Portion, unit: string): number | undefined {
@@ -75,7 +86,11 @@ export function listAmountUnits({ food, unit }: Portion, foodUnit: FoodUnit): st
 export function createAmountInput(initial: Portion, unit: string, portion = initial): AmountInput {
   const unitSize = findEditorUnitSize(initial, unit);
   if (!unitSize) return createAmountInput(portion, portion.unit ?? "g");
-  const exactQuantity = roundHalfUp(getPortionSize(portion) / unitSize, 8);
+  // Choosing "large" for one banana means one large banana, not 0.87 of one.
+  const keepsCount = isOtherSizeOf(unit, portion.unit);
+  const exactQuantity = keepsCount
+    ? portion.quantity
+    : roundHalfUp(getPortionSize(portion) / unitSize, 8);
   return { text: formatFieldValue(exactQuantity), unit, exactQuantity };
 }
 

@@ -6,6 +6,7 @@ import {
   findSegment,
   openSettings,
   openTab,
+  waitForSheet,
 } from "../support/appActions";
 import { captureScreen } from "./captureScreen";
 
@@ -13,6 +14,7 @@ test("measures, servings and stone", async ({ page, signInToNewAccount }) => {
   const records = [MUESLI, COOKIES].flatMap(createLoggedFoodChanges);
   await signInToNewAccount({ profile: { bodyUnit: "st" }, records });
   await findEntryRows(page, MUESLI.name).click();
+  await waitForSheet(page);
   await findSegment(page, "Cups").click();
   await captureScreen(page, "entry-measures");
   await findButton(page, "Close").click();

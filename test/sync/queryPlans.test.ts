@@ -3,6 +3,7 @@ import type { AccountStore } from "@/db/accountStore";
 import { listDayTotals } from "@/db/dayTotals";
 import { countUnsentRows, listUnsentRows, retryFailedRows } from "@/db/outbox";
 import { countRecords, findRecord, listLatestRecords, listRecords } from "@/db/recordReads";
+import { findLoggedProduct } from "@/db/scannedProducts";
 import { openTestSqlDriver, openTestStore } from "../support/sqlite";
 import { DIARY_DATE, writeEntry } from "./support/diaryStore";
 
@@ -39,6 +40,11 @@ it.each<[string, StoreCall, string[]]>([
   ["listRecords by date", (store) => listRecords(store, "entry", DATES), [BY_DATE]],
   ["listLatestRecords", (store) => listLatestRecords(store, "entry", DATES, 10), [BY_DATE]],
   ["countRecords", (store) => countRecords(store, "food"), [BY_KIND]],
+  [
+    "findLoggedProduct",
+    (store) => findLoggedProduct(store, "2000000000015"),
+    ["logged_barcodes (account_key=? AND <expr>=?)"],
+  ],
   ["countUnsentRows", countUnsentRows, [ALL_UNSENT]],
   ["listUnsentRows", (store) => listUnsentRows(store, "pending", 10), [BY_SYNC_STATE]],
   ["retryFailedRows", retryFailedRows, [ALL_UNSENT]],
