@@ -27,6 +27,12 @@ export function formatNumber(value: number, maxDecimalPlaces = 0): string {
   return fractionPart ? `${sign}${groupedPart}.${fractionPart}` : `${sign}${groupedPart}`;
 }
 
+/** "+250", "−0.4" or "0". */
+export function formatSignedNumber(value: number, maxDecimalPlaces = 0): string {
+  const sign = roundHalfUp(value, maxDecimalPlaces) > 0 ? "+" : "";
+  return sign + formatNumber(value, maxDecimalPlaces);
+}
+
 export function describeRange({ min, max, unit }: NumberRange): string {
   return `Enter ${formatNumber(min, 2)} to ${formatNumber(max, 2)} ${unit}`.trim();
 }

@@ -42,7 +42,7 @@ export function FreeReport({ onRequestKind }: FreeReportProps) {
       <LockedCard
         icon="chart-bar"
         title="Full report card"
-        description="Protein by day, your average, your weight change and how the week compares with the last."
+        description="Protein and calories by day, your macro split, your top protein foods and your weight change."
         illustration="columns"
         reason="reports"
       />

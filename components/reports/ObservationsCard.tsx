@@ -9,7 +9,7 @@ export function ObservationsCard({ sentences }: ObservationsCardProps) {
   return (
     <Card>
       <CardHeader icon="lightbulb-outline" title="Worth knowing" />
-      <AppText color="subtle">{bindUnits(sentences.join(" "))}</AppText>
+      {sentences.map((sentence) => (<AppText key={sentence}>{bindUnits(sentence)}</AppText>))}
     </Card>
   );
 }

@@ -10,9 +10,10 @@ import {
 import { useDiary } from "@/hooks/contexts";
 import { useReport } from "@/hooks/reports/useReport";
 import { QueryPlaceholder } from "../ui/QueryPlaceholder";
+import { BarChartCard } from "./BarChartCard";
+import { CaloriesCard, ProteinSourcesCard } from "./IntakeCards";
 import { ObservationsCard } from "./ObservationsCard";
 import { PeriodControls } from "./PeriodControls";
-import { ProteinChartCard } from "./ProteinChartCard";
 import { ReportCard } from "./ReportCard";
 
 type PaidReportsProps = { kind: PeriodKind; onChangeKind(kind: PeriodKind): void };
@@ -24,10 +25,15 @@ export function PaidReports({ kind, onChangeKind }: PaidReportsProps) {
   const period = getPeriod(kind, pastDate ?? today);
   const query = useReport(period);
   const details = query.data;
-  const hasPrevious = details !== undefined && period.from > details.diaryStart;
+  const hasPrevious = details !== undefined && period.from > details.diaryDays.diaryDates.from;
 
   function showPeriod({ to }: Period) {
     setPastDate(to < today ? to : null);
+  }
+
+  function openWeek(date: CalendarDate) {
+    showPeriod(getPeriod("week", date));
+    onChangeKind("week");
   }
 
   return (
@@ -41,8 +47,10 @@ export function PaidReports({ kind, onChangeKind }: PaidReportsProps) {
       {details ? (
         <>
           <ReportCard details={details} />
-          <ProteinChartCard details={details} />
+          <BarChartCard details={details} onOpenWeek={openWeek} />
           <ObservationsCard sentences={details.observations} />
+<CaloriesCard details={details} />
+<ProteinSourcesCard details={details} />
         </>
       ) : (
         <QueryPlaceholder query={query} />

@@ -15,9 +15,9 @@ type ReportCardProps = { details: ReportDetails };
 
 export function ReportCard({ details: { report, hitChangeText } }: ReportCardProps) {
   const { bodyUnit } = useUnits();
-  const { grade, goalHitDays, daysInPeriod, avgProteinG, daysLogged, weightChangeKg } = report;
+  const { grade, goalHitDays, daysInPeriod, protein, daysLogged, weightChangeKg } = report;
   const proteinLabel = useIsNarrowScreen() ? "Avg protein" : "Average protein";
-  const proteinText = avgProteinG === null ? NO_VALUE : `${formatNumber(avgProteinG)} g`;
+  const proteinText = protein ? `${formatNumber(protein.value)} g` : NO_VALUE;
   const weightText =
     weightChangeKg === null ? NO_VALUE : formatWeightChange(weightChangeKg, bodyUnit);
 

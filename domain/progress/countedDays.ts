@@ -1,10 +1,11 @@
 import { listDates, type CalendarDate, type DateRange } from "../calendarDate";
 import type { DaySummary } from "../daySummary";
+import type { GoalHistory } from "../goal";
 import type { Profile } from "../profile";
 import { getDateInZone } from "../timeZone";
 
 /** The logged days of a diary that spans `diaryDates`: from its start to today. */
-export type DiaryDays = { days: DaySummary[]; diaryDates: DateRange };
+export type DiaryDays = { days: DaySummary[]; diaryDates: DateRange; goalHistory: GoalHistory };
 
 /** The days that a hit rate judges. */
 export type CountedDays = {

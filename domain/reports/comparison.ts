@@ -1,5 +1,4 @@
 import pluralize from "pluralize";
-import { formatNumber, roundHalfUp } from "../numbers";
 import { calculateHitPercent } from "../progress/countedDays";
 import type { Report } from "./report";
 
@@ -20,13 +19,4 @@ export function describeHitChange(report: Report, previous: Report): string | nu
   if (percent === previousPercent) return `${percent}%, the same as ${previousName}`;
   const direction = percent > previousPercent ? "up" : "down";
   return `${percent}%, ${direction} from ${previousPercent}% ${previousName}`;
-}
-
-export function describeProteinChange(report: Report, previous: Report): string | null {
-  if (report.avgProteinG === null || previous.avgProteinG === null) return null;
-  const changeG = roundHalfUp(report.avgProteinG) - roundHalfUp(previous.avgProteinG);
-  const previousName = `the ${report.period.kind} before`;
-  if (changeG === 0) return `You averaged as much protein as ${previousName}.`;
-  const changeText = `${formatNumber(Math.abs(changeG))} g ${changeG > 0 ? "more" : "less"}`;
-  return `You averaged ${changeText} protein a day than ${previousName}.`;
 }

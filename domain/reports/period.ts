@@ -36,6 +36,11 @@ export function getNextPeriod({ kind, to }: Period): Period {
   return getPeriod(kind, addCalendarDays(to, 1));
 }
 
+/** The days of `period` up to `today`. */
+export function getElapsedDates({ from, to }: Period, today: CalendarDate): DateRange {
+  return { from, to: to < today ? to : today };
+}
+
 /** "14 – 20 December", "28 Dec – 3 Jan", "December 2026" or "October – December 2026". */
 export function formatPeriod({ kind, from, to }: Period, today: CalendarDate): string {
   switch (kind) {

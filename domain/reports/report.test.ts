@@ -32,7 +32,7 @@ describe("a week's report", () => {
     expect(buildReport(WEEK, buildDiaryDays(MONDAY, [150, 160, 20]), [])).toMatchObject({
       grade: "A",
       daysInPeriod: 2,
-      avgProteinG: 155,
+      protein: { value: 155 },
       daysLogged: 3,
     });
   });
@@ -41,7 +41,7 @@ describe("a week's report", () => {
     expect(buildReport(WEEK, buildDiaryDays(MONDAY, [150, null, 170]), [])).toMatchObject({
       grade: "C",
       daysInPeriod: 3,
-      avgProteinG: 160,
+      protein: { value: 160 },
       daysLogged: 2,
     });
   });
@@ -51,6 +51,16 @@ describe("a week's report", () => {
       grade: "A",
       daysInPeriod: 2,
     });
+  });
+
+  it("shows an average of 149.6 g as 149, beside no day met", () => {
+    const diaryDays = buildDiaryDays(MONDAY, [149.6, 149.6, 149.6, 149.6, 149.6, null]);
+    expect(buildReport(WEEK, diaryDays, [])).toMatchObject({ goalHitDays: 0, protein: { value: 149 } });
+  });
+
+  it("averages calories against the goal", () => {
+    const { calories } = buildReport(WEEK, buildDiaryDays(MONDAY, [150, 150], 2600), []);
+    expect(calories).toMatchObject({ value: 2600, goal: 2400 });
   });
 
   it("has no grade with no day to count", () => {

@@ -1,9 +1,9 @@
 import { addCalendarDays, fromEpochDay, isDateInRange, type DateRange } from "../calendarDate";
 import { calculateHitPercent, selectCountedDays, type DiaryDays } from "../progress/countedDays";
-import { calculateMean } from "../progress/statistics";
 import { calculateTrendPoints, selectPoints } from "../progress/weightTrend";
 import type { WeighIn } from "../weighIn";
-import type { Period } from "./period";
+import { getElapsedDates, type Period } from "./period";
+import { calculateDailyAverage, type DailyAverage } from "./reportBars";
 
 export type Grade = "A" | "B" | "C" | "D" | "F";
 
@@ -23,7 +23,8 @@ export type Report = {
   goalHitDays: number;
   daysLogged: number;
   /** Over the logged days that the grade counts; `null` without any. */
-  avgProteinG: number | null;
+  protein: DailyAverage | null;
+  calories: DailyAverage | null;
   /** The trend's change; `null` unless the period has a weigh-in that follows another. */
   weightChangeKg: number | null;
 };
@@ -49,8 +50,7 @@ function calculateWeightChange(weighIns: WeighIn[], dates: DateRange): number | 
 
 /** `weighIns` is oldest first, with the history that the trend needs. */
 export function buildReport(period: Period, diaryDays: DiaryDays, weighIns: WeighIn[]): Report {
-  const today = diaryDays.diaryDates.to;
-  const elapsedDates = { from: period.from, to: period.to < today ? period.to : today };
+  const elapsedDates = getElapsedDates(period, diaryDays.diaryDates.to);
   const { dates, loggedDays, hitDates } = selectCountedDays(diaryDays, period);
   return {
     period,
@@ -58,8 +58,8 @@ export function buildReport(period: Period, diaryDays: DiaryDays, weighIns: Weig
     daysInPeriod: dates.length,
     goalHitDays: hitDates.size,
     daysLogged: diaryDays.days.filter(({ date }) => isDateInRange(date, elapsedDates)).length,
-    avgProteinG:
-      loggedDays.length > 0 ? calculateMean(loggedDays.map((day) => day.proteinG)) : null,
+    protein: calculateDailyAverage("proteinG", loggedDays, diaryDays.goalHistory),
+    calories: calculateDailyAverage("kcal", loggedDays, diaryDays.goalHistory),
     weightChangeKg: calculateWeightChange(weighIns, elapsedDates),
   };
 }

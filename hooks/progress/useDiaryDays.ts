@@ -11,6 +11,7 @@ export function useDiaryDays(loggedDays: LoggedDays | undefined): DiaryDays | un
     () =>
       loggedDays && {
         days: loggedDays.days.map((day) => summarizeDay(day, goalHistory)),
+        goalHistory,
         diaryDates: { from: getDiaryStart(profile, loggedDays.firstEntryDate), to: today },
       },
     [loggedDays, profile, goalHistory, today],

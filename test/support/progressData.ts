@@ -45,13 +45,14 @@ export function buildIntakeDays(lastDate: CalendarDate, dayCount = 28, kcal = 25
 export function buildDiaryDays(
   startDate: CalendarDate,
   dailyProteinG: (number | null)[],
+  kcal = 2400,
 ): DiaryDays {
   const days = dailyProteinG.flatMap((proteinG, index) => {
     if (proteinG === null) return [];
     const totals = {
       date: addCalendarDays(startDate, index),
       proteinG,
-      kcal: 0,
+      kcal,
       carbG: 0,
       fatG: 0,
     };
@@ -59,6 +60,7 @@ export function buildDiaryDays(
   });
   return {
     days,
+    goalHistory: [buildGoal(startDate)],
     diaryDates: { from: startDate, to: addCalendarDays(startDate, dailyProteinG.length - 1) },
   };
 }
