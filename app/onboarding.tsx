@@ -1,20 +1,19 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { AccountMenuButton } from "@/components/account/AccountMenuButton";
 import { BodyFields } from "@/components/profile/BodyFields";
-import { OnboardingGoalsStep } from "@/components/profile/OnboardingGoalsStep";
+import { OnboardingPlanStep } from "@/components/profile/OnboardingPlanStep";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { LabeledField } from "@/components/ui/LabeledField";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import type { GoalValues } from "@/domain/goal";
-import { buildPlan, type BodyMeasurements } from "@/domain/goalSuggestion";
+import type { BodyMeasurements } from "@/domain/goalSuggestion";
 import { createOnboardingChanges } from "@/domain/onboarding";
 import { getDateInZone } from "@/domain/timeZone";
-import { useConfirmAccountDeletion } from "@/hooks/account/useConfirmAccountDeletion";
 import { useDeviceTimeZone } from "@/hooks/account/useDeviceTimeZone";
 import { useOnboardingBodyForm } from "@/hooks/account/useOnboardingBodyForm";
-import { useSignOut } from "@/hooks/account/useSignOut";
+import { useOnboardingPlan } from "@/hooks/account/useOnboardingPlan";
 import { useClockValue } from "@/hooks/useClockValue";
 import { useSaveChanges } from "@/hooks/useSaveChanges";
 
@@ -28,19 +27,25 @@ export default function OnboardingScreen() {
   const timezone = useDeviceTimeZone() ?? "UTC";
   const today = useClockValue((nowMs) => getDateInZone(nowMs, timezone));
   const [body, setBody] = useState<BodyMeasurements | null>(null);
-  const { form, bodyUnit, changeBodyUnit, submitBody } = useOnboardingBodyForm(today, setBody);
+  const [step, setStep] = useState<"body" | "plan">("body");
+  const { form, bodyUnit, changeBodyUnit, submitBody } = useOnboardingBodyForm(today, (measurements) => {
+    setBody(measurements);
+    setStep("plan");
+  });
+  const onboardingPlan = useOnboardingPlan(body, today);
+  const { plan } = onboardingPlan;
   const saveChanges = useSaveChanges();
-  const signOut = useSignOut();
-  const confirmAccountDeletion = useConfirmAccountDeletion();
 
-  if (body) {
+  if (plan && step === "plan") {
     const finishOnboarding = (goal: GoalValues) =>
-      saveChanges(createOnboardingChanges({ body, goal, bodyUnit, timezone }, Date.now()));
+      saveChanges(createOnboardingChanges({ inputs: plan.inputs, goal, bodyUnit, timezone }, Date.now()));
     return (
-      <OnboardingGoalsStep
+      <OnboardingPlanStep
+        {...onboardingPlan}
+        plan={plan}
         bodyUnit={bodyUnit}
-        suggestedGoal={buildPlan(body, today).goal}
-        onBack={() => setBody(null)}
+        today={today}
+        onBack={() => setStep("body")}
         onFinish={finishOnboarding}
       />
     );
@@ -49,7 +54,7 @@ export default function OnboardingScreen() {
   return (
     <FormScreen
       title="About you"
-      exit="none"
+      exit="none" action={<AccountMenuButton />}
       footer={<Button title="Continue" onPress={submitBody} />}
     >
       <AppText color="subtle">
@@ -69,10 +74,6 @@ export default function OnboardingScreen() {
         hasCurrentWeight
         onSubmit={submitBody}
       />
-      <View className="flex-row flex-wrap justify-center">
-        <Button variant="plain" title="Sign out" onPress={signOut} />
-        <Button variant="plain" title="Delete account" onPress={confirmAccountDeletion} />
-      </View>
     </FormScreen>
   );
 }

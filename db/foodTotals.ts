@@ -1,5 +1,5 @@
 import type { DateRange } from "@/domain/calendarDate";
-import { DEFAULT_QUICK_NAME } from "@/domain/forms/quickAddForm";
+import { DEFAULT_QUICK_ADD_NAME } from "@/domain/forms/quickAddForm";
 import type { DayFibre } from "@/domain/reports/macroSplit";
 import type { AccountStore } from "./accountStore";
 
@@ -15,7 +15,7 @@ export function listProteinSources(store: AccountStore, dates: DateRange, limit:
        round(total(data ->> 'proteinG'), 1) AS proteinG
      FROM ${LIVE_ENTRIES} AND data ->> 'totalOf' IS NULL AND data ->> 'nameSnapshot' != ?
      GROUP BY name COLLATE NOCASE HAVING proteinG >= 1 ORDER BY proteinG DESC, name LIMIT ?`,
-    [store.accountKey, dates.from, dates.to, DEFAULT_QUICK_NAME, limit],
+    [store.accountKey, dates.from, dates.to, DEFAULT_QUICK_ADD_NAME, limit],
   );
 }
 

@@ -36,6 +36,7 @@ export type StepLimit = "nearTarget" | "age" | "lowBmi" | "weeklyLoss" | "kcalRa
 export type Plan = {
   inputs: PlanInputs;
   expenditureKcal: number;
+  isMeasured: boolean;
   /** `goal.kcalGoal` less `expenditureKcal`: negative for a deficit. */
   stepKcal: number;
   limit: StepLimit | null;
@@ -123,6 +124,7 @@ export function buildPlan(
   return {
     inputs,
     expenditureKcal,
+    isMeasured: options.measuredKcal !== undefined,
     stepKcal,
     limit: stepKcal === step.stepKcal ? step.limit : "kcalRange",
     goal: { kcalGoal, proteinGoalG, ...split },

@@ -1,5 +1,5 @@
 import type { GoalValues } from "./goal";
-import type { BodyMeasurements } from "./goalSuggestion";
+import type { PlanInputs } from "./goalSuggestion";
 import { DEFAULT_REMINDER_TIME } from "./profile";
 import type { RecordChange } from "./sync/record";
 import { createGoalChange, createProfileChange, createWeighInChange } from "./sync/recordChanges";
@@ -7,7 +7,7 @@ import { getDateInZone } from "./timeZone";
 import { getUnitSystem, type BodyUnit } from "./units";
 
 type OnboardingAnswers = {
-  body: BodyMeasurements;
+  inputs: PlanInputs;
   goal: GoalValues;
   bodyUnit: BodyUnit;
   timezone: string;
@@ -15,14 +15,15 @@ type OnboardingAnswers = {
 
 /** The profile, first goal and first weigh-in of a new account. */
 export function createOnboardingChanges(
-  { body, goal, bodyUnit, timezone }: OnboardingAnswers,
+  { inputs, goal, bodyUnit, timezone }: OnboardingAnswers,
   nowMs: number,
 ): RecordChange[] {
-  const { weightKg, ...profileBody } = body;
+  const { weightKg, ...profileInputs } = inputs;
   const date = getDateInZone(nowMs, timezone);
   return [
     createProfileChange({
-      ...profileBody,
+      ...profileInputs,
+      targetSetOn: date,
       units: getUnitSystem(bodyUnit),
       bodyUnit,
       foodUnit: "g",

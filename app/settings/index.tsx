@@ -1,7 +1,7 @@
 import { router } from "expo-router";
-import { AdaptiveGoalsRow } from "@/components/adaptiveGoals/AdaptiveGoalsRow";
 import { PlanSection } from "@/components/billing/PlanSection";
 import { NotificationsSection } from "@/components/notifications/NotificationsSection";
+import { AdaptiveGoalsRow } from "@/components/plan/AdaptiveGoalsRow";
 import { BodyUnitRow, FoodUnitRow } from "@/components/profile/UnitRows";
 import { AccountSection } from "@/components/settings/AccountSection";
 import { ExportRow } from "@/components/settings/ExportRow";
@@ -31,7 +31,9 @@ export default function SettingsScreen() {
           detail={`${goal.proteinGoalG} g protein · ${formatKcal(goal.kcalGoal)}`}
           onPress={() => router.navigate("/settings/goals")}
         />
+        <ListRow icon="tune-variant" title="Your plan" detail="Activity, pace and protein" onPress={() => router.navigate("/settings/plan")} />
         <AdaptiveGoalsRow />
+        <ListRow icon="book-open-variant" title="Sources" detail="The research behind each formula" onPress={() => router.navigate("/sources")} />
       </RowGroup>
       <RowGroup title="You">
         <ListRow

@@ -30,7 +30,7 @@ export default function ProfileScreen() {
     const isSaved = await updateProfile({
       ...pickEditedFields(form, { sex, birthYear }),
       ...(isFieldEdited(form, "height") && { heightCm: height }),
-      ...(isFieldEdited(form, "targetWeight") && { targetWeightKg: targetWeight }),
+      ...(isFieldEdited(form, "targetWeight") && { targetWeightKg: targetWeight, targetSetOn: today }),
     });
     if (isSaved) leaveAfterSave();
   });

@@ -6,7 +6,7 @@ import { Icon, type IconName } from "../ui/Icon";
 const BENEFITS: { icon: IconName; name: string; detail: string }[] = [
   { icon: "fire", name: "Real expenditure", detail: "from your own data" },
   { icon: "flag-checkered", name: "A projected date", detail: "for your target weight" },
-  { icon: "target", name: "Adaptive goals", detail: "updated every week" },
+  { icon: "target", name: "A weekly check-in", detail: "and adaptive goals" },
   { icon: "clipboard-text-outline", name: "Reports", detail: "by week, month and quarter" },
   { icon: "calendar-month", name: "Full history", detail: "with heatmap and insights" },
   { icon: "infinity", name: "Unlimited foods and meals", detail: "and CSV export" },

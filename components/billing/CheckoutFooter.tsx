@@ -6,25 +6,25 @@ import { OutcomeNotice } from "./OutcomeNotice";
 
 type CheckoutFooterProps = { checkout: Checkout; offer: Offer | undefined };
 
-/** While a purchase is unconfirmed there is no way to buy, so that nobody pays twice. */
+/** While a purchase is running or open there is no way to buy, so that nobody pays twice. */
 export function CheckoutFooter({ checkout, offer }: CheckoutFooterProps) {
-  const { outcome, runningRequest } = checkout;
+  const { outcome, runningRequest, hasOpenPurchase } = checkout;
   return (
     <>
       {outcome && <OutcomeNotice outcome={outcome} />}
-      {outcome === "unconfirmed" && (
+      {hasOpenPurchase && (
         <Button
           title="Check again"
           isBusy={checkout.isRetrying}
           onPress={checkout.retryConfirmation}
         />
       )}
-      {outcome !== "unconfirmed" && offer && (
+      {!hasOpenPurchase && offer && (
         <>
           <Button
             title={offer.action}
             isBusy={runningRequest === "purchase"}
-            isDisabled={runningRequest === "restore"}
+            isDisabled={runningRequest !== null}
             onPress={() => checkout.buyProduct(offer.productId)}
           />
           <AppText variant="tiny" color="subtle" className="min-h-[28px] text-center">

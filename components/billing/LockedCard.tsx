@@ -14,12 +14,21 @@ type LockedCardProps = {
   description: string;
   illustration: IllustrationName;
   reason: PaywallReason;
+  /** Runs before the Paywall opens. */
+  onPress?(): void;
 };
 
 /** Takes the place of a paid card on the free tier, and opens the Paywall. */
-export function LockedCard({ icon, title, description, illustration, reason }: LockedCardProps) {
+export function LockedCard(props: LockedCardProps) {
+  const { icon, title, description, illustration, reason, onPress } = props;
+
+  function handlePress() {
+    onPress?.();
+    openPaywall(reason);
+  }
+
   return (
-    <Touchable onPress={() => openPaywall(reason)}>
+    <Touchable onPress={handlePress}>
       <Card>
         <CardHeader icon={icon} title={title}>
           <PaidPill />

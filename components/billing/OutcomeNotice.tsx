@@ -11,6 +11,10 @@ const NOTICES: Record<PurchaseOutcome, ComponentProps<typeof Notice> | null> = {
     icon: "clock-outline",
     message: "Your purchase is pending. Pro unlocks as soon as it’s approved or paid.",
   },
+  awaitingApproval: {
+    icon: "clock-outline",
+    message: "Your purchase is pending. Pro unlocks as soon as it’s approved. If it isn’t, you can buy again after 24 hours.",
+  },
   unconfirmed: {
     icon: "cloud-sync-outline",
     message: "Your purchase is safe, but we can’t confirm it yet. We’ll keep trying.",

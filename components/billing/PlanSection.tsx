@@ -18,7 +18,7 @@ export function PlanSection() {
 
   return (
     <>
-      <RowGroup title="Plan">
+      <RowGroup title="Membership">
         <ListRow
           icon={tier === "paid" ? "star-circle" : "star-circle-outline"}
           title={tier === "paid" ? "Wheypoint Pro" : "Free plan"}

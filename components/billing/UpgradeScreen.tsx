@@ -53,7 +53,7 @@ export function UpgradeScreen({ headline }: UpgradeScreenProps) {
           variant="plain"
           title="Restore purchases"
           isBusy={checkout.runningRequest === "restore"}
-          isDisabled={!isOnline || checkout.runningRequest === "purchase"}
+          isDisabled={!isOnline || checkout.runningRequest !== null}
           onPress={checkout.restorePurchases}
         />
         <LegalLinks />

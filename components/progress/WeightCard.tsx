@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 import { addCalendarDays, SUPPORTED_DATES, type CalendarDate } from "@/domain/calendarDate";
-import { describeLatestWeighIn, describeWeightSeries } from "@/domain/progress/weightText";
+import { describeLatestWeighIn } from "@/domain/progress/weightText";
 import { useDiary, useUnits } from "@/hooks/contexts";
 import { openPaywall } from "@/hooks/navigation";
 import { openWeighIn } from "@/hooks/progress/navigation";
@@ -10,13 +10,11 @@ import { useWeightProgress } from "@/hooks/progress/useWeightProgress";
 import { PaidPill } from "../billing/PaidPill";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
-import { ChartFrame } from "../ui/ChartFrame";
 import { EmptyState } from "../ui/EmptyState";
 import { ListRow } from "../ui/ListRow";
 import { QueryPlaceholder } from "../ui/QueryPlaceholder";
 import { SegmentedControl } from "../ui/SegmentedControl";
 import { WeightChart } from "./WeightChart";
-import { WEIGHT_CHART_HEIGHT } from "./weightChartLayout";
 import { WeightHeadline } from "./WeightHeadline";
 
 const RANGES = ["1M", "3M", "1Y", "All"] as const;
@@ -30,7 +28,7 @@ function getRangeStart(range: ChartRange, today: CalendarDate): CalendarDate {
 }
 
 export function WeightCard() {
-  const { profile, today, tier, visibleDates } = useDiary();
+  const { today, tier, visibleDates } = useDiary();
   const { bodyUnit } = useUnits();
   const [chosenRange, setChosenRange] = useState<ChartRange>("3M");
   const isVisible = (range: ChartRange) => getRangeStart(range, today) >= visibleDates.from;
@@ -63,11 +61,7 @@ export function WeightCard() {
   return (
     <Card>
       <WeightHeadline trend={trend} projection={projection} />
-      <ChartFrame
-        summary={describeWeightSeries(series, bodyUnit)}
-        height={WEIGHT_CHART_HEIGHT}
-        renderChart={(width) => <WeightChart series={series} bodyUnit={bodyUnit} width={width} />}
-      />
+      <WeightChart series={series} bodyUnit={bodyUnit} />
       <SegmentedControl
         label="Chart range"
         segments={RANGE_SEGMENTS}

@@ -3,9 +3,11 @@ import Svg, { Circle, Path } from "react-native-svg";
 import { colors } from "@/constants/theme";
 import { clampToRange } from "@/domain/numbers";
 import type { WeightSeries } from "@/domain/progress/weightSeries";
+import { describeTrendPoint, describeWeightSeries } from "@/domain/progress/weightText";
 import { isSegmentStart, type WeightPoint } from "@/domain/progress/weightTrend";
 import type { BodyUnit } from "@/domain/units";
-import { DateLabels, TargetGuide, WeightRules } from "./WeightChartGuides";
+import { ChartRules, findNearestPoint, ReadableChart } from "./LineChartParts";
+import { DateLabels, TargetGuide } from "./WeightChartGuides";
 import { layOutWeightChart, WEIGHT_CHART_HEIGHT } from "./weightChartLayout";
 
 const DOT_DIAMETERS = { min: 1.2, max: 6 };
@@ -15,13 +17,13 @@ function getDotDiameter(dotCount: number): number {
   return clampToRange(32 / Math.sqrt(dotCount), DOT_DIAMETERS);
 }
 
-type WeightChartProps = { series: WeightSeries; bodyUnit: BodyUnit; width: number };
+type WeightLinesProps = { series: WeightSeries; bodyUnit: BodyUnit; width: number };
 
-export const WeightChart = memo(function WeightChart({
+const WeightLines = memo(function WeightLines({
   series,
   bodyUnit,
   width,
-}: WeightChartProps) {
+}: WeightLinesProps) {
   const { weighIns, trend, lastTrendPoint, projectionEnd } = series;
   const layout = layOutWeightChart(series, bodyUnit, width);
   const { getX, getY } = layout;
@@ -36,7 +38,7 @@ export const WeightChart = memo(function WeightChart({
 
   return (
     <Svg width={width} height={WEIGHT_CHART_HEIGHT} fill="none">
-      <WeightRules layout={layout} />
+      <ChartRules rules={layout.ticks.map(({ kg, label }) => ({ y: getY(kg), label }))} left={layout.left} width={width} />
       <TargetGuide series={series} layout={layout} bodyUnit={bodyUnit} />
       <DateLabels series={series} layout={layout} />
       {/* One path draws every dot, as the round caps of very short segments. */}
@@ -62,3 +64,20 @@ export const WeightChart = memo(function WeightChart({
     </Svg>
   );
 });
+
+export function WeightChart({ series, bodyUnit }: Omit<WeightLinesProps, "width">) {
+  function findReading(touchX: number, width: number) {
+    const { getX } = layOutWeightChart(series, bodyUnit, width);
+    const point = findNearestPoint(series.trend, ({ epochDay }) => getX(epochDay), touchX);
+    return { x: getX(point.epochDay), text: describeTrendPoint(point, series, bodyUnit) };
+  }
+
+  return (
+    <ReadableChart
+      summary={describeWeightSeries(series, bodyUnit)}
+      height={WEIGHT_CHART_HEIGHT}
+      findReading={findReading}
+      renderChart={(width) => <WeightLines series={series} bodyUnit={bodyUnit} width={width} />}
+    />
+  );
+}

@@ -1,14 +1,10 @@
-import { Fragment } from "react";
 import { Line } from "react-native-svg";
 import { colors } from "@/constants/theme";
 import { formatCalendarDate, fromEpochDay } from "@/domain/calendarDate";
 import type { WeightSeries } from "@/domain/progress/weightSeries";
 import { formatBodyWeight, type BodyUnit } from "@/domain/units";
-import { ChartLabel } from "./ChartLabel";
-import { LABEL_ROW_HEIGHT, WEIGHT_CHART_HEIGHT, type WeightChartLayout } from "./weightChartLayout";
-
-/** From a label's centre to its baseline, and from its baseline to the end of its row. */
-const BASELINE_OFFSET = 4;
+import { BASELINE_OFFSET, ChartLabel, LABEL_ROW_HEIGHT } from "./LineChartParts";
+import { WEIGHT_CHART_HEIGHT, type WeightChartLayout } from "./weightChartLayout";
 
 /** Nearer to the right edge than this, "Today" would overlap the projection's date. */
 const TODAY_LABEL_CLEARANCE = 76;
@@ -19,18 +15,6 @@ const TARGET_LABEL_WIDTH = 84;
 const MAX_DAYS_WITHOUT_YEAR = 180;
 
 type GuideProps = { series: WeightSeries; layout: WeightChartLayout };
-
-export function WeightRules({ layout }: Pick<GuideProps, "layout">) {
-  const { ticks, left, width, getY } = layout;
-  return ticks.map(({ kg, label }) => (
-    <Fragment key={label}>
-      <Line x1={left} x2={width} y1={getY(kg)} y2={getY(kg)} stroke={colors.raised} />
-      <ChartLabel x={0} y={getY(kg) + BASELINE_OFFSET}>
-        {label}
-      </ChartLabel>
-    </Fragment>
-  ));
-}
 
 function isTargetLabelCovered({ series, layout: { left, getX, getY } }: GuideProps): boolean {
   const targetY = getY(series.targetKg);

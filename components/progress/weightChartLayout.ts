@@ -1,14 +1,11 @@
 import { buildWeightAxis } from "@/domain/progress/weightAxis";
 import type { WeightSeries } from "@/domain/progress/weightSeries";
 import type { BodyUnit } from "@/domain/units";
+import { EDGE_INSET, LABEL_ROW_HEIGHT } from "./LineChartParts";
 
 export const WEIGHT_CHART_HEIGHT = 160;
-export const LABEL_ROW_HEIGHT = 18;
 
 const TICK_LABEL_WIDTHS: Record<BodyUnit, number> = { kg: 34, lb: 34, st: 54 };
-
-/** Keeps a marker or a tick label on the plot's edge inside the drawing. */
-const EDGE_INSET = 6;
 
 export type WeightChartLayout = ReturnType<typeof layOutWeightChart>;
 
@@ -19,7 +16,7 @@ export function layOutWeightChart(series: WeightSeries, bodyUnit: BodyUnit, widt
   const isTargetBelow = series.targetKg < axis.minKg;
   const [left, right] = [TICK_LABEL_WIDTHS[bodyUnit], width - EDGE_INSET];
   const top = isTargetAbove ? LABEL_ROW_HEIGHT : EDGE_INSET;
-  const bottom = WEIGHT_CHART_HEIGHT - LABEL_ROW_HEIGHT * (isTargetBelow ? 2 : 1);
+  const bottom = WEIGHT_CHART_HEIGHT - LABEL_ROW_HEIGHT - (isTargetBelow ? LABEL_ROW_HEIGHT : EDGE_INSET);
   const dayCount = (series.projectionEnd ?? series.lastTrendPoint).epochDay - series.firstDay;
 
   return {

@@ -5,7 +5,7 @@ import { getLoggableDates } from "@/domain/planning";
 import { getDateInZone } from "@/domain/timeZone";
 import type { GoalProgress } from "@/domain/widgetSnapshot";
 import { useAccountSetup } from "@/hooks/account/useAccountSetup";
-import { useAdaptiveGoals } from "@/hooks/adaptiveGoals/useAdaptiveGoals";
+import { useAdaptiveGoals } from "@/hooks/goals/useAdaptiveGoals";
 import { useEntitlement } from "@/hooks/billing/useEntitlement";
 import { usePurchaseUpdates } from "@/hooks/billing/usePurchaseUpdates";
 import { DiaryContext, useDiary, type Diary } from "@/hooks/contexts";

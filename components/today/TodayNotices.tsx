@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { AdaptiveGoalsNotice } from "../adaptiveGoals/AdaptiveGoalsNotice";
+import { CheckInNotice } from "../checkIn/CheckInNotice";
 import { FailedRowsNotice, PullProgressNotice } from "../sync/SyncNotices";
 import { TimeZoneNotice } from "./TimeZoneNotice";
 
@@ -9,7 +9,7 @@ export const TodayNotices = memo(function TodayNotices() {
       <PullProgressNotice />
       <FailedRowsNotice />
       <TimeZoneNotice />
-      <AdaptiveGoalsNotice />
+      <CheckInNotice />
     </>
   );
 });

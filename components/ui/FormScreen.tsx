@@ -22,33 +22,37 @@ type FormScreenProps = {
   exit: keyof typeof EXIT_BUTTONS | "none";
   /** Replaces leaving the route, for a screen with steps of its own. */
   onExit?(): void;
+  /** An `IconButton` at the right of the title bar. */
+  action?: ReactNode;
   /** Stays in view above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 };
 
-type TitleBarProps = Required<Pick<FormScreenProps, "title" | "exit" | "onExit">>;
+type TitleBarProps = Pick<FormScreenProps, "title" | "exit" | "action"> & { onExit(): void };
 
-function TitleBar({ title, exit, onExit }: TitleBarProps) {
+function TitleBar({ title, exit, onExit, action }: TitleBarProps) {
   const exitButton = exit !== "none" && (
     <IconButton isRound={!HAS_NATIVE_HEADER} {...EXIT_BUTTONS[exit]} onPress={onExit} />
   );
   if (HAS_NATIVE_HEADER) {
     const headerLeft = exitButton ? () => exitButton : undefined;
-    return <Stack.Screen options={{ title, headerLeft, headerBackVisible: false }} />;
+    const headerRight = action ? () => action : undefined;
+    return <Stack.Screen options={{ title, headerLeft, headerRight, headerBackVisible: false }} />;
   }
   return (
     <View className="min-h-14 flex-row items-center px-2.5">
       <View className="w-touch">{exitButton}</View>
-      <AppText role="heading" variant="barTitle" className="mr-touch flex-1 text-center">
+      <AppText role="heading" variant="barTitle" className="flex-1 text-center">
         {title}
       </AppText>
+      <View className="w-touch">{action}</View>
     </View>
   );
 }
 
 /** A full screen with a title bar and content that scrolls clear of the keyboard. */
-export function FormScreen({ title, exit, onExit, footer, children }: FormScreenProps) {
+export function FormScreen({ title, exit, onExit, action, footer, children }: FormScreenProps) {
   const closeScreen = useCloseScreen();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -57,7 +61,7 @@ export function FormScreen({ title, exit, onExit, footer, children }: FormScreen
     // An iOS modal is outside the root provider's native view, where SafeAreaView gets no insets.
     <SafeAreaProvider>
       <SafeAreaView className="flex-1 bg-screen">
-        <TitleBar title={title} exit={exit} onExit={onExit ?? closeScreen} />
+        <TitleBar title={title} exit={exit} onExit={onExit ?? closeScreen} action={action} />
         <View className="flex-1">
           <KeyboardAwareScrollView
             bottomOffset={footerHeight + FIELD_CLEARANCE}

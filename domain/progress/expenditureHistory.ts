@@ -1,4 +1,4 @@
-import { addCalendarDays, type CalendarDate, type DateRange } from "../calendarDate";
+import { addCalendarDays, type CalendarDate } from "../calendarDate";
 import type { Profile } from "../profile";
 import { DAYS_PER_WEEK } from "../week";
 import {
@@ -12,10 +12,10 @@ const HISTORY_WEEKS = 12;
 
 export type DatedEstimate = ExpenditureEstimate & { date: CalendarDate };
 
-/** The days whose intake `listWeeklyEstimates` needs. */
-export function getExpenditureHistoryDates(lastDate: CalendarDate): DateRange {
+/** The first day whose intake `listWeeklyEstimates` needs. */
+export function getExpenditureHistoryStart(lastDate: CalendarDate): CalendarDate {
   const firstDate = addCalendarDays(lastDate, -HISTORY_WEEKS * DAYS_PER_WEEK);
-  return { from: getProgressWindow(firstDate).from, to: getProgressWindow(lastDate).to };
+  return getProgressWindow(firstDate).from;
 }
 
 /** The estimate on `lastDate` and on the same weekday of earlier weeks that had one, oldest first. */

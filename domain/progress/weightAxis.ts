@@ -1,14 +1,13 @@
 import { formatNumber } from "../numbers";
 import { BODY_WEIGHT_UNITS, convertFromMetric, formatBodyWeight, type BodyUnit } from "../units";
-import { chooseTickStep } from "./chartAxis";
+import { listEnclosingTicks } from "./chartAxis";
 import type { WeightSeries } from "./weightSeries";
 
 const MIN_SPAN_KG = 1.5;
-const PADDING_SHARE = 0.08;
 const MAX_TICK_STEPS = 5;
 
 /** The target stays off the axis when it would leave the data less of the height than this. */
-const MIN_DATA_SHARE = 0.2;
+const MIN_DATA_SHARE = 0.4;
 
 export type WeightAxis = {
   minKg: number;
@@ -21,18 +20,16 @@ function calculateSpan(values: number[]): number {
   return Math.max(...values) - Math.min(...values);
 }
 
-function listTicks(minKg: number, maxKg: number, bodyUnit: BodyUnit): WeightAxis["ticks"] {
+function listTicks(weightsKg: number[], bodyUnit: BodyUnit): WeightAxis["ticks"] {
   const unit = BODY_WEIGHT_UNITS[bodyUnit];
-  const step = chooseTickStep(convertFromMetric(maxKg - minKg, unit), MAX_TICK_STEPS);
-  const stepKg = step * unit.metricPerUnit;
-  const firstMultiple = Math.ceil(minKg / stepKg);
-  return Array.from({ length: Math.floor(maxKg / stepKg) - firstMultiple + 1 }, (_, index) => {
-    const multiple = firstMultiple + index;
-    const kg = multiple * stepKg;
+  const weights = weightsKg.map((kg) => convertFromMetric(kg, unit));
+  const options = { minSpan: convertFromMetric(MIN_SPAN_KG, unit), maxStepCount: MAX_TICK_STEPS };
+  return listEnclosingTicks(weights, options).map((weight) => {
+    const kg = weight * unit.metricPerUnit;
     const label =
       bodyUnit === "st"
         ? formatBodyWeight(kg, bodyUnit).replace(" lb", "")
-        : formatNumber(multiple * step, 1);
+        : formatNumber(weight, 1);
     return { kg, label };
   });
 }
@@ -43,11 +40,9 @@ export function buildWeightAxis(series: WeightSeries, bodyUnit: BodyUnit): Weigh
   const dataAndTargetKg = [...dataKg, targetKg];
   const dataSpanKg = calculateSpan(dataKg);
   const includesTarget =
-    dataSpanKg === 0 || dataSpanKg >= calculateSpan(dataAndTargetKg) * MIN_DATA_SHARE;
+    weighIns.length === 1 || dataSpanKg >= calculateSpan(dataAndTargetKg) * MIN_DATA_SHARE;
 
-  const shownKg = includesTarget ? dataAndTargetKg : dataKg;
-  const spanKg = calculateSpan(shownKg);
-  const paddingKg = Math.max(spanKg * PADDING_SHARE, (MIN_SPAN_KG - spanKg) / 2);
-  const [minKg, maxKg] = [Math.min(...shownKg) - paddingKg, Math.max(...shownKg) + paddingKg];
-  return { minKg, maxKg, ticks: listTicks(minKg, maxKg, bodyUnit) };
+  const ticks = listTicks(includesTarget ? dataAndTargetKg : dataKg, bodyUnit);
+  const ticksKg = ticks.map(({ kg }) => kg);
+  return { minKg: Math.min(...ticksKg), maxKg: Math.max(...ticksKg), ticks };
 }

@@ -48,7 +48,7 @@ describe("buildWeightSeries", () => {
 
 describe("buildWeightAxis", () => {
   it("includes a near target", () => {
-    expect(buildWeightAxis(buildMonthSeries(FALLING_WEIGH_INS, 80), "kg").minKg).toBeLessThan(80);
+    expect(buildWeightAxis(buildMonthSeries(FALLING_WEIGH_INS, 80), "kg").minKg).toBeLessThanOrEqual(80);
   });
 
   it("leaves out a target that would flatten the history", () => {
@@ -57,12 +57,21 @@ describe("buildWeightAxis", () => {
     );
   });
 
-  it("puts ticks at round pounds", () => {
-    const { ticks } = buildWeightAxis(buildMonthSeries(FALLING_WEIGH_INS, 80), "lb");
-    expect(ticks.map(({ label }) => label)).toEqual(["180", "185", "190"]);
+  it("labels weights of 81 to 84 kg from end to end", () => {
+    const weighIns = [
+      { date: "2027-01-07", kg: 81 },
+      { date: TODAY, kg: 84 },
+    ];
+    const { ticks } = buildWeightAxis(buildMonthSeries(weighIns, 75), "kg");
+    expect(ticks.map(({ label }) => label)).toEqual(["81", "82", "83", "84"]);
   });
 
-  it("contains every weigh-in and has 2 to 6 distinct ticks", () => {
+  it("puts ticks at round pounds", () => {
+    const { ticks } = buildWeightAxis(buildMonthSeries(FALLING_WEIGH_INS, 80), "lb");
+    expect(ticks.map(({ label }) => label)).toEqual(["175", "180", "185", "190"]);
+  });
+
+  it("contains every weigh-in and has 3 to 7 distinct ticks", () => {
     const weightKg = fc.integer({ min: 300, max: 3000 }).map((tenths) => tenths / 10);
     const weightsKg = fc.array(weightKg, { minLength: 1, maxLength: 5 });
     const property = fc.property(
@@ -78,8 +87,8 @@ describe("buildWeightAxis", () => {
           buildMonthSeries(weighIns, targetKg),
           bodyUnit,
         );
-        expect(values.filter((kg) => kg <= minKg || kg >= maxKg)).toEqual([]);
-        expect([2, 3, 4, 5, 6]).toContain(new Set(ticks.map(({ label }) => label)).size);
+        expect(values.filter((kg) => kg < minKg || kg > maxKg)).toEqual([]);
+        expect([3, 4, 5, 6, 7]).toContain(new Set(ticks.map(({ label }) => label)).size);
       },
     );
     fc.assert(property, { seed: 1, numRuns: 300 });

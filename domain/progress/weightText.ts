@@ -1,11 +1,13 @@
 import pluralize from "pluralize";
 import { formatRelativeDay, fromEpochDay, type CalendarDate } from "../calendarDate";
-import { formatNumber, roundHalfUp } from "../numbers";
+import { formatNumber, formatSignedNumber } from "../numbers";
 import { BODY_WEIGHT_UNITS, convertFromMetric, formatBodyWeight, type BodyUnit } from "../units";
 import type { WeighIn } from "../weighIn";
+import { DAYS_PER_WEEK } from "../week";
 import { formatWithOptionalYear } from "./dateText";
 import type { Projection } from "./projection";
 import type { WeightSeries } from "./weightSeries";
+import type { WeightPoint } from "./weightTrend";
 
 const PROJECTION_LABELS = {
   reached: "Target reached",
@@ -22,7 +24,29 @@ export function formatWeightChange(kg: number, bodyUnit: BodyUnit, decimalPlaces
 }
 
 export function formatWeeklyRate(slopeKgPerDay: number, bodyUnit: BodyUnit): string {
-  return `${formatWeightChange(slopeKgPerDay * 7, bodyUnit, 2)} a week`;
+  return `${formatWeightChange(slopeKgPerDay * DAYS_PER_WEEK, bodyUnit, 2)} a week`;
+}
+
+/** "0.45 kg" or "1 lb", without a sign. */
+export function formatWeightDifference(kg: number, bodyUnit: BodyUnit): string {
+  const unit = BODY_WEIGHT_UNITS[bodyUnit];
+  return `${formatNumber(convertFromMetric(Math.abs(kg), unit), 2)} ${unit.label}`;
+}
+
+export function formatWeeklyDifference(kgPerDay: number, bodyUnit: BodyUnit): string {
+  return formatWeightDifference(kgPerDay * DAYS_PER_WEEK, bodyUnit);
+}
+
+/** "Mon 4 Jan: 84.1 kg, trend 84.5 kg", for one of the series' trend points. */
+export function describeTrendPoint(
+  { epochDay, kg }: WeightPoint,
+  { weighIns, lastTrendPoint }: WeightSeries,
+  bodyUnit: BodyUnit,
+): string {
+  const dateText = formatRelativeDay(fromEpochDay(epochDay), fromEpochDay(lastTrendPoint.epochDay));
+  const weighIn = weighIns.find((point) => point.epochDay === epochDay);
+  const weighInText = weighIn ? `${formatBodyWeight(weighIn.kg, bodyUnit)}, ` : "";
+  return `${dateText}: ${weighInText}trend ${formatBodyWeight(kg, bodyUnit)}`;
 }
 
 export function describeLatestWeighIn(

@@ -16,6 +16,8 @@ const VERDICTS_BY_ERROR_CODE: Partial<Record<string, Verdict>> = {
 
 export type PurchaseOutcome =
   | (typeof REPORTED_VERDICTS)[number]
+  // Pending, with no receipt for the server to follow.
+  | "awaitingApproval"
   | "cancelled"
   | "failed"
   | "restoreCancelled"
@@ -64,6 +66,7 @@ export function createPurchaseFlow(options: PurchaseFlowOptions) {
       const event = await billing.purchase(productId, accountId);
       if (event.type === "cancelled" || event.type === "failed") return event.type;
       const outcome = await confirmPurchases(event.purchases);
+      if (event.type === "pending" && event.purchases.length === 0) return "awaitingApproval";
       if (event.type === "pending" && outcome !== "active") return "pending";
       return outcome ?? "failed";
     },

@@ -25,6 +25,7 @@ test("turning adaptive goals on adjusts them once, with a notification and a not
   await signInToNewAccount({ tier: "paid", records: buildCutRecords(LAST_SUNDAY) });
   await openSettings(page);
   await page.getByRole("switch", { name: "Adaptive goals" }).click();
+  await findButton(page, "Turn on").click();
   await findButton(page, "Close").click();
   await expectProtein(page, 0, 169);
   await expect(page.getByText(ADJUSTMENT_TEXT).first()).toBeVisible();
@@ -35,6 +36,23 @@ test("turning adaptive goals on adjusts them once, with a notification and a not
   await waitUntilSynced(page);
   await expect(findButton(page, "Dismiss goals notice")).toBeHidden();
   expect(await listDeliveredTexts(page)).toEqual([ADJUSTMENT_TEXT]);
+});
+
+test("turning adaptive goals on shows the change first, keeps today met and can be undone", async ({ page, signInToNewAccount }) => {
+  const days = [...buildIntakeDays(LAST_SUNDAY), ...buildIntakeDays(getDateDaysAgo(0), 1)];
+  await signInToNewAccount({ tier: "paid", records: buildCutRecords(LAST_SUNDAY, { days }) });
+  await waitUntilSynced(page);
+  await openSettings(page);
+  await page.getByRole("switch", { name: "Adaptive goals" }).click();
+  await expect(page.getByRole("dialog")).toContainText(/150 g to 169 g.* start tomorrow/);
+  await findButton(page, "Turn on").click();
+  await findButton(page, "Close").click();
+  await expect(findButton(page, "Undo goal change")).toBeVisible();
+  await expectProtein(page, 150, 150);
+
+  await findButton(page, "Undo goal change").click();
+  await expect(page.getByText("Goals set to 150 g protein and 2,400 kcal.")).toBeVisible();
+  await expect(findButton(page, "Undo goal change")).toBeHidden();
 });
 
 test("adaptive goals hold, and say why, for someone who logs only protein", async ({

@@ -106,3 +106,39 @@ test("imperial values come back as typed", async ({ page }) => {
   for (const [label, value] of Object.entries(typedValues))
     await expect(findField(page, label)).toHaveValue(value);
 });
+
+test("typed goals survive Back, and the others follow the new answers", async ({ page }) => {
+  await submitBody(page, METRIC_BODY);
+  await findField(page, "Calorie goal (kcal)").fill("2000");
+  await findButton(page, "Back").click();
+  await findSegment(page, "Imperial").click();
+  await findSegment(page, "Metric").click();
+  await expect(findField(page, "Height (cm)")).toHaveValue("180");
+  await submitBody(page, { "Current weight (kg)": "90" });
+
+  await expect(findField(page, "Calorie goal (kcal)")).toHaveValue("2000");
+  await expect(findField(page, "Protein goal (g)")).toHaveValue("180");
+  await expect(findField(page, "Carb goal (g)")).toHaveValue("195");
+});
+
+test("the plan follows its settings, and macros above the calories are queried", async ({ page }) => {
+  await submitBody(page, METRIC_BODY);
+  await findField(page, "Protein goal (g)").fill("100");
+  await findSegment(page, "Gentle").click();
+  await findSegment(page, "1.6 g").click();
+  await expect(findField(page, "Protein goal (g)")).toHaveValue("132");
+  await expect(page.getByText("−250 kcal")).toBeVisible();
+
+  await findField(page, "Fat goal (g)").fill("300");
+  await finishWithProteinGoal(page, "132");
+  await expect(page.getByRole("dialog", { name: "These goals don’t add up" })).toBeVisible();
+  await findButton(page, "Keep them").click();
+  await expectProtein(page, 0, 132);
+});
+
+test("the account menu signs out", async ({ page }) => {
+  await findButton(page, "Account menu").click();
+  await findButton(page, "Sign out").click();
+
+  await expect(findField(page, "Email")).toBeVisible();
+});

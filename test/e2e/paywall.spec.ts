@@ -25,6 +25,10 @@ test("cancelled, failed and pending purchases say so and leave the plan free", a
     await expect(page.getByText(message)).toBeVisible();
   }
   await findButton(page, "Close").click();
+  await findButton(page, /^Get or restore Pro/).click();
+  await expect(findButton(page, "Check again")).toBeVisible();
+  await expect(findButton(page, /^Subscribe for /)).toBeHidden();
+  await findButton(page, "Close").click();
   await expect(page.getByText("Free plan")).toBeVisible();
 
   await test.step("approving the pending purchase unlocks Pro on any screen", async () => {
@@ -32,6 +36,19 @@ test("cancelled, failed and pending purchases say so and leave the plan free", a
     await expect(page.getByText(/^Monthly · Renews on /)).toBeVisible();
     await expect(findButton(page, "Manage subscription")).toBeVisible();
   });
+});
+
+test("reopening the Paywall during a slow purchase offers no second one", async ({ page, signInToNewAccount }) => {
+  await signInToNewAccount();
+  // The request is never answered.
+  await page.route("**/v1/purchases", () => undefined);
+  await openPaywallFromSettings(page);
+  await startPurchase(page);
+  await findButton(page, "Close").click();
+  await findButton(page, /^Get or restore Pro/).click();
+  await page.getByRole("radio", { name: "Lifetime" }).click();
+
+  await expect(findButton(page, /^Buy for /)).toBeDisabled();
 });
 
 test("restoring finds a purchase that the device did not list", async ({

@@ -13,7 +13,7 @@ import {
   swipeRow,
 } from "../support/appActions";
 import { buyPlan, findPaywall, lapsePlan } from "../support/billingActions";
-import { buildCutRecords, buildIntakeDays } from "../support/progressData";
+import { buildCutRecords, buildFallingWeighIns, buildIntakeDays } from "../support/progressData";
 import { buildQuickEntry, createEntryChange } from "../support/records";
 import { getDateDaysAgo } from "../support/seededAccount";
 import { expect, test } from "./fixtures";
@@ -31,6 +31,13 @@ test("acceptance 10: 28 days of 2,500 kcal and a trend falling 0.05 kg a day sho
   await expect(page.getByText("2,885", { exact: true })).toBeVisible();
   await expect(page.getByText("28 of 28 days")).toBeVisible();
   await expect(page.getByText("estimates and not medical advice")).toBeVisible();
+
+  await test.step("a touch on each chart reads out the date and value", async () => {
+    await findWeightChart(page).click({ position: { x: 5, y: 60 } });
+    await expect(page.getByText(/: 88\.6 kg, trend 89 kg$/)).toBeVisible();
+    await page.getByRole("img", { name: /^Expenditure and intake/ }).click({ position: { x: 310, y: 60 } });
+    await expect(page.getByText("Today: burn 2,885, eat 2,500 kcal")).toBeVisible();
+  });
 });
 
 test("a partly logged day left out of expenditure is left out on another device", async ({
@@ -63,13 +70,14 @@ test("a weigh-in in pounds is backdated, edited, deleted and restored", async ({
 }) => {
   await signInToNewAccount({
     profile: { units: "imperial" },
-    records: [createWeighInChange({ date: getDateDaysAgo(0), kg: 100 })],
+    records: [createWeighInChange({ date: getDateDaysAgo(0), kg: 100.2 })],
   });
   await openTab(page, "Progress");
   await findButton(page, "Add weight").click();
   await findField(page, "Weight (lb)").fill("233");
   await findButton(page, "Previous day").click();
   await findButton(page, "Save").click();
+  await findButton(page, "Yes, keep it").click();
   await expect(findWeightChart(page)).toHaveAccessibleName(/2 weigh-ins .* Trend from 233 lb/);
 
   await findButton(page, /^Weigh-ins/).click();
@@ -78,11 +86,11 @@ test("a weigh-in in pounds is backdated, edited, deleted and restored", async ({
   await expect(findField(page, "Weight (lb)")).toHaveValue("233");
   await findField(page, "Weight (lb)").fill("231,5");
   await findButton(page, "Next day").click();
-  await expect(page.getByText("Saving replaces this day’s 220.5 lb.")).toBeVisible();
+  await expect(page.getByText("Saving replaces this day’s 220.9 lb.")).toBeVisible();
   await findButton(page, "Save").click();
   await expect(rows).toHaveText([/231\.5 lb/]);
   await findButton(page, "Undo").click();
-  await expect(rows).toHaveText([/220\.5 lb/, /233 lb/]);
+  await expect(rows).toHaveText([/220\.9 lb/, /233 lb/]);
 
   await swipeRow(rows.first(), "left");
   await expect(rows).toHaveText([/233 lb/]);
@@ -126,4 +134,48 @@ test("old weights and paid figures show only while the plan lasts", async ({
   await page.goto(`/weigh-in?date=${getDateDaysAgo(31)}`);
   await expect(findButton(page, "See your full history")).toBeVisible();
   await expect(findField(page, "Weight (kg)")).toHaveCount(0);
+});
+
+test("a likely typo is queried before it is saved", async ({ page, signInToNewAccount }) => {
+  await signInToNewAccount({ records: [createWeighInChange({ date: getDateDaysAgo(1), kg: 84 })] });
+  await openTab(page, "Progress");
+  await findButton(page, "Add weight").click();
+  await findField(page, "Weight (kg)").fill("48.2");
+  await findButton(page, "Save").click();
+  await expect(page.getByRole("dialog", { name: "Is 48.2 kg right?" })).toContainText("84 kg");
+
+  await findButton(page, "Correct it").click();
+  await findField(page, "Weight (kg)").fill("84.2");
+  await findButton(page, "Save").click();
+  await expect(findButton(page, /^Weigh-ins Latest: 84.2 kg/)).toBeVisible();
+});
+
+test("an old trend says so, and a fresh one that has passed the target has reached it", async ({ page, signInToNewAccount }) => {
+  await signInToNewAccount({
+    tier: "paid",
+    profile: { targetWeightKg: 84 },
+    records: buildFallingWeighIns(getDateDaysAgo(20)).map(createWeighInChange),
+  });
+  await openTab(page, "Progress");
+  await expect(findWeightChart(page)).toHaveAccessibleName(/72 weigh-ins/);
+  await expect(page.getByText("No weigh-in for 20 days")).toBeVisible();
+  await expect(page.getByText(/kg a week|84 kg by/)).toHaveCount(0);
+
+  await findButton(page, "Add weight").click();
+  await findField(page, "Weight (kg)").fill("83");
+  await findButton(page, "Save").click();
+  await expect(page.getByText("Target reached")).toBeVisible();
+  await findButton(page, "Set your next target").click();
+  await findField(page, "Target weight (kg)").fill("86");
+  await findButton(page, "Save").click();
+  await expect(page.getByText("Keep weighing in to get a target date")).toBeVisible();
+});
+
+test("after a purchase, the card that was tapped is in view", async ({ page, signInToNewAccount }) => {
+  await signInToNewAccount({ records: buildCutRecords(getDateDaysAgo(1)) });
+  await openTab(page, "Progress");
+  await findButton(page, /^Consistency/).click();
+  await buyPlan(page);
+
+  await expect(page.getByText(/^You hit your protein goal/)).toBeInViewport();
 });

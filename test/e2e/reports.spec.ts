@@ -1,6 +1,6 @@
 import { addCalendarDays } from "@/domain/calendarDate";
 import { getWeekStart } from "@/domain/week";
-import { findButton, findSegment, openTab, quickAdd } from "../support/appActions";
+import { expectProtein, findButton, findSegment, openTab, quickAdd } from "../support/appActions";
 import { buyPlan, findPaywall } from "../support/billingActions";
 import { buildCutRecords, buildDiaryDays } from "../support/progressData";
 import { getDateDaysAgo } from "../support/seededAccount";
@@ -31,6 +31,22 @@ test("a past week's report has its grade, figures, bars and change", async ({
   await findButton(page, "Previous week").click();
   await expect(page.getByRole("img", { name: "Grade: B" })).toBeVisible();
   await expect(findButton(page, "Previous week")).toBeDisabled();
+});
+
+test("a report shows calories, and a tap on a bar opens its day", async ({ page, signInToNewAccount }) => {
+  const lastSunday = addCalendarDays(getWeekStart(getDateDaysAgo(0)), -1);
+  const { days } = buildDiaryDays(addCalendarDays(lastSunday, -6), [158, 162, 151, 118], 2700);
+  await signInToNewAccount({ tier: "paid", records: buildCutRecords(lastSunday, { days }) });
+  await openTab(page, "Reports");
+  await findButton(page, "Previous week").click();
+  await expect(page.getByRole("group", { name: "Average kcal: 2,700" })).toBeVisible();
+  await expect(page.getByRole("listitem")).toHaveText(/Shake.*589 g/);
+
+  await findSegment(page, "Calories").click();
+  await findButton(page, "Previous bar").click();
+  await expect(findButton(page, /^Open Wed .*: 2,700 of 2,400 kcal/)).toBeVisible();
+  await page.getByRole("img", { name: /^Calories by day/ }).click({ position: { x: 100, y: 80 } });
+  await expectProtein(page, 162);
 });
 
 test("the free tier sees the current week's grade alone", async ({ page, signInToNewAccount }) => {

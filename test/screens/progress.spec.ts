@@ -29,6 +29,12 @@ test("paid progress", async ({ page, signInToNewAccount }) => {
   await openTab(page, "Progress");
   await page.getByText("28 of 28 days").waitFor();
   await captureScreen(page, "progress");
+  await findButton(page, /^Weekly check-in/).click();
+  await captureScreen(page, "check-in");
+  await page.getByRole("link", { name: /Sources$/ }).click();
+  await captureScreen(page, "sources");
+  await findButton(page, "Close").click();
+  await findButton(page, "Keep my goals").click();
   await findButton(page, "Previous month").click();
   await scrollToCard(page, "Expenditure");
   await captureScreen(page, "progress-heatmap");
@@ -75,12 +81,17 @@ test("low confidence, with adaptive goals on hold", async ({ page, signInToNewAc
   await captureScreen(page, "adaptive-goals-hold");
   await openSettings(page);
   await captureScreen(page, "adaptive-goals-setting");
+  await findButton(page, /^Your plan/).click();
+  await captureScreen(page, "settings-plan");
+  await findButton(page, "Back").click();
   await findButton(page, "Close").click();
   await openTab(page, "Progress");
   await captureScreen(page, "progress-not-on-track");
   await page.getByRole("checkbox").first().click();
   await scrollToCard(page, "Expenditure");
   await captureScreen(page, "progress-low-confidence");
+  await findButton(page, /^Weekly check-in/).click();
+  await captureScreen(page, "check-in-missing-data");
 });
 
 test("adjusted goals and a far target", async ({ page, signInToNewAccount }) => {
@@ -91,6 +102,9 @@ test("adjusted goals and a far target", async ({ page, signInToNewAccount }) => 
   });
   await findButton(page, "Dismiss goals notice").waitFor();
   await captureScreen(page, "adaptive-goals-adjusted");
+  await findButton(page, "Check in").click();
+  await captureScreen(page, "check-in-adjusted");
+  await findButton(page, "Keep these goals").click();
   await openTab(page, "Progress");
   await captureScreen(page, "progress-far-target");
 });

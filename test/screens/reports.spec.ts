@@ -21,10 +21,13 @@ test("paid reports", async ({ page, signInToNewAccount }) => {
     const kind = label.toLowerCase();
     await findSegment(page, label).click();
     await findButton(page, `Previous ${kind}`).click();
-    await scrollDown(page);
     await captureScreen(page, `reports-${kind}`);
     await findButton(page, `Next ${kind}`).click();
   }
+  await findSegment(page, "Calories").click();
+  await captureScreen(page, "reports-calories");
+  await scrollDown(page);
+  await captureScreen(page, "reports-macros");
 });
 
 test("a report with nothing logged", async ({ page, signInToNewAccount }) => {

@@ -13,7 +13,8 @@ export default function ReportsScreen() {
   const [kind, setKind] = useState<PeriodKind>("week");
   return (
     <TabScreen title="Reports">
-      <CardList>
+      {/* A new key scrolls the list back to its top. */}
+      <CardList key={tier}>
         <PullProgressNotice />
         {tier === "paid" ? (
           <PaidReports kind={kind} onChangeKind={setKind} />
