@@ -28,17 +28,22 @@ export default function OnboardingScreen() {
   const today = useClockValue((nowMs) => getDateInZone(nowMs, timezone));
   const [body, setBody] = useState<BodyMeasurements | null>(null);
   const [step, setStep] = useState<"body" | "plan">("body");
-  const { form, bodyUnit, changeBodyUnit, submitBody } = useOnboardingBodyForm(today, (measurements) => {
-    setBody(measurements);
-    setStep("plan");
-  });
+  const { form, bodyUnit, changeBodyUnit, submitBody } = useOnboardingBodyForm(
+    today,
+    (measurements) => {
+      setBody(measurements);
+      setStep("plan");
+    },
+  );
   const onboardingPlan = useOnboardingPlan(body, today);
   const { plan } = onboardingPlan;
   const saveChanges = useSaveChanges();
 
   if (plan && step === "plan") {
     const finishOnboarding = (goal: GoalValues) =>
-      saveChanges(createOnboardingChanges({ inputs: plan.inputs, goal, bodyUnit, timezone }, Date.now()));
+      saveChanges(
+        createOnboardingChanges({ inputs: plan.inputs, goal, bodyUnit, timezone }, Date.now()),
+      );
     return (
       <OnboardingPlanStep
         {...onboardingPlan}
@@ -54,7 +59,8 @@ export default function OnboardingScreen() {
   return (
     <FormScreen
       title="About you"
-      exit="none" action={<AccountMenuButton />}
+      exit="none"
+      action={<AccountMenuButton />}
       footer={<Button title="Continue" onPress={submitBody} />}
     >
       <AppText color="subtle">

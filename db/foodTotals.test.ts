@@ -9,7 +9,10 @@ const DATES = { from: "2027-01-04", to: "2027-01-05" };
 
 async function openStoreWith(entries: Entry[]) {
   const store = await openTestStore();
-  await writeRecords(store, entries.map((entry) => createEntryChange(entry)));
+  await writeRecords(
+    store,
+    entries.map((entry) => createEntryChange(entry)),
+  );
   return store;
 }
 

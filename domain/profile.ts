@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { calendarDateSchema, SUPPORTED_DATES } from "./calendarDate";
 import { createRangeSchema, type NumberRange } from "./numbers";
+import { planSettingsSchema } from "./plan/planSettings";
 import { clockTimeSchema, timeZoneSchema } from "./timeZone";
 import { bodyUnitSchema, foodUnitSchema, unitSystemSchema } from "./units";
 import { bodyWeightSchema } from "./weighIn";
@@ -18,6 +19,11 @@ export const profileSchema = z.object({
   birthYear: z.int().min(MIN_BIRTH_YEAR).max(2199),
   heightCm: createRangeSchema(HEIGHT_RANGE),
   targetWeightKg: bodyWeightSchema,
+  /** The trend on this day tells whether the target is a loss or a gain. */
+  targetSetOn: calendarDateSchema.optional(),
+  // Read these through `getPlanSettings`.
+  ...planSettingsSchema.partial().shape,
+  lastCheckInDate: calendarDateSchema.optional(),
   adaptiveGoals: z.boolean(),
   reminderOn: z.boolean(),
   reminderTime: clockTimeSchema,

@@ -35,7 +35,7 @@ export default function GoalsScreen() {
         Changes apply from today. Past days keep the goals they had, so your streak is safe.
       </AppText>
       <GoalFields goalForm={goalForm} onSubmit={submitGoal} />
-<SourcesNote />
+      <SourcesNote />
     </FormScreen>
   );
 }

@@ -31,9 +31,19 @@ export default function SettingsScreen() {
           detail={`${goal.proteinGoalG} g protein · ${formatKcal(goal.kcalGoal)}`}
           onPress={() => router.navigate("/settings/goals")}
         />
-        <ListRow icon="tune-variant" title="Your plan" detail="Activity, pace and protein" onPress={() => router.navigate("/settings/plan")} />
+        <ListRow
+          icon="tune-variant"
+          title="Your plan"
+          detail="Activity, pace and protein"
+          onPress={() => router.navigate("/settings/plan")}
+        />
         <AdaptiveGoalsRow />
-        <ListRow icon="book-open-variant" title="Sources" detail="The research behind each formula" onPress={() => router.navigate("/sources")} />
+        <ListRow
+          icon="book-open-variant"
+          title="Sources"
+          detail="The research behind each formula"
+          onPress={() => router.navigate("/sources")}
+        />
       </RowGroup>
       <RowGroup title="You">
         <ListRow

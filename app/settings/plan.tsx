@@ -31,10 +31,18 @@ export default function PlanScreen() {
 
   return (
     <FormScreen title="Your plan" exit="back" footer={footer}>
-      <PlanFields settings={editor.settings} plan={plan} bodyUnit={bodyUnit} onChange={editor.changeSettings} />
+      <PlanFields
+        settings={editor.settings}
+        plan={plan}
+        bodyUnit={bodyUnit}
+        onChange={editor.changeSettings}
+      />
       {!query.data && <QueryPlaceholder query={query} />}
       {query.data && !plan && (
-        <Notice icon="scale-bathroom" message="Goals follow from your weight, and you have no weigh-in.">
+        <Notice
+          icon="scale-bathroom"
+          message="Goals follow from your weight, and you have no weigh-in."
+        >
           <Button isCompact variant="plain" title="Add weight" onPress={() => openWeighIn()} />
         </Notice>
       )}

@@ -30,7 +30,10 @@ export default function ProfileScreen() {
     const isSaved = await updateProfile({
       ...pickEditedFields(form, { sex, birthYear }),
       ...(isFieldEdited(form, "height") && { heightCm: height }),
-      ...(isFieldEdited(form, "targetWeight") && { targetWeightKg: targetWeight, targetSetOn: today }),
+      ...(isFieldEdited(form, "targetWeight") && {
+        targetWeightKg: targetWeight,
+        targetSetOn: today,
+      }),
     });
     if (isSaved) leaveAfterSave();
   });

@@ -13,7 +13,8 @@ const NOTICES: Record<PurchaseOutcome, ComponentProps<typeof Notice> | null> = {
   },
   awaitingApproval: {
     icon: "clock-outline",
-    message: "Your purchase is pending. Pro unlocks as soon as it’s approved. If it isn’t, you can buy again after 24 hours.",
+    message:
+      "Your purchase is pending. Pro unlocks as soon as it’s approved. If it isn’t, you can buy again after 24 hours.",
   },
   unconfirmed: {
     icon: "cloud-sync-outline",

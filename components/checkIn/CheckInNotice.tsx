@@ -17,7 +17,10 @@ type CheckInOfferProps = { onDismiss(): unknown };
 function CheckInOffer({ onDismiss }: CheckInOfferProps) {
   return (
     <View className="flex-row items-center rounded-control bg-brand/10">
-      <Touchable onPress={openCheckIn} className="min-h-touch flex-1 flex-row items-center gap-2 py-2 pl-3">
+      <Touchable
+        onPress={openCheckIn}
+        className="min-h-touch flex-1 flex-row items-center gap-2 py-2 pl-3"
+      >
         <Icon name="clipboard-check-outline" />
         <AppText variant="smallStrong" color="brand" className="shrink">
           Start your weekly check-in
@@ -52,8 +55,15 @@ export function CheckInNotice() {
         <Button {...buttonProps} title="Add weight" onPress={() => openWeighIn()} />
       )}
       <Button {...buttonProps} title="Check in" onPress={openCheckIn} />
-      {adjustment && <Button {...buttonProps} title="Undo" label="Undo goal change" onPress={undoAdjustment} />}
-      <Button {...buttonProps} title="Dismiss" label="Dismiss goals notice" onPress={dismissNotice} />
+      {adjustment && (
+        <Button {...buttonProps} title="Undo" label="Undo goal change" onPress={undoAdjustment} />
+      )}
+      <Button
+        {...buttonProps}
+        title="Dismiss"
+        label="Dismiss goals notice"
+        onPress={dismissNotice}
+      />
     </Notice>
   );
 }

@@ -52,7 +52,11 @@ function CheckInButtons({ checkIn }: CheckInPartProps) {
     return (
       <>
         <Button title="Keep these goals" onPress={() => finishCheckIn(null)} />
-        <Button variant="neutral" title="Undo the change" onPress={() => finishCheckIn(adjustment.previousGoal)} />
+        <Button
+          variant="neutral"
+          title="Undo the change"
+          onPress={() => finishCheckIn(adjustment.previousGoal)}
+        />
       </>
     );
   }

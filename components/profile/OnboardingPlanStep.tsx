@@ -35,7 +35,11 @@ export function OnboardingPlanStep(props: OnboardingPlanStepProps) {
   const { form, confirmMacros } = goalForm;
   const kcalText = useWatch({ control: form.control, name: "kcalGoal" });
   const kcalGoal = goalFormSchema.shape.kcalGoal.safeParse(kcalText).data ?? plan.goal.kcalGoal;
-  const arrivalText = describeArrival({ ...plan, goal: { ...plan.goal, kcalGoal } }, bodyUnit, today);
+  const arrivalText = describeArrival(
+    { ...plan, goal: { ...plan.goal, kcalGoal } },
+    bodyUnit,
+    today,
+  );
   const isConsentMissing = form.formState.isSubmitted && !hasConsented;
 
   const submitGoal = useSubmit(form, async (goal) => {
@@ -51,7 +55,9 @@ export function OnboardingPlanStep(props: OnboardingPlanStepProps) {
         isChecked={hasConsented}
         onChange={setHasConsented}
       />
-      <FieldError message={isConsentMissing ? "Your diary can’t be stored without this" : undefined} />
+      <FieldError
+        message={isConsentMissing ? "Your diary can’t be stored without this" : undefined}
+      />
       <Button title="Start logging" onPress={submitGoal} />
     </>
   );

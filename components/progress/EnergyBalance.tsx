@@ -1,6 +1,10 @@
 import { formatNumber, formatSignedNumber } from "@/domain/numbers";
 import type { ExpenditureEstimate } from "@/domain/progress/expenditure";
-import { CONFIDENCE_LABELS, describeCaveats, listDataRequirements } from "@/domain/progress/expenditureText";
+import {
+  CONFIDENCE_LABELS,
+  describeCaveats,
+  listDataRequirements,
+} from "@/domain/progress/expenditureText";
 import { WINDOW_DAYS } from "@/domain/progress/progressWindow";
 import { useDiary } from "@/hooks/contexts";
 import type { ExpenditureDetails } from "@/hooks/progress/useExpenditure";

@@ -1,7 +1,12 @@
 import { Fragment, memo } from "react";
 import Svg, { Circle, Path } from "react-native-svg";
 import { colors } from "@/constants/theme";
-import { countDaysBetween, formatCalendarDate, toEpochDay, type CalendarDate } from "@/domain/calendarDate";
+import {
+  countDaysBetween,
+  formatCalendarDate,
+  toEpochDay,
+  type CalendarDate,
+} from "@/domain/calendarDate";
 import { formatNumber } from "@/domain/numbers";
 import { formatKcal } from "@/domain/nutrients";
 import { listEnclosingTicks } from "@/domain/progress/chartAxis";
@@ -40,8 +45,10 @@ function layOutEnergyChart(estimates: DatedEstimate[], width: number) {
   const plotWidth = width - EDGE_INSET - PLOT_LEFT;
   return {
     ticks,
-    getX: ({ date }: DatedEstimate) => PLOT_LEFT + (plotWidth * (toEpochDay(date) - firstDay)) / (lastDay - firstDay),
-    getY: (kcal: number) => EDGE_INSET + ((PLOT_BOTTOM - EDGE_INSET) * (maxKcal - kcal)) / (maxKcal - minKcal),
+    getX: ({ date }: DatedEstimate) =>
+      PLOT_LEFT + (plotWidth * (toEpochDay(date) - firstDay)) / (lastDay - firstDay),
+    getY: (kcal: number) =>
+      EDGE_INSET + ((PLOT_BOTTOM - EDGE_INSET) * (maxKcal - kcal)) / (maxKcal - minKcal),
   };
 }
 
@@ -50,7 +57,8 @@ function splitAtGaps(estimates: DatedEstimate[]): DatedEstimate[][] {
   const segments: DatedEstimate[][] = [];
   for (const [index, estimate] of estimates.entries()) {
     const previous = estimates[index - 1];
-    if (!previous || countDaysBetween(previous.date, estimate.date) > DAYS_PER_WEEK) segments.push([]);
+    if (!previous || countDaysBetween(previous.date, estimate.date) > DAYS_PER_WEEK)
+      segments.push([]);
     segments.at(-1)?.push(estimate);
   }
   return segments;
@@ -80,7 +88,12 @@ const EnergyLines = memo(function EnergyLines({ estimates, width, today }: Energ
         <Path d={areaPath} fill={colors.positive} fillOpacity={0.1} />
         {LINES.map(({ key, color }) => (
           <Fragment key={key}>
-            <Path d={`M${formatPoints(segment, key)}`} stroke={color} strokeWidth={2} strokeLinejoin="round" />
+            <Path
+              d={`M${formatPoints(segment, key)}`}
+              stroke={color}
+              strokeWidth={2}
+              strokeLinejoin="round"
+            />
             <Circle cx={getX(last)} cy={getY(last[key])} r={4} fill={color} />
           </Fragment>
         ))}
@@ -90,7 +103,11 @@ const EnergyLines = memo(function EnergyLines({ estimates, width, today }: Energ
 
   return (
     <Svg width={width} height={CHART_HEIGHT} fill="none">
-      <ChartRules rules={ticks.map((kcal) => ({ y: getY(kcal), label: formatNumber(kcal) }))} left={PLOT_LEFT} width={width} />
+      <ChartRules
+        rules={ticks.map((kcal) => ({ y: getY(kcal), label: formatNumber(kcal) }))}
+        left={PLOT_LEFT}
+        width={width}
+      />
       <ChartLabel x={PLOT_LEFT} y={labelY}>
         {dateLabels[0]}
       </ChartLabel>

@@ -15,7 +15,14 @@ export const EDGE_INSET = 6;
 
 /** Axis text inside an SVG chart. `y` is its baseline. */
 export function ChartLabel(props: TextProps) {
-  return <Text fill={colors.subtle} fontFamily={fontFamilies.regular} fontSize={textSizes.tiny[0]} {...props} />;
+  return (
+    <Text
+      fill={colors.subtle}
+      fontFamily={fontFamilies.regular}
+      fontSize={textSizes.tiny[0]}
+      {...props}
+    />
+  );
 }
 
 type ChartRulesProps = { rules: { y: number; label: string }[]; left: number; width: number };
@@ -55,7 +62,10 @@ export function ReadableChart({ summary, height, renderChart, findReading }: Rea
         renderChart={(width) => (
           <>
             {reading && (
-              <View className="absolute w-px bg-subtle" style={{ left: reading.x, height: height - LABEL_ROW_HEIGHT }} />
+              <View
+                className="absolute w-px bg-subtle"
+                style={{ left: reading.x, height: height - LABEL_ROW_HEIGHT }}
+              />
             )}
             {renderChart(width)}
           </>
@@ -66,7 +76,13 @@ export function ReadableChart({ summary, height, renderChart, findReading }: Rea
 }
 
 /** The one of `points`, which must not be empty, that is drawn nearest to `x`. */
-export function findNearestPoint<Point>(points: Point[], getX: (point: Point) => number, x: number): Point {
+export function findNearestPoint<Point>(
+  points: Point[],
+  getX: (point: Point) => number,
+  x: number,
+): Point {
   const getDistance = (point: Point) => Math.abs(getX(point) - x);
-  return points.reduce((nearest, point) => (getDistance(point) < getDistance(nearest) ? point : nearest));
+  return points.reduce((nearest, point) =>
+    getDistance(point) < getDistance(nearest) ? point : nearest,
+  );
 }

@@ -65,7 +65,12 @@ export function ProgressCards() {
         tier === "paid" ? (
           <PaidCard key={lockedCard.title} />
         ) : (
-          <LockedCard key={lockedCard.title} {...lockedCard} reason="progress" onPress={() => setTappedTitle(lockedCard.title)} />
+          <LockedCard
+            key={lockedCard.title}
+            {...lockedCard}
+            reason="progress"
+            onPress={() => setTappedTitle(lockedCard.title)}
+          />
         ),
       )}
     </CardList>

@@ -19,11 +19,7 @@ function getDotDiameter(dotCount: number): number {
 
 type WeightLinesProps = { series: WeightSeries; bodyUnit: BodyUnit; width: number };
 
-const WeightLines = memo(function WeightLines({
-  series,
-  bodyUnit,
-  width,
-}: WeightLinesProps) {
+const WeightLines = memo(function WeightLines({ series, bodyUnit, width }: WeightLinesProps) {
   const { weighIns, trend, lastTrendPoint, projectionEnd } = series;
   const layout = layOutWeightChart(series, bodyUnit, width);
   const { getX, getY } = layout;
@@ -38,7 +34,11 @@ const WeightLines = memo(function WeightLines({
 
   return (
     <Svg width={width} height={WEIGHT_CHART_HEIGHT} fill="none">
-      <ChartRules rules={layout.ticks.map(({ kg, label }) => ({ y: getY(kg), label }))} left={layout.left} width={width} />
+      <ChartRules
+        rules={layout.ticks.map(({ kg, label }) => ({ y: getY(kg), label }))}
+        left={layout.left}
+        width={width}
+      />
       <TargetGuide series={series} layout={layout} bodyUnit={bodyUnit} />
       <DateLabels series={series} layout={layout} />
       {/* One path draws every dot, as the round caps of very short segments. */}

@@ -41,10 +41,18 @@ export function WeightHeadline({ trend, projection }: WeightHeadlineProps) {
         </AppText>
       </View>
       {isStale && (
-        <Notice icon="clock-outline" message={`No weigh-in for ${weighInAgeDays} days, so this trend is out of date.`} />
+        <Notice
+          icon="clock-outline"
+          message={`No weigh-in for ${weighInAgeDays} days, so this trend is out of date.`}
+        />
       )}
       {projection?.status === "reached" && (
-        <Button variant="tinted" icon="flag-checkered" title="Set your next target" onPress={() => router.navigate("/settings/profile")} />
+        <Button
+          variant="tinted"
+          icon="flag-checkered"
+          title="Set your next target"
+          onPress={() => router.navigate("/settings/profile")}
+        />
       )}
     </>
   );

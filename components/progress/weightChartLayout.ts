@@ -16,7 +16,8 @@ export function layOutWeightChart(series: WeightSeries, bodyUnit: BodyUnit, widt
   const isTargetBelow = series.targetKg < axis.minKg;
   const [left, right] = [TICK_LABEL_WIDTHS[bodyUnit], width - EDGE_INSET];
   const top = isTargetAbove ? LABEL_ROW_HEIGHT : EDGE_INSET;
-  const bottom = WEIGHT_CHART_HEIGHT - LABEL_ROW_HEIGHT - (isTargetBelow ? LABEL_ROW_HEIGHT : EDGE_INSET);
+  const bottom =
+    WEIGHT_CHART_HEIGHT - LABEL_ROW_HEIGHT - (isTargetBelow ? LABEL_ROW_HEIGHT : EDGE_INSET);
   const dayCount = (series.projectionEnd ?? series.lastTrendPoint).epochDay - series.firstDay;
 
   return {

@@ -52,7 +52,9 @@ function SelectableBars({ title, period, metric, bars, onOpenDate }: SelectableB
   const selectedIndex = bars.indexOf(selectedBar);
   const [previousBar, nextBar] = [pastBars[selectedIndex - 1], pastBars[selectedIndex + 1]];
   const dateText =
-    period.kind === "quarter" ? selectedBar.name : formatCalendarDate(selectedBar.date, "EEE d MMMM");
+    period.kind === "quarter"
+      ? selectedBar.name
+      : formatCalendarDate(selectedBar.date, "EEE d MMMM");
   const valueText = describeBarValue(selectedBar, metric);
 
   function findDateAt(x: number, width: number): CalendarDate {
@@ -105,7 +107,10 @@ export function BarChartCard({ details: { report, diaryDays }, onOpenWeek }: Bar
   const { today } = useDiary();
   const { period, daysLogged } = report;
   const [metric, setMetric] = useState<BarMetric>("proteinG");
-  const bars = useMemo(() => listReportBars(metric, period, diaryDays), [metric, period, diaryDays]);
+  const bars = useMemo(
+    () => listReportBars(metric, period, diaryDays),
+    [metric, period, diaryDays],
+  );
   const isByWeek = period.kind === "quarter";
   const title = `${BAR_METRICS[metric].label} by ${isByWeek ? "week" : "day"}`;
   const openDay = (date: CalendarDate) => openDiaryDay(date, today);
@@ -115,7 +120,12 @@ export function BarChartCard({ details: { report, diaryDays }, onOpenWeek }: Bar
       <CardHeader icon="chart-bar" title={title} />
       {daysLogged > 0 ? (
         <>
-          <SegmentedControl label="Chart" segments={METRIC_SEGMENTS} value={metric} onChange={setMetric} />
+          <SegmentedControl
+            label="Chart"
+            segments={METRIC_SEGMENTS}
+            value={metric}
+            onChange={setMetric}
+          />
           <SelectableBars
             title={title}
             period={period}
@@ -125,7 +135,10 @@ export function BarChartCard({ details: { report, diaryDays }, onOpenWeek }: Bar
           />
         </>
       ) : (
-        <EmptyState icon="silverware-fork-knife" message={`Nothing is logged in this ${period.kind}.`}>
+        <EmptyState
+          icon="silverware-fork-knife"
+          message={`Nothing is logged in this ${period.kind}.`}
+        >
           <Button variant="tinted" title="Open your diary" onPress={() => openDay(period.to)} />
         </EmptyState>
       )}

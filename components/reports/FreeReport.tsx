@@ -43,14 +43,16 @@ export function FreeReport({ onRequestKind }: FreeReportProps) {
         icon="chart-bar"
         title="Full report card"
         description="Protein and calories by day, your macro split, your top protein foods and your weight change."
-        illustration="columns" onPress={() => onRequestKind("week")}
+        illustration="columns"
+        onPress={() => onRequestKind("week")}
         reason="reports"
       />
       <LockedCard
         icon="calendar-month"
         title="Longer periods"
         description="A report for any week, month or quarter since you started."
-        illustration="calendar" onPress={() => onRequestKind("month")}
+        illustration="calendar"
+        onPress={() => onRequestKind("month")}
         reason="reports"
       />
     </>

@@ -33,7 +33,10 @@ export function CaloriesCard({ details: { report, macroSplit, fibre } }: IntakeC
         <>
           <View aria-hidden className="h-2 flex-row gap-0.5 overflow-hidden rounded-full">
             {macroSplit.map(({ key, percent }) => (
-              <View key={key} style={{ flexGrow: percent, backgroundColor: colors[MACRO_COLORS[key]] }} />
+              <View
+                key={key}
+                style={{ flexGrow: percent, backgroundColor: colors[MACRO_COLORS[key]] }}
+              />
             ))}
           </View>
           <FigureRow

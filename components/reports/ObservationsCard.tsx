@@ -9,7 +9,9 @@ export function ObservationsCard({ sentences }: ObservationsCardProps) {
   return (
     <Card>
       <CardHeader icon="lightbulb-outline" title="Worth knowing" />
-      {sentences.map((sentence) => (<AppText key={sentence}>{bindUnits(sentence)}</AppText>))}
+      {sentences.map((sentence) => (
+        <AppText key={sentence}>{bindUnits(sentence)}</AppText>
+      ))}
     </Card>
   );
 }

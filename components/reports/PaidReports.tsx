@@ -49,8 +49,8 @@ export function PaidReports({ kind, onChangeKind }: PaidReportsProps) {
           <ReportCard details={details} />
           <BarChartCard details={details} onOpenWeek={openWeek} />
           <ObservationsCard sentences={details.observations} />
-<CaloriesCard details={details} />
-<ProteinSourcesCard details={details} />
+          <CaloriesCard details={details} />
+          <ProteinSourcesCard details={details} />
         </>
       ) : (
         <QueryPlaceholder query={query} />

@@ -12,7 +12,7 @@ const SHEET_OPTIONS = {
 } as const;
 
 /** Each of these renders a `FormScreen`. */
-const MODAL_ROUTES = ["custom-food", "saved-meal", "paywall"];
+const MODAL_ROUTES = ["custom-food", "saved-meal", "paywall", "check-in"];
 const SHEET_ROUTES = [
   "add",
   "portion",
@@ -67,6 +67,7 @@ export function RootStack({ stage }: RootStackProps) {
       </Stack.Protected>
       <Stack.Protected guard={stage === "diary" || stage === "onboarding"}>
         <Stack.Screen name="delete-account" options={MODAL_OPTIONS} />
+        <Stack.Screen name="sources" options={MODAL_OPTIONS} />
       </Stack.Protected>
     </Stack>
   );

@@ -12,9 +12,13 @@ it("queries macros that exceed the calorie goal", () => {
 
 it("does not query the rounding of a suggested split", () => {
   const kcalGoals = fc.integer({ min: 1200, max: 6000 });
-  const property = fc.property(kcalGoals, fc.integer({ min: 20, max: 225 }), (kcalGoal, proteinGoalG) => {
-    const split = suggestCarbAndFatGoals(kcalGoal, proteinGoalG);
-    expect(describeMacroExcess({ kcalGoal, proteinGoalG, ...split })).toBeNull();
-  });
+  const property = fc.property(
+    kcalGoals,
+    fc.integer({ min: 20, max: 225 }),
+    (kcalGoal, proteinGoalG) => {
+      const split = suggestCarbAndFatGoals(kcalGoal, proteinGoalG);
+      expect(describeMacroExcess({ kcalGoal, proteinGoalG, ...split })).toBeNull();
+    },
+  );
   fc.assert(property, { seed: 1 });
 });

@@ -26,7 +26,11 @@ export function getGoalFormValues(goal: GoalValues | null): GoalFormValues {
 
 /** `null` unless the macro goals hold more energy than the calorie goal. */
 export function describeMacroExcess(goal: GoalValues): string | null {
-  const macroKcal = calculateKcalFromMacros({ proteinG: goal.proteinGoalG, carbG: goal.carbGoalG, fatG: goal.fatGoalG });
+  const macroKcal = calculateKcalFromMacros({
+    proteinG: goal.proteinGoalG,
+    carbG: goal.carbGoalG,
+    fatG: goal.fatGoalG,
+  });
   if (macroKcal <= goal.kcalGoal + ROUNDING_ALLOWANCE_KCAL) return null;
   return `Your protein, carbs and fat come to ${formatKcal(macroKcal)}, but your calorie goal is ${formatKcal(goal.kcalGoal)}.`;
 }

@@ -3,7 +3,13 @@ import { buildPlan, type PlanInputs } from "../goalSuggestion";
 import { compareRateWithPlan, describeArrival, listPlanSteps } from "./planText";
 
 const TODAY = "2027-01-08";
-const BODY: PlanInputs = { sex: "m", birthYear: 1997, heightCm: 180, weightKg: 80, targetWeightKg: 75 };
+const BODY: PlanInputs = {
+  sex: "m",
+  birthYear: 1997,
+  heightCm: 180,
+  weightKg: 80,
+  targetWeightKg: 75,
+};
 
 it.each<[Partial<PlanInputs>, string]>([
   [{}, "At this pace you reach 75 kg around 26 March."],

@@ -76,7 +76,10 @@ export function listPlanSteps(plan: Plan, bodyUnit: BodyUnit, today: CalendarDat
       ];
   return [
     ...expenditureSteps,
-    { label: `To ${describeStep(stepKcal, bodyUnit)}`, value: `${formatSignedNumber(stepKcal)} kcal` },
+    {
+      label: `To ${describeStep(stepKcal, bodyUnit)}`,
+      value: `${formatSignedNumber(stepKcal)} kcal`,
+    },
     { label: "Calories a day", value: formatKcal(goal.kcalGoal) },
     {
       label: `Protein for ${formatBodyWeight(inputs.weightKg, bodyUnit)}`,
@@ -86,7 +89,11 @@ export function listPlanSteps(plan: Plan, bodyUnit: BodyUnit, today: CalendarDat
 }
 
 /** Two sentences: the trend's real rate, then the rate that the plan asks for. */
-export function compareRateWithPlan(slopeKgPerDay: number, stepKcal: number, bodyUnit: BodyUnit): string[] {
+export function compareRateWithPlan(
+  slopeKgPerDay: number,
+  stepKcal: number,
+  bodyUnit: BodyUnit,
+): string[] {
   const planText = `Your plan is to ${describeStep(stepKcal, bodyUnit)}.`;
   if (Math.abs(slopeKgPerDay) < MIN_SLOPE_KG_PER_DAY) return ["Your weight is steady.", planText];
 
@@ -94,6 +101,8 @@ export function compareRateWithPlan(slopeKgPerDay: number, stepKcal: number, bod
   const isSameDirection = Math.sign(slopeKgPerDay) === Math.sign(stepKcal);
   return [
     `You’re ${verb} ${formatWeeklyDifference(slopeKgPerDay, bodyUnit)} a week.`,
-    isSameDirection ? `Your plan is ${formatWeeklyDifference(stepKcal / KCAL_PER_KG, bodyUnit)}.` : planText,
+    isSameDirection
+      ? `Your plan is ${formatWeeklyDifference(stepKcal / KCAL_PER_KG, bodyUnit)}.`
+      : planText,
   ];
 }

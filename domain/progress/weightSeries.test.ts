@@ -48,7 +48,9 @@ describe("buildWeightSeries", () => {
 
 describe("buildWeightAxis", () => {
   it("includes a near target", () => {
-    expect(buildWeightAxis(buildMonthSeries(FALLING_WEIGH_INS, 80), "kg").minKg).toBeLessThanOrEqual(80);
+    expect(
+      buildWeightAxis(buildMonthSeries(FALLING_WEIGH_INS, 80), "kg").minKg,
+    ).toBeLessThanOrEqual(80);
   });
 
   it("leaves out a target that would flatten the history", () => {

@@ -19,8 +19,7 @@ const PROJECTION_LABELS = {
 /** "+0.4 kg" or "−0.9 lb". */
 export function formatWeightChange(kg: number, bodyUnit: BodyUnit, decimalPlaces = 1): string {
   const unit = BODY_WEIGHT_UNITS[bodyUnit];
-  const value = roundHalfUp(convertFromMetric(kg, unit), decimalPlaces);
-  return `${value > 0 ? "+" : ""}${formatNumber(value, decimalPlaces)} ${unit.label}`;
+  return `${formatSignedNumber(convertFromMetric(kg, unit), decimalPlaces)} ${unit.label}`;
 }
 
 export function formatWeeklyRate(slopeKgPerDay: number, bodyUnit: BodyUnit): string {

@@ -15,11 +15,15 @@ function describeChange(date: string, dailyProteinG: number[]) {
 }
 
 it("compares two full weeks in days", () => {
-  expect(describeChange("2027-01-04", [...FIRST_WEEK, 100, 100, 100, 160, 150, 150, 150])).toBe("1 day fewer than the week before");
+  expect(describeChange("2027-01-04", [...FIRST_WEEK, 100, 100, 100, 160, 150, 150, 150])).toBe(
+    "1 day fewer than the week before",
+  );
 });
 
 it("compares a running week by its rate", () => {
-  expect(describeChange("2027-01-04", [...FIRST_WEEK, 150, 150])).toBe("100%, up from 71% the week before");
+  expect(describeChange("2027-01-04", [...FIRST_WEEK, 150, 150])).toBe(
+    "100%, up from 71% the week before",
+  );
 });
 
 it("compares the diary's first week with nothing", () => {

@@ -27,7 +27,8 @@ export function calculateMacroSplit(days: DayTotals[]): MacroShare[] {
   const totalKcal = sumKcal(macros.length);
   if (totalKcal === 0) return [];
 
-  const getRunningPercent = (macroCount: number) => Math.round((sumKcal(macroCount) * 100) / totalKcal);
+  const getRunningPercent = (macroCount: number) =>
+    Math.round((sumKcal(macroCount) * 100) / totalKcal);
   return macros.map(({ key, totalG }, index) => ({
     key,
     // Rounded down like the report's average protein, so that the two agree.
@@ -42,7 +43,10 @@ export type DayFibre = { date: CalendarDate; fibreG: number | null; unknownEntry
 export type FibreAverage = { dailyG: number; isComplete: boolean };
 
 /** The mean over `days`, or `null` when none of their entries states its fibre. */
-export function calculateFibreAverage(days: DayTotals[], fibreDays: DayFibre[]): FibreAverage | null {
+export function calculateFibreAverage(
+  days: DayTotals[],
+  fibreDays: DayFibre[],
+): FibreAverage | null {
   const dates = new Set(days.map((day) => day.date));
   const countedDays = fibreDays.filter(({ date }) => dates.has(date));
   const knownG = countedDays.flatMap((day) => day.fibreG ?? []);

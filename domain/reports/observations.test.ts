@@ -10,7 +10,10 @@ import { buildReport } from "./report";
 const WEEK = getPeriod("week", "2027-01-04");
 const FULL_DAY = { breakfast: 30, lunch: 55, dinner: 60, snack: 5 };
 
-function observeWeek(days: DayMealProtein["proteinByMeal"][], { previousG = 149, kcal = 2400 } = {}) {
+function observeWeek(
+  days: DayMealProtein["proteinByMeal"][],
+  { previousG = 149, kcal = 2400 } = {},
+) {
   const mealDays = days.map((proteinByMeal, index) => ({
     date: addCalendarDays(WEEK.from, index),
     proteinByMeal,

@@ -55,7 +55,10 @@ describe("a week's report", () => {
 
   it("shows an average of 149.6 g as 149, beside no day met", () => {
     const diaryDays = buildDiaryDays(MONDAY, [149.6, 149.6, 149.6, 149.6, 149.6, null]);
-    expect(buildReport(WEEK, diaryDays, [])).toMatchObject({ goalHitDays: 0, protein: { value: 149 } });
+    expect(buildReport(WEEK, diaryDays, [])).toMatchObject({
+      goalHitDays: 0,
+      protein: { value: 149 },
+    });
   });
 
   it("averages calories against the goal", () => {

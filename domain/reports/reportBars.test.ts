@@ -12,7 +12,9 @@ it.each([
   ["month", 31],
   ["quarter", 14],
 ] as const)("a %s has %i bars", (kind, expected) => {
-  expect(listReportBars("proteinG", getPeriod(kind, "2027-01-05"), DIARY_DAYS)).toHaveLength(expected);
+  expect(listReportBars("proteinG", getPeriod(kind, "2027-01-05"), DIARY_DAYS)).toHaveLength(
+    expected,
+  );
 });
 
 it("never rounds an unmet day up to its goal", () => {
@@ -28,8 +30,14 @@ it("averages a quarter's weeks over their finished, logged days within the quart
 });
 
 it("gives each calorie bar the goal of its own day", () => {
-  const goalHistory: GoalHistory = [buildGoal("2026-12-31"), buildGoal("2027-01-05", { kcalGoal: 2100 })];
-  const bars = listReportBars("kcal", getPeriod("week", "2027-01-05"), { ...DIARY_DAYS, goalHistory });
+  const goalHistory: GoalHistory = [
+    buildGoal("2026-12-31"),
+    buildGoal("2027-01-05", { kcalGoal: 2100 }),
+  ];
+  const bars = listReportBars("kcal", getPeriod("week", "2027-01-05"), {
+    ...DIARY_DAYS,
+    goalHistory,
+  });
 
   expect(bars.slice(0, 3).map((bar) => describeBarValue(bar, "kcal"))).toEqual([
     "2,400 of 2,400 kcal",

@@ -42,14 +42,23 @@ export function calculateDailyAverage(
   const goal = calculateMean(
     days.map(({ date }) => getGoalOnDate(goalHistory, date)[BAR_METRICS[metric].goalKey]),
   );
-  if (metric === "kcal") return { value: roundHalfUp(value), goal: roundHalfUp(goal), isGoalMet: false };
+  if (metric === "kcal")
+    return { value: roundHalfUp(value), goal: roundHalfUp(goal), isGoalMet: false };
 
   const isGoalMet = value >= goal;
-  return { value: Math.floor(value), goal: isGoalMet ? Math.floor(goal) : Math.ceil(goal), isGoalMet };
+  return {
+    value: Math.floor(value),
+    goal: isGoalMet ? Math.floor(goal) : Math.ceil(goal),
+    isGoalMet,
+  };
 }
 
 /** One bar a day, or one a week for a quarter. */
-export function listReportBars(metric: BarMetric, period: Period, diaryDays: DiaryDays): ReportBar[] {
+export function listReportBars(
+  metric: BarMetric,
+  period: Period,
+  diaryDays: DiaryDays,
+): ReportBar[] {
   const { days, goalHistory } = diaryDays;
 
   function measureBar(date: CalendarDate, barDays: DayTotals[]) {

@@ -43,7 +43,7 @@ export const RECORD_KINDS = {
     schema: profileSchema,
     idSource: "profile",
     path: "profile",
-    fieldGroups: [],
+    fieldGroups: [["targetWeightKg", "targetSetOn"]],
     fallbacks: {
       sex: "other",
       units: "metric",

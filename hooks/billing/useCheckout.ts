@@ -53,7 +53,8 @@ export function useCheckout() {
     outcome,
     runningRequest,
     /** A purchase may still complete, so buying another could charge twice. */
-    hasOpenPurchase: outcome === "unconfirmed" || outcome === "pending" || outcome === "awaitingApproval",
+    hasOpenPurchase:
+      outcome === "unconfirmed" || outcome === "pending" || outcome === "awaitingApproval",
     isRetrying: syncQuery.isFetching,
     buyProduct: (productId: string) => mutation.mutateAsync({ type: "purchase", productId }),
     restorePurchases: () => mutation.mutateAsync({ type: "restore" }),

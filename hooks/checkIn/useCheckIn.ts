@@ -54,7 +54,8 @@ export function useCheckIn() {
     adjustment: pace === storedPace ? currentAdjustment : null,
     hasProposal: plan !== null && (pace !== storedPace || !hasSameValues(plan.goal, latestGoal)),
     async acceptProposal() {
-      if (plan && (pace === storedPace || (await updateProfile({ pace })))) await finishCheckIn(plan.goal);
+      if (plan && (pace === storedPace || (await updateProfile({ pace }))))
+        await finishCheckIn(plan.goal);
     },
     /** Stores the refusal where adaptive goals would otherwise override it this week. */
     declineProposal: () => finishCheckIn(isAdjustmentDue ? latestGoal : null),

@@ -16,7 +16,8 @@ export function useAdaptiveGoalsStatus() {
   const { tier, profile, goalHistory, today } = useDiary();
   const [lastCheck] = useLocalValue(LAST_ADAPTIVE_CHECK);
   const isDue = tier === "paid" && profile.adaptiveGoals && !hasGoalThisWeek(goalHistory, today);
-  const holdReason = isDue && lastCheck?.weekStart === getWeekStart(today) ? lastCheck.holdReason : null;
+  const holdReason =
+    isDue && lastCheck?.weekStart === getWeekStart(today) ? lastCheck.holdReason : null;
   return { isDue, holdReason };
 }
 

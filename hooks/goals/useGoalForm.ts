@@ -46,5 +46,11 @@ export function useGoalForm(goal: GoalValues | null) {
     });
   }
 
-  return { form, isSplitAutomatic, updateSplit, keepSplit: () => setHasTypedSplit(true), confirmMacros };
+  return {
+    form,
+    isSplitAutomatic,
+    updateSplit,
+    keepSplit: () => setHasTypedSplit(true),
+    confirmMacros,
+  };
 }

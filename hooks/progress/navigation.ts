@@ -2,6 +2,10 @@ import { router } from "expo-router";
 import type { CalendarDate } from "@/domain/calendarDate";
 import { selectDate } from "@/stores/selectedDateStore";
 
+export function openCheckIn(): void {
+  router.navigate("/check-in");
+}
+
 /** Edits the weigh-in on `date`, or adds one when `date` is left out. */
 export function openWeighIn(date?: CalendarDate): void {
   router.navigate({ pathname: "/weigh-in", params: { date } });

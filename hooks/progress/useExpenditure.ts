@@ -2,7 +2,10 @@ import { useMemo } from "react";
 import { readExpenditureRecords } from "@/db/expenditureRecords";
 import type { CalendarDate } from "@/domain/calendarDate";
 import { calculateExpenditure } from "@/domain/progress/expenditure";
-import { getExpenditureHistoryStart, listWeeklyEstimates } from "@/domain/progress/expenditureHistory";
+import {
+  getExpenditureHistoryStart,
+  listWeeklyEstimates,
+} from "@/domain/progress/expenditureHistory";
 import { calculateWeightTrend } from "@/domain/progress/weightTrend";
 import { getWeekStart } from "@/domain/week";
 import { useDiary } from "../contexts";

@@ -54,15 +54,15 @@ describe("buyProduct", () => {
     expect(nativeModule.finishPurchase).toHaveBeenCalledWith(id);
   });
 
-  it.each(["cancelled", "pending"])(
-    "leaves the tier alone when the store says %s",
-    async (status) => {
-      const { flow, nativeModule, saveEntitlement } = createTestFlow();
-      nativeModule.purchase.mockResolvedValue({ status, purchases: [] });
-      expect(await flow.buyProduct(PURCHASE.productId)).toBe(status);
-      expect(saveEntitlement).not.toHaveBeenCalled();
-    },
-  );
+  it.each([
+    ["cancelled", "cancelled"],
+    ["pending", "awaitingApproval"],
+  ])("leaves the tier alone when the store says %s", async (status, expected) => {
+    const { flow, nativeModule, saveEntitlement } = createTestFlow();
+    nativeModule.purchase.mockResolvedValue({ status, purchases: [] });
+    expect(await flow.buyProduct(PURCHASE.productId)).toBe(expected);
+    expect(saveEntitlement).not.toHaveBeenCalled();
+  });
 
   it("reports a store error as failed", async () => {
     const { flow, nativeModule } = createTestFlow();

@@ -38,7 +38,10 @@ test("turning adaptive goals on adjusts them once, with a notification and a not
   expect(await listDeliveredTexts(page)).toEqual([ADJUSTMENT_TEXT]);
 });
 
-test("turning adaptive goals on shows the change first, keeps today met and can be undone", async ({ page, signInToNewAccount }) => {
+test("turning adaptive goals on shows the change first, keeps today met and can be undone", async ({
+  page,
+  signInToNewAccount,
+}) => {
   const days = [...buildIntakeDays(LAST_SUNDAY), ...buildIntakeDays(getDateDaysAgo(0), 1)];
   await signInToNewAccount({ tier: "paid", records: buildCutRecords(LAST_SUNDAY, { days }) });
   await waitUntilSynced(page);

@@ -121,7 +121,9 @@ test("typed goals survive Back, and the others follow the new answers", async ({
   await expect(findField(page, "Carb goal (g)")).toHaveValue("195");
 });
 
-test("the plan follows its settings, and macros above the calories are queried", async ({ page }) => {
+test("the plan follows its settings, and macros above the calories are queried", async ({
+  page,
+}) => {
   await submitBody(page, METRIC_BODY);
   await findField(page, "Protein goal (g)").fill("100");
   await findSegment(page, "Gentle").click();

@@ -38,7 +38,10 @@ test("cancelled, failed and pending purchases say so and leave the plan free", a
   });
 });
 
-test("reopening the Paywall during a slow purchase offers no second one", async ({ page, signInToNewAccount }) => {
+test("reopening the Paywall during a slow purchase offers no second one", async ({
+  page,
+  signInToNewAccount,
+}) => {
   await signInToNewAccount();
   // The request is never answered.
   await page.route("**/v1/purchases", () => undefined);

@@ -35,7 +35,9 @@ test("acceptance 10: 28 days of 2,500 kcal and a trend falling 0.05 kg a day sho
   await test.step("a touch on each chart reads out the date and value", async () => {
     await findWeightChart(page).click({ position: { x: 5, y: 60 } });
     await expect(page.getByText(/: 88\.6 kg, trend 89 kg$/)).toBeVisible();
-    await page.getByRole("img", { name: /^Expenditure and intake/ }).click({ position: { x: 310, y: 60 } });
+    await page
+      .getByRole("img", { name: /^Expenditure and intake/ })
+      .click({ position: { x: 310, y: 60 } });
     await expect(page.getByText("Today: burn 2,885, eat 2,500 kcal")).toBeVisible();
   });
 });
@@ -150,7 +152,10 @@ test("a likely typo is queried before it is saved", async ({ page, signInToNewAc
   await expect(findButton(page, /^Weigh-ins Latest: 84.2 kg/)).toBeVisible();
 });
 
-test("an old trend says so, and a fresh one that has passed the target has reached it", async ({ page, signInToNewAccount }) => {
+test("an old trend says so, and a fresh one that has passed the target has reached it", async ({
+  page,
+  signInToNewAccount,
+}) => {
   await signInToNewAccount({
     tier: "paid",
     profile: { targetWeightKg: 84 },
@@ -171,7 +176,10 @@ test("an old trend says so, and a fresh one that has passed the target has reach
   await expect(page.getByText("Keep weighing in to get a target date")).toBeVisible();
 });
 
-test("after a purchase, the card that was tapped is in view", async ({ page, signInToNewAccount }) => {
+test("after a purchase, the card that was tapped is in view", async ({
+  page,
+  signInToNewAccount,
+}) => {
   await signInToNewAccount({ records: buildCutRecords(getDateDaysAgo(1)) });
   await openTab(page, "Progress");
   await findButton(page, /^Consistency/).click();

@@ -33,7 +33,10 @@ test("a past week's report has its grade, figures, bars and change", async ({
   await expect(findButton(page, "Previous week")).toBeDisabled();
 });
 
-test("a report shows calories, and a tap on a bar opens its day", async ({ page, signInToNewAccount }) => {
+test("a report shows calories, and a tap on a bar opens its day", async ({
+  page,
+  signInToNewAccount,
+}) => {
   const lastSunday = addCalendarDays(getWeekStart(getDateDaysAgo(0)), -1);
   const { days } = buildDiaryDays(addCalendarDays(lastSunday, -6), [158, 162, 151, 118], 2700);
   await signInToNewAccount({ tier: "paid", records: buildCutRecords(lastSunday, { days }) });
