@@ -1,12 +1,13 @@
 import { expect, it } from "vitest";
-import { createProfileChange } from "@/domain/sync/recordChanges";
+import { createGoalChange, createProfileChange } from "@/domain/sync/recordChanges";
 import { buildCutRecords } from "@/test/support/progressData";
-import { buildProfile } from "@/test/support/records";
+import { buildGoal, buildProfile } from "@/test/support/records";
 import { openTestStore } from "@/test/support/sqlite";
 import { applyAdaptiveGoals, LAST_ADAPTIVE_CHECK } from "./adaptiveGoals";
 import { acceptGoals, saveGoalEdits } from "./goals";
 import { readLocalValue } from "./localValues";
 import { listUnsentRows } from "./outbox";
+import { listRecords } from "./recordReads";
 import { writeRecords } from "./recordWrites";
 
 const MONDAY_START_MS = Date.parse("2027-01-04T00:00:00+01:00");
@@ -43,6 +44,17 @@ it("does not repeat an adjustment that was undone", async () => {
   const adjustment = await applyAdaptiveGoals(store, MONDAY_START_MS);
   await acceptGoals(store, adjustment!.previousGoal, "2027-01-04");
   expect(await applyAdaptiveGoals(store, MONDAY_START_MS)).toBeNull();
+});
+
+it("adjusts once on a Monday on which Sunday's change starts", async () => {
+  const store = await openStoreOnMonday();
+  await writeRecords(store, [
+    createGoalChange(buildGoal("2027-01-04", { decidedOn: "2027-01-03" })),
+  ]);
+  expect(await applyAdaptiveGoals(store, MONDAY_START_MS)).toMatchObject({ action: "adjust" });
+  expect(await listRecords(store, "goal")).not.toContainEqual(
+    expect.objectContaining({ decidedOn: "2027-01-03" }),
+  );
 });
 
 it("waits while the last sync was on Sunday in the profile's time zone", async () => {

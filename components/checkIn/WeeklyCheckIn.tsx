@@ -1,4 +1,4 @@
-import { describeDelay } from "@/domain/adaptiveGoals/adaptiveGoalsText";
+import { describeDelay, explainAdjustment } from "@/domain/adaptiveGoals/adaptiveGoalsText";
 import { compareRateWithPlan, describeArrival, describeLimit } from "@/domain/plan/planText";
 import { describeMissingData, listDataRequirements } from "@/domain/progress/expenditureText";
 import { bindUnits, joinSentences } from "@/domain/progress/sentences";
@@ -7,7 +7,6 @@ import { useDiary, useUnits } from "@/hooks/contexts";
 import { openWeighIn } from "@/hooks/progress/navigation";
 import { GoalChangeRows } from "../plan/GoalChangeRows";
 import { PaceControl } from "../plan/PlanFields";
-import { PlanStepsCard } from "../plan/PlanStepsCard";
 import { SourcesNote } from "../plan/SourcesNote";
 import { EnergyBalance } from "../progress/EnergyBalance";
 import { MissingData } from "../progress/MissingData";
@@ -28,7 +27,7 @@ function GoalsCard({ checkIn }: CheckInPartProps) {
   if (!change) return null;
 
   const note = joinSentences([
-    adjustment && "Adaptive goals set these from the four weeks to Sunday.",
+    adjustment && explainAdjustment(adjustment, plan),
     adjustment && describeDelay(adjustment.goal, today),
     plan && describeLimit(plan, bodyUnit),
     plan?.stepKcal ? describeArrival({ ...plan, goal: change.goal }, bodyUnit, today) : null,
@@ -77,7 +76,6 @@ function CheckInButtons({ checkIn }: CheckInPartProps) {
 }
 
 export function WeeklyCheckIn() {
-  const { today } = useDiary();
   const { bodyUnit } = useUnits();
   const checkIn = useCheckIn();
   const { query, estimate, plan, adjustment } = checkIn;
@@ -94,7 +92,7 @@ export function WeeklyCheckIn() {
   const headline =
     estimate && plan
       ? compareRateWithPlan(estimate.slopeKgPerDay, plan.stepKcal, bodyUnit).join("\n")
-      : "There isn’t enough to set new goals by yet.";
+      : "Your diary can’t set new goals yet.";
   return (
     <FormScreen title="Weekly check-in" exit="close" footer={<CheckInButtons checkIn={checkIn} />}>
       <AppText variant="heading">{bindUnits(headline)}</AppText>
@@ -110,9 +108,6 @@ export function WeeklyCheckIn() {
       )}
       <GoalsCard checkIn={checkIn} />
       <SourcesNote />
-      {plan && plan.goal.kcalGoal === adjustment?.goal.kcalGoal && (
-        <PlanStepsCard plan={plan} bodyUnit={bodyUnit} today={today} />
-      )}
     </FormScreen>
   );
 }

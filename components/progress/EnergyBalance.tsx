@@ -8,6 +8,7 @@ import {
 import { WINDOW_DAYS } from "@/domain/progress/progressWindow";
 import { useDiary } from "@/hooks/contexts";
 import type { ExpenditureDetails } from "@/hooks/progress/useExpenditure";
+import type { TextColor } from "../ui/AppText";
 import { CardHeader } from "../ui/Card";
 import { FigureRow } from "../ui/FigureRow";
 import { Notice } from "../ui/Notice";
@@ -15,12 +16,9 @@ import { Pill } from "../ui/Pill";
 import { EnergyChart } from "./EnergyChart";
 import { MissingData } from "./MissingData";
 
-type BalanceFiguresProps = { estimate: ExpenditureEstimate };
+type BalanceFiguresProps = { estimate: ExpenditureEstimate; balanceColor: TextColor };
 
-function BalanceFigures({ estimate: { tdeeKcal, intakeKcal, weightKg } }: BalanceFiguresProps) {
-  const { targetWeightKg } = useDiary().profile;
-  const balanceKcal = intakeKcal - tdeeKcal;
-  const isTowardTarget = balanceKcal * (targetWeightKg - weightKg) > 0;
+function BalanceFigures({ estimate: { tdeeKcal, intakeKcal }, balanceColor }: BalanceFiguresProps) {
   return (
     <FigureRow
       figures={[
@@ -28,8 +26,8 @@ function BalanceFigures({ estimate: { tdeeKcal, intakeKcal, weightKg } }: Balanc
         { label: "You eat", value: formatNumber(intakeKcal) },
         {
           label: "kcal a day",
-          value: formatSignedNumber(balanceKcal),
-          color: isTowardTarget ? "positive" : "foreground",
+          value: formatSignedNumber(intakeKcal - tdeeKcal),
+          color: balanceColor,
         },
       ]}
     />
@@ -41,6 +39,10 @@ type EnergyBalanceProps = { title: string; expenditure: ExpenditureDetails };
 /** The content of a card: expenditure against intake, now and over the last weeks. */
 export function EnergyBalance({ title, expenditure }: EnergyBalanceProps) {
   const { estimate, weeklyEstimates, loggedDayCount } = expenditure;
+  const { targetWeightKg } = useDiary().profile;
+  const isTowardTarget =
+    estimate && estimate.slopeKgPerDay * (targetWeightKg - estimate.weightKg) > 0;
+  const balanceColor = isTowardTarget ? "positive" : "foreground";
   const caveats = estimate && describeCaveats(estimate);
   return (
     <>
@@ -53,11 +55,13 @@ export function EnergyBalance({ title, expenditure }: EnergyBalanceProps) {
         )}
       </CardHeader>
       {estimate ? (
-        <BalanceFigures estimate={estimate} />
+        <BalanceFigures estimate={estimate} balanceColor={balanceColor} />
       ) : (
         <MissingData requirements={listDataRequirements(expenditure, "estimate")} />
       )}
-      {weeklyEstimates.length > 1 && <EnergyChart estimates={weeklyEstimates} />}
+      {weeklyEstimates.length > 1 && (
+        <EnergyChart estimates={weeklyEstimates} areaColor={balanceColor} />
+      )}
       {caveats && <Notice message={`${CONFIDENCE_LABELS[estimate.confidence]}. ${caveats}`} />}
     </>
   );

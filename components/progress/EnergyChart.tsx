@@ -1,6 +1,6 @@
 import { Fragment, memo } from "react";
 import Svg, { Circle, Path } from "react-native-svg";
-import { colors } from "@/constants/theme";
+import { colors, type ColorName } from "@/constants/theme";
 import {
   countDaysBetween,
   formatCalendarDate,
@@ -68,9 +68,17 @@ function formatDate(date: CalendarDate, today: CalendarDate): string {
   return date === today ? "Today" : formatCalendarDate(date, "d MMM");
 }
 
-type EnergyLinesProps = { estimates: DatedEstimate[]; width: number; today: CalendarDate };
+type EnergyChartProps = {
+  /** At least two. */
+  estimates: DatedEstimate[];
+  /** Tints the gap between the lines. */
+  areaColor: ColorName;
+};
 
-const EnergyLines = memo(function EnergyLines({ estimates, width, today }: EnergyLinesProps) {
+type EnergyLinesProps = EnergyChartProps & { width: number; today: CalendarDate };
+
+const EnergyLines = memo(function EnergyLines(props: EnergyLinesProps) {
+  const { estimates, areaColor, width, today } = props;
   const { ticks, getX, getY } = layOutEnergyChart(estimates, width);
   const dateLabels = estimates.map(({ date }) => formatDate(date, today));
   const labelY = CHART_HEIGHT - BASELINE_OFFSET;
@@ -85,7 +93,7 @@ const EnergyLines = memo(function EnergyLines({ estimates, width, today }: Energ
     const areaPath = `M${formatPoints(segment, "tdeeKcal")}L${formatPoints([...segment].reverse(), "intakeKcal")}Z`;
     return (
       <Fragment key={last.date}>
-        <Path d={areaPath} fill={colors.positive} fillOpacity={0.1} />
+        <Path d={areaPath} fill={colors[areaColor]} fillOpacity={0.1} />
         {LINES.map(({ key, color }) => (
           <Fragment key={key}>
             <Path
@@ -119,10 +127,8 @@ const EnergyLines = memo(function EnergyLines({ estimates, width, today }: Energ
   );
 });
 
-type EnergyChartProps = { /** At least two. */ estimates: DatedEstimate[] };
-
 /** Expenditure and intake, week by week. */
-export function EnergyChart({ estimates }: EnergyChartProps) {
+export function EnergyChart({ estimates, areaColor }: EnergyChartProps) {
   const { today } = useDiary();
 
   function findReading(touchX: number, width: number) {
@@ -138,7 +144,9 @@ export function EnergyChart({ estimates }: EnergyChartProps) {
       summary={describeEstimates(estimates)}
       height={CHART_HEIGHT}
       findReading={findReading}
-      renderChart={(width) => <EnergyLines estimates={estimates} width={width} today={today} />}
+      renderChart={(width) => (
+        <EnergyLines estimates={estimates} areaColor={areaColor} width={width} today={today} />
+      )}
     />
   );
 }

@@ -64,8 +64,8 @@ function SelectableBars({ title, period, metric, bars, onOpenDate }: SelectableB
 
   return (
     <View className="-mb-2">
-      <AppText variant="small" color="subtle" className="text-right">
-        - - - {describeBarGoals(bars, metric)}
+      <AppText variant="small" color="subtle" className="pb-1 text-right">
+        {describeBarGoals(bars, metric)}
       </AppText>
       <ChartFrame
         summary={`${title} for the ${period.kind}, ${formatPeriod(period, today)}. ${describeBars(bars, metric)}`}

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { colors } from "@/constants/theme";
 import { formatNumber, formatSignedNumber } from "@/domain/numbers";
 import { NUTRIENTS } from "@/domain/nutrients";
+import { bindUnits } from "@/domain/progress/sentences";
 import { describeFibre } from "@/domain/reports/macroSplit";
 import type { ReportDetails } from "@/hooks/reports/useReport";
 import { AppText } from "../ui/AppText";
@@ -13,6 +14,18 @@ import { FigureRow } from "../ui/FigureRow";
 const MACRO_COLORS = { proteinG: "brand", carbG: "carbs", fatG: "fat" } as const;
 
 type IntakeCardProps = { details: ReportDetails };
+
+export function ObservationsCard({ details: { observations } }: IntakeCardProps) {
+  if (observations.length === 0) return null;
+  return (
+    <Card>
+      <CardHeader icon="lightbulb-outline" title="Worth knowing" />
+      {observations.map((sentence) => (
+        <AppText key={sentence}>{bindUnits(sentence)}</AppText>
+      ))}
+    </Card>
+  );
+}
 
 /** The average day's calories against the goal, and the macros that they came from. */
 export function CaloriesCard({ details: { report, macroSplit, fibre } }: IntakeCardProps) {

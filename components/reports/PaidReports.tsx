@@ -11,8 +11,7 @@ import { useDiary } from "@/hooks/contexts";
 import { useReport } from "@/hooks/reports/useReport";
 import { QueryPlaceholder } from "../ui/QueryPlaceholder";
 import { BarChartCard } from "./BarChartCard";
-import { CaloriesCard, ProteinSourcesCard } from "./IntakeCards";
-import { ObservationsCard } from "./ObservationsCard";
+import { CaloriesCard, ObservationsCard, ProteinSourcesCard } from "./IntakeCards";
 import { PeriodControls } from "./PeriodControls";
 import { ReportCard } from "./ReportCard";
 
@@ -48,7 +47,7 @@ export function PaidReports({ kind, onChangeKind }: PaidReportsProps) {
         <>
           <ReportCard details={details} />
           <BarChartCard details={details} onOpenWeek={openWeek} />
-          <ObservationsCard sentences={details.observations} />
+          <ObservationsCard details={details} />
           <CaloriesCard details={details} />
           <ProteinSourcesCard details={details} />
         </>

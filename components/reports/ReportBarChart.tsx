@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { View } from "react-native";
 import { BarChart, type barDataItem } from "react-native-gifted-charts";
+import Svg, { Path } from "react-native-svg";
 import { colors, fontFamilies, textSizes } from "@/constants/theme";
 import { formatNumber } from "@/domain/numbers";
 import { chooseTickStep } from "@/domain/progress/chartAxis";
@@ -21,13 +22,6 @@ const AXIS_TEXT_STYLE = {
   color: colors.subtle,
   fontFamily: fontFamilies.regular,
   fontSize: textSizes.tiny[0],
-};
-
-const GOAL_LINE_CONFIG = {
-  color: colors.foreground,
-  thickness: 1,
-  strokeDashArray: [4, 4],
-  hideDataPoints: true,
 };
 
 type BarLabelProps = { text: string | null };
@@ -64,11 +58,14 @@ function toBarItem(bar: ReportBar, metric: BarMetric): barDataItem {
 /** The bars' sizes and positions, in points. */
 export function layOutBars(barCount: number, width: number) {
   const slotWidth = (width - Y_AXIS_WIDTH) / barCount;
+  const barWidth = slotWidth * BAR_SHARE_OF_SLOT;
+  // The first bar starts at the axis, and each bar is centred in its slot.
+  const firstSlotLeft = Y_AXIS_WIDTH - (slotWidth - barWidth) / 2;
   return {
     slotWidth,
-    barWidth: slotWidth * BAR_SHARE_OF_SLOT,
-    getSlotLeft: (index: number) => Y_AXIS_WIDTH + index * slotWidth,
-    getIndexAt: (x: number) => Math.floor((x - Y_AXIS_WIDTH) / slotWidth),
+    barWidth,
+    getSlotLeft: (index: number) => firstSlotLeft + index * slotWidth,
+    getIndexAt: (x: number) => Math.floor((x - firstSlotLeft) / slotWidth),
   };
 }
 
@@ -89,37 +86,45 @@ type ReportBarChartProps = { bars: ReportBar[]; metric: BarMetric; width: number
 
 export const ReportBarChart = memo(function ReportBarChart(props: ReportBarChartProps) {
   const { bars, metric, width } = props;
-  const { slotWidth, barWidth } = layOutBars(bars.length, width);
+  const { slotWidth, barWidth, getSlotLeft } = layOutBars(bars.length, width);
   const maxValue = Math.max(...bars.flatMap(({ value, goal }) => [value ?? 0, goal]));
   const step = chooseTickStep(maxValue, MAX_RULE_COUNT);
   const ruleCount = Math.ceil(maxValue / step);
+  const goalSteps = bars.map(({ goal }, index) => {
+    const y = TOP_INSET + PLOT_HEIGHT * (1 - goal / (ruleCount * step));
+    return `${getSlotLeft(index)} ${y}h${slotWidth}`;
+  });
 
   return (
-    <BarChart
-      data={bars.map((bar) => toBarItem(bar, metric))}
-      showLine
-      lineData={bars.map(({ goal }) => ({ value: goal }))}
-      lineConfig={GOAL_LINE_CONFIG}
-      width={width - Y_AXIS_WIDTH}
-      height={PLOT_HEIGHT}
-      yAxisExtraHeight={TOP_INSET}
-      maxValue={ruleCount * step}
-      noOfSections={ruleCount}
-      barWidth={barWidth}
-      barBorderRadius={Math.min(barWidth / 3, MAX_BAR_RADIUS)}
-      minHeight={MIN_BAR_HEIGHT}
-      spacing={slotWidth - barWidth}
-      initialSpacing={(slotWidth - barWidth) / 2}
-      endSpacing={0}
-      rulesType="solid"
-      rulesColor={colors.raised}
-      formatYLabel={(label) => formatNumber(Number(label))}
-      yAxisLabelWidth={Y_AXIS_WIDTH}
-      yAxisTextStyle={AXIS_TEXT_STYLE}
-      yAxisThickness={0}
-      xAxisThickness={0}
-      disablePress
-      disableScroll
-    />
+    <>
+      <BarChart
+        data={bars.map((bar) => toBarItem(bar, metric))}
+        width={width - Y_AXIS_WIDTH}
+        height={PLOT_HEIGHT}
+        yAxisExtraHeight={TOP_INSET}
+        maxValue={ruleCount * step}
+        noOfSections={ruleCount}
+        barWidth={barWidth}
+        barBorderRadius={Math.min(barWidth / 3, MAX_BAR_RADIUS)}
+        minHeight={MIN_BAR_HEIGHT}
+        spacing={slotWidth - barWidth}
+        initialSpacing={0}
+        endSpacing={0}
+        rulesType="solid"
+        rulesColor={colors.raised}
+        formatYLabel={(label) => formatNumber(Number(label))}
+        yAxisLabelWidth={Y_AXIS_WIDTH}
+        yAxisTextStyle={AXIS_TEXT_STYLE}
+        yAxisThickness={0}
+        xAxisThickness={0}
+        disablePress
+        disableScroll
+      />
+      <View className="absolute">
+        <Svg width={width} height={BAR_CHART_HEIGHT} fill="none">
+          <Path d={`M${goalSteps.join("L")}`} stroke={colors.foreground} strokeDasharray={[4, 4]} />
+        </Svg>
+      </View>
+    </>
   );
 });

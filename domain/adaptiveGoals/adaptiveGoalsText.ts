@@ -1,5 +1,6 @@
 import type { CalendarDate } from "../calendarDate";
 import type { Goal } from "../goal";
+import type { Plan } from "../goalSuggestion";
 import { formatGrams, formatKcal } from "../nutrients";
 import { MIN_CONFIDENT_DAYS, MIN_WEIGH_INS } from "../progress/expenditure";
 import { WINDOW_DAYS } from "../progress/progressWindow";
@@ -48,6 +49,14 @@ export function describeAdjustment(adjustment: GoalAdjustment, today: CalendarDa
     `Your goals have adapted: ${describeGoalChange(adjustment)}.`,
     describeDelay(adjustment.goal, today),
   ]);
+}
+
+/** `plan` is worked out afresh, so its step is quoted only while it still gives the same goal. */
+export function explainAdjustment({ goal }: GoalAdjustment, plan: Plan | null): string {
+  const basisText = "Adaptive goals took what you burned in the four weeks to Sunday";
+  if (plan?.goal.kcalGoal !== goal.kcalGoal || plan.stepKcal === 0)
+    return `${basisText} as their basis.`;
+  return `${basisText}, ${plan.stepKcal < 0 ? "less" : "plus"} ${formatKcal(Math.abs(plan.stepKcal))}.`;
 }
 
 /** What switching adaptive goals on would do. */

@@ -68,6 +68,15 @@ describe("missing data", () => {
     );
   });
 
+  it.each([
+    ["2027-01-01", null],
+    ["2026-12-30", expect.stringContaining("takes 1 more weigh-in within")],
+    ["2026-12-19", expect.stringContaining("4 more weigh-ins and 21 more days of weight trend")],
+  ])("for goals allows for the age of a last weigh-in on %s", (lastDate, expected) => {
+    const expenditure = calculateWith({ weighIns: buildFallingWeighIns(lastDate) });
+    expect(describeMissingData(listDataRequirements(expenditure, "goals"))).toEqual(expected);
+  });
+
   it("counts only the weigh-ins within the window", () => {
     expect(calculateWith({ weighIns: buildFallingWeighIns("2026-12-13") })).toMatchObject({
       weighInCount: 3,

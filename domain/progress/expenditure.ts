@@ -6,7 +6,7 @@ import type { Profile } from "../profile";
 import type { WeighIn } from "../weighIn";
 import { getProgressWindow } from "./progressWindow";
 import { calculateMean, calculateMedian } from "./statistics";
-import { calculateWeightTrend, hasRecentWeighIn, selectPoints } from "./weightTrend";
+import { calculateWeightTrend, MAX_WEIGH_IN_AGE_DAYS, selectPoints } from "./weightTrend";
 
 const SETTLING_DAYS = 42;
 export const MIN_LOGGED_DAYS = 14;
@@ -55,6 +55,8 @@ export type Expenditure = {
   weighInCount: number;
   trendDayCount: number;
   isTrendRestarted: boolean;
+  /** 0 without a weigh-in. */
+  weighInAgeDays: number;
   lowIntakeDays: LowIntakeDay[];
   /** `null` below `MIN_LOGGED_DAYS` or `MIN_WEIGH_INS`, or while the trend has no slope. */
   estimate: ExpenditureEstimate | null;
@@ -99,7 +101,7 @@ export function calculateExpenditure(
     const tdeeKcal = roundHalfUp(meanKcal - trend.slopeKgPerDay * KCAL_PER_KG);
     const hasReason: Record<LowConfidenceReason, boolean> = {
       fewLoggedDays: dailyKcal.length < MIN_CONFIDENT_DAYS,
-      staleWeighIn: !hasRecentWeighIn(weighIns, today),
+      staleWeighIn: trend.weighInAgeDays > MAX_WEIGH_IN_AGE_DAYS,
       shortTrend: trendPoints.length < MIN_CONFIDENT_DAYS,
       belowRestingRate: tdeeKcal < calculateRestingKcal({ ...profile, weightKg }, today),
     };
@@ -119,6 +121,7 @@ export function calculateExpenditure(
     weighInCount,
     trendDayCount: trendPoints.length,
     isTrendRestarted: trend?.isRestarted ?? false,
+    weighInAgeDays: trend?.weighInAgeDays ?? 0,
     lowIntakeDays: listLowIntakeDays(windowDays, excludedDates),
     estimate: estimateExpenditure(),
   };

@@ -12,7 +12,7 @@ import {
 } from "./expenditure";
 import type { DatedEstimate } from "./expenditureHistory";
 import { WINDOW_DAYS } from "./progressWindow";
-import { MAX_WEIGH_IN_AGE_DAYS, MIN_RESTARTED_TREND_DAYS } from "./weightTrend";
+import { MAX_BREAK_DAYS, MAX_WEIGH_IN_AGE_DAYS, MIN_RESTARTED_TREND_DAYS } from "./weightTrend";
 
 export const CONFIDENCE_LABELS: Record<Confidence, string> = {
   low: "Low confidence",
@@ -45,11 +45,23 @@ export type DataRequirement = {
   missingText: string;
 };
 
+/** The weight data that will still count after the next weigh-in. */
+function countUsableWeightData(expenditure: Expenditure) {
+  const { weighInAgeDays, weighInCount } = expenditure;
+  if (weighInAgeDays > MAX_BREAK_DAYS)
+    return { weighInCount: 0, trendDayCount: 0, isTrendRestarted: true };
+  if (weighInAgeDays <= MAX_WEIGH_IN_AGE_DAYS) return expenditure;
+  // However many there are, a recent one is missing.
+  return { ...expenditure, weighInCount: Math.min(weighInCount, MIN_WEIGH_INS - 1) };
+}
+
 /** The data that an estimate needs, or the larger amount that goals need. */
 export function listDataRequirements(
-  { loggedDayCount, weighInCount, trendDayCount, isTrendRestarted }: Expenditure,
+  expenditure: Expenditure,
   purpose: "estimate" | "goals",
 ): DataRequirement[] {
+  const { loggedDayCount } = expenditure;
+  const { weighInCount, trendDayCount, isTrendRestarted } = countUsableWeightData(expenditure);
   const minEstimateTrendDays = isTrendRestarted ? MIN_RESTARTED_TREND_DAYS : 0;
   const minTrendDays = purpose === "goals" ? MIN_CONFIDENT_DAYS : minEstimateTrendDays;
   const minLoggedDays = purpose === "goals" ? MIN_CONFIDENT_DAYS : MIN_LOGGED_DAYS;

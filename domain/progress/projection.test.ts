@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 import { buildFallingWeighIns, buildLinearWeighIns } from "@/test/support/progressData";
 import type { WeighIn } from "../weighIn";
 import { projectTargetDate } from "./projection";
+import { describeProjection } from "./weightText";
 import { calculateWeightTrend } from "./weightTrend";
 
 const TODAY = "2027-01-08";
@@ -36,6 +37,17 @@ describe("a trend that fell from 90 to 84.5 kg", () => {
 
   it.each(["2026-09-01", undefined])("has reached 86 kg, set on %s", (targetSetOn) => {
     expect(projectFrom(weighIns, 86, targetSetOn).status).toBe("reached");
+  });
+
+  it.each([
+    [86, "Target reached"],
+    [80, "80 kg by 8 April"],
+    [95, "Not on track for target"],
+  ])("with a target of %i kg reads %s", (targetWeightKg, expected) => {
+    const projection = projectFrom(weighIns, targetWeightKg);
+    expect(describeProjection(projection, { targetWeightKg, bodyUnit: "kg" }, TODAY)).toBe(
+      expected,
+    );
   });
 
   it("has not reached 86 kg if that was set after the crossing", () => {

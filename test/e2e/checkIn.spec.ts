@@ -14,7 +14,7 @@ test("the check-in is offered on Today, and its goals follow the chosen pace", a
   signInToNewAccount,
 }) => {
   await signInToNewAccount({ tier: "paid", records: buildCutRecords(getDateDaysAgo(1)) });
-  await findButton(page, "Start your weekly check-in").click();
+  await findButton(page, /^Your weekly check-in is ready/).click();
   await expect(page.getByText("You’re losing 0.35 kg a week. Your plan is 0.45 kg.")).toBeVisible();
   await expect(page.getByRole("group", { name: "You burn: 2,885" })).toBeVisible();
 
@@ -24,7 +24,7 @@ test("the check-in is offered on Today, and its goals follow the chosen pace", a
   ).toBeVisible();
   await findButton(page, "Use these goals").click();
   await expectProtein(page, 0, 169);
-  await expect(findButton(page, "Start your weekly check-in")).toBeHidden();
+  await expect(findButton(page, /^Your weekly check-in is ready/)).toBeHidden();
 
   await openSettings(page, /^Your plan/);
   await expect(findSegment(page, "Gentle")).toBeChecked();

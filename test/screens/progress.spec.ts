@@ -86,7 +86,7 @@ test("low confidence, with adaptive goals on hold", async ({ page, signInToNewAc
   await findButton(page, "Back").click();
   await findButton(page, "Close").click();
   await openTab(page, "Progress");
-  await captureScreen(page, "progress-not-on-track");
+  await captureScreen(page, "progress-stale");
   await page.getByRole("checkbox").first().click();
   await scrollToCard(page, "Expenditure");
   await captureScreen(page, "progress-low-confidence");
