@@ -1,6 +1,7 @@
 import { expect, it, vi } from "vitest";
 import type { AccountStore } from "@/db/accountStore";
 import { listDayTotals } from "@/db/dayTotals";
+import { listDayFibre, listProteinSources } from "@/db/foodTotals";
 import { countUnsentRows, listUnsentRows, retryFailedRows } from "@/db/outbox";
 import { countRecords, findRecord, listLatestRecords, listRecords } from "@/db/recordReads";
 import { findLoggedProduct } from "@/db/scannedProducts";
@@ -57,4 +58,11 @@ it.each<[string, StoreCall, string[]]>([
   expect(await explainCall(call)).toEqual(
     expectedIndexes.map((index) => expect.stringContaining(index)),
   );
+});
+
+it.each<[string, StoreCall]>([
+  ["listDayFibre", (store) => listDayFibre(store, DATES)],
+  ["listProteinSources", (store) => listProteinSources(store, DATES, 5)],
+])("%s reads only the entries of its dates", async (_name, call) => {
+  expect((await explainCall(call))[0]).toContain(BY_DATE);
 });
