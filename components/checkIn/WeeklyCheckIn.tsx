@@ -78,7 +78,7 @@ function CheckInButtons({ checkIn }: CheckInPartProps) {
 export function WeeklyCheckIn() {
   const { bodyUnit } = useUnits();
   const checkIn = useCheckIn();
-  const { query, estimate, plan, adjustment } = checkIn;
+  const { query, estimate, plan } = checkIn;
   const expenditure = query.data;
   if (!expenditure) {
     return (
