@@ -164,6 +164,55 @@ test("a goal missed by a tenth does not look met", async ({ page, signInToNewAcc
   await expect(page.getByText("1 g to go")).toBeVisible();
 });
 
+test("the week's rings and the day picker show the day that broke a streak", async ({
+  page,
+  signInToNewAccount,
+}) => {
+  await signInToNewAccount({ records: [createQuickChange(2, "Food", 150)] });
+  await findButton(page, "Previous day").click();
+  await expect(page.getByRole("radio", { checked: true })).toHaveAccessibleName(/broke a streak/);
+  await findButton(page, /Choose a day/).click();
+
+  await expect(findButton(page, /broke a streak, selected$/)).toBeVisible();
+});
+
+test("the small rings show the calories over, and fibre on a tap", async ({
+  page,
+  signInToNewAccount,
+}) => {
+  const entry = buildQuickEntry(getDateDaysAgo(0), { kcal: 2970, fibreG: 31.5 });
+  await signInToNewAccount({ records: [createEntryChange(entry)] });
+  await findButton(page, /^Calories: 570 over/).click();
+
+  await expect(page.getByRole("group", { name: "Fibre: 31.5 g" })).toBeVisible();
+});
+
+test.describe("with two usual lunch foods", () => {
+  test.beforeEach(({ signInToNewAccount }) => {
+    const slot = { date: getDateDaysAgo(2), meal: "lunch" } as const;
+    const usualEntries = [
+      buildFood({ name: "Tuna", source: "usda", protein100: 29.6 }),
+      buildFood({ name: "Quark", source: "usda", protein100: 12 }),
+    ].map((food) => createEntryChange(buildWeighedEntry(slot, { food, grams: 100 })));
+    return signInToNewAccount({ records: [...usualEntries, createQuickChange(0, "Food", 120)] });
+  });
+
+  test("a chip promises no more protein than it logs", async ({ page }) => {
+    await findButton(page, "Lunch: add Tuna, 100 g · 29 g protein").click();
+
+    await expectProtein(page, 149);
+  });
+
+  test("each of two chips has its own undo", async ({ page }) => {
+    await findButton(page, /^Lunch: add Tuna/).click();
+    await findButton(page, /^Lunch: add Quark/).click();
+    await expectProtein(page, 161);
+    await findButton(page.getByRole("status").filter({ hasText: "Logged Tuna" }), "Undo").click();
+
+    await expectProtein(page, 132);
+  });
+});
+
 test("the day picker opens a past day", async ({ page, signInToNewAccount }) => {
   await signInToNewAccount({ tier: "paid", records: [createQuickChange(0, "Food", 30)] });
   await findButton(page, /Choose a day/).click();
