@@ -42,8 +42,8 @@ function DatedWeighIn({ date }: DatedWeighInProps) {
 
 /** `?date=` edits that day's weigh-in. A missing, invalid or future date adds one for today. */
 export default function WeighInRoute() {
-  const { today } = useDiary();
+  const { today, latestStartedDate } = useDiary();
   const date = calendarDateSchema.safeParse(useLocalSearchParams().date).data;
-  if (date && date <= today) return <DatedWeighIn key={date} date={date} />;
+  if (date && date <= latestStartedDate) return <DatedWeighIn key={date} date={date} />;
   return <WeighInEditor weighIn={null} initialDate={today} />;
 }

@@ -12,7 +12,10 @@ function getProgress(proteinByOffset: Record<number, number>, dayOffset: number)
     const date = addCalendarDays(TODAY, Number(offset));
     return summarizeDay({ date, proteinG, kcal: 0, carbG: 0, fatG: 0 }, [GOAL]);
   });
-  return getDayProgress(summaries, addCalendarDays(TODAY, dayOffset), TODAY);
+  return getDayProgress(summaries, addCalendarDays(TODAY, dayOffset), {
+    today: TODAY,
+    latestStartedDate: TODAY,
+  });
 }
 
 test("an unmet day after a met one broke a streak", () => {

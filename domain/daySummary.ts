@@ -25,7 +25,7 @@ export type DayProgress = {
 export function getDayProgress(
   summaries: DaySummary[],
   date: CalendarDate,
-  today: CalendarDate,
+  { today, latestStartedDate }: Record<"today" | "latestStartedDate", CalendarDate>,
 ): DayProgress {
   const previousDate = addCalendarDays(date, -1);
   const summary = summaries.find((day) => day.date === date);
@@ -34,7 +34,7 @@ export function getDayProgress(
   if (!summary) return { status: "empty", proteinShare: 0, brokeStreak };
 
   const proteinShare = summary.proteinG / summary.proteinGoalG;
-  if (date > today) return { status: "planned", proteinShare, brokeStreak };
+  if (date > latestStartedDate) return { status: "planned", proteinShare, brokeStreak };
   return { status: summary.goalHit ? "met" : "unmet", proteinShare, brokeStreak };
 }
 

@@ -13,6 +13,8 @@ export type Diary = {
   goalHistory: GoalHistory;
   /** The current date in the profile's time zone. */
   today: CalendarDate;
+  /** `today`, or the later day that had begun before a westward time-zone switch. */
+  latestStartedDate: CalendarDate;
   entitlement: Entitlement;
   tier: Tier;
   /** The days up to today that the tier can see. */

@@ -3,6 +3,7 @@ import { addCalendarDays } from "@/domain/calendarDate";
 import { getVisibleDates } from "@/domain/freeLimits";
 import { getLoggableDates } from "@/domain/planning";
 import { getDateInZone } from "@/domain/timeZone";
+import { getLatestStartedDate } from "@/domain/timeZoneSwitch";
 import type { GoalProgress } from "@/domain/widgetSnapshot";
 import { useAccountSetup } from "@/hooks/account/useAccountSetup";
 import { useAdaptiveGoals } from "@/hooks/goals/useAdaptiveGoals";
@@ -58,6 +59,7 @@ export function DiaryGate() {
       profile,
       goalHistory,
       today,
+      latestStartedDate: getLatestStartedDate(profile, today),
       entitlement,
       tier,
       visibleDates: getVisibleDates(tier, today),

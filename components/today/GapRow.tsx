@@ -14,7 +14,7 @@ type GapRowProps = { day: DiaryDay };
 
 /** The protein left in `day`, which leads to Close the gap. */
 export function GapRow({ day: { date, totals } }: GapRowProps) {
-  const { today } = useDiary();
+  const { latestStartedDate } = useDiary();
   const { proteinGoalG } = useGoalOnDate(date);
   const { remainingG, isGoalMet } = getProteinProgress(totals.proteinG, proteinGoalG);
 
@@ -23,7 +23,7 @@ export function GapRow({ day: { date, totals } }: GapRowProps) {
       <View className={ROW_CLASSES}>
         <Icon name="check-circle" color="positive" />
         <AppText variant="strong" color="positive" className="flex-1">
-          {date > today ? "This plan meets your goal" : "Protein goal met"}
+          {date > latestStartedDate ? "This plan meets your goal" : "Protein goal met"}
         </AppText>
       </View>
     );

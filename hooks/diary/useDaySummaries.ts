@@ -27,8 +27,8 @@ export function useDaySummaries(dates: DateRange) {
 
 /** Returns a function from a date within `dates` to its progress. Hidden history counts as empty. */
 export function useDayProgress(dates: DateRange) {
-  const { today, visibleDates } = useDiary();
+  const diary = useDiary();
   const { data = [] } = useDaySummaries({ from: addCalendarDays(dates.from, -1), to: dates.to });
-  const summaries = data.filter(({ date }) => date >= visibleDates.from);
-  return (date: CalendarDate) => getDayProgress(summaries, date, today);
+  const summaries = data.filter(({ date }) => date >= diary.visibleDates.from);
+  return (date: CalendarDate) => getDayProgress(summaries, date, diary);
 }

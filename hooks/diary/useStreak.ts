@@ -2,7 +2,6 @@ import { readStreakEndingOn } from "@/db/streak";
 import { addCalendarDays, SUPPORTED_DATES, type CalendarDate } from "@/domain/calendarDate";
 import { summarizeDay } from "@/domain/daySummary";
 import { getCurrentStreak } from "@/domain/streak";
-import { getLatestStartedDate } from "@/domain/timeZoneSwitch";
 import { useDiary } from "../contexts";
 import { useStoreQuery } from "../useStoreQuery";
 import { useDayEntries } from "./useDayEntries";
@@ -26,9 +25,9 @@ function useStreakOnDate(date: CalendarDate): number | undefined {
 
 /** A day that was met before a westward time-zone switch still counts. Planned days never do. */
 export function useStreak(): number | undefined {
-  const { profile, today } = useDiary();
+  const { today, latestStartedDate } = useDiary();
   const todayStreak = useStreakOnDate(today);
-  const latestStreak = useStreakOnDate(getLatestStartedDate(profile, today));
+  const latestStreak = useStreakOnDate(latestStartedDate);
   if (todayStreak === undefined || latestStreak === undefined) return undefined;
   return Math.max(todayStreak, latestStreak);
 }

@@ -19,13 +19,14 @@ export function useWeighInOnDate(date: CalendarDate) {
 
 /** The `limit` latest weigh-ins that the tier can see, newest first. */
 export function useLatestWeighIns(limit: number) {
-  const { tier, visibleDates } = useDiary();
+  const { tier, visibleDates, latestStartedDate } = useDiary();
+  const dates = { from: visibleDates.from, to: latestStartedDate };
   return useStoreQuery({
     key: ["latestWeighIns", limit],
     topics: ["weight", "weightSyncState"],
-    dates: visibleDates,
+    dates,
     keepsPreviousData: tier === "paid",
-    read: (store) => listLatestRecords(store, "weight", visibleDates, limit),
+    read: (store) => listLatestRecords(store, "weight", dates, limit),
   });
 }
 

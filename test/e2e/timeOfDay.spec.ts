@@ -49,7 +49,9 @@ test("a regular weigher is prompted in the morning until they weigh in", async (
 }) => {
   await installClock(page, TODAY, "07:00");
   await signInToNewAccount({
-    records: [1, 2, 3].map((daysAgo) => createWeighInChange({ date: getDateDaysAgo(daysAgo), kg: 80 })),
+    records: [1, 2, 3].map((daysAgo) =>
+      createWeighInChange({ date: getDateDaysAgo(daysAgo), kg: 80 }),
+    ),
   });
   const prompt = findButton(page, /^Weighed in yet/);
   await prompt.click();
