@@ -1,6 +1,5 @@
 import { unsafeUniformIntDistribution, xoroshiro128plus, type RandomGenerator } from "pure-rand";
 import { v5 as createNameBasedUuid } from "uuid";
-import { loadFoodTable } from "@/data/foodTable";
 import { addCalendarDays, listDates, type CalendarDate } from "@/domain/calendarDate";
 import { createEntryContent } from "@/domain/entry";
 import { GRAMS_RANGE } from "@/domain/food";
@@ -18,6 +17,7 @@ import { createGramsPortion } from "@/domain/portion";
 import { getInstantInZone } from "@/domain/timeZone";
 import { getWeekdayIndex } from "@/domain/week";
 import { getMenuPortions, WEEKDAY_MENUS, WEEKEND_MENUS, type MenuPortion } from "./demoMenus";
+import { listStapleFoods } from "./tableFoods";
 
 const ID_NAMESPACE = "0b6f3d52-8c1a-4e7b-a3d9-5f2c7e9b1a64";
 const PROTEIN_GOAL_G = 160;
@@ -82,7 +82,7 @@ function generateOnboardingRecords({ startDate, timeZone }: DiaryContext): Recor
 }
 
 function generateCustomFoods(context: DiaryContext): RecordChange[] {
-  const staples = loadFoodTable().listProteinStaples();
+  const staples = listStapleFoods();
   return Array.from({ length: context.customFoodCount ?? 0 }, (_, index) => {
     const { id: stapleId, ...staple } = getItemCyclically(staples, index);
     const batchNumber = Math.floor(index / staples.length) + 1;

@@ -1,6 +1,6 @@
-import { loadFoodTable } from "@/data/foodTable";
 import type { WeighedFood } from "@/domain/food";
 import type { Meal } from "@/domain/meal";
+import { getTableFoodByCode } from "./tableFoods";
 
 const FOOD_CODES = {
   almonds: ["ciqual", "15041"],
@@ -75,8 +75,6 @@ export type MenuPortion = { food: WeighedFood; grams: number };
 export function getMenuPortions(menu: Menu): MenuPortion[] {
   return Object.entries(menu).map(([name, grams]) => {
     const [source, code] = FOOD_CODES[name as FoodName];
-    const food = loadFoodTable().findFood(source, code);
-    if (!food) throw new Error(`The food table has no ${source} food with code ${code}`);
-    return { food, grams };
+    return { food: getTableFoodByCode(source, code), grams };
   });
 }

@@ -1,5 +1,6 @@
 import { TextInput } from "react-native";
 import type { PlatformUi } from "@/hooks/usePlatformUi";
+import { createFoodCatalog } from "@/data/foodCatalog";
 import type { Services } from "@/services/services";
 import { openExpoSqlDriver } from "@/services/sqlite/expoSqlDriver";
 import { showToast } from "@/stores/toastStore";
@@ -8,6 +9,7 @@ import { showBrowserAlert } from "./standIns/BrowserAlert";
 import { BrowserDateTimePicker } from "./standIns/BrowserDateTimePicker";
 import { browserConnectivity } from "./standIns/browserConnectivity";
 import { browserFileSharer } from "./standIns/browserFileSharer";
+import { openBrowserFoodDatabase } from "./standIns/browserFoodDatabase";
 import { browserSessionStorage } from "./standIns/browserSessionStorage";
 import { createDevProductClient } from "./standIns/devProductClient";
 import { createStoredFlagBilling } from "./standIns/storedFlagBilling";
@@ -22,6 +24,7 @@ async function explainBrowserSettings(): Promise<void> {
 export const devServices: Services = {
   apiUrl: DEV_API_URL,
   openSqlDriver: openExpoSqlDriver,
+  foodCatalog: createFoodCatalog(openBrowserFoodDatabase),
   sessionStorage: browserSessionStorage,
   connectivity: browserConnectivity,
   products: createDevProductClient(),

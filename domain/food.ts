@@ -32,6 +32,7 @@ export const FOOD_SOURCES = {
   sr: { label: "USDA", storedAs: "usda" },
   branded: { label: "USDA", storedAs: "usda" },
   menustat: { label: "MenuStat", storedAs: "usda" },
+  estimate: { label: "Estimated from a typical recipe", storedAs: "usda" },
 } as const;
 
 export type FoodSource = keyof typeof FOOD_SOURCES;

@@ -3,6 +3,7 @@ import {
   FOOD_SOURCES,
   gramsSchema,
   hasWeight,
+  GRAMS_RANGE,
   MAX_MEASURES,
   type Food,
   type FoodSource,
@@ -25,6 +26,10 @@ import { nameSchema } from "./text";
 export const amountSchema = z.object({ quantity: z.number().positive(), unit: nameSchema });
 
 const measureSchema = z.object({ name: nameSchema, grams: gramsSchema });
+/** A pistachio or a teaspoon of herbs weighs less than the smallest portion. */
+const smallMeasureSchema = measureSchema.extend({
+  grams: z.number().positive().max(GRAMS_RANGE.max),
+});
 const perServingSchema = z.object(perServingShape);
 
 const commonFields = {
@@ -48,7 +53,7 @@ export const foodSnapshotSchema = z
     ...per100gShape,
     defaultPortionG: gramsSchema,
     serving: measureSchema.nullable(),
-    measures: z.array(measureSchema).max(MAX_MEASURES).optional(),
+    measures: z.array(smallMeasureSchema).max(MAX_MEASURES).optional(),
     isLabelPerServing: z.boolean().optional(),
   })
   .refine((food) => sumMacros(getNutrientsPer100g(food)) <= 100, {

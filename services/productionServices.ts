@@ -1,4 +1,5 @@
 import { openSettings } from "expo-linking";
+import { createFoodCatalog } from "@/data/foodCatalog";
 import { readBuildSettings } from "./buildSettings";
 import { deviceConnectivity } from "./connectivity/deviceConnectivity";
 import { deviceFileSharer } from "./files/deviceFileSharer";
@@ -9,6 +10,7 @@ import { createDeviceWidgetDisplay } from "./widgets/deviceWidgetDisplay";
 import { createDevicePlatformSignIn } from "./platformSignIn/devicePlatformSignIn";
 import type { Services } from "./services";
 import { secureSessionStorage } from "./session/secureSessionStorage";
+import { openDeviceFoodDatabase } from "./sqlite/deviceFoodDatabase";
 import { openExpoSqlDriver } from "./sqlite/expoSqlDriver";
 
 export function createProductionServices(): Services {
@@ -16,6 +18,7 @@ export function createProductionServices(): Services {
   return {
     apiUrl: settings.apiUrl,
     openSqlDriver: openExpoSqlDriver,
+    foodCatalog: createFoodCatalog(openDeviceFoodDatabase),
     sessionStorage: secureSessionStorage,
     connectivity: deviceConnectivity,
     products: createProductionProductClient(settings),

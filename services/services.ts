@@ -1,4 +1,5 @@
 import type { SqlDriver } from "@/db/sqlDriver";
+import type { FoodCatalog } from "@/domain/search/foodFinder";
 import type { Connectivity } from "./connectivity/connectivity";
 import type { FileSharer } from "./files/fileSharer";
 import type { ProductClient } from "./products/productClient";
@@ -13,6 +14,7 @@ export type Services = {
   /** The API's origin, without a trailing slash. */
   apiUrl: string;
   openSqlDriver(): Promise<SqlDriver>;
+  foodCatalog: FoodCatalog;
   sessionStorage: SessionStorage;
   connectivity: Connectivity;
   products: ProductClient;

@@ -1,27 +1,30 @@
 import { useState } from "react";
-import { loadFoodTable } from "@/data/foodTable";
+import type { Food } from "@/domain/food";
 import type { FoodHabit } from "@/domain/habits/foodHabits";
 import { listOtherPortions, listUsualPortions } from "@/domain/habits/usualFoods";
 import { MEAL_LABELS, type Meal } from "@/domain/meal";
 import { getDefaultPortion, repeatPortion, type Portion } from "@/domain/portion";
+import { useProteinStaples } from "@/hooks/diary/useFoodCatalog";
 import { useCurrentFoodLookup } from "@/hooks/myFoods/useCurrentFoodLookup";
 import type { FoodRowActions } from "./FoodRow";
 import { FoodSection } from "./FoodSection";
 
 const MAX_ROW_COUNT = 12;
 
-function listSections(habits: FoodHabit[], meal: Meal) {
+function listSections(habits: FoodHabit[], meal: Meal, staples: Food[]) {
   const usual = listUsualPortions(habits, meal).slice(0, MAX_ROW_COUNT);
   const other = listOtherPortions(habits, meal).slice(0, MAX_ROW_COUNT - usual.length);
-  const staples = habits.length < MAX_ROW_COUNT ? loadFoodTable().listProteinStaples() : [];
   return [
     { title: `Usual for ${MEAL_LABELS[meal]}`, portions: usual },
     { title: "Your other foods", portions: other },
     {
       title: "Protein staples",
       portions: staples
-        .filter((staple) => !habits.some(({ food }) => food.id === staple.id))
-        .slice(0, MAX_ROW_COUNT - habits.length)
+        .filter(
+          (staple) =>
+            !habits.some(({ food }) => food.id === staple.id || food.name === staple.name),
+        )
+        .slice(0, Math.max(0, MAX_ROW_COUNT - habits.length))
         .map(getDefaultPortion),
     },
   ];
@@ -31,8 +34,10 @@ type UsualFoodSectionsProps = { meal: Meal; habits: FoodHabit[]; actions: FoodRo
 
 /** What an empty search lists. */
 export function UsualFoodSections({ meal, habits, actions }: UsualFoodSectionsProps) {
-  // Computed once: logging one row must not reorder the others under the user's finger.
-  const [sections] = useState(() => listSections(habits, meal));
+  // Read once: logging one row must not reorder the others under the user's finger.
+  const [firstHabits] = useState(habits);
+  const staples = useProteinStaples().data?.map(({ food }) => food) ?? [];
+  const sections = listSections(firstHabits, meal, staples);
   const findCurrentFood = useCurrentFoodLookup();
   const getCurrentPortion = (portion: Portion) =>
     repeatPortion(portion, findCurrentFood?.(portion.food) ?? portion.food);

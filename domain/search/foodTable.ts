@@ -1,100 +1,79 @@
-import type { Food, WeighedFood } from "../food";
-import { deriveFoodId } from "../ids";
-import type { WordPostings } from "./wordPostings";
+import type { Food } from "../food";
+import type { Region } from "./region";
 
-export type TableSource = "ciqual" | "usda";
+export type Diet = "vegan" | "vegetarian" | "pescatarian" | "meat";
 
-/** How likely a food is to be the one meant, among foods that match a query equally well. */
-export const POPULARITY = { rare: 0, prepared: 1, plain: 2, common: 3, staple: 4 } as const;
-export type Popularity = (typeof POPULARITY)[keyof typeof POPULARITY];
+/** An entry is one row of the search results. It merges the sources' records of the same food. */
+export type TableFood = { food: Food; diet: Diet | null; entryId: number };
 
-/** Grams per household measure, by singular noun. The first entry is the food's named serving. */
-export type Measures = Record<string, number>;
+export type FoodReference = Pick<Food, "source" | "externalId">;
 
-/** The serialised form of a food in data/foods.json. */
-export type FoodRow = [
-  source: TableSource,
-  code: string,
-  name: string,
-  nutrientsPer100g: [kcal: number, protein: number, carb: number, fat: number],
-  defaultPortionG: number,
-  measures: Measures,
-  popularity: Popularity,
-  aliases: string[],
-];
-
-/** `rows` are ordered by preference: the earlier of two equal search matches ranks first. */
-export type FoodTableData = {
-  rows: FoodRow[];
-  /** Of the names and aliases in `rows`. Built with the table, to spare the device the work. */
-  wordPostings: WordPostings;
-  proteinStaples: [TableSource, string][];
-};
-
-export type TableEntry = {
-  name: string;
-  aliases: string[];
-  popularity: Popularity;
-  measures: Measures;
-  /** Builds the food on first use, because deriving its id costs a SHA-1. */
-  getFood(): WeighedFood;
-};
-
+/** The bundled foods. */
 export type FoodTable = {
-  entries: TableEntry[];
-  wordPostings: WordPostings;
-  /** The entry that `food` came from; `undefined` for custom foods and products. */
-  findEntry(food: Pick<Food, "source" | "externalId">): TableEntry | undefined;
-  findFood(source: TableSource, code: string): WeighedFood | undefined;
-  /** Ready-to-eat or cooked protein foods to offer a user who has no history. */
-  listProteinStaples(): WeighedFood[];
+  /** The food with exactly this source and code, also when search lists another in its place. */
+  findFood(reference: FoodReference, region: Region): Promise<TableFood | null>;
+  /** `barcode` is normalised. The food carries it, whichever of the product's packs it is on. */
+  findByBarcode(barcode: string): Promise<TableFood | null>;
+  /** Ready-to-eat foods to offer for closing the protein gap to a user who has no history. */
+  listProteinStaples(region: Region): Promise<TableFood[]>;
 };
 
-function createFood([
-  source,
-  code,
-  name,
-  nutrients,
-  defaultPortionG,
-  measures,
-]: FoodRow): WeighedFood {
-  const [kcal100, protein100, carb100, fat100] = nutrients;
-  const [serving] = Object.entries(measures);
-  return {
-    id: deriveFoodId(source, code),
-    source,
-    externalId: code,
-    barcode: null,
-    brand: null,
-    name,
-    kcal100,
-    protein100,
-    carb100,
-    fat100,
-    defaultPortionG,
-    serving: serving ? { name: serving[0], grams: serving[1] } : null,
-  };
-}
+/**
+ * "food" is in the head of a generic food's name, and "descriptor" elsewhere in one. "brand" names
+ * a brand or chain, and "product" occurs only in the names of their items.
+ */
+export type WordKind = "food" | "descriptor" | "brand" | "product";
 
-function createEntry(row: FoodRow): TableEntry {
-  const [, , name, , , measures, popularity, aliases] = row;
-  let food: WeighedFood | undefined;
-  return { name, aliases, popularity, measures, getFood: () => (food ??= createFood(row)) };
-}
+export type IndexedWord = {
+  word: string;
+  term: string;
+  kind: WordKind;
+  /** Whether a curated food or a listed brand has the word. */
+  isCommon: boolean;
+  /** Whether the word is a food's name by itself, as "ham" is and "straw" is not. */
+  isName: boolean;
+  /** Whether only German names have the word. */
+  isGerman: boolean;
+};
 
-export function createFoodTable({ rows, wordPostings, proteinStaples }: FoodTableData): FoodTable {
-  const entriesByKey = new Map(rows.map((row) => [`${row[0]}:${row[1]}`, createEntry(row)]));
-  const findEntry: FoodTable["findEntry"] = ({ source, externalId }) =>
-    entriesByKey.get(`${source}:${externalId}`);
-  const findFood: FoodTable["findFood"] = (source, code) =>
-    findEntry({ source, externalId: code })?.getFood();
+/**
+ * A "product" label is the name on a pack. A "similar" one names a food that the table lacks, and
+ * leads to the nearest that it has.
+ */
+export type LabelKind = "name" | "product" | "alias" | "german" | "similar";
 
-  return {
-    entries: [...entriesByKey.values()],
-    wordPostings,
-    findEntry,
-    findFood,
-    listProteinStaples: () =>
-      proteinStaples.flatMap(([source, code]) => findFood(source, code) ?? []),
-  };
-}
+export type IndexedLabel = {
+  entryId: number;
+  kind: LabelKind;
+  text: string;
+  /** Words that the food has although `text` lacks them, such as its name or menu section. */
+  impliedText: string;
+  /** The brand's or chain's name and other spellings of it; empty for a generic food. */
+  brandNames: string[];
+  /** How likely the food is to be the one meant, among those that match equally well. */
+  prior: number;
+  /** Where the label is at home. */
+  regions: Region[];
+};
+
+/** The word index of the bundled foods. Labels are numbered in order of preference. */
+export type FoodIndex = {
+  findWords(words: string[]): Promise<IndexedWord[]>;
+  /** The likeliest completions of `prefix`. */
+  findWordsByPrefix(prefix: string, includesGerman: boolean): Promise<IndexedWord[]>;
+  findWordsBySound(soundKey: string): Promise<IndexedWord[]>;
+  /** Those of `phraseKeys` that are a whole name or alias. */
+  findPhrases(phraseKeys: string[]): Promise<string[]>;
+  /** See `packPosting`. */
+  readPostings(terms: string[]): Promise<Map<string, Uint32Array>>;
+  /** `getBaseScore` of every label. */
+  readBaseScores(region: Region): Promise<Int8Array>;
+  readLabels(labelIds: number[]): Promise<IndexedLabel[]>;
+  /** The record that each entry shows in `region`, under its German name if `isGerman`. */
+  readEntries(
+    entries: { entryId: number; isGerman: boolean }[],
+    region: Region,
+  ): Promise<TableFood[]>;
+  /** The entry of each of `references`, or `null` for a food that is not in the table. */
+  findEntryIds(references: FoodReference[]): Promise<(number | null)[]>;
+};

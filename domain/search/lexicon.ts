@@ -1,176 +1,130 @@
-// Words here are lower-case singulars without accents, with a final "ie" as "y" ("cooky").
+import { convertToTerm } from "./terms";
 
-export const STOP_WORDS = new Set([
-  "a",
-  "an",
-  "and",
-  "from",
-  "in",
-  "n",
-  "of",
-  "on",
-  "or",
-  "the",
-  "with",
+export function createTermSet(words: string): Set<string> {
+  return new Set(words.trim().split(/\s+/).map(convertToTerm));
+}
+
+/** Cooking methods that add little or nothing to a food, so that any one stands for another. */
+export const COOKING_TERMS = createTermSet(`
+  baked blackened boiled braised cooked grilled microwaved poached roasted sauteed seared steamed
+  stewed gebacken gebraten gedampft gedunstet gegart gegrillt gekocht gekochte gekochter gekochtes
+`);
+
+export const UNCOOKED_TERMS = createTermSet("dry raw roh ungekocht trocken");
+
+/** Sizes of a serving. The first group is what a menu serves when no size is asked for. */
+export const USUAL_SIZE_TERMS = createTermSet("grande medium regular");
+export const SIZE_TERMS = new Set([
+  ...USUAL_SIZE_TERMS,
+  ...createTermSet("big giant jumbo large little mini short small tall trenta venti xl"),
 ]);
 
-/** Maps a regional word, spelling or abbreviation to the term that is indexed in its place. */
-export const SYNONYMS = new Map(
-  Object.entries({
-    aubergine: "eggplant",
-    barbeque: "barbecue",
-    bbq: "barbecue",
-    beetroot: "beet",
-    broiled: "grilled",
-    can: "canned",
-    chile: "chili",
-    chilli: "chili",
-    chilly: "chili",
-    chily: "chili",
-    courgette: "zucchini",
-    decaffeinated: "decaf",
-    donut: "doughnut",
-    fiber: "fibre",
-    filet: "fillet",
-    flavored: "flavoured",
-    ground: "mince",
-    houmous: "hummus",
-    lasagne: "lasagna",
-    licorice: "liquorice",
-    linseed: "flaxseed",
-    lite: "light",
-    litchi: "lychee",
-    macaron: "macaroon",
-    mayo: "mayonnaise",
-    minced: "mince",
-    omelet: "omelette",
-    pitta: "pita",
-    prawn: "shrimp",
-    roast: "roasted",
-    skim: "skimmed",
-    sliced: "slice",
-    soya: "soy",
-    stake: "steak",
-    tin: "canned",
-    tinned: "canned",
-    uncooked: "raw",
-    veg: "vegetable",
-    veggy: "vegetable",
-    whiskey: "whisky",
-    wholegrain: "wholemeal",
-    wholewheat: "wholemeal",
-    yoghurt: "yogurt",
-  }),
-);
+/** Terms that leave a food in its usual form, so that a name loses nothing by having them. */
+export const NEUTRAL_TERMS = createTermSet(`
+  any average based caffe classic eaten flavoured made natural natur only original oz fl piece plain
+  prepared recipe standard style traditional type typical
+`);
 
-/** A term in a group also matches the others, at a penalty: "baked cod" finds "Cod, cooked". */
-export const RELATED_TERM_GROUPS = [
-  [
-    "baked",
-    "boiled",
-    "braised",
-    "cooked",
-    "fried",
-    "grilled",
-    "poached",
-    "roasted",
-    "sauteed",
-    "seared",
-    "steamed",
-  ],
-  ["dry", "dried", "raw"],
-];
+/** Descriptions that change a food's figures, so that a row with them beats a commoner one. */
+export const PREPARATION_TERMS = new Set([
+  ...COOKING_TERMS,
+  ...UNCOOKED_TERMS,
+  ...createTermSet(`
+    bakery bottled deli fastfood frozen homemade lean restaurant salted takeaway takeout thick thin
+    toasted whole wild
+  `),
+]);
 
-/** Terms that describe a food without identifying it, so a result may lack them. */
+/** Terms that describe a food without identifying it, so an exact result may lack them. */
 export const DESCRIPTIVE_TERMS = new Set([
-  "air",
-  "big",
-  "boneless",
-  "chopped",
-  "chunk",
-  "cold",
-  "cooked",
-  "diced",
-  "extra",
-  "fillet",
-  "fresh",
-  "frozen",
-  "grated",
-  "homemade",
-  "jumbo",
-  "large",
-  "leaf",
-  "lean",
-  "leftover",
-  "mature",
-  "medium",
-  "mini",
-  "natural",
-  "organic",
-  "oven",
-  "pan",
-  "piece",
-  "plain",
-  "raw",
-  "regular",
-  "ripe",
-  "shredded",
-  "skinless",
-  "slice",
-  "small",
-  "toasted",
-  "unsalted",
-  "unsweetened",
-  "whole",
+  ...PREPARATION_TERMS,
+  ...SIZE_TERMS,
+  ...NEUTRAL_TERMS,
+  ...createTermSet(`
+    aged bio blended bone boneless cage caught chilled chopped chunk chunky cold count creamy
+    crispy crumbled crunchy ct cubed cut diced drained extra farm farmed fat fed fillet free fresh
+    freshly frisch frische grass grated half halved homestyle hot inch leaf leftover link mature
+    melted mild organic oven pack pan pasture pc peeled percent premium pure raised range ready
+    real ripe seasoned seedless sharp shaved shelled shredded size slice smooth soft store strip
+    thinly tiefgefroren tk trimmed unflavored unflavoured virgin warm
+  `),
 ]);
 
 /** Cuts and forms. They end a name without being its subject: "chicken thigh" is chicken. */
-export const FORM_TERMS = new Set([
-  "breast",
-  "chop",
-  "drumstick",
-  "fillet",
-  "isolate",
-  "leg",
-  "loin",
-  "mince",
-  "powder",
-  "seed",
-  "slice",
-  "steak",
-  "tenderloin",
-  "thigh",
-  "wing",
+export const FORM_TERMS = createTermSet(`
+  bowl breast chop chunk drumstick fillet isolate kernel leaf leg loin meat mince piece rasher seed
+  slice steak strip tenderloin thigh wing
+`);
+
+/** Kinds of food that people leave unsaid: "gouda" is Gouda cheese, and "pozole" a soup. */
+export const CLASS_TERMS = createTermSet(`
+  bean beer beverage bread candy cereal cheese cocktail coffee cracker dessert dish drink fish
+  fruit lettuce melon mushroom noodle nut pasta pastry pepper sausage snack squash tea wine
+`);
+
+/** What is made from a food or for it, and never meant by that food's name alone. */
+export const DERIVATIVE_TERMS = createTermSet(`
+  base butter chip cream crust dip dough dressing extract fat flour gravy jam juice mix oil paste
+  powder sauce seasoning shell spread syrup topping
+`);
+
+/** Dishes and products that are not what they are made of: "lamb curry" is a curry, not lamb. */
+export const DISH_TERMS = new Set([
+  ...DERIVATIVE_TERMS,
+  ...createTermSet(`
+  bagel bake bar biscuit brownie bun burger burrito cake casserole cheesecake chili cookie crisp
+  curry doughnut dumpling enchilada fajita fritter jerky kebab lasagna latte meatball milkshake
+  muffin nugget omelette pancake pie pizza pudding quesadilla risotto roll salad sandwich shake
+  smoothie soup stew stirfry sub taco tart waffle wrap yogurt
+`),
 ]);
 
-/** Terms that name a dish, which outranks its ingredient: "lamb curry" is a curry, not lamb. */
-export const DISH_TERMS = new Set([
-  "bagel",
-  "bar",
-  "bread",
-  "burger",
-  "burrito",
-  "cake",
-  "chili",
-  "cooky",
-  "curry",
-  "jerky",
-  "latte",
-  "meatball",
-  "muffin",
-  "omelette",
-  "pancake",
-  "pasta",
-  "pie",
-  "pizza",
-  "pudding",
-  "salad",
-  "sandwich",
-  "sauce",
-  "smoothy",
-  "soup",
-  "stew",
-  "taco",
-  "waffle",
-  "wrap",
-]);
+/** Foods that come in flavours, which do not make them another food: "chocolate whey" is whey. */
+export const FLAVOURED_TERMS = createTermSet("bar casein creatine isolate powder shake skyr whey");
+
+/** Terms in one group stand for each other in an exact result, at a small cost. */
+const EQUIVALENT_TERM_GROUPS = [
+  COOKING_TERMS,
+  ...[
+    "raw dry",
+    "dry dried",
+    "fried sauteed",
+    "lowfat reducedfat light",
+    "diet zero",
+    "meatless vegetarian vegan",
+    "meatless vegetable",
+    "vegetarian vegetable",
+    "sandwich sub",
+    "bun roll",
+    "pancake hotcake",
+    "cola coke",
+    "burger hamburger",
+    "tender strip",
+    "fastfood restaurant takeaway",
+    "nondairy vegan",
+    "toast toasted",
+  ].map(createTermSet),
+];
+
+export function listEquivalentTerms(term: string): string[] {
+  return EQUIVALENT_TERM_GROUPS.flatMap((group) => (group.has(term) ? [...group] : []));
+}
+
+/** The general words that sources use in place of an ingredient: "Muffin, fruit". */
+const MEMBERS_BY_BROADER_TERM = Object.entries({
+  fruit: "apple apricot banana berry blueberry cherry mango peach pineapple raspberry strawberry",
+  meat: "bacon beef chicken ham lamb meatball pepperoni pork sausage steak turkey",
+  poultry: "chicken turkey",
+  beef: "steak",
+  fish: "cod haddock salmon tilapia tuna",
+  seafood: "clam crab fish lobster salmon scallop shrimp tuna",
+  vegetable: "broccoli carrot mushroom onion pea pepper spinach tomato zucchini",
+  nut: "almond cashew hazelnut peanut pecan walnut",
+  cheese: "cheddar feta mozzarella parmesan provolone swiss",
+  nondairy: "almond oat soy",
+  pasta: "fettuccine fusilli linguine macaroni penne rigatoni spaghetti",
+}).map(([term, members]) => ({ term, members: createTermSet(members) }));
+
+export function listBroaderTerms(term: string): string[] {
+  return MEMBERS_BY_BROADER_TERM.filter(({ members }) => members.has(term)).map(({ term }) => term);
+}

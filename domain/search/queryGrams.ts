@@ -10,7 +10,8 @@ import {
   PORTION_UNITS,
 } from "./amountUnits";
 import type { QueryAmount } from "./foodQuery";
-import type { Measures } from "./foodTable";
+
+type Measures = Record<string, number>;
 
 /** With an `error`, which is text for the user, `grams` is the fallback. */
 export type QueryGrams = { grams: number; error: string | null };

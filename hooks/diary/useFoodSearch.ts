@@ -1,27 +1,25 @@
-import { useEffect, useMemo } from "react";
-import { loadFoodTable } from "@/data/foodTable";
+import { useEffect, useState } from "react";
 import type { FoodHabit } from "@/domain/habits/foodHabits";
-import { createFoodSearch, type FoodSearch } from "@/domain/search/foodSearch";
-
-/** Past the sheet's opening animation, and before most first keystrokes. */
-const INDEX_DELAY_MS = 250;
-
-let foodSearch: FoodSearch | undefined;
-
-function loadFoodSearch(): FoodSearch {
-  foodSearch ??= createFoodSearch(loadFoodTable());
-  return foodSearch;
-}
+import { searchFoods, type FoodSearchResult } from "@/domain/search/foodSearch";
+import { useRegion } from "../useRegion";
+import { useFoodCatalog } from "./useFoodCatalog";
 
 /** The results for `query`, or `null` while it is blank. */
 export function useFoodSearch(query: string, habits: FoodHabit[]) {
+  const catalog = useFoodCatalog();
+  const region = useRegion();
+  const [result, setResult] = useState<FoodSearchResult | null>(null);
   useEffect(() => {
-    const timer = setTimeout(loadFoodSearch, INDEX_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  return useMemo(
-    () => (query.trim() ? loadFoodSearch().searchFoods(query, habits) : null),
-    [query, habits],
-  );
+    let isCurrent = true;
+    const ownItems = habits.map((habit) => ({
+      ...habit,
+      name: habit.food.name,
+      brand: habit.food.brand,
+    }));
+    void searchFoods(catalog, query, { region, ownItems }).then(
+      (next) => isCurrent && setResult(next),
+    );
+    return () => void (isCurrent = false);
+  }, [catalog, query, habits, region]);
+  return query.trim() ? result : null;
 }

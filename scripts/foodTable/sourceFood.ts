@@ -1,22 +1,57 @@
-import { PER_100G_RANGES } from "@/domain/nutrientSchemas";
-import { roundHalfUp } from "@/domain/numbers";
-import type { FoodRow, TableSource } from "@/domain/search/foodTable";
+import type { RecordPortion, TableSource } from "@/data/foodTableFormat";
+import type { FoodCategory } from "@/domain/foodCategory";
+import { KCAL_PER_GRAM, type FoodNutrients } from "@/domain/nutrients";
 
-export type SourceNutrients = { kcal: number; protein: number; carb: number; fat: number };
-
-/** A food as its source publishes it. `groupCode` is Ciqual's most specific group, else "". */
+/** One record of one source. */
 export type SourceFood = {
   source: TableSource;
   code: string;
+  /** In everyday words. */
   name: string;
-  groupCode: string;
-  nutrients: SourceNutrients;
+  /** The source's own description, where it has words that `name` drops. */
+  description?: string;
+  germanName?: string;
+  brand?: string;
+  /** Words that are true of the food although its name lacks them. */
+  impliedText?: string;
+  category: FoodCategory;
+  /** Per 100 g, but per serving for MenuStat. Carbohydrate excludes fibre. */
+  nutrients: FoodNutrients;
+  portion: RecordPortion;
+  /** Added to the prior of the food's source. */
+  priorOffset?: number;
+  /** A hidden food resolves by its code but is not searched. */
+  isHidden?: boolean;
+  barcodes?: string[];
 };
 
-/** Rounds to two decimals and trims the fat of pure fats whose macros add up to over 100 g. */
-export function packNutrients(nutrients: SourceNutrients): FoodRow[3] {
-  const protein = roundHalfUp(nutrients.protein, 2);
-  const carb = roundHalfUp(nutrients.carb, 2);
-  const fat = roundHalfUp(Math.min(nutrients.fat, PER_100G_RANGES.fatG.max - protein - carb), 2);
-  return [roundHalfUp(Math.min(nutrients.kcal, PER_100G_RANGES.kcal.max), 2), protein, carb, fat];
+export function getFoodKey({ source, code }: Pick<SourceFood, "source" | "code">): string {
+  return `${source}:${code}`;
+}
+
+type UsRow = Record<"carbohydrate_g" | "fibre_g" | "fat_g" | "kcal" | "protein_g", number | null>;
+
+/** US tables count fibre as carbohydrate. Gives `null` when energy or protein is unknown. */
+export function convertUsNutrients(row: UsRow): FoodNutrients | null {
+  const { kcal, protein_g: proteinG, carbohydrate_g: totalCarbG, fibre_g: fibreG } = row;
+  if (kcal === null || proteinG === null) return null;
+  const carbG = totalCarbG === null ? null : Math.max(0, totalCarbG - (fibreG ?? 0));
+  return { kcal, proteinG, carbG, fatG: row.fat_g, fibreG };
+}
+
+const ENERGY_TOLERANCE = { share: 0.25, kcal: 30 };
+
+/** Polyols and allulose count as carbohydrate but have little energy, so only excess is an error. */
+export function hasPlausibleEnergy({
+  kcal,
+  proteinG,
+  carbG,
+  fatG,
+  fibreG,
+}: FoodNutrients): boolean {
+  const minKcal = proteinG * KCAL_PER_GRAM.protein + (fatG ?? 0) * KCAL_PER_GRAM.fat + (carbG ?? 0);
+  const maxKcal = minKcal + ((carbG ?? 0) + (fibreG ?? 0)) * (KCAL_PER_GRAM.carb - 1);
+  const tolerance = Math.max(ENERGY_TOLERANCE.kcal, kcal * ENERGY_TOLERANCE.share);
+  const hasAllMacros = carbG !== null && fatG !== null;
+  return kcal >= minKcal - tolerance && (!hasAllMacros || kcal <= maxKcal + tolerance);
 }

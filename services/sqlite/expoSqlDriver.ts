@@ -1,8 +1,11 @@
-import { openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from "expo-sqlite";
 import type { SqlDriver, SqlValue } from "@/db/sqlDriver";
 
 export async function openExpoSqlDriver(): Promise<SqlDriver> {
-  const connection = await openDatabaseAsync("wheypoint.db");
+  return createExpoSqlDriver(await openDatabaseAsync("wheypoint.db"));
+}
+
+export function createExpoSqlDriver(connection: SQLiteDatabase): SqlDriver {
   // Reuse saves two of a query's four calls to the native side. The app has a fixed set of statements.
   const statementsBySql = new Map<string, SQLiteStatement>();
 

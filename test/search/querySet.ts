@@ -1,12 +1,19 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 import { z } from "zod";
-import type { FoodSearchResult } from "@/domain/search/foodSearch";
+import { TABLE_SOURCES } from "@/data/foodTableFormat";
+import type { Food } from "@/domain/food";
+import type { FoodTable } from "@/domain/search/foodTable";
+import { resolveRegion } from "@/domain/search/region";
 
-/** Model-labelled searches, each with the Ciqual or USDA codes that answer it. */
+/** Model-labelled searches for everyday foods, each with the source codes that answer it. */
 export const PROJECT_QUERY_SET_PATH = path.join(__dirname, "queries.json");
 
-const labelledQuerySchema = z.object({ query: z.string(), accept: z.array(z.coerce.string()) });
+const labelledQuerySchema = z.object({
+  query: z.string(),
+  region: z.string().optional().transform(resolveRegion),
+  accept: z.array(z.coerce.string()),
+});
 
 export type LabelledQuery = z.infer<typeof labelledQuerySchema>;
 
@@ -14,10 +21,23 @@ export function readQuerySet(filePath: string): LabelledQuery[] {
   return z.array(labelledQuerySchema).parse(JSON.parse(readFileSync(filePath, "utf8")));
 }
 
-/** The 1-based position of the first accepted food in `result`, or `Infinity`. */
-export function getAcceptedRank({ accept }: LabelledQuery, result: FoodSearchResult): number {
-  const index = [...result.own, ...result.table].findIndex(({ food }) =>
-    accept.includes(food.externalId ?? ""),
+/** The 1-based position of the first of `foods` that stands for an accepted code, or `Infinity`. */
+export async function findAcceptedRank(
+  table: FoodTable,
+  { accept, region }: LabelledQuery,
+  foods: Food[],
+) {
+  const findEntryId = async (reference: Pick<Food, "source" | "externalId">) =>
+    (await table.findFood(reference, region))?.entryId;
+  // MenuStat's item numbers overlap Ciqual's codes.
+  const references = TABLE_SOURCES.filter((source) => source !== "menustat").flatMap((source) =>
+    accept.map((externalId) => ({ source, externalId })),
+  );
+  const acceptedIds = await Promise.all(references.map(findEntryId));
+  const entryIds = await Promise.all(foods.map(findEntryId));
+  const index = foods.findIndex(
+    (food, index) =>
+      acceptedIds.includes(entryIds[index] ?? -1) || accept.includes(food.externalId ?? ""),
   );
   return index < 0 ? Infinity : index + 1;
 }

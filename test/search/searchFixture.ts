@@ -1,23 +1,38 @@
-import { loadFoodTable } from "@/data/foodTable";
-import type { Food, Portion } from "@/domain/food";
-import { createFoodSearch } from "@/domain/search/foodSearch";
-import type { PersonalFood } from "@/domain/search/personalFood";
+import type { Food } from "@/domain/food";
+import type { FindOptions, FoodMatch, OwnItem } from "@/domain/search/foodFinder";
+import { openFoodCatalog } from "../support/foodCatalog";
 import { buildFood, getTableFood } from "../support/records";
 
-const foodSearch = createFoodSearch(loadFoodTable());
+export const catalog = openFoodCatalog();
 
-export function searchFoods(query: string, personalFoods: PersonalFood[] = []) {
-  return foodSearch.searchFoods(query, personalFoods);
+const NEW_USER: FindOptions = { region: "EU", ownItems: [] };
+
+export function findFoods(text: string, options: Partial<FindOptions> = {}) {
+  return catalog.findFoods(text, { ...NEW_USER, ...options });
 }
 
-export function listNames(portions: Portion[]): string[] {
-  return portions.map(({ food }) => food.name);
+function getName({ ownItem, tableFood }: FoodMatch): string | undefined {
+  return ownItem?.name ?? tableFood?.food.name;
 }
 
-export function createLoggedFood(name: string, history: Partial<PersonalFood> = {}): PersonalFood {
-  return { food: getTableFood(name), logCount: 1, lastPortion: null, ...history };
+export async function findNames(text: string, options?: Partial<FindOptions>) {
+  return (await findFoods(text, options)).map(getName);
 }
 
-export function createCustomFood(name: string, fields: Partial<Food> = {}): PersonalFood {
-  return { food: buildFood({ name, ...fields }), logCount: 0, lastPortion: null };
+/** The first match, with its food's fields. */
+export async function findFirst(text: string, options?: Partial<FindOptions>) {
+  const [match] = await findFoods(text, options);
+  return { ...match, ...match?.tableFood?.food };
+}
+
+function createOwnItem(food: Food, logCount: number): OwnItem {
+  return { name: food.name, brand: food.brand, food, logCount };
+}
+
+export function createLoggedItem(name: string, logCount = 1): OwnItem {
+  return createOwnItem(getTableFood(name), logCount);
+}
+
+export function createCustomItem(name: string, brand: string | null = null): OwnItem {
+  return createOwnItem(buildFood({ name, brand }), 0);
 }

@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { loadFoodTable } from "@/data/foodTable";
 import type { CalendarDate } from "@/domain/calendarDate";
 import { createEntryContent, type DiarySlot, type Entry, type QuickContent } from "@/domain/entry";
 import type { Food, ServingFood, WeighedFood } from "@/domain/food";
@@ -8,6 +7,8 @@ import { createGramsPortion, type Portion } from "@/domain/portion";
 import type { Profile } from "@/domain/profile";
 import { addPlaceholderWeight } from "@/domain/storedFood";
 import type { RecordChange } from "@/domain/sync/record";
+
+export { getTableFood } from "@/dev/tableFoods";
 
 export const LONG_FOOD_NAME =
   "Slow-roasted free-range chicken thigh with rosemary, garlic and preserved lemon, served on wholegrain basmati rice with charred broccoli stems";
@@ -71,13 +72,6 @@ export function buildServingFood(fields: Partial<ServingFood> = {}): ServingFood
     perServing: { kcal: 650, proteinG: 42, carbG: 70, fatG: 20 },
     ...fields,
   };
-}
-
-/** The bundled table's food with exactly this name. */
-export function getTableFood(name: string): WeighedFood {
-  const entry = loadFoodTable().entries.find((tableEntry) => tableEntry.name === name);
-  if (!entry) throw new Error(`The food table has no food named "${name}"`);
-  return entry.getFood();
 }
 
 export function buildQuickEntry(

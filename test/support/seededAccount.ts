@@ -33,7 +33,7 @@ export function createUniqueEmail(): string {
   return `lifter-${randomUUID().slice(0, 8)}@example.com`;
 }
 
-/** Creates an onboarded account directly in the server's stores. */
+/** Creates an onboarded account in the server's stores, in the region of `getTableFood`. */
 export async function seedAccount(
   stores: Stores,
   { tier, profile, records = [] }: AccountOptions = {},
@@ -44,7 +44,12 @@ export async function seedAccount(
 
   const defaults = [
     createProfileChange(
-      buildProfile({ timezone: TEST_TIME_ZONE, createdAt: Date.now(), ...profile }),
+      buildProfile({
+        timezone: TEST_TIME_ZONE,
+        createdAt: Date.now(),
+        foodRegion: "EU",
+        ...profile,
+      }),
     ),
     createGoalChange(buildGoal(getDateDaysAgo(0))),
   ].filter(({ kind }) => !records.some((record) => record.kind === kind));

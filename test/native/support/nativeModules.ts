@@ -22,6 +22,14 @@ const MODULE_MEMBERS = {
       },
     },
   },
+  ExpoAsset: {
+    async downloadAsync(_url: string, hash: string) {
+      const { File, Paths } = jest.requireActual("expo-file-system");
+      const file = new File(Paths.cache, `ExponentAsset-${hash}`);
+      file.create({ overwrite: true });
+      return file.uri;
+    },
+  },
   ExpoCamera: {
     getCameraPermissionsAsync: async () => GRANTED,
     requestCameraPermissionsAsync: async () => GRANTED,

@@ -1,4 +1,6 @@
-import type { SqlValue } from "@/db/sqlDriver";
+import type { SqlDriver, SqlValue } from "@/db/sqlDriver";
+import { FOOD_TABLE_PATH } from "@/dev/tableFoods";
+import { openTestSqlDriver } from "../../support/sqlite";
 import { phone } from "./phone";
 
 class NativeStatement {
@@ -24,9 +26,18 @@ class NativeStatement {
 }
 
 class NativeDatabase {
-  driver = phone.sqlDriver;
+  driver: SqlDriver;
   initAsync = jest.fn();
-  execAsync = this.driver.executeScript;
+
+  constructor(path: string) {
+    this.driver = path.includes("food-table")
+      ? openTestSqlDriver(FOOD_TABLE_PATH)
+      : phone.sqlDriver;
+  }
+
+  execAsync(sql: string) {
+    return this.driver.executeScript(sql);
+  }
 
   async prepareAsync(statement: NativeStatement, sql: string) {
     statement.sql = sql;

@@ -1,6 +1,4 @@
-import { getHead } from "@/domain/search/terms";
-
-type Rewrite = [pattern: RegExp, replacement: string];
+import { applyRewrites, type Rewrite } from "../names";
 
 const SPELLING_FIXES: Rewrite[] = [
   [/\s+/g, " "],
@@ -46,7 +44,7 @@ const SPELLING_FIXES: Rewrite[] = [
 
 const EVERYDAY_WORDING: Rewrite[] = [
   [/,? pre-?packed/, ""],
-  [/, to be reheated/, ""],
+  [/, to be reheated| \(average\)/, ""],
   [/, flesh without skin/g, ", peeled"],
   [/, flesh and skin/, ", with skin"],
   [/, (without seeds|pitted)\b/g, ""],
@@ -66,7 +64,7 @@ const EVERYDAY_WORDING: Rewrite[] = [
   [/^European pilchard or sardine/, "Sardine"],
   [/^Button mushroom or cultivated mushroom/, "Button mushroom"],
   [/^Yogurt or fermented milk/, "Yogurt"],
-  [/^Quark or dairy specialty/, "Quark"],
+  [/^Quark( or dairy specialty)?/, "Fromage blanc"],
   [/^Sandwich loaf/, "Sliced bread"],
   [/^Turkey, escalope/, "Turkey breast"],
   [/^(Beef|Veal), minced steak/, "$1 mince"],
@@ -75,26 +73,7 @@ const EVERYDAY_WORDING: Rewrite[] = [
   [/^Soup, ([^,(]+)(?=,|$)/, "$1 soup"],
 ];
 
-function applyRewrites(name: string, rewrites: Rewrite[]): string {
-  const text = rewrites
-    .reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), name)
-    .replace(/[, ]+$/, "")
-    .trim();
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-/** Ciqual's name with its spacing and spelling corrected. */
-export function correctName(publishedName: string): string {
-  return applyRewrites(publishedName, SPELLING_FIXES);
-}
-
-/** The corrected name in shorter, everyday words. Two foods can shorten to the same name. */
-export function shortenName(publishedName: string): string {
-  return applyRewrites(correctName(publishedName), EVERYDAY_WORDING);
-}
-
-/** The alternatives that start a name: "Lard" and "pork fat" for "Lard or pork fat". */
-export function listAlternativeNames(name: string): string[] {
-  const alternatives = getHead(name).split(" or ");
-  return alternatives.length > 1 ? alternatives : [];
+/** Ciqual's name with its spelling corrected, in shorter, everyday words. */
+export function convertCiqualName(publishedName: string): string {
+  return applyRewrites(publishedName, [...SPELLING_FIXES, ...EVERYDAY_WORDING]);
 }

@@ -1,0 +1,99 @@
+import { createPortionFields, createServingNutrition, GRAMS_RANGE, type Food } from "@/domain/food";
+import type { FoodCategory } from "@/domain/foodCategory";
+import { deriveFoodId } from "@/domain/ids";
+import { isInRange } from "@/domain/numbers";
+import { convertToPer100g } from "@/domain/nutrients";
+import type { Diet, TableFood } from "@/domain/search/foodTable";
+import type { Region } from "@/domain/search/region";
+import {
+  decodeNutrients,
+  decodePortion,
+  TABLE_SOURCES,
+  type RecordPortion,
+} from "./foodTableFormat";
+
+/** The columns of `RecordRow`, and the joins that they need. */
+export const SELECT_RECORDS = `
+  SELECT records.entry_id, records.source, records.code, nutrients, name, us_name, german_name,
+    (SELECT text FROM texts WHERE id = portion_id) AS portion,
+    (SELECT text ->> 0 FROM texts WHERE id = brand_names_id) AS brand,
+    (SELECT text FROM texts WHERE id = category_id) AS category,
+    (SELECT text FROM texts WHERE id = diet_id) AS diet
+  FROM records JOIN entries ON entries.id = records.entry_id`;
+
+export type RecordRow = {
+  entry_id: number;
+  source: number;
+  code: string;
+  nutrients: string;
+  name: string;
+  us_name: string | null;
+  german_name: string | null;
+  portion: string;
+  brand: string | null;
+  category: FoodCategory;
+  diet: Diet | null;
+};
+
+const DRINK_CATEGORIES: FoodCategory[] = ["drink", "alcohol", "coffee", "milk"];
+/** Below this default portion, a food of those categories is a powder, a syrup or a cream. */
+const MIN_DRINK_PORTION_G = 100;
+
+/** Millilitres of the containers whose size depends on the region. The table stores the EU sizes. */
+const CONTAINER_SIZES: Record<string, Record<Region, number>> = {
+  can: { US: 355, GB: 330, DE: 330, EU: 330 },
+  bottle: { US: 355, GB: 330, DE: 330, EU: 330 },
+  pint: { US: 473, GB: 568, DE: 568, EU: 568 },
+  shot: { US: 44, GB: 25, DE: 20, EU: 40 },
+  glass: { US: 244, GB: 250, DE: 250, EU: 250 },
+};
+
+function localizeDrinkPortion({ grams, measures }: RecordPortion, region: Region): RecordPortion {
+  const localMeasures = measures.map((measure) => {
+    const sizes = CONTAINER_SIZES[measure.name];
+    return sizes?.EU === measure.grams ? { ...measure, grams: sizes[region] } : measure;
+  });
+  return {
+    grams: grams === measures[0]?.grams ? (localMeasures[0]?.grams ?? grams) : grams,
+    measures: [...localMeasures, { name: "ml", grams: 1 }],
+  };
+}
+
+function createWeighedNutrition(row: RecordRow, region: Region) {
+  const storedPortion = decodePortion(row.portion);
+  const isDrink =
+    DRINK_CATEGORIES.includes(row.category) &&
+    TABLE_SOURCES[row.source] !== "branded" &&
+    (row.category === "alcohol" || (storedPortion.grams ?? 0) >= MIN_DRINK_PORTION_G);
+  const { grams, measures, servingSize } = isDrink
+    ? localizeDrinkPortion(storedPortion, region)
+    : storedPortion;
+  const portionFields = createPortionFields(grams ?? 100, servingSize);
+  const [countUnit] = measures;
+  const isCountable =
+    countUnit && countUnit.name !== "ml" && isInRange(countUnit.grams, GRAMS_RANGE);
+  return {
+    ...convertToPer100g(decodeNutrients(row.nutrients), 100),
+    ...portionFields,
+    serving: portionFields.serving ?? (isCountable ? countUnit : null),
+    ...(measures.length > 0 && { measures }),
+  };
+}
+
+export function createTableFood(row: RecordRow, region: Region, isGerman = false): TableFood {
+  const source = TABLE_SOURCES[row.source] ?? "estimate";
+  const englishName = (region === "US" && row.us_name) || row.name;
+  const food: Food = {
+    id: deriveFoodId(source, row.code),
+    name: (isGerman && row.german_name) || englishName,
+    brand: row.brand || null,
+    barcode: null,
+    source,
+    externalId: row.code,
+    category: row.category,
+    ...(source === "menustat"
+      ? createServingNutrition(decodeNutrients(row.nutrients), decodePortion(row.portion))
+      : createWeighedNutrition(row, region)),
+  };
+  return { food, diet: row.diet, entryId: row.entry_id };
+}

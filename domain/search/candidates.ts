@@ -1,0 +1,77 @@
+import { clampToRange } from "../numbers";
+import type { LabelTerm } from "./label";
+import { MATCH_KINDS, type QueryWord } from "./queryWords";
+
+const GAIN_BITS = 8;
+const GAIN_MASK = 2 ** GAIN_BITS - 1;
+/** Keeps the labels that have every word among the candidates, however long their names. */
+const FOUND_WORD_GAIN = 60;
+const INT8_RANGE = { min: -128, max: 127 };
+
+/** One label that has a term, and what the label gains when that term is typed. */
+export function packPosting(labelId: number, gain: number): number {
+  return (labelId << GAIN_BITS) | gain;
+}
+
+/** A label's score before any of its terms is typed. */
+export function getBaseScore(label: LabelTerm[], regionalPrior: number): number {
+  const totalCost = label.reduce((total, { cost }) => total + cost, 0);
+  return clampToRange(regionalPrior - totalCost, INT8_RANGE);
+}
+
+/** Sums, for each label that has a required word, the gain of each word's best term. */
+function accumulateGains(
+  words: QueryWord[],
+  postingsByTerm: Map<string, Uint32Array>,
+  labelCount: number,
+) {
+  const gains = new Int16Array(labelCount);
+  const lastWordNumbers = new Uint8Array(labelCount);
+  const labelIds: number[] = [];
+  const orderedWords = [...words].sort((left, right) => right.weight - left.weight);
+  orderedWords.forEach(({ matchKinds, weight, isOptional }, wordIndex) => {
+    const wordNumber = wordIndex + 1;
+    for (const [term, kind] of matchKinds) {
+      const postings = postingsByTerm.get(term) ?? [];
+      const { penalty, isFound } = MATCH_KINDS[kind];
+      const foundGain = isFound && !isOptional && kind !== "broader" ? FOUND_WORD_GAIN : 0;
+      const wordGain = Math.max(0, weight - penalty) + foundGain;
+      const addsLabels = !isOptional && (kind !== "broader" || words.length > 1);
+      // An indexed loop: without a JIT compiler, an iterator takes several times as long.
+      for (let index = 0, count = postings.length; index < count; index++) {
+        const posting = postings[index] ?? 0;
+        const labelId = posting >>> GAIN_BITS;
+        const lastWordNumber = lastWordNumbers[labelId];
+        if (lastWordNumber === wordNumber) continue;
+        if (lastWordNumber === 0) {
+          if (!addsLabels) continue;
+          labelIds.push(labelId);
+        }
+        lastWordNumbers[labelId] = wordNumber;
+        gains[labelId] = (gains[labelId] ?? 0) + wordGain + (posting & GAIN_MASK);
+      }
+    }
+  });
+  return { gains, labelIds };
+}
+
+/** The `count` labels with the best estimated scores, in label order. `scoreLabel` ranks them. */
+export function selectCandidates(
+  words: QueryWord[],
+  postingsByTerm: Map<string, Uint32Array>,
+  baseScores: Int8Array,
+  count: number,
+): number[] {
+  const { gains, labelIds } = accumulateGains(words, postingsByTerm, baseScores.length);
+  const leaders: { labelId: number; score: number }[] = [];
+  let minScore = -Infinity;
+  for (let index = 0; index < labelIds.length; index++) {
+    const labelId = labelIds[index] ?? 0;
+    const score = (gains[labelId] ?? 0) + (baseScores[labelId] ?? 0);
+    if (score <= minScore) continue;
+    const rank = leaders.findLastIndex((leader) => leader.score >= score) + 1;
+    leaders.splice(rank, 0, { labelId, score });
+    if (leaders.length > count) minScore = leaders.pop()?.score ?? minScore;
+  }
+  return leaders.map(({ labelId }) => labelId).sort((left, right) => left - right);
+}

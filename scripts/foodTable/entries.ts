@@ -1,0 +1,191 @@
+import type { RecordPortion, TableSource } from "@/data/foodTableFormat";
+import { MAX_MEASURES } from "@/domain/food";
+import type { FoodCategory } from "@/domain/foodCategory";
+import { roundHalfUp } from "@/domain/numbers";
+import type { Diet, IndexedLabel } from "@/domain/search/foodTable";
+import { COMMON_PRIOR } from "@/domain/search/matchScore";
+import { REGIONS, type Region } from "@/domain/search/region";
+import { getHead, getPhraseKey, tokenize } from "@/domain/search/terms";
+import { findListedBrand, getFlagshipPrior } from "./brands";
+import { classifyDiet } from "./categories";
+import type { CommonFood } from "./commonFoods";
+import type { FoodGroup } from "./mergeFoods";
+import { convertToAmerican, convertToBritish } from "./names";
+import type { SourceFood } from "./sourceFood";
+import { mergeMeasures } from "./sources/usdaMeasures";
+
+export type EntryLabel = Pick<IndexedLabel, "kind" | "text" | "prior" | "regions">;
+
+/** One row of the search results. `regions` of a record are those in which the row shows it. */
+export type TableEntry = {
+  name: string;
+  usName: string;
+  germanName?: string;
+  brand?: string;
+  impliedText: string;
+  category: FoodCategory;
+  diet: Diet | null;
+  isProduct: boolean;
+  isProteinStaple: boolean;
+  labels: EntryLabel[];
+  records: (SourceFood & { regions: Region[] })[];
+};
+
+/** `prior` ranks an uncurated food of the source. `origin` tells two foods of one name apart. */
+const SOURCES: Record<TableSource, { region: Region | null; prior: number; origin: string }> = {
+  usda: { region: "US", prior: 7, origin: "US" },
+  sr: { region: "US", prior: 0, origin: "USDA reference" },
+  cofid: { region: "GB", prior: 6, origin: "UK" },
+  ciqual: { region: "EU", prior: 4, origin: "France" },
+  bls: { region: "DE", prior: 3, origin: "Germany" },
+  branded: { region: "US", prior: -24, origin: "" },
+  menustat: { region: "US", prior: -24, origin: "" },
+  estimate: { region: null, prior: 0, origin: "" },
+};
+const TIER_PRIORS = {
+  common: COMMON_PRIOR + 4,
+  staple: COMMON_PRIOR + 7,
+  protein: COMMON_PRIOR + 9,
+};
+const ALIAS_PENALTY = 1;
+const REGIONAL_ALIAS_BONUS = 5;
+const SIMILAR_LABEL_PENALTY = 3;
+const PACK_UNITS = ["bag", "bar", "bottle", "can", "scoop"];
+const VOLUME_UNITS = ["cup", "tbsp", "tsp"];
+
+function listHomeRegions(members: SourceFood[]): Region[] {
+  return REGIONS.filter((region) =>
+    members.some(({ source }) => SOURCES[source].region === region),
+  );
+}
+
+function getSourcePrior({ source, brand, name, priorOffset = 0 }: SourceFood): number {
+  if (!brand) return SOURCES[source].prior + priorOffset;
+  return SOURCES.branded.prior + priorOffset + getFlagshipPrior(brand, name);
+}
+
+/** A record's own names. A description that only reorders the name's words adds nothing. */
+function listSourceLabels(food: SourceFood, regions: Region[]): EntryLabel[] {
+  const prior = getSourcePrior(food);
+  const { name, description = name, germanName } = food;
+  const nameTerms = tokenize(name).map(({ term }) => term);
+  const addsWords = tokenize(description).some(({ term }) => !nameTerms.includes(term));
+  const labels: EntryLabel[] = [
+    { kind: food.source === "branded" ? "product" : "name", text: name, prior, regions },
+  ];
+  if (addsWords) labels.push({ kind: "alias", text: description, prior, regions });
+  if (germanName) labels.push({ kind: "german", text: germanName, prior, regions: ["DE"] });
+  return labels;
+}
+
+function listCuratedLabels({ tier, name, us_name, aliases, german }: CommonFood): EntryLabel[] {
+  const prior = TIER_PRIORS[tier];
+  const regions = [...REGIONS];
+  // With its head as an alias, a food is not ranked below others for the length of its name.
+  const listWithHead = (text: string) => [text, getHead(text)];
+  const aliasLabels = aliases.map((alias): EntryLabel => {
+    const region = REGIONS.find((region) => alias.startsWith(`${region}:`));
+    const text = alias.replace(/^(~|\w\w:)/, "");
+    if (region)
+      return { kind: "alias", text, prior: prior + REGIONAL_ALIAS_BONUS, regions: [region] };
+    if (alias.startsWith("~"))
+      return { kind: "similar", text, prior: prior - SIMILAR_LABEL_PENALTY, regions };
+    return { kind: "alias", text, prior: prior - ALIAS_PENALTY, regions };
+  });
+  return [
+    ...[name, us_name]
+      .filter(Boolean)
+      .flatMap(listWithHead)
+      .map((text): EntryLabel => ({ kind: "alias", text, prior, regions })),
+    ...aliasLabels,
+    ...german
+      .flatMap(listWithHead)
+      .map((text): EntryLabel => ({ kind: "german", text, prior, regions: ["DE"] })),
+  ];
+}
+
+/** The first label of each wording. A German word that is also the English one adds nothing. */
+function dropRepeatedLabels(labels: EntryLabel[]): EntryLabel[] {
+  const bestPriors = new Map<string, number>();
+  return labels.filter(({ text, prior }) => {
+    const key = getPhraseKey(text);
+    const isNew = key !== "" && prior > (bestPriors.get(key) ?? -Infinity);
+    if (isNew) bestPriors.set(key, prior);
+    return isNew;
+  });
+}
+
+/** A US record keeps the survey's weights of a slice, a bagel or a cup. Others take the curated. */
+function getCuratedPortion(commonFood: CommonFood, food: SourceFood): RecordPortion {
+  const surveyMeasures = food.source === "usda" ? food.portion.measures : [];
+  const measures = commonFood.measures.map(({ name, grams }) => {
+    const surveyG = surveyMeasures.find((measure) => measure.name === name)?.grams ?? grams;
+    const isSameUnit = surveyG < grams * 2 && surveyG > grams / 2 && !PACK_UNITS.includes(name);
+    return { name, grams: isSameUnit ? surveyG : grams };
+  });
+  const [curatedUnit] = commonFood.measures;
+  const unitCount = commonFood.portion_g / (curatedUnit?.grams ?? NaN);
+  const isCounted =
+    Number.isInteger(unitCount * 2) &&
+    (unitCount === 1 || !VOLUME_UNITS.includes(curatedUnit?.name ?? ""));
+  const grams = isCounted
+    ? roundHalfUp(unitCount * (measures[0]?.grams ?? 0), 1)
+    : commonFood.portion_g;
+  return { grams, measures };
+}
+
+function listRecords({ members, commonFood }: FoodGroup): TableEntry["records"] {
+  const surveyMeasures = members
+    .filter(({ source }) => source === "usda" || source === "sr")
+    .map(({ portion }) => portion.measures);
+  const findShownFood = (region: Region) =>
+    members.find(({ source }) => SOURCES[source].region === region) ?? members[0];
+  return members.map((food) => {
+    const portion = commonFood ? getCuratedPortion(commonFood, food) : food.portion;
+    const sharedMeasures = food.brand ? [] : surveyMeasures;
+    // One slot stays free for the millilitre of a drink.
+    const measures = mergeMeasures(portion.measures, ...sharedMeasures).slice(0, MAX_MEASURES - 1);
+    const regions = REGIONS.filter((region) => findShownFood(region) === food);
+    return { ...food, portion: { ...portion, measures }, regions };
+  });
+}
+
+function createEntry(group: FoodGroup): TableEntry {
+  const { members, commonFood } = group;
+  const [{ category, source, isHidden, impliedText, ...firstFood }] = members;
+  const brand = commonFood ? undefined : firstFood.brand;
+  const isProduct = !commonFood && (brand !== undefined || source === "branded");
+  const name = commonFood?.name ?? firstFood.name;
+  const sourceLabels = members
+    .filter((food) => !commonFood || food.source !== "branded")
+    .flatMap((food) => listSourceLabels(food, listHomeRegions(members)));
+  const labels = commonFood ? [...listCuratedLabels(commonFood), ...sourceLabels] : sourceLabels;
+  return {
+    name: isProduct ? name : convertToBritish(name),
+    usName: commonFood?.us_name || (isProduct ? name : convertToAmerican(name)),
+    germanName: commonFood?.german[0] ?? members.find((food) => food.germanName)?.germanName,
+    brand,
+    impliedText: [impliedText, brand && findListedBrand(brand)?.implied].filter(Boolean).join(" "),
+    category,
+    diet: classifyDiet(`${name}, ${impliedText ?? ""}`, category),
+    isProduct,
+    isProteinStaple: commonFood?.tier === "protein",
+    labels:
+      isHidden && !commonFood ? [] : dropRepeatedLabels(isProduct ? labels.slice(0, 1) : labels),
+    records: listRecords(group),
+  };
+}
+
+/** The table's rows. Where two generic foods have one name, the later one states its origin. */
+export function createEntries(groups: FoodGroup[]): TableEntry[] {
+  const usedNames = new Set<string>();
+  return groups.map((group) => {
+    const entry = createEntry(group);
+    if (entry.isProduct || entry.labels.length === 0) return entry;
+    const nameKeys = [entry.name, entry.usName].map(getPhraseKey);
+    const isTaken = !group.commonFood && nameKeys.some((key) => usedNames.has(key));
+    nameKeys.forEach((key) => usedNames.add(key));
+    const suffix = isTaken ? ` (${SOURCES[group.members[0].source].origin})` : "";
+    return { ...entry, name: entry.name + suffix, usName: entry.usName + suffix };
+  });
+}

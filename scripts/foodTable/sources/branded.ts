@@ -1,0 +1,154 @@
+import path from "node:path";
+import { z } from "zod";
+import type { FoodCategory } from "@/domain/foodCategory";
+import { roundHalfUp } from "@/domain/numbers";
+import { getBrandKey } from "../brands";
+import { groupBy, numberCell, readCsv, usNutrientColumns } from "../readCsv";
+import { convertUsNutrients, hasPlausibleEnergy, type SourceFood } from "../sourceFood";
+import { convertProductName } from "./brandedNames";
+import { GRAMS_PER_OUNCE, parseServingText } from "./servingText";
+
+const rowSchema = z.object({
+  gtin13: z.string(),
+  fdc_id: z.string(),
+  brand: z.string(),
+  description: z.string(),
+  group: z.string(),
+  serving_size: numberCell,
+  serving_unit: z.string(),
+  household_serving: z.string(),
+  ...usNutrientColumns,
+});
+
+type Row = z.infer<typeof rowSchema>;
+
+type Group = [
+  category: FoodCategory,
+  impliedText: string,
+  minServingG: number,
+  maxServingG: number,
+  maxProtein100: number,
+  unit?: string,
+];
+
+const GROUPS: Record<string, Group> = {
+  "bread, tortilla": ["bread", "bread", 15, 130, 35],
+  "cereal, oats": ["grain", "cereal", 18, 100, 55],
+  "chicken, lean mince": ["poultry", "", 50, 230, 35],
+  "cottage cheese": ["cheese", "cottage cheese", 100, 170, 18],
+  "deli meat": ["sausage", "deli lunch meat", 14, 115, 40],
+  eggs: ["egg", "egg", 30, 115, 16],
+  "greek yogurt, skyr": ["yogurt", "Greek yogurt", 55, 355, 18],
+  jerky: ["sausage", "jerky", 8, 85, 70],
+  milk: ["milk", "milk", 150, 480, 10],
+  "nut butter": ["nuts", "", 10, 45, 60],
+  "protein bar": ["bar", "protein bar", 17, 110, 55, "bar"],
+  "protein drink": ["supplement", "protein shake drink", 200, 600, 15],
+  "protein powder": ["supplement", "protein powder", 7, 340, 100],
+  "protein snack": ["snack", "protein", 14, 300, 75],
+  "string cheese": ["cheese", "string cheese stick", 18, 60, 36],
+  "tofu, meat substitute": ["legume", "meatless", 14, 300, 60],
+  "tuna, tinned fish": ["fish", "canned fish", 14, 200, 35],
+};
+
+/** Records from mid-2024 on, whose recipes are the likeliest to be current. */
+const FIRST_RECENT_ID = 2_700_000;
+const SINGLE_PACK_GROUPS = ["greek yogurt, skyr", "protein bar", "cottage cheese", "protein drink"];
+
+function getGroup(row: Row): Group {
+  const group = GROUPS[row.group];
+  if (!group) throw new Error(`Unknown product group "${row.group}"`);
+  return group;
+}
+
+function getMedian(values: number[]): number | undefined {
+  return [...values].sort((left, right) => left - right)[Math.floor(values.length / 2)];
+}
+
+/** The stated serving may be another pack's, so a weight in the label's words or the name wins. */
+function findServingGrams(row: Row): number | undefined {
+  const [, , minServingG, maxServingG] = getGroup(row);
+  const labelOunces = /^([\d.]+) ?(onz|oz)\b/.exec(row.household_serving)?.[1];
+  const packOunces = /([\d.]+) ?(oz|ounce)/i.exec(row.description)?.[1];
+  const labelG = row.serving_unit === "g" ? Number(labelOunces) * GRAMS_PER_OUNCE : NaN;
+  const packG = SINGLE_PACK_GROUPS.includes(row.group) ? Number(packOunces) * GRAMS_PER_OUNCE : NaN;
+  const statedG = row.serving_size ?? Infinity;
+  return [
+    Math.abs(labelG / statedG - 1) > 0.25 ? labelG : NaN,
+    statedG > packG * 1.2 ? packG : NaN,
+    statedG,
+  ]
+    .filter((grams) => grams >= minServingG && grams <= maxServingG)
+    .map((grams) => roundHalfUp(grams, grams < 50 ? 1 : 0))[0];
+}
+
+/** Reads USDA's branded products, one food for all the barcodes of a product. */
+export function readBrandedFoods(directory: string): SourceFood[] {
+  const rows = readCsv(path.join(directory, "usda-branded.csv"), rowSchema);
+  const brandNames = new Map(
+    rows.filter(({ brand }) => brand).map(({ brand }) => [getBrandKey(brand), brand]),
+  );
+  const products = [...groupBy(rows, (row) => row.fdc_id).values()].flatMap((packs) => {
+    const [row] = packs;
+    const nutrients = row && convertUsNutrients(row);
+    if (
+      !nutrients?.kcal ||
+      !row ||
+      !hasPlausibleEnergy(nutrients) ||
+      nutrients.proteinG > getGroup(row)[4]
+    )
+      return [];
+    const barcodes = packs.map(({ gtin13 }) => gtin13);
+    return {
+      row,
+      nutrients,
+      barcodes,
+      servingG: findServingGrams(row),
+      ...convertProductName(row, brandNames),
+    };
+  });
+  const productsByBrand = groupBy(products, ({ brand }) => `${brand}`);
+  const productsByLine = groupBy(products, ({ brand, row }) => `${brand} ${row.group}`);
+
+  return products
+    .sort((left, right) => Number(right.row.fdc_id) - Number(left.row.fdc_id))
+    .map(({ row, nutrients, barcodes, servingG, name, brand }): SourceFood => {
+      const [category, impliedText, , , , unit] = getGroup(row);
+      const line = productsByLine.get(`${brand} ${row.group}`) ?? [];
+      const grams = servingG ?? getMedian(line.flatMap((other) => other.servingG ?? [])) ?? 100;
+      const isStatedServing =
+        servingG !== undefined && Math.abs(servingG - (row.serving_size ?? 0)) < 1;
+      const labelServing = isStatedServing ? parseServingText(row.household_serving) : undefined;
+
+      // With no flavour typed, the best answer is a typical product of the brand's main line.
+      const lineShare = line.length / (productsByBrand.get(`${brand}`)?.length ?? 1);
+      const typicalProteinG = getMedian(
+        line.map((other) => other.nutrients.proteinG * (other.servingG ?? grams)),
+      );
+      const deviation = Math.abs((nutrients.proteinG * grams) / (typicalProteinG || 1) - 1);
+      const isRecent = Number(row.fdc_id) >= FIRST_RECENT_ID;
+      return {
+        source: "branded",
+        code: row.fdc_id,
+        name: name || (brand ?? row.description),
+        brand,
+        impliedText: name.includes("Flapjack") ? `${impliedText} pancakes` : impliedText,
+        category: category === "poultry" && !/chicken|turkey/i.test(name) ? "meat" : category,
+        nutrients,
+        portion: {
+          grams,
+          measures:
+            row.serving_unit === "ml" || category === "milk" ? [{ name: "ml", grams: 1 }] : [],
+          servingSize: labelServing ?? (unit ? { quantity: 1, unit } : undefined),
+        },
+        priorOffset: Math.round(
+          16 * lineShare -
+            40 * Math.min(0.5, deviation) +
+            (isRecent ? 2 : 0) -
+            (servingG ? 0 : 15) -
+            10,
+        ),
+        barcodes,
+      };
+    });
+}
