@@ -3,10 +3,10 @@ import { useState } from "react";
 import { View } from "react-native";
 import { z } from "zod";
 import { AddFoodHeader } from "@/components/logging/AddFoodHeader";
-import { FoodPicker } from "@/components/logging/FoodPicker";
 import { QuickAddFields, useQuickAddForm } from "@/components/logging/QuickAddFields";
 import { SavedMealsTab } from "@/components/myFoods/SavedMealsTab";
 import { ScanTab } from "@/components/scanner/ScanTab";
+import { SearchTab } from "@/components/search/SearchTab";
 import { Button } from "@/components/ui/Button";
 import { SegmentedControl, type Segment } from "@/components/ui/SegmentedControl";
 import { Sheet, SheetScrollView } from "@/components/ui/Sheet";
@@ -17,6 +17,7 @@ import { useLogFood } from "@/hooks/diary/useLogFood";
 import { useLoggingSlot } from "@/hooks/diary/useLoggingSlot";
 import { useSlotParams } from "@/hooks/diary/useSlotParams";
 import { ADD_FOOD_TABS, openPortion, type AddFoodTab } from "@/hooks/navigation";
+import { useFoodSearch } from "@/hooks/search/useFoodSearch";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 
 const TAB_SEGMENTS: Segment<AddFoodTab>[] = [
@@ -26,36 +27,49 @@ const TAB_SEGMENTS: Segment<AddFoodTab>[] = [
   { value: "meals", label: "Meals" },
 ];
 
-const DISCARD_WORDING = {
-  title: "Discard your quick add?",
-  message: "It isn’t in your diary yet. Anything else you logged here is saved.",
-};
+const DISCARD_MESSAGE = "It isn’t in your diary yet. Anything else you logged here is saved.";
 
 const tabParamSchema = z.enum(ADD_FOOD_TABS).catch("search");
 
 export default function AddFoodSheet() {
   const params = useLocalSearchParams();
-  const [slot, chooseSlot] = useLoggingSlot(useSlotParams());
+  const [chosenSlot, chooseSlot] = useLoggingSlot(useSlotParams());
   const [tab, setTab] = useState(() => tabParamSchema.parse(params.tab));
-  const { logContents, logPortion } = useLogFood();
+  const { logContents } = useLogFood();
 
-  // The form lives here so that its text survives a visit to another tab.
+  // The search and the form live here so that their text survives a visit to another tab.
+  const search = useFoodSearch();
+  const slot = { ...chosenSlot, meal: search.namedMeal ?? chosenSlot.meal };
+  const hasTypedMeal = search.rows.length > 0;
   const { form: quickAddForm, submitContent: submitQuickAdd } = useQuickAddForm(logQuickAdd);
   const { isDirty } = quickAddForm.formState;
-  const leaveAfterSave = useDiscardGuard(isDirty, DISCARD_WORDING);
+  const leaveAfterSave = useDiscardGuard(isDirty || hasTypedMeal, {
+    title: isDirty ? "Discard your quick add?" : "Discard this meal?",
+    message: DISCARD_MESSAGE,
+  });
 
-  async function logQuickAdd(content: QuickContent): Promise<void> {
-    if (await logContents([content], slot, `Logged ${content.nameSnapshot}`)) leaveAfterSave();
+  function finishTypedMeal() {
+    if (!isDirty) return leaveAfterSave();
+    search.changeText("");
+    setTab("quick");
   }
 
-  /** Closes this sheet too, unless it holds an unfinished quick add. */
+  async function logQuickAdd(content: QuickContent): Promise<void> {
+    if (!(await logContents([content], slot, `Logged ${content.nameSnapshot}`))) return;
+    if (!hasTypedMeal) return leaveAfterSave();
+    quickAddForm.reset(undefined, { keepDirtyValues: false });
+    setTab("search");
+  }
+
+  /** Closes this sheet too, unless it holds an unfinished quick add or typed meal. */
   async function logScannedPortion(portion: Portion) {
-    const loggedPortion = await openPortion({ portion, slot, returnsToToday: !isDirty });
-    if (loggedPortion && isDirty) setTab("quick");
+    const returnsToToday = !isDirty && !hasTypedMeal;
+    const loggedPortion = await openPortion({ portion, slot, returnsToToday });
+    if (loggedPortion && !returnsToToday) setTab(isDirty ? "quick" : "search");
   }
 
   return (
-    <Sheet label="Add food" isFullHeight hasUnsavedChanges={isDirty}>
+    <Sheet label="Add food" isFullHeight hasUnsavedChanges={isDirty || hasTypedMeal}>
       <View className="gap-3 px-4 pb-3">
         <AddFoodHeader slot={slot} onChangeSlot={chooseSlot} />
         <SegmentedControl
@@ -65,14 +79,7 @@ export default function AddFoodSheet() {
           onChange={setTab}
         />
       </View>
-      {tab === "search" && (
-        <FoodPicker
-          meal={slot.meal}
-          actionVerb="Log"
-          onPick={(portion) => logPortion(portion, slot)}
-          onAdjust={async (portion) => (await openPortion({ portion, slot })) !== null}
-        />
-      )}
+      {tab === "search" && <SearchTab search={search} slot={slot} onFinished={finishTypedMeal} />}
       {tab === "scan" && <ScanTab onFound={logScannedPortion} onQuickAdd={() => setTab("quick")} />}
       {tab === "quick" && (
         <SheetScrollView className="gap-3 pb-20">

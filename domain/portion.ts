@@ -1,4 +1,5 @@
 import {
+  getStatedNutrients,
   GRAMS_RANGE,
   hasWeight,
   type Amount,
@@ -10,10 +11,12 @@ import {
 import { describeRange, isInRange, roundHalfUp, type NumberRange } from "./numbers";
 import {
   calculateNutrients,
+  mapNutrients,
   NUTRIENT_KEYS,
   scaleNutrients,
   sumNutrients,
   type Nutrients,
+  type PartialNutrients,
 } from "./nutrients";
 import { PER_SERVING_RANGES } from "./nutrientSchemas";
 import { inflectUnit } from "./unitNames";
@@ -180,4 +183,11 @@ export function calculatePortionNutrients(portion: Portion): Nutrients {
 /** What logging each of `portions` would add to the day. */
 export function sumPortions(portions: Portion[]): Nutrients {
   return sumNutrients(portions.map(calculatePortionNutrients));
+}
+
+/** Like `calculatePortionNutrients`, but `null` for what the food does not state. */
+export function calculateKnownNutrients(portion: Portion): PartialNutrients {
+  const statedValues = getStatedNutrients(portion.food);
+  const nutrients = calculatePortionNutrients(portion);
+  return mapNutrients((key) => (statedValues[key] === null ? null : nutrients[key]));
 }

@@ -24,7 +24,7 @@ const SYMBOL_SPELLINGS = {
   ft: ["foot", "feet"],
 };
 
-const SYMBOLS_BY_SPELLING = new Map(
+export const SYMBOLS_BY_SPELLING = new Map(
   Object.entries(SYMBOL_SPELLINGS).flatMap(([symbol, spellings]) =>
     [symbol, ...spellings].flatMap((spelling): [string, string][] => [
       [spelling, symbol],

@@ -3,13 +3,12 @@ import { formatNumber } from "@/domain/numbers";
 import {
   formatGrams,
   formatKcal,
-  mapNutrients,
   NUTRIENT_KEYS,
   NUTRIENTS,
   type NutrientKey,
   type PartialNutrients,
 } from "@/domain/nutrients";
-import { calculatePortionNutrients, getDefaultPortion, type Portion } from "@/domain/portion";
+import { calculateKnownNutrients, getDefaultPortion, type Portion } from "@/domain/portion";
 import {
   formatPortionCount,
   formatPortionQuantity,
@@ -57,12 +56,6 @@ export function NutrientFigures({ nutrients }: NutrientFiguresProps) {
     };
   });
   return <FigureRow figures={figures} />;
-}
-
-function calculateKnownNutrients(portion: Portion): PartialNutrients {
-  const statedValues = getStatedNutrients(portion.food);
-  const nutrients = calculatePortionNutrients(portion);
-  return mapNutrients((key) => (statedValues[key] === null ? null : nutrients[key]));
 }
 
 type PortionFiguresProps = {

@@ -23,6 +23,7 @@ const SHEET_ROUTES = [
   "copy-day",
   "meal-food",
   "meal-amount",
+  "swap-food",
   "weigh-in",
 ];
 

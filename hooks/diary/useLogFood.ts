@@ -14,13 +14,19 @@ export function useLogFood() {
   const saveChanges = useSaveChanges();
 
   return useMemo(() => {
-    async function logEntries(entries: (EntryContent & DiarySlot)[], message: string) {
+    /** `newRecords` are created, and undone, together with `entries`. */
+    async function logEntries(
+      entries: (EntryContent & DiarySlot)[],
+      message: string,
+      newRecords: RecordChange[] = [],
+    ) {
       const nowMs = store.getNowMs();
       const changes = entries.map((entry, index): RecordChange => ({
         kind: "entry",
         id: store.createId(),
         data: { ...entry, createdAt: nowMs + index },
       }));
+      changes.push(...newRecords);
       const isSaved = await saveChanges(changes);
       if (isSaved) {
         const onUndo = () => saveChanges(changes.map((change) => ({ ...change, data: null })));

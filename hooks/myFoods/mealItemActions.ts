@@ -9,30 +9,30 @@ export function getMealItemsError(items: Portion[]): string | undefined {
   return savedMealSchema.shape.items.safeParse(items.map(createMealItem)).error?.issues[0]?.message;
 }
 
-/** Adds `portion` to the meal being edited, or says that the meal is full. */
-export function addMealItem(portion: Portion): void {
-  // Undo finds the item by identity, and one `portion` may be added twice.
-  const newItem = { ...portion };
-  const error = getMealItemsError([...(useMealDraftStore.getState().items ?? []), newItem]);
+/** Adds `portions` to the meal being edited, or says that the meal is full and returns `false`. */
+export function addMealItems(portions: Portion[]): boolean {
+  // Undo finds the items by identity, and one portion may be added twice.
+  const newItems = portions.map((portion) => ({ ...portion }));
+  const error = getMealItemsError([...(useMealDraftStore.getState().items ?? []), ...newItems]);
   if (error) {
     showToast({ tone: "error", message: error });
-    return;
+    return false;
   }
-  updateMealItems((items) => [...items, newItem]);
+  updateMealItems((items) => [...items, ...newItems]);
   showToast({
     tone: "success",
-    message: `Added ${portion.food.name}`,
+    message: `Added ${portions.length === 1 ? portions[0]?.food.name : `${portions.length} foods`}`,
     isForMealDraft: true,
-    onUndo: () => updateMealItems((items) => items.filter((item) => item !== newItem)),
+    onUndo: () => updateMealItems((items) => items.filter((item) => !newItems.includes(item))),
   });
+  return true;
 }
 
 /** Asks for the amount first. Resolves to whether the user chose one. */
 export async function addMealItemWithAmount(portion: Portion): Promise<boolean> {
   const result = await openAmountEditor({ portion, submitTitle: "Add to meal" });
   if (!result || result === "removed") return false;
-  addMealItem(result);
-  return true;
+  return addMealItems([result]);
 }
 
 export async function editMealItem(itemIndex: number, portion: Portion): Promise<void> {

@@ -220,7 +220,7 @@ test.describe("product search", () => {
 
   test("runs on request, and logs the amount in the query", async ({ page }) => {
     await findField(page, "Search foods").fill("ironleaf bar 120g");
-    await findButton(page, "Search products for “ironleaf bar”").click();
+    await findButton(page, "Search packaged products").click();
     await findButton(page, /^Log Peanut & caramel protein bar, .*, 120 g$/).click();
 
     await expect(page.getByText("110 g protein and")).toBeVisible();
@@ -231,7 +231,7 @@ test.describe("product search", () => {
     await findButton(page, /^Search products/).click();
     await expect(findButton(page, /^Log .*Ironleaf/)).toHaveCount(2);
     await findField(page, "Search foods").fill("fjordvik");
-    await expect(findButton(page, "Search products for “fjordvik”")).toBeVisible();
+    await expect(findButton(page, "Search packaged products")).toBeVisible();
     await findField(page, "Search foods").fill("Ironleaf");
 
     await expect(findButton(page, /^Log .*Ironleaf/)).toHaveCount(2);
@@ -239,7 +239,7 @@ test.describe("product search", () => {
 
   test("a food created from the query continues to Portion with its amount", async ({ page }) => {
     await findField(page, "Search foods").fill("nana's stew 350g");
-    await findButton(page, "Create a custom food").click();
+    await findButton(page, "New food").click();
     await fillFields(page, { "Protein (g)": "9" });
     await findButton(page, "Save food").click();
 

@@ -6,7 +6,7 @@ import { MEAL_LABELS, type Meal } from "@/domain/meal";
 import { getDefaultPortion, repeatPortion, type Portion } from "@/domain/portion";
 import { useProteinStaples } from "@/hooks/diary/useFoodCatalog";
 import { useCurrentFoodLookup } from "@/hooks/myFoods/useCurrentFoodLookup";
-import type { FoodRowActions } from "./FoodRow";
+import type { FoodRowActions } from "../logging/FoodRow";
 import { FoodSection } from "./FoodSection";
 
 const MAX_ROW_COUNT = 12;

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import type { Portion } from "@/domain/portion";
 import { Divider } from "../ui/Divider";
 import { SectionLabel } from "../ui/SectionLabel";
-import { FoodRow, type FoodRowActions } from "./FoodRow";
+import { FoodRow, type FoodRowActions } from "../logging/FoodRow";
 
 type FoodSectionProps = { title: string; portions: Portion[]; actions: FoodRowActions };
 

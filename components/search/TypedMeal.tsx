@@ -1,0 +1,115 @@
+import { useNavigation } from "expo-router";
+import pluralize from "pluralize";
+import { Fragment } from "react";
+import { View } from "react-native";
+import {
+  listReadyPortions,
+  replaceRow,
+  restoreRows,
+  type MealRow,
+} from "@/domain/mealText/mealRows";
+import { sumPortions, type Portion } from "@/domain/portion";
+import { openAmountEditor } from "@/hooks/navigation";
+import { swapFoodRoute } from "@/hooks/search/swapFoodRoute";
+import type { FoodSearch } from "@/hooks/search/useFoodSearch";
+import { NutrientFigures } from "../logging/PortionFigures";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { Divider } from "../ui/Divider";
+import { SectionLabel } from "../ui/SectionLabel";
+import { quoteTexts, SkippedTexts } from "./resultNotes";
+import { TypedMealRow } from "./TypedMealRow";
+
+type TypedMealProps = {
+  search: FoodSearch;
+  skippedTexts: string[];
+  onPick(portions: Portion[]): unknown;
+  onPickAndSave?(portions: Portion[]): unknown;
+};
+
+/** A row for each food of a typed meal, their totals, and the button that adds them. */
+export function TypedMeal({ search, skippedTexts, onPick, onPickAndSave }: TypedMealProps) {
+  const { rows, removedRows, setEdits } = search;
+  const navigation = useNavigation();
+  const portions = listReadyPortions(rows);
+  const rowCount = pluralize("food", rows.length, true);
+  const isEmpty = portions.length === 0;
+
+  // The sheet stays on screen while it closes, when a second tap must not add the meal again.
+  const pickAll = (pick: typeof onPick) => navigation.isFocused() && pick(portions);
+
+  async function swapRow(row: MealRow) {
+    const result = await swapFoodRoute.open({
+      ...search.searchOptions,
+      title: row.choice?.portion.food.name ?? row.terms,
+      initialText: row.terms,
+      defaultAmount: row.amount,
+    });
+    if (result) setEdits((edits) => replaceRow(edits, row, result));
+  }
+
+  async function adjustRow(row: MealRow, portion: Portion) {
+    const result = await openAmountEditor({
+      portion,
+      submitTitle: "Use this amount",
+      removeTitle: "Remove from this meal",
+    });
+    if (result) setEdits((edits) => replaceRow(edits, row, result === "removed" ? [] : [result]));
+  }
+
+  return (
+    <>
+      <View>
+        <SectionLabel className="pt-2">{rowCount}</SectionLabel>
+        {/* Rows hold no state, and index keys let each keystroke update them instead of remounting. */}
+        {rows.map((row, index) => (
+          <Fragment key={index}>
+            {index > 0 && <Divider />}
+            <TypedMealRow
+              row={row}
+              onSwap={() => void swapRow(row)}
+              onAdjust={(portion) => void adjustRow(row, portion)}
+            />
+          </Fragment>
+        ))}
+      </View>
+      <SkippedTexts texts={skippedTexts} />
+      {removedRows.length > 0 ? (
+        <View className="-my-3 flex-row items-center gap-2">
+          <AppText variant="small" color="subtle" className="flex-1">
+            {`Removed: ${quoteTexts(removedRows.map(({ terms }) => terms))}`}
+          </AppText>
+          <Button
+            isCompact
+            variant="plain"
+            title="Put back"
+            onPress={() => setEdits(restoreRows)}
+          />
+        </View>
+      ) : (
+        <AppText variant="small" color="subtle">
+          Tap a food to swap or remove it.
+        </AppText>
+      )}
+      <Divider />
+      <NutrientFigures nutrients={sumPortions(portions)} />
+      <Button
+        title={
+          portions.length === rows.length
+            ? `Add ${rowCount}`
+            : `Add ${portions.length} of ${rowCount}`
+        }
+        isDisabled={isEmpty}
+        onPress={() => pickAll(onPick)}
+      />
+      {onPickAndSave && (
+        <Button
+          variant="tinted"
+          title="Add and save as a meal"
+          isDisabled={isEmpty}
+          onPress={() => pickAll(onPickAndSave)}
+        />
+      )}
+    </>
+  );
+}

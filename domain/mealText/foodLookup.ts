@@ -1,0 +1,79 @@
+import type { Food } from "../food";
+import type { FindOptions, FoodFinder, FoodMatch } from "../search/foodFinder";
+import { isOptionalTerm } from "../search/label";
+import { tokenize } from "../search/terms";
+import type { OwnItem } from "./ownItems";
+import type { FoodWord } from "./textItems";
+import { joinTokens } from "./tokens";
+
+export type Match = FoodMatch<OwnItem> & { food: Food };
+
+export type LookupOptions = Pick<FindOptions<OwnItem>, "region" | "ownItems" | "prefersRaw">;
+
+export type FoodLookup = ReturnType<typeof createFoodLookup>;
+
+export function listTerms(text: string): string[] {
+  return tokenize(text).map(({ term }) => term);
+}
+
+/** The last term of `text` that is more than a description. */
+export function getLastNoun(text: string): string {
+  return listTerms(text).findLast((term) => !isOptionalTerm(term)) ?? "";
+}
+
+/** Whether `match` is a brand's or a chain's item although `text` names no brand. */
+export function isUnaskedBrand({ food, ownItem }: Match, text: string): boolean {
+  if (!food.brand || ownItem) return false;
+  const typedTerms = listTerms(text);
+  return !listTerms(food.brand).some((term) => typedTerms.includes(term));
+}
+
+/** Searches for the parts of one text. Only `partialWord`, its last, may be unfinished. */
+export function createFoodLookup(finder: FoodFinder, options: LookupOptions, partialWord = "") {
+  async function findMatches(text: string, limit: number): Promise<Match[]> {
+    const isLastWordPartial = partialWord !== "" && text.endsWith(partialWord);
+    const matches = await finder.findFoods(text, { ...options, limit, isLastWordPartial });
+    return matches.flatMap((match) => {
+      const food = match.tableFood?.food ?? match.ownItem?.food;
+      return food ? { ...match, food } : [];
+    });
+  }
+
+  async function findBestMatch(text: string): Promise<Match | null> {
+    return (await findMatches(text, 1))[0] ?? null;
+  }
+
+  /** `words` as search text, with a word of taste only if it names a food: "apple crisp". */
+  async function selectText(words: FoodWord[]): Promise<string> {
+    const isKept = ({ isOptional, size }: FoodWord) => !isOptional || size !== undefined;
+    const plainText = joinTokens(words.filter(isKept));
+    const firstIndex = words.findIndex(({ isOptional }) => !isOptional);
+    const lastIndex = words.findLastIndex(({ isOptional }) => !isOptional);
+    const nearbyWords = words.filter(
+      (word, index) => isKept(word) || (index >= firstIndex - 1 && index <= lastIndex + 1),
+    );
+    const fullText = joinTokens(nearbyWords);
+    if (fullText === plainText) return plainText;
+
+    const match = await findBestMatch(fullText);
+    if (!match?.isExact || isUnaskedBrand(match, fullText)) return plainText;
+    const label = listTerms(`${match.food.brand ?? ""} ${match.label}`).join(" ");
+    const isInName = nearbyWords.every((word, index) => {
+      const pair = nearbyWords.slice(index, index + 2);
+      return isKept(word) || label.includes(listTerms(joinTokens(pair)).join(" "));
+    });
+    return isInName ? fullText : plainText;
+  }
+
+  return {
+    findMatches,
+    findBestMatch,
+    selectText,
+    isFoodName: (texts: string[]) => finder.isFoodName(texts, options.ownItems),
+    classifyWords: (words: FoodWord[]) =>
+      finder.classifyWords(
+        words.map(({ text }) => text),
+        options.ownItems,
+      ),
+  };
+}

@@ -1,0 +1,151 @@
+import { getDefaultPortion } from "../portion";
+import { isOptionalTerm } from "../search/label";
+import { createTermSet } from "../search/lexicon";
+import { OCCASION_WORDS } from "./chatWords";
+import { getLastNoun, isUnaskedBrand, listTerms, type FoodLookup } from "./foodLookup";
+import { BASES_BY_DISH, BREADS, HOT_DRINK_TERMS, MILK_TERMS } from "./foodWords";
+import {
+  hasSameSubject,
+  isDescription,
+  mergeNextPhrases,
+  type Mention,
+  type TextPhrase,
+} from "./phraseMerging";
+import { hasOwnAmount, type Phrase } from "./phrases";
+import { prepareSearchPhrases } from "./searchPhrases";
+import { createAmount } from "./typedAmount";
+
+type MentionOptions = {
+  /** Whether the text is prose, whose stray verbs and adverbs are not foods. */
+  isSentence: boolean;
+  /** A food with one of these texts takes no further phrases into its name. */
+  pinnedTexts: string[];
+};
+
+const DISH_STYLE_TERMS = createTermSet("breakfast garden green mixed side");
+const MAX_PAIRED_PIECE_G = 110;
+const VERB_OR_ADVERB = /..(ed|ing|ly)$/;
+const FOOD_ENDING_IN_ING = /(dress|dumpl|fill|frost|herr|pudd|stuff|topp|^w)ing$/;
+
+/** The phrases that list what is in the dish `phrase`, if its bread or other base has an amount. */
+function findIngredients(phrase: TextPhrase, nextPhrases: TextPhrase[]) {
+  const bases = BASES_BY_DISH.get(getLastNoun(phrase.text));
+  const opensList = ["with", "madeOf", "detail"].includes(nextPhrases[0]?.link ?? "");
+  if (!bases || !opensList || phrase.amount?.form === "measure") return null;
+  const endIndex = nextPhrases.findIndex(
+    ({ link, linkText }) => link === "stop" && linkText !== "",
+  );
+  const parts = nextPhrases.slice(0, endIndex < 0 ? undefined : endIndex);
+  const base = parts.find(({ text }) => listTerms(text).some((term) => bases.has(term)));
+  // In "ham sandwich on rye (150 g)", the amount is the sandwich's.
+  const isMeasured = (part?: TextPhrase) =>
+    part && hasOwnAmount(part) && (!part.amount?.isTrailing || phrase.words.length === 1);
+  const isListed =
+    isMeasured(parts[0]) ||
+    (base?.link === "with" && isMeasured(base)) ||
+    (bases !== BREADS && parts.length > 2);
+  return base && isListed ? { parts, base, isOnBread: bases === BREADS } : null;
+}
+
+/**
+ * The phrase to leave out so that a dish and its ingredients do not count twice: the dish of "a
+ * sandwich with 2 slices of bread and 50 g ham", or the bread of "a ham sandwich on 2 slices of rye".
+ */
+function findDoubleCount(phrase: TextPhrase, nextPhrases: TextPhrase[]): TextPhrase | null {
+  const ingredients = findIngredients(phrase, nextPhrases);
+  if (!ingredients) return null;
+  const { parts, base, isOnBread } = ingredients;
+  const listedTerms = parts.flatMap(({ text }) => listTerms(text));
+  const fillingText = phrase.text
+    .replace(/\w*burgers?$/i, "beef patty $&")
+    .replace(/^protein/i, "whey powder")
+    .replace(/^burrito (?=bowl)/i, "");
+  const fillings = listTerms(fillingText)
+    .slice(0, -1)
+    .filter((term) => !isOptionalTerm(term) && !DISH_STYLE_TERMS.has(term));
+  const isFillingListed =
+    fillings.length === 0 || fillings.some((term) => listedTerms.includes(term));
+  if (isFillingListed || (isOnBread && base !== parts[0])) return phrase;
+  return isOnBread ? base : null;
+}
+
+/** Whether `mention` is a stray word that some name in the table happens to have: "cooled". */
+function isChat(mention: Mention, next: TextPhrase | undefined): boolean {
+  const { match, text, words } = mention;
+  if (hasOwnAmount(mention)) return false;
+  const isNamedFood =
+    match?.isExact && !isUnaskedBrand(match, text) && hasSameSubject(match.label, text);
+  const lastWord = words.findLast(({ isOptional }) => !isOptional)?.word ?? "";
+  const leadsFood = !match && !mention.amount && next?.linkText === "with" && next.amount !== null;
+  const isChatWord = VERB_OR_ADVERB.test(lastWord) || OCCASION_WORDS.has(lastWord) || leadsFood;
+  return (
+    isDescription(mention) || (!isNamedFood && isChatWord && !FOOD_ENDING_IN_ING.test(lastWord))
+  );
+}
+
+/** In a meal, "eggs" are at least two, and the milk in tea or coffee is a splash. */
+function implyAmount(mention: Mention, previous: Mention | undefined): Mention {
+  const { amount, match, text } = mention;
+  const portion = !amount && match && !match.ownItem ? getDefaultPortion(match.food) : null;
+  if (
+    portion?.quantity === 1 &&
+    (portion.grams ?? Infinity) <= MAX_PAIRED_PIECE_G &&
+    text.toLowerCase().endsWith(`${portion.unit}s`)
+  ) {
+    return { ...mention, amount: createAmount("count", { quantity: 2 }) };
+  }
+  const isInHotDrink =
+    !mention.amount &&
+    mention.link === "with" &&
+    MILK_TERMS.has(getLastNoun(mention.text)) &&
+    HOT_DRINK_TERMS.has(getLastNoun(previous?.text ?? ""));
+  return isInHotDrink
+    ? { ...mention, amount: createAmount("measure", { unit: "splash" }) }
+    : mention;
+}
+
+/** The foods that `phrases` name, and the parts of the text that are not counted as one. */
+export async function findMentions(phrases: Phrase[], lookup: FoodLookup, options: MentionOptions) {
+  const { textPhrases: queue, asideTexts: skippedTexts } = await prepareSearchPhrases(
+    phrases,
+    lookup,
+  );
+  const mentions: Mention[] = [];
+
+  async function readMention(phrase: TextPhrase): Promise<Mention> {
+    let mention: Mention = { ...phrase, match: await lookup.findBestMatch(phrase.text) };
+    let isInList = false;
+    while (!options.pinnedTexts.includes(mention.text.toLowerCase())) {
+      const merge = await mergeNextPhrases(mention, queue, lookup, isInList);
+      if (!merge) break;
+      mention = merge.mention;
+      if (merge.skippedText) skippedTexts.push(merge.skippedText);
+      const mergedPhrases = queue.splice(0, merge.phraseCount);
+      isInList ||= mergedPhrases.some(({ link }) => link === "with" || link === "madeOf");
+    }
+    return mention;
+  }
+
+  for (let phrase = queue.shift(); phrase; phrase = queue.shift()) {
+    const isExcluded = phrase.link === "without";
+    const text = isExcluded ? `no ${phrase.text}` : phrase.text;
+    // A negation that leads a longer text is in a name: "no sugar added applesauce".
+    const isInName = hasOwnAmount(phrase) || (mentions.length === 0 && phrase.words.length > 1);
+    const doubleCount = findDoubleCount(phrase, queue);
+    if ((isExcluded && !isInName) || doubleCount === phrase) {
+      skippedTexts.push(text);
+      continue;
+    }
+    if (doubleCount)
+      skippedTexts.push(...queue.splice(queue.indexOf(doubleCount), 1).map((base) => base.text));
+
+    const mention = await readMention({ ...phrase, text });
+    if (options.isSentence && isChat(mention, queue[0])) skippedTexts.push(mention.text);
+    else mentions.push(mention);
+  }
+  if (mentions.length === 1) return { mentions, skippedTexts };
+  return {
+    mentions: mentions.map((mention, index) => implyAmount(mention, mentions[index - 1])),
+    skippedTexts,
+  };
+}

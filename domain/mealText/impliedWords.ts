@@ -1,0 +1,136 @@
+import { calculatePortionNutrients, getDefaultPortion } from "../portion";
+import { DISH_TERMS } from "../search/lexicon";
+import { findUnit } from "./amountUnits";
+import { getLastNoun, isUnaskedBrand, listTerms, type FoodLookup } from "./foodLookup";
+import { hasSameSubject, type TextPhrase } from "./phraseMerging";
+import { hasOwnAmount } from "./phrases";
+
+// Adds to each phrase's search text what the rest of the text implies about its food.
+
+/** The word for the form of a food that a unit implies, and what a name of that form contains. */
+const FORMS_BY_UNIT = new Map([
+  ["can", { word: "canned", pattern: /canned|tinned|dose|konserve/i }],
+  ["slice", { word: "slices", pattern: /deli|slices/i }],
+]);
+
+const CHAIN_SAMPLE_SIZE = 8;
+const SANDWICH_BREAD = /\b(bread|bun|roll|rye|sourdough|wheat|white|wholemeal)$/i;
+const PROTEIN_SHAKE = /^(protein|whey) (shake|smoothie)$/i;
+const SHAKE_LIQUID = /\b(milk|water|juice)\b/i;
+const PROTEIN_POWDER = /\b(whey|powder|casein|isolate)\b/i;
+
+/** A can of beans is canned, and a slice of turkey is deli meat. */
+async function addForm(phrase: TextPhrase, lookup: FoodLookup): Promise<TextPhrase> {
+  const form = phrase.amount?.wording
+    .map((word) => FORMS_BY_UNIT.get(findUnit(word) ?? ""))
+    .find(Boolean);
+  const match = form && (await lookup.findBestMatch(phrase.text));
+  if (!form || !match?.isExact || match.ownItem || form.pattern.test(match.food.name))
+    return phrase;
+  const text = `${phrase.text}, ${form.word}`;
+  const formMatch = await lookup.findBestMatch(text);
+  const isBetter =
+    formMatch?.isExact &&
+    !formMatch.food.brand &&
+    form.pattern.test(formMatch.food.name) &&
+    hasSameSubject(formMatch.label, text);
+  return isBetter ? { ...phrase, text } : phrase;
+}
+
+async function isChain(text: string, lookup: FoodLookup): Promise<boolean> {
+  const brand = (await lookup.findBestMatch(text))?.food.brand;
+  if (!brand || listTerms(brand).join("") !== listTerms(text).join("")) return false;
+  return (await lookup.findMatches(text, CHAIN_SAMPLE_SIZE)).some(
+    ({ food }) => food.source === "menustat",
+  );
+}
+
+/** A number can pick a brand's item instead of measuring it: "6 McNuggets", "Core Power 42g". */
+async function addItemNumber(phrase: TextPhrase, lookup: FoodLookup): Promise<TextPhrase> {
+  const { quantity = 0, unit = null } = phrase.amount ?? {};
+  const canBeInName =
+    Number.isInteger(quantity) &&
+    quantity > 2 &&
+    quantity <= 50 &&
+    [null, "piece", "g"].includes(unit);
+  const match = canBeInName ? await lookup.findBestMatch(phrase.text) : null;
+  if (!match?.food.brand || match.ownItem) return phrase;
+  const text = `${phrase.text} ${quantity}`;
+  const item = await lookup.findBestMatch(text);
+  if (
+    !item?.isExact ||
+    item.food.brand !== match.food.brand ||
+    !listTerms(item.label).includes(`${quantity}`)
+  )
+    return phrase;
+  const { proteinG } = calculatePortionNutrients(getDefaultPortion(item.food));
+  const isInName =
+    unit === "g"
+      ? Math.abs(proteinG - quantity) <= 1 && !PROTEIN_POWDER.test(item.label)
+      : item.food.source === "menustat";
+  return isInName ? { ...phrase, text, amount: null } : phrase;
+}
+
+/** A chain that stands alone, as in "McDonald's 10 nuggets and fries", sells the other foods. */
+async function addChain(phrases: TextPhrase[], lookup: FoodLookup): Promise<TextPhrase[]> {
+  for (const chain of phrases.length > 1 ? phrases.filter((phrase) => !hasOwnAmount(phrase)) : []) {
+    if (!(await isChain(chain.text, lookup))) continue;
+    const items = phrases.filter((phrase) => phrase !== chain);
+    const chainItems = await Promise.all(
+      items.map(async (phrase) => {
+        const text = `${chain.text} ${phrase.text}`;
+        return phrase.link !== "without" && (await lookup.findBestMatch(text))?.isExact
+          ? { ...phrase, text }
+          : phrase;
+      }),
+    );
+    if (chainItems.some((item, index) => item !== items[index])) return chainItems;
+    // The chain's name stays in the nearest food, which then shows as only similar.
+    const nearestIndex = Math.max(0, phrases.indexOf(chain) - 1);
+    return items.map((item, index) =>
+      index === nearestIndex ? { ...item, text: `${chain.text} ${item.text}` } : item,
+    );
+  }
+  return phrases;
+}
+
+/** "Turkey on rye" is a sandwich. */
+async function addSandwich(phrase: TextPhrase, next: TextPhrase | undefined, lookup: FoodLookup) {
+  const isOnBread =
+    next?.linkText === "on" && SANDWICH_BREAD.test(next.text) && !hasOwnAmount(next);
+  const isFilling = !hasOwnAmount(phrase) && phrase.link !== "with" && phrase.link !== "madeOf";
+  const noun = getLastNoun(phrase.text);
+  if (!isOnBread || !isFilling || (DISH_TERMS.has(noun) && noun !== "salad")) return phrase;
+  const text = `${phrase.text} sandwich`;
+  const match = await lookup.findBestMatch(text);
+  return match?.isExact && !isUnaskedBrand(match, text) && hasSameSubject(match.label, text)
+    ? { ...phrase, text }
+    : phrase;
+}
+
+/** A protein shake that is made with milk or water is powder, and not a bottled drink. */
+function addPowder(phrase: TextPhrase, laterPhrases: TextPhrase[]): TextPhrase {
+  const ingredients = laterPhrases.map(({ text }) => text).join(" ");
+  const isMixed =
+    PROTEIN_SHAKE.test(phrase.text) &&
+    !hasOwnAmount(phrase) &&
+    (laterPhrases[0]?.link === "with" || laterPhrases[0]?.link === "madeOf") &&
+    SHAKE_LIQUID.test(ingredients) &&
+    !PROTEIN_POWDER.test(ingredients);
+  return isMixed ? { ...phrase, text: "whey protein", amount: null } : phrase;
+}
+
+export async function addImpliedWords(phrases: TextPhrase[], lookup: FoodLookup) {
+  const chainPhrases = await addChain(phrases, lookup);
+  return Promise.all(
+    chainPhrases.map(async (phrase, index) => {
+      const laterPhrases = chainPhrases.slice(index + 1);
+      const dishPhrase = await addSandwich(
+        addPowder(phrase, laterPhrases),
+        laterPhrases[0],
+        lookup,
+      );
+      return addItemNumber(await addForm(dishPhrase, lookup), lookup);
+    }),
+  );
+}
