@@ -5,6 +5,7 @@ import { bindUnits, joinSentences } from "@/domain/progress/sentences";
 import { useCheckIn, type CheckIn } from "@/hooks/checkIn/useCheckIn";
 import { useDiary, useUnits } from "@/hooks/contexts";
 import { openWeighIn } from "@/hooks/progress/navigation";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { GoalChangeRows } from "../plan/GoalChangeRows";
 import { PaceControl } from "../plan/PlanFields";
 import { SourcesNote } from "../plan/SourcesNote";
@@ -77,6 +78,7 @@ function CheckInButtons({ checkIn }: CheckInPartProps) {
 
 export function WeeklyCheckIn() {
   const { bodyUnit } = useUnits();
+  const isNarrow = useIsNarrowScreen();
   const checkIn = useCheckIn();
   const { query, estimate, plan } = checkIn;
   const expenditure = query.data;
@@ -101,12 +103,14 @@ export function WeeklyCheckIn() {
           <MissingData requirements={requirements} />
         </Card>
       )}
+      {/* A small screen has room for one card, and the buttons refer to this one. */}
+      {isNarrow && <GoalsCard checkIn={checkIn} />}
       {expenditure.estimate && (
         <Card>
-          <EnergyBalance title="Energy balance" expenditure={expenditure} />
+          <EnergyBalance title={isNarrow ? "Energy" : "Energy balance"} expenditure={expenditure} />
         </Card>
       )}
-      <GoalsCard checkIn={checkIn} />
+      {!isNarrow && <GoalsCard checkIn={checkIn} />}
       <SourcesNote />
     </FormScreen>
   );

@@ -68,9 +68,9 @@ export function OnboardingPlanStep(props: OnboardingPlanStepProps) {
         <AppText variant="heading">{bindUnits(arrivalText)}</AppText>
         <AppText color="subtle">Step 2 of 2. Change anything you like.</AppText>
       </View>
-      <PlanFields settings={settings} plan={plan} bodyUnit={bodyUnit} onChange={changeSettings} />
       <GoalFields goalForm={goalForm} onSubmit={submitGoal} />
       <SourcesNote />
+      <PlanFields settings={settings} plan={plan} bodyUnit={bodyUnit} onChange={changeSettings} />
       <PlanStepsCard plan={plan} bodyUnit={bodyUnit} today={today} />
       <LegalLinks />
     </FormScreen>

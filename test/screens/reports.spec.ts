@@ -21,6 +21,7 @@ test("paid reports", async ({ page, signInToNewAccount }) => {
     const kind = label.toLowerCase();
     await findSegment(page, label).click();
     await findButton(page, `Previous ${kind}`).click();
+    await findButton(page, "Previous bar").scrollIntoViewIfNeeded();
     await captureScreen(page, `reports-${kind}`);
     await findButton(page, `Next ${kind}`).click();
   }
