@@ -38,6 +38,7 @@ export type Dependencies = {
   billingClients: BillingClients;
   rateLimitRules: RateLimitRules;
   concurrentRequestLimit: number;
+  activeRequestLimit: number;
   operator: Operator;
   /** The HMAC key for mailed codes and rate limit subjects. */
   secret: string;

@@ -3,7 +3,7 @@ import type { Dependencies, Stores } from "./dependencies";
 import { createSmtpMailer } from "./mail/smtpMailer";
 import { createAppleTokenClient, type AppleCredentials } from "./platformSignIn/appleTokenClient";
 import { createIdentityProvider } from "./platformSignIn/identityTokens";
-import { CONCURRENT_REQUEST_LIMIT, DEFAULT_RATE_LIMIT_RULES } from "./rateLimits/rateLimitRules";
+import { ACTIVE_REQUEST_LIMIT, CONCURRENT_REQUEST_LIMIT, DEFAULT_RATE_LIMIT_RULES } from "./rateLimits/rateLimitRules";
 import { openFileRevocationLog } from "./revocations/fileRevocationLog";
 import type { Settings } from "./settings";
 
@@ -41,6 +41,7 @@ export async function createProductionDependencies(
       signInRequests: { ...signInRequests, limit: settings.SIGN_IN_REQUEST_LIMIT },
     },
     concurrentRequestLimit: CONCURRENT_REQUEST_LIMIT,
+    activeRequestLimit: ACTIVE_REQUEST_LIMIT,
     operator: {
       name: settings.OPERATOR_NAME,
       postalAddress: settings.OPERATOR_ADDRESS,

@@ -1,6 +1,7 @@
 import type { Dependencies } from "@/server/dependencies";
 import type { HttpServer } from "@/server/http/httpServer";
 import {
+  ACTIVE_REQUEST_LIMIT,
   CONCURRENT_REQUEST_LIMIT,
   DEFAULT_RATE_LIMIT_RULES,
   type RateLimitRules,
@@ -55,6 +56,7 @@ export async function createDevDependencies(
     billingClients: new Map([["dev", appStore.client]]),
     rateLimitRules: createRelaxedRateLimitRules(),
     concurrentRequestLimit: CONCURRENT_REQUEST_LIMIT * RATE_LIMIT_MULTIPLIER,
+    activeRequestLimit: ACTIVE_REQUEST_LIMIT * RATE_LIMIT_MULTIPLIER,
     operator: {
       name: "Wheypoint development server",
       postalAddress: "this computer",

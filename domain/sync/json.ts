@@ -9,8 +9,14 @@ export function isJsonContainer(value: unknown): value is JsonObject {
 export function containsJson(whole: unknown, part: unknown): boolean {
   if (whole === part) return true;
   if (!isJsonContainer(whole) || !isJsonContainer(part)) return false;
-  if (Array.isArray(whole) !== Array.isArray(part)) return false;
-  if (Array.isArray(whole) && whole.length !== part.length) return false;
+  if (Array.isArray(whole) || Array.isArray(part)) {
+    return (
+      Array.isArray(whole) &&
+      Array.isArray(part) &&
+      whole.length === part.length &&
+      part.every((item, index) => containsJson(whole[index], item))
+    );
+  }
   return Object.keys(part).every(
     (key) => part[key] === undefined || containsJson(whole[key], part[key]),
   );

@@ -63,6 +63,14 @@ function describeFirstIssue({ issues: [issue] }: z.ZodError): string {
   return [issue?.path.join("."), issue?.message].filter(Boolean).join(": ");
 }
 
+function findFirstError<Item>(items: Item[], findError: (item: Item) => string | null): string | null {
+  for (const item of items) {
+    const error = findError(item);
+    if (error) return error;
+  }
+  return null;
+}
+
 /** Why the values that no schema has checked cannot be stored, or `null` if they can. */
 function findUnknownValueError(kind: RecordKind, members: JsonMember[]): string | null {
   const factor = RECORD_KINDS[kind].isLarge ? LARGE_KIND_FACTOR : 1;
@@ -70,16 +78,22 @@ function findUnknownValueError(kind: RecordKind, members: JsonMember[]): string 
   const sizeMessage = `Expected unknown fields of up to ${maxValues} values, ${maxCharacters} characters and ${MAX_UNKNOWN_DEPTH} levels`;
   let [valueCount, characterCount] = [0, 0];
 
-  for (let [level, depth] = [members, 1]; level.length > 0; depth += 1) {
-    valueCount += level.length;
-    if (valueCount > maxValues || depth > MAX_UNKNOWN_DEPTH) return sizeMessage;
-    const texts = level.flat().filter((item) => typeof item === "string");
-    characterCount += texts.reduce((sum, text) => sum + text.length, 0);
+  function findTextError(text: string): string | null {
+    characterCount += text.length;
     if (characterCount > maxCharacters) return sizeMessage;
-    if (texts.some((text) => UNSTORABLE_TEXT.test(text))) return UNSTORABLE_TEXT_MESSAGE;
-    level = level.flatMap(([, value]) => (isJsonContainer(value) ? Object.entries(value) : []));
+    return UNSTORABLE_TEXT.test(text) ? UNSTORABLE_TEXT_MESSAGE : null;
   }
-  return null;
+
+  function findValueError(value: unknown, depth: number): string | null {
+    valueCount += 1;
+    if (valueCount > maxValues || depth > MAX_UNKNOWN_DEPTH) return sizeMessage;
+    if (typeof value === "string") return findTextError(value);
+    if (Array.isArray(value)) return findFirstError(value, (item) => findValueError(item, depth + 1));
+    if (!isJsonContainer(value)) return null;
+    return findFirstError(Object.keys(value), (key) => findTextError(key) ?? findValueError(value[key], depth + 1));
+  }
+
+  return findFirstError(members, ([name, value]) => findTextError(name) ?? findValueError(value, 1));
 }
 
 function getRequiredId(kind: RecordKind, id: string, data: JsonObject | null): string {

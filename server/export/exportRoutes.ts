@@ -6,6 +6,7 @@ import { getEntitlement } from "../billing/entitlement";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/apiError";
 import type { HttpServer } from "../http/httpServer";
+import { runPaced } from "../rateLimits/accountLimits";
 import { enforceRateLimit } from "../rateLimits/rateLimits";
 import { readRecordPage } from "../records/recordPages";
 import type { ListPosition, RecordStore } from "../sync/recordStore";
@@ -18,7 +19,8 @@ async function* generateCsvChunks(store: RecordStore, accountId: string): AsyncG
   yield CSV_HEADER;
   let heldEntries: Entry[] = [];
   let start: ListPosition | undefined;
-  do {
+
+  async function readNextChunk(): Promise<string> {
     const page = await readRecordPage(store, accountId, {
       kind: "entry",
       range: SUPPORTED_DATES,
@@ -27,10 +29,13 @@ async function* generateCsvChunks(store: RecordStore, accountId: string): AsyncG
     const entries = heldEntries.concat(page.records.map((json): Entry => JSON.parse(json).data));
     const incompleteDate =
       heldEntries.length < MAX_HELD_ENTRIES ? page.nextStart?.sortDate : undefined;
-    yield formatCsvRows(entries.filter((entry) => entry.date !== incompleteDate));
     heldEntries = entries.filter((entry) => entry.date === incompleteDate);
     start = page.nextStart;
-  } while (start);
+    return formatCsvRows(entries.filter((entry) => entry.date !== incompleteDate));
+  }
+
+  do yield await runPaced(readNextChunk);
+  while (start);
 }
 
 export function registerExportRoutes(server: HttpServer, dependencies: Dependencies): void {

@@ -2,8 +2,11 @@ export type RateLimitRule = { limit: number; windowMinutes: number };
 
 const MINUTES_PER_DAY = 24 * 60;
 
-/** Requests of one account that one process handles at a time. This bounds its memory. */
+/** Requests of one account that one process holds at a time. */
 export const CONCURRENT_REQUEST_LIMIT = 32;
+
+/** How many of those it works on. The others wait, unread. */
+export const ACTIVE_REQUEST_LIMIT = 1;
 
 /**
  * A client is an IPv4 address or an IPv6 /64 network. Each limit on an email address has a lower

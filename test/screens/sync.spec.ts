@@ -1,3 +1,5 @@
+import { withConnection } from "@/server/database/connection";
+import { MAX_ACCOUNT_BYTES } from "@/server/sync/recordStore";
 import { test } from "../e2e/fixtures";
 import {
   findButton,
@@ -58,6 +60,17 @@ test("unsent entries", async ({ page, context, signInToNewAccount }) => {
   await findButton(page, "Back").click();
   await findButton(page, /^Sign out/).click();
   await captureScreen(page, "sync-sign-out-dialog");
+});
+
+test("a full account", async ({ page, signInToNewAccount }) => {
+  const { id } = await signInToNewAccount();
+  await withConnection(process.env.E2E_DATABASE_URL!, (client) =>
+    client.query("update accounts set stored_bytes = $1 where id = $2", [MAX_ACCOUNT_BYTES, id]),
+  );
+  await quickAdd(page, { "Protein (g)": "42" });
+  await findButton(page, "Review").click();
+  await page.getByText("New changes stay on this phone").waitFor();
+  await captureScreen(page, "sync-storage-full");
 });
 
 test("an ended session", async ({ page, signInToNewAccount }) => {

@@ -1,4 +1,5 @@
 import { request as createHttpRequest } from "node:http";
+import { setImmediate } from "node:timers/promises";
 import { beforeEach, expect, it } from "vitest";
 import { MAX_PUSH_BYTES } from "@/domain/sync/protocol";
 import { startTestApi, type TestApi, type TestUser } from "./support/testApi";
@@ -47,6 +48,27 @@ it("refuses a body while two of the largest are open", async () => {
   await startUnfinishedPush(MAX_PUSH_BYTES);
   await startUnfinishedPush(MAX_PUSH_BYTES);
   expect((await user.request("POST", "/v1/sync/push", { records: [] })).statusCode).toBe(429);
+});
+
+it("starts a queued request once a stalled one has had its time", async () => {
+  Object.assign(api.dependencies, { concurrentRequestLimit: 32, activeRequestLimit: 1 });
+  await startUnfinishedPush();
+  expect(await getAccountStatus()).toBe(200);
+});
+
+it("works on one request of an account at a time", async () => {
+  Object.assign(api.dependencies, { concurrentRequestLimit: 32, activeRequestLimit: 1 });
+  const { records } = api.dependencies.stores;
+  const { listChanges } = records;
+  const events: string[] = [];
+  records.listChanges = async (accountId, query) => {
+    events.push("start");
+    await setImmediate();
+    events.push("end");
+    return listChanges(accountId, query);
+  };
+  await Promise.all([user.pull(), user.pull()]);
+  expect(events).toEqual(["start", "end", "start", "end"]);
 });
 
 it("serves another account meanwhile", async () => {

@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { beforeAll, beforeEach, describe, expect, it } from "vitest";
 import { seedRecords } from "@/dev/server/seedAccount";
 import { MAX_PUSH_BYTES, MAX_PUSH_RECORDS } from "@/domain/sync/protocol";
@@ -7,10 +6,9 @@ import { MAX_READ_BYTES } from "@/server/sync/recordStore";
 import { expectApiError } from "./support/assertions";
 import { fillAccountStorage, queryDatabase } from "./support/databaseInspection";
 import {
-  addFirstVersion,
   createEntryRecord,
+  createLargeMeal,
   DEVICE_B,
-  SAMPLE_FOOD,
 } from "./support/recordFixtures";
 import { startTestApi, type TestApi, type TestUser } from "./support/testApi";
 
@@ -25,14 +23,6 @@ beforeAll(async () => {
 beforeEach(async () => {
   user = await api.signUp();
 });
-
-/** About 80 kB. */
-function createLargeMeal() {
-  const text = "鶏".repeat(200);
-  const item = { food: { ...SAMPLE_FOOD, id: randomUUID(), name: text, brand: text }, grams: 10 };
-  const data = { name: "Feast", items: Array.from({ length: 50 }, () => item) };
-  return addFirstVersion({ kind: "savedMeal", id: randomUUID(), data });
-}
 
 function createDeletion(record: SyncRecord, updatedAt: number) {
   return { ...record, data: null, updatedAt, deviceId: DEVICE_B };

@@ -42,10 +42,6 @@ export function backUpDatabase(databaseUrl: string) {
 
 /** Sets the account's counter of stored bytes to the limit. */
 export async function fillAccountStorage(databaseUrl: string, accountId: string): Promise<void> {
-  await withConnection(databaseUrl, (client) =>
-    client.query("update accounts set stored_bytes = $1 where id = $2", [
-      MAX_ACCOUNT_BYTES,
-      accountId,
-    ]),
-  );
+  const text = "update accounts set stored_bytes = $1 where id = $2";
+  await queryDatabase(databaseUrl, text, [MAX_ACCOUNT_BYTES, accountId]);
 }

@@ -59,6 +59,14 @@ export function createEntryRecord(fields: Partial<Extract<Entry, { type: "quick"
   return addFirstVersion({ kind: "entry", id: randomUUID(), data });
 }
 
+/** About 80 kB. */
+export function createLargeMeal() {
+  const text = "鶏".repeat(200);
+  const item = { food: { ...SAMPLE_FOOD, id: randomUUID(), name: text, brand: text }, grams: 10 };
+  const data = { name: "Feast", items: Array.from({ length: 50 }, () => item) };
+  return addFirstVersion({ kind: "savedMeal", id: randomUUID(), data });
+}
+
 /** One record of each kind, with the same ids on every call. */
 export function createSampleRecords(): SyncRecord[] {
   const date = SAMPLE_DATE;
