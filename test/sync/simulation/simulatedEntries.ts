@@ -3,7 +3,7 @@ import { addCalendarDays } from "@/domain/calendarDate";
 import type { PushResult } from "@/domain/sync/protocol";
 import type { SyncApi } from "@/services/api/syncApi";
 import { buildQuickEntry } from "../../support/records";
-import { EDITED_FIELDS, SHARED_ENTRY_COUNT } from "./operations";
+import { SHARED_ENTRY_COUNT, type EDITED_FIELDS } from "./operations";
 import type { SyncModel, Values } from "./syncModel";
 
 export type SimulationContext = {
