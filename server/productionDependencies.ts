@@ -3,7 +3,11 @@ import type { Dependencies, Stores } from "./dependencies";
 import { createSmtpMailer } from "./mail/smtpMailer";
 import { createAppleTokenClient, type AppleCredentials } from "./platformSignIn/appleTokenClient";
 import { createIdentityProvider } from "./platformSignIn/identityTokens";
-import { ACTIVE_REQUEST_LIMIT, CONCURRENT_REQUEST_LIMIT, DEFAULT_RATE_LIMIT_RULES } from "./rateLimits/rateLimitRules";
+import {
+  ACTIVE_REQUEST_LIMIT,
+  CONCURRENT_REQUEST_LIMIT,
+  DEFAULT_RATE_LIMIT_RULES,
+} from "./rateLimits/rateLimitRules";
 import { openFileRevocationLog } from "./revocations/fileRevocationLog";
 import type { Settings } from "./settings";
 

@@ -63,7 +63,10 @@ function describeFirstIssue({ issues: [issue] }: z.ZodError): string {
   return [issue?.path.join("."), issue?.message].filter(Boolean).join(": ");
 }
 
-function findFirstError<Item>(items: Item[], findError: (item: Item) => string | null): string | null {
+function findFirstError<Item>(
+  items: Item[],
+  findError: (item: Item) => string | null,
+): string | null {
   for (const item of items) {
     const error = findError(item);
     if (error) return error;
@@ -88,12 +91,19 @@ function findUnknownValueError(kind: RecordKind, members: JsonMember[]): string 
     valueCount += 1;
     if (valueCount > maxValues || depth > MAX_UNKNOWN_DEPTH) return sizeMessage;
     if (typeof value === "string") return findTextError(value);
-    if (Array.isArray(value)) return findFirstError(value, (item) => findValueError(item, depth + 1));
+    if (Array.isArray(value))
+      return findFirstError(value, (item) => findValueError(item, depth + 1));
     if (!isJsonContainer(value)) return null;
-    return findFirstError(Object.keys(value), (key) => findTextError(key) ?? findValueError(value[key], depth + 1));
+    return findFirstError(
+      Object.keys(value),
+      (key) => findTextError(key) ?? findValueError(value[key], depth + 1),
+    );
   }
 
-  return findFirstError(members, ([name, value]) => findTextError(name) ?? findValueError(value, 1));
+  return findFirstError(
+    members,
+    ([name, value]) => findTextError(name) ?? findValueError(value, 1),
+  );
 }
 
 function getRequiredId(kind: RecordKind, id: string, data: JsonObject | null): string {

@@ -106,7 +106,8 @@ export function limitRequestsByAccount(server: HttpServer, dependencies: Depende
     });
 
     const bodyByteCount = getBodyByteCount(request);
-    if (!isOpen || usage.bodyByteCount + bodyByteCount > MAX_OPEN_BODY_BYTES) throw createBusyError();
+    if (!isOpen || usage.bodyByteCount + bodyByteCount > MAX_OPEN_BODY_BYTES)
+      throw createBusyError();
     reservedByteCount = bodyByteCount;
     usage.bodyByteCount += bodyByteCount;
   }

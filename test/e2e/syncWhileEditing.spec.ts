@@ -8,7 +8,13 @@ import type { RecordKey } from "@/domain/sync/record";
 import type { RecordWrite } from "@/domain/sync/recordEdits";
 import type { Stores } from "@/server/dependencies";
 import { startSession } from "@/server/sessions/sessions";
-import { findButton, findEntryRows, findField, openSettings, waitForSheet } from "../support/appActions";
+import {
+  findButton,
+  findEntryRows,
+  findField,
+  openSettings,
+  waitForSheet,
+} from "../support/appActions";
 import { buildFood, buildWeighedEntry, createEntryChange } from "../support/records";
 import { getDateDaysAgo, type SeededAccount } from "../support/seededAccount";
 import { reconnectDevice } from "../sync/support/browserNetwork";
@@ -23,7 +29,10 @@ const PROFILE = { kind: "profile", id: PROFILE_ID } as const;
 async function openSecondDevice(stores: Stores, { email }: SeededAccount) {
   const account = await stores.accounts.findOrCreate(email, null);
   const { token } = await startSession({ stores, getNowMs: Date.now }, account);
-  const { store, runSync } = await openTestDevice(createHttpSyncApi(process.env.E2E_API_URL!, token), Date.now);
+  const { store, runSync } = await openTestDevice(
+    createHttpSyncApi(process.env.E2E_API_URL!, token),
+    Date.now,
+  );
   await runSync();
   return {
     async sendEdit(write: RecordWrite, receiver: Page) {
@@ -38,9 +47,15 @@ async function openSecondDevice(stores: Stores, { email }: SeededAccount) {
   };
 }
 
-test("Edit Entry follows a synced amount, and saves only the date", async ({ page, stores, signInToNewAccount }) => {
+test("Edit Entry follows a synced amount, and saves only the date", async ({
+  page,
+  stores,
+  signInToNewAccount,
+}) => {
   const food = buildFood();
-  const entry = createEntryChange(buildWeighedEntry({ date: getDateDaysAgo(0), meal: "lunch" }, { food, grams: 50 }));
+  const entry = createEntryChange(
+    buildWeighedEntry({ date: getDateDaysAgo(0), meal: "lunch" }, { food, grams: 50 }),
+  );
   const tablet = await openSecondDevice(stores, await signInToNewAccount({ records: [entry] }));
   await findEntryRows(page, food.name).click();
   await waitForSheet(page);
@@ -51,10 +66,16 @@ test("Edit Entry follows a synced amount, and saves only the date", async ({ pag
   await findButton(page.getByRole("dialog"), "Previous day").click();
   await findButton(page, "Save").click();
 
-  await expect.poll(() => tablet.fetchRecord(entry)).toMatchObject({ grams: 200, date: getDateDaysAgo(1) });
+  await expect
+    .poll(() => tablet.fetchRecord(entry))
+    .toMatchObject({ grams: 200, date: getDateDaysAgo(1) });
 });
 
-test("Daily goals follow a synced goal, and keep the typed one", async ({ page, stores, signInToNewAccount }) => {
+test("Daily goals follow a synced goal, and keep the typed one", async ({
+  page,
+  stores,
+  signInToNewAccount,
+}) => {
   const goal = { kind: "goal", id: deriveDatedId("goal", getDateDaysAgo(0)) } as const;
   const tablet = await openSecondDevice(stores, await signInToNewAccount());
   await openSettings(page, /^Daily goals/);
@@ -64,14 +85,18 @@ test("Daily goals follow a synced goal, and keep the typed one", async ({ page, 
   await expect(findField(page, "Calorie goal (kcal)")).toHaveValue("2000");
   await findButton(page, "Save").click();
 
-  await expect.poll(() => tablet.fetchRecord(goal)).toMatchObject({ proteinGoalG: 180, kcalGoal: 2000 });
+  await expect
+    .poll(() => tablet.fetchRecord(goal))
+    .toMatchObject({ proteinGoalG: 180, kcalGoal: 2000 });
 });
 
 test.describe("Profile in pounds, while another device switches to metric", () => {
   let tablet: Awaited<ReturnType<typeof openSecondDevice>>;
 
   test.beforeEach(async ({ page, stores, signInToNewAccount }) => {
-    const account = await signInToNewAccount({ profile: { units: "imperial", targetWeightKg: 63.503 } });
+    const account = await signInToNewAccount({
+      profile: { units: "imperial", targetWeightKg: 63.503 },
+    });
     tablet = await openSecondDevice(stores, account);
     await openSettings(page, /^Profile/);
     await expect(findField(page, "Target weight (lb)")).toHaveValue("140");

@@ -5,11 +5,7 @@ import type { SyncRecord } from "@/domain/sync/record";
 import { MAX_READ_BYTES } from "@/server/sync/recordStore";
 import { expectApiError } from "./support/assertions";
 import { fillAccountStorage, queryDatabase } from "./support/databaseInspection";
-import {
-  createEntryRecord,
-  createLargeMeal,
-  DEVICE_B,
-} from "./support/recordFixtures";
+import { createEntryRecord, createLargeMeal, DEVICE_B } from "./support/recordFixtures";
 import { startTestApi, type TestApi, type TestUser } from "./support/testApi";
 
 let api: TestApi;
