@@ -9,7 +9,7 @@ export function describeLookupFailure(error: unknown, isOnline: boolean): Failur
     return {
       icon: "cloud-off-outline",
       title: "Offline — try quick add",
-      detail: "Your own foods and products you’ve scanned before still work.",
+      detail: "Your own foods, products you’ve used before and many US brands still work.",
     };
   }
   return {

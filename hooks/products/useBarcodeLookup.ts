@@ -9,7 +9,6 @@ import { resolveBarcode } from "@/services/products/resolveBarcode";
 import { useServices, useSession } from "../contexts";
 import { useFoodHabits } from "../diary/useFoodHabits";
 import { openPrefilledFood, type CustomFoodRequest } from "../myFoods/navigation";
-import { openPortion } from "../navigation";
 
 function buildEditorRequest(
   lookup: Exclude<ProductLookup, { outcome: "found" }>,
@@ -31,12 +30,12 @@ function buildEditorRequest(
 /** Looks up a barcode and passes its food to `onFound`, by way of Custom Food where that is needed. */
 export function useBarcodeLookup(onFound: (portion: Portion) => unknown) {
   const { store } = useSession();
-  const { products } = useServices();
+  const { products, foodCatalog: foodTable } = useServices();
   const navigation = useNavigation();
   const { data: habits } = useFoodHabits();
   const mutation = useMutation({
     mutationFn: (barcode: string) =>
-      resolveBarcode(barcode, { store, products, isOnline: onlineManager.isOnline() }),
+      resolveBarcode(barcode, { store, products, foodTable, isOnline: onlineManager.isOnline() }),
   });
 
   function openFood(food: Food) {

@@ -1,4 +1,4 @@
-import { expect, test, vi } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import type { AccountStore } from "@/db/accountStore";
 import { writeRecords } from "@/db/recordWrites";
 import { listScannedProducts } from "@/db/scannedProducts";
@@ -18,12 +18,17 @@ import { resolveBarcode } from "./resolveBarcode";
 const EAN_13 = PRODUCT_FIXTURES.proteinShake.code;
 const UPC_E = "04210007";
 
-async function createSources() {
+const BUNDLED_PRODUCT = buildFood({ source: "branded", barcode: EAN_13 });
+
+async function createSources(bundledProduct?: Food) {
   const products = {
     ...fixtureProductClient,
     lookUpProduct: vi.fn(fixtureProductClient.lookUpProduct),
   };
-  return { store: await openTestStore(), products, isOnline: true };
+  const foodTable = {
+    findByBarcode: async (barcode: string) => barcode === bundledProduct?.barcode ? { food: bundledProduct } : null,
+  };
+  return { store: await openTestStore(), products, foodTable, isOnline: true };
 }
 
 test("a UPC-E code finds the product filed under its expansion", async () => {
@@ -80,4 +85,27 @@ test("a new barcode fails offline without a request", async () => {
 
   await expect(resolveBarcode(EAN_13, { ...sources, isOnline: false })).rejects.toThrow();
   expect(sources.products.lookUpProduct).not.toHaveBeenCalled();
+});
+
+describe("a barcode of the bundled table", () => {
+  test("scans offline, in either form", async () => {
+    const sources = { ...(await createSources(BUNDLED_PRODUCT)), isOnline: false };
+
+    expect(await resolveBarcode(UPC_E, sources)).toMatchObject({ food: BUNDLED_PRODUCT });
+  });
+
+  test.each([
+    ["is down", () => Promise.reject(new Error("503"))],
+    ["does not know it", async () => ({ outcome: "notFound" })],
+    ["has only part of it", async () => ({ outcome: "incomplete" })],
+  ])("scans when the product database %s", async (_title, lookUpProduct) => {
+    const sources = await createSources(BUNDLED_PRODUCT);
+    sources.products.lookUpProduct.mockImplementation(lookUpProduct);
+
+    expect(await resolveBarcode(EAN_13, sources)).toMatchObject({ food: BUNDLED_PRODUCT });
+  });
+
+  test("takes the product database's values when it has them", async () => {
+    expect(await resolveBarcode(EAN_13, await createSources(BUNDLED_PRODUCT))).toMatchObject({ food: { source: "off" } });
+  });
 });

@@ -3,13 +3,22 @@ import { listRecords } from "@/db/recordReads";
 import { findLoggedProduct, findScannedProduct, saveScannedProduct } from "@/db/scannedProducts";
 import { findFoodByBarcode, listBarcodeForms } from "@/domain/products/barcode";
 import type { ProductLookup } from "@/domain/products/productReply";
+import type { FoodTable } from "@/domain/search/foodTable";
 import { PRODUCT_TIMEOUT_MS, type ProductClient } from "./productClient";
 
-type BarcodeSources = { store: AccountStore; products: ProductClient; isOnline: boolean };
+type BarcodeSources = {
+  store: AccountStore;
+  products: ProductClient;
+  foodTable: Pick<FoodTable, "findByBarcode">;
+  isOnline: boolean;
+};
+
+/** The product database may have a newer recipe than the table, which is worth only a short wait. */
+const BUNDLED_PRODUCT_TIMEOUT_MS = 2000;
 
 /** Tries each form of `barcode` within one timeout. */
-async function fetchProduct(products: ProductClient, barcode: string): Promise<ProductLookup> {
-  const signal = AbortSignal.timeout(PRODUCT_TIMEOUT_MS);
+async function fetchProduct(products: ProductClient, barcode: string, timeoutMs: number): Promise<ProductLookup> {
+  const signal = AbortSignal.timeout(timeoutMs);
   let bestLookup: ProductLookup = { outcome: "notFound" };
   for (const barcodeForm of listBarcodeForms(barcode)) {
     const lookup = await products.lookUpProduct(barcodeForm, signal);
@@ -19,24 +28,38 @@ async function fetchProduct(products: ProductClient, barcode: string): Promise<P
   return bestLookup;
 }
 
+async function findBundledProduct({ foodTable }: BarcodeSources, barcode: string) {
+  const matches = await Promise.all(listBarcodeForms(barcode).map((form) => foodTable.findByBarcode(form)));
+  return matches.find(Boolean)?.food;
+}
+
+async function findNewProduct(sources: BarcodeSources, barcode: string): Promise<ProductLookup> {
+  const { products, isOnline } = sources;
+  const bundledProduct = await findBundledProduct(sources, barcode);
+  if (!bundledProduct) {
+    if (!isOnline) throw new Error(`Barcode ${barcode} is not stored locally`);
+    return fetchProduct(products, barcode, PRODUCT_TIMEOUT_MS);
+  }
+  const lookup = isOnline
+    ? await fetchProduct(products, barcode, BUNDLED_PRODUCT_TIMEOUT_MS).catch(() => null)
+    : null;
+  return lookup?.outcome === "found" ? lookup : { outcome: "found", food: bundledProduct };
+}
+
 /**
- * Asks the user's own foods, then earlier scans and entries, then the product database. Rejects when the
- * database is needed and cannot be reached.
+ * Asks the user's own foods, earlier scans and entries, the product database and the bundled table,
+ * in that order. Rejects when only the database could know `barcode` and it cannot be reached.
  */
-export async function resolveBarcode(
-  barcode: string,
-  { store, products, isOnline }: BarcodeSources,
-): Promise<ProductLookup> {
+export async function resolveBarcode(barcode: string, sources: BarcodeSources): Promise<ProductLookup> {
+  const { store } = sources;
   const customFood = findFoodByBarcode(await listRecords(store, "food"), barcode);
   if (customFood) return { outcome: "found", food: customFood };
 
   const knownProduct =
     (await findScannedProduct(store, barcode)) ?? (await findLoggedProduct(store, barcode));
-  if (!knownProduct && !isOnline) throw new Error(`Barcode ${barcode} is not stored locally`);
-
   const lookup: ProductLookup = knownProduct
     ? { outcome: "found", food: knownProduct }
-    : await fetchProduct(products, barcode);
+    : await findNewProduct(sources, barcode);
   if (lookup.outcome === "found") await saveScannedProduct(store, lookup.food);
   return lookup;
 }
