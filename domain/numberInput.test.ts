@@ -96,6 +96,7 @@ describe("a whole-number field", () => {
 test.each([
   ["180 lbs", "lb", 180],
   ["82,5 Kgs", "kg", 82.5],
+  ["1,046 kJ", "kcal", 250],
   ["82.500", "kg", 82.5],
   ["12st 7", "lb", 175],
   ["12 stone 7 lbs", "kg", 79.379],

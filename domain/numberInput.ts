@@ -33,7 +33,10 @@ const MINOR_UNITS = new Map([
 ]);
 
 /** Amounts in these units reach the thousands. In any other, "1.333" can only be a decimal. */
-const THOUSANDS_UNITS = new Set(["", "mg", "g", "ml", "kcal", "kj"]);
+const THOUSANDS_UNITS = new Set(["", "mg", "g", "ml"]);
+
+/** Energy never has three decimals, so "1,046 kJ" can only be thousands. */
+const ENERGY_UNITS = new Set(["kcal", "kj"]);
 
 /** Labels write "<0.5" or "<5" for an amount too small to state. */
 const MAX_NEGLIGIBLE_VALUE = 5;
@@ -57,8 +60,8 @@ function parseDigits(digits: string, unit: string, isInteger: boolean): NumberPa
   if (numerator) return { value: Number(whole) + Number(numerator) / Number(denominator) };
 
   const asDecimal = Number(digits.replace(/[ '’]/g, "").replace(",", "."));
-  if (!isInteger && ONE_SEPARATOR_THREE_DIGITS.test(digits)) {
-    if (!THOUSANDS_UNITS.has(unit)) return { value: asDecimal };
+  if (!isInteger && !ENERGY_UNITS.has(unit) && ONE_SEPARATOR_THREE_DIGITS.test(digits)) {
+    if (!THOUSANDS_UNITS.has(unit) && !digits.endsWith("000")) return { value: asDecimal };
     const asThousands = digits.replace(/[.,]/, "");
     return {
       error: `“${digits}” could be thousands or a decimal. Type ${asThousands} or ${roundHalfUp(asDecimal, 2)}`,
@@ -116,7 +119,7 @@ export function parseTypedNumber(text: string, rules: NumberInputRules): NumberP
   const numberError = { error: describeExpectedNumber(isInteger) };
   if (/^\s*([-−]|$)/.test(text)) return rangeError;
 
-  const amountText = text.replace(/^\s*</, "");
+  const amountText = text.replace(/^\s*[<≤]/, "");
   const { value: amount, error } = parseTypedAmount(amountText, impliedUnit, isInteger);
   if (error !== undefined) return { error };
   const factor = findConversionFactor(amount.unit, rules.unit);

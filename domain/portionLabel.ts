@@ -9,19 +9,24 @@ const MENUSTAT_YEAR = 2018;
 /** Units that state an amount exactly, so that no weight follows them. */
 const EXACT_UNITS = new Set([...GRAMS_PER_UNIT.keys(), ...LIQUID_UNITS]);
 
-const FRACTIONS = new Map([
-  [0.25, "1/4"],
-  [0.333, "1/3"],
-  [0.5, "1/2"],
-  [0.667, "2/3"],
-  [0.75, "3/4"],
-]);
+const LABEL_DENOMINATORS = [2, 3, 4, 5, 6, 8, 12, 16];
+
+/** "3/4" or "1/8", for a quantity below 1 that a label would write so. */
+function formatFraction(quantity: number): string | undefined {
+  for (const denominator of quantity < 1 ? LABEL_DENOMINATORS : []) {
+    const numerator = roundHalfUp(quantity * denominator, 2);
+    const isUsual = numerator === 1 || (denominator <= 4 && numerator === denominator - 1);
+    if (isUsual) return `${numerator}/${denominator}`;
+  }
+  return undefined;
+}
 
 /** "2 cookies", "3/4 cup" or "6.5 oz". */
 export function formatAmount({ quantity, unit }: Amount): string {
-  const fraction = EXACT_UNITS.has(unit) ? undefined : FRACTIONS.get(roundHalfUp(quantity, 3));
+  const fraction = EXACT_UNITS.has(unit) ? undefined : formatFraction(quantity);
   const decimal = formatNumber(quantity, quantity < 10 ? 2 : 1);
-  return `${fraction ?? decimal} ${inflectUnit(unit, quantity)}`;
+  const unitText = /^\d/.test(unit) ? `× ${unit}` : inflectUnit(unit, quantity);
+  return `${fraction ?? decimal} ${unitText}`;
 }
 
 /** The amount in the unit that it is logged in: "3 eggs", "6 oz" or "1 serving". */

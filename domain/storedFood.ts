@@ -80,17 +80,21 @@ export type CustomFood = z.infer<typeof customFoodSchema>;
 
 type StoredSource = Pick<z.infer<typeof foodSnapshotSchema>, "source" | "origin">;
 
-export function encodeSource<Item extends { source: FoodSource }>(food: Item) {
-  const { source, ...fields } = food;
+function getStoredSource(source: FoodSource): StoredSource {
   const { storedAs } = FOOD_SOURCES[source];
-  const storedSource: StoredSource =
-    storedAs === source ? { source: storedAs } : { source: storedAs, origin: source };
-  return { ...fields, ...storedSource };
+  return storedAs === source ? { source: storedAs } : { source: storedAs, origin: source };
+}
+
+export function encodeSource<Item extends { source: FoodSource }>({ source, ...fields }: Item) {
+  return { ...fields, ...getStoredSource(source) };
 }
 
 /** Only the fields of `shape`, since `food` may be a whole record. */
 function pickSnapshotFields(food: Food, shape: z.ZodRawShape): Record<string, unknown> {
-  return Object.fromEntries(Object.entries(encodeSource(food)).filter(([name]) => name in shape));
+  const fields: Record<string, unknown> = food;
+  const snapshot: Record<string, unknown> = {};
+  for (const name in shape) if (fields[name] !== undefined) snapshot[name] = fields[name];
+  return Object.assign(snapshot, getStoredSource(food.source));
 }
 
 export function createFoodSnapshot(food: WeighedFood) {

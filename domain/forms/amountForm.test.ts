@@ -48,8 +48,9 @@ test.each([
   [scoop, "200", "oz", "Enter 0.04 to 176.36 oz"],
   [scoop, "", "g", "Enter 1 to 5,000 g"],
   [scoop, "1 5", "serving", "“1 5” is two numbers. Type 15 or 1.5"],
-  [scoop, "1 cup", "g", "This food can’t be measured in “cups”"],
-  [bowl, "200 g", "serving", "This food can’t be measured in “g”"],
+  [scoop, "1,000", "serving", "“1,000” could be thousands or a decimal. Type 1000 or 1"],
+  [scoop, "1 cup", "g", "This food has no “cup” measure"],
+  [bowl, "200 g", "serving", "This food has no “g” measure"],
   [bowl, "16", "serving", "Enter 0.01 to 14.28 servings"],
 ])("invalid amount %# is answered with its cause", (initial, text, unit, expected) => {
   expect(parseText(initial, text, unit).error).toBe(expected);

@@ -16,7 +16,6 @@ import {
   SERVING_UNIT,
   type Portion,
 } from "../portion";
-import { inflectUnit } from "../unitNames";
 import { GRAMS_PER_UNIT, LIQUID_UNITS, MILLILITRES_PER_UNIT, type FoodUnit } from "../units";
 
 export type AmountInput = {
@@ -109,7 +108,7 @@ export function parseAmountInput(initial: Portion, input: AmountInput): ParseRes
   if (!amount) return { error: textError };
 
   const portion = createPortion(initial.food, amount, findEditorUnitSize(initial, amount.unit));
-  if (!portion) return { error: `This food can’t be measured in “${inflectUnit(amount.unit, 2)}”` };
+  if (!portion) return { error: `This food has no “${amount.unit}” measure` };
   const error = findPortionError(portion);
   return error === null ? { value: portion } : { error };
 }

@@ -144,7 +144,9 @@ export function formatPortionField(grams: number | null, portionUnit: FoodUnit):
 
 /** The portion is in `foodUnit`, unless rounding would change it: a 60 g bar stays in grams. */
 export function getCustomFoodValues(draft: FoodDraft, foodUnit: FoodUnit): CustomFoodValues {
-  const servingName = draft.servingSize ? formatAmount(draft.servingSize).replace(/^1 /, "") : "";
+  const servingName = draft.servingSize
+    ? formatAmount(draft.servingSize).replace(/^1 (× )?/, "")
+    : "";
   // A name such as "330 ml" states the size, which a second field could only contradict.
   const portionG =
     parseServingName(servingName).value?.grams === draft.portionG ? null : draft.portionG;

@@ -1,4 +1,5 @@
 import { GRAMS_RANGE, type Amount } from "../food";
+import { readQuantity } from "../mealText/quantity";
 import { parseTypedAmount, type ParseResult } from "../numberInput";
 import { describeRange, isInRange, roundHalfUp } from "../numbers";
 import { SERVING_UNIT } from "../portion";
@@ -16,13 +17,28 @@ export type Serving = { grams?: number; servingSize?: Amount };
 
 const QUANTITY_RANGE = { min: 0.01, max: 1000, unit: "" };
 
-/** Labels give both forms: "3/4 cup (30 g)". */
-const TWO_FORMS = /^([^(]+)\((\s*[\d.,][^)]*)\)$/;
+/** Labels give several forms: "3/4 cup (30 g)" or "1 oz (28 g/about 15 chips)". */
+const FORM_SEPARATOR = /[()]|(?<=\p{L}\.? ?)\//u;
+const APPROXIMATION = /^(about|approx\.?|ca\.|~) ?/i;
+
+/** The number in "6 inch sub" is part of the name. */
+const LEADING_LENGTH = /^\d+[ -]?(inch|in\b|cm\b|["”])/i;
+
+function parseServingAmount(text: string, defaultUnit: string): ParseResult<Amount> {
+  if (!/^\p{L}/u.test(text) && !LEADING_LENGTH.test(text))
+    return parseTypedAmount(text, defaultUnit);
+  const words = text.toLowerCase().split(" ");
+  const { value: quantity = 1, error, wordCount = 0 } = readQuantity(words) ?? {};
+  if (error) return { error };
+  const name = words
+    .slice(wordCount)
+    .join(" ")
+    .replace(/^(of )?(an? )?/, "");
+  return { value: { quantity, unit: normalizeUnitName(name) || SERVING_UNIT } };
+}
 
 function parseServingForm(text: string, defaultUnit: string): ParseResult<Serving> {
-  const { value: amount, error } = /^\p{L}/u.test(text)
-    ? { value: { quantity: 1, unit: normalizeUnitName(text.replace(/^(an?|one) /i, "")) } }
-    : parseTypedAmount(text, defaultUnit);
+  const { value: amount, error } = parseServingAmount(text.replace(APPROXIMATION, ""), defaultUnit);
   if (!amount) return { error };
 
   const { quantity, unit } = amount;
@@ -43,7 +59,7 @@ function parseServingForm(text: string, defaultUnit: string): ParseResult<Servin
 }
 
 function parseServingText(text: string, defaultUnit: string): ParseResult<Serving> {
-  const forms = TWO_FORMS.exec(text.trim())?.slice(1) ?? [text];
+  const forms = text.split(FORM_SEPARATOR);
   let serving: Serving = {};
   for (const form of forms.map((part) => part.trim()).filter(Boolean)) {
     const { value, error } = parseServingForm(form, defaultUnit);

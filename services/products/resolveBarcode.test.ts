@@ -26,7 +26,8 @@ async function createSources(bundledProduct?: Food) {
     lookUpProduct: vi.fn(fixtureProductClient.lookUpProduct),
   };
   const foodTable = {
-    findByBarcode: async (barcode: string) => barcode === bundledProduct?.barcode ? { food: bundledProduct } : null,
+    findByBarcode: async (barcode: string) =>
+      barcode === bundledProduct?.barcode ? { food: bundledProduct } : null,
   };
   return { store: await openTestStore(), products, foodTable, isOnline: true };
 }
@@ -106,6 +107,8 @@ describe("a barcode of the bundled table", () => {
   });
 
   test("takes the product database's values when it has them", async () => {
-    expect(await resolveBarcode(EAN_13, await createSources(BUNDLED_PRODUCT))).toMatchObject({ food: { source: "off" } });
+    expect(await resolveBarcode(EAN_13, await createSources(BUNDLED_PRODUCT))).toMatchObject({
+      food: { source: "off" },
+    });
   });
 });

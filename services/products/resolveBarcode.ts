@@ -17,7 +17,11 @@ type BarcodeSources = {
 const BUNDLED_PRODUCT_TIMEOUT_MS = 2000;
 
 /** Tries each form of `barcode` within one timeout. */
-async function fetchProduct(products: ProductClient, barcode: string, timeoutMs: number): Promise<ProductLookup> {
+async function fetchProduct(
+  products: ProductClient,
+  barcode: string,
+  timeoutMs: number,
+): Promise<ProductLookup> {
   const signal = AbortSignal.timeout(timeoutMs);
   let bestLookup: ProductLookup = { outcome: "notFound" };
   for (const barcodeForm of listBarcodeForms(barcode)) {
@@ -29,7 +33,9 @@ async function fetchProduct(products: ProductClient, barcode: string, timeoutMs:
 }
 
 async function findBundledProduct({ foodTable }: BarcodeSources, barcode: string) {
-  const matches = await Promise.all(listBarcodeForms(barcode).map((form) => foodTable.findByBarcode(form)));
+  const matches = await Promise.all(
+    listBarcodeForms(barcode).map((form) => foodTable.findByBarcode(form)),
+  );
   return matches.find(Boolean)?.food;
 }
 
@@ -50,7 +56,10 @@ async function findNewProduct(sources: BarcodeSources, barcode: string): Promise
  * Asks the user's own foods, earlier scans and entries, the product database and the bundled table,
  * in that order. Rejects when only the database could know `barcode` and it cannot be reached.
  */
-export async function resolveBarcode(barcode: string, sources: BarcodeSources): Promise<ProductLookup> {
+export async function resolveBarcode(
+  barcode: string,
+  sources: BarcodeSources,
+): Promise<ProductLookup> {
   const { store } = sources;
   const customFood = findFoodByBarcode(await listRecords(store, "food"), barcode);
   if (customFood) return { outcome: "found", food: customFood };
