@@ -12,3 +12,9 @@ export function findChromium(): string {
   }
   return executablePath;
 }
+
+/** Prefers Chromium's headless shell, which opens a page in a tenth of the time but has no camera. */
+export function findHeadlessChromium(): string {
+  const shellPath = which.sync("chromium-headless-shell", { nothrow: true });
+  return process.env.CHROMIUM_PATH ?? shellPath ?? findChromium();
+}

@@ -3,6 +3,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import type { LaunchOptions } from "@playwright/test";
 import bwip from "bwip-js/node";
+import { findChromium } from "@/scripts/findChromium";
 import { LAUNCH_OPTIONS } from "./browserOptions";
 
 export type Symbology = "ean13" | "ean8" | "upca" | "upce";
@@ -26,6 +27,7 @@ export function createVideoPath(): string {
 export function createCameraLaunchOptions(videoPath: string): LaunchOptions {
   return {
     ...LAUNCH_OPTIONS,
+    executablePath: findChromium(),
     args: [
       ...(LAUNCH_OPTIONS.args ?? []),
       "--deny-permission-prompts",

@@ -1,5 +1,5 @@
 import type { BrowserContextOptions, LaunchOptions } from "@playwright/test";
-import { findChromium } from "@/scripts/findChromium";
+import { findHeadlessChromium } from "@/scripts/findChromium";
 
 /**
  * A fixed-offset zone in which it is now between 12:00 and 13:00, so that a run is always at
@@ -15,7 +15,7 @@ function findLunchtimeZone(): string {
 export const TEST_TIME_ZONE = (process.env.TEST_TIME_ZONE ??= findLunchtimeZone());
 
 export const LAUNCH_OPTIONS: LaunchOptions = {
-  executablePath: findChromium(),
+  executablePath: findHeadlessChromium(),
   args: ["--disable-gpu"],
 };
 
