@@ -1,3 +1,4 @@
+import { LRUCache } from "lru-cache";
 import type { Food } from "../food";
 import type { FindOptions, FoodFinder, FoodMatch } from "../search/foodFinder";
 import { isOptionalTerm } from "../search/label";
@@ -12,8 +13,16 @@ export type LookupOptions = Pick<FindOptions<OwnItem>, "region" | "ownItems" | "
 
 export type FoodLookup = ReturnType<typeof createFoodLookup>;
 
+// Each keystroke reads the whole text again, so what its earlier words gave is kept.
+const MAX_CACHED_TEXT_COUNT = 1000;
+const termsByText = new LRUCache<string, string[]>({
+  max: MAX_CACHED_TEXT_COUNT,
+  memoMethod: (text) => tokenize(text).map(({ term }) => term),
+});
+const nameChecksByOwnItems = new WeakMap<OwnItem[], LRUCache<string, boolean>>();
+
 export function listTerms(text: string): string[] {
-  return tokenize(text).map(({ term }) => term);
+  return termsByText.memo(text);
 }
 
 /** The last term of `text` that is more than a description. */
@@ -28,10 +37,13 @@ export function isUnaskedBrand({ food, ownItem }: Match, text: string): boolean 
   return !listTerms(food.brand).some((term) => typedTerms.includes(term));
 }
 
-/** Searches for the parts of one text. Only `partialWord`, its last, may be unfinished. */
-export function createFoodLookup(finder: FoodFinder, options: LookupOptions, partialWord = "") {
+/**
+ * Searches for the parts of one text. Only `partialWord`, its last, may be unfinished. A best match
+ * is the first of `resultLimit`, so that one cached search also serves a list of that length.
+ */
+export function createFoodLookup(finder: FoodFinder, options: LookupOptions, partialWord: string, resultLimit = 1) {
   async function findMatches(text: string, limit: number): Promise<Match[]> {
-    const isLastWordPartial = partialWord !== "" && text.endsWith(partialWord);
+    const isLastWordPartial = partialWord !== "" && ` ${text}`.endsWith(` ${partialWord}`);
     const matches = await finder.findFoods(text, { ...options, limit, isLastWordPartial });
     return matches.flatMap((match) => {
       const food = match.tableFood?.food ?? match.ownItem?.food;
@@ -40,7 +52,16 @@ export function createFoodLookup(finder: FoodFinder, options: LookupOptions, par
   }
 
   async function findBestMatch(text: string): Promise<Match | null> {
-    return (await findMatches(text, 1))[0] ?? null;
+    return (await findMatches(text, resultLimit))[0] ?? null;
+  }
+
+  async function isFoodName(texts: string[]): Promise<boolean[]> {
+    const checks = nameChecksByOwnItems.get(options.ownItems) ?? new LRUCache({ max: MAX_CACHED_TEXT_COUNT });
+    nameChecksByOwnItems.set(options.ownItems, checks);
+    const newTexts = texts.filter((text) => checks.get(text) === undefined);
+    const results = newTexts.length > 0 ? await finder.isFoodName(newTexts, options.ownItems) : [];
+    newTexts.forEach((text, index) => checks.set(text, results[index]));
+    return texts.map((text) => checks.get(text) ?? false);
   }
 
   /** `words` as search text, with a word of taste only if it names a food: "apple crisp". */
@@ -69,7 +90,7 @@ export function createFoodLookup(finder: FoodFinder, options: LookupOptions, par
     findMatches,
     findBestMatch,
     selectText,
-    isFoodName: (texts: string[]) => finder.isFoodName(texts, options.ownItems),
+    isFoodName,
     classifyWords: (words: FoodWord[]) =>
       finder.classifyWords(
         words.map(({ text }) => text),

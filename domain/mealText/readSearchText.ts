@@ -6,7 +6,7 @@ import { createFoodLookup, type FoodLookup, type LookupOptions, type Match } fro
 import { findMentions } from "./foodMentions";
 import { createNameMatchers } from "./nameMatchers";
 import { findItemError } from "./ownItems";
-import { readPhrases } from "./phrases";
+import { hasOwnAmount, readPhrases } from "./phrases";
 import { readQuickAddText } from "./quickAddText";
 import { joinTokens, tokenizeText, type Token } from "./tokens";
 import { isNumeral } from "./quantity";
@@ -88,15 +88,19 @@ export async function readSearchText(
   if (text.length > MAX_TEXT_LENGTH) return LENGTH_LIMIT;
   const tokens = tokenizeText(text);
   const lastWord = tokens.at(-1)?.text ?? "";
-  const lookup = createFoodLookup(finder, options, text.endsWith(lastWord) ? lastWord : "");
-  const nameMatchers = await createNameMatchers(text, tokens, options.ownItems, lookup);
+  const partialWord = text.endsWith(lastWord) ? lastWord : "";
+  const nameLookup = createFoodLookup(finder, options, partialWord);
+  const nameMatchers = await createNameMatchers(text, tokens, options.ownItems, nameLookup);
   const { phrases, meal, isSentence } = readPhrases(tokens, nameMatchers);
-  if (phrases.length > MAX_PHRASE_COUNT) return FOOD_LIMIT;
+  const certainFoodCount = phrases.filter(hasOwnAmount).length;
+  if (certainFoodCount > MAX_FOOD_COUNT || phrases.length > MAX_PHRASE_COUNT) return FOOD_LIMIT;
 
   const quickAdd = readQuickAddText(text);
   if (quickAdd && !quickAdd.mayBeFood)
     return { kind: "quickAdd", meal, values: quickAdd.values, foods: null };
 
+  const resultLimit = phrases.length > 1 ? 1 : MAX_RESULT_COUNT;
+  const lookup = createFoodLookup(finder, options, partialWord, resultLimit);
   const { mentions, skippedTexts } = await findMentions(phrases, lookup, {
     isSentence,
     pinnedTexts: options.pinnedTerms ?? [],

@@ -2,7 +2,7 @@ import type { WeighedFood } from "../food";
 import { findUnitGrams, listMeasures, SERVING_UNIT } from "../portion";
 import type { Region } from "../search/region";
 import { convertToTerm } from "../search/terms";
-import { LIQUID_UNITS, MILLILITRES_PER_UNIT } from "../units";
+import { GRAMS_PER_UNIT, LIQUID_UNITS, MILLILITRES_PER_UNIT } from "../units";
 import {
   BULK_UNITS,
   findUnit,
@@ -72,18 +72,28 @@ function isSize(name: string): name is Size {
   return Object.hasOwn(SIZE_FACTORS, name);
 }
 
-export function isDrink(food: WeighedFood): boolean {
-  return (
-    DRINK_CATEGORIES.has(food.category ?? "") ||
-    listMeasures(food).some(({ name }) => name === "ml" || name === "fl oz")
-  );
+const weightsByFood = new WeakMap<WeighedFood, Map<string, UnitWeight>>();
+
+/** The food's measures under the names that typed units have, the usual one first. */
+function getWeightsByName(food: WeighedFood): Map<string, UnitWeight> {
+  const cachedWeights = weightsByFood.get(food);
+  if (cachedWeights) return cachedWeights;
+  const weights = new Map<string, UnitWeight>();
+  for (const { name, grams } of listMeasures(food)) {
+    const key = findUnit(name) ?? name.toLowerCase();
+    if (!weights.has(key)) weights.set(key, { unit: name, grams, isEstimated: false });
+  }
+  weightsByFood.set(food, weights);
+  return weights;
+}
+
+function isDrink(food: WeighedFood): boolean {
+  const weights = getWeightsByName(food);
+  return DRINK_CATEGORIES.has(food.category ?? "") || weights.has("ml") || weights.has("fl oz");
 }
 
 function findMeasure(food: WeighedFood, name: string): UnitWeight | undefined {
-  const measure = listMeasures(food).find(
-    (candidate) => (findUnit(candidate.name) ?? candidate.name.toLowerCase()) === name,
-  );
-  return measure && { unit: measure.name, grams: measure.grams, isEstimated: false };
+  return getWeightsByName(food).get(name);
 }
 
 function listMeasureWords(words: string[]): string[] {
@@ -95,13 +105,14 @@ function listMeasureWords(words: string[]): string[] {
  * large pizza". It must be of `unit`, unless that is a mere package.
  */
 export function findDescribedMeasure(food: WeighedFood, typedWords: string[], unit: string | null) {
+  if (GRAMS_PER_UNIT.has(unit ?? "")) return undefined;
   const typedSet = new Set(listMeasureWords(typedWords));
   if (unit === "slice") typedSet.add("piece");
-  const [best] = listMeasures(food)
-    .map((measure) => ({ ...measure, words: listMeasureWords(measure.name.split(/[ -]/)) }))
+  const [best] = [...getWeightsByName(food).values()]
+    .filter((weight) => /[ -]/.test(weight.unit))
+    .map((weight) => ({ weight, words: listMeasureWords(weight.unit.split(/[ -]/)) }))
     .filter(
       ({ words }) =>
-        words.length > 1 &&
         words.some((word) => typedSet.has(word) && !IMPLIED_MEASURE_WORDS.has(word)) &&
         words.every((word) => typedSet.has(word) || IMPLIED_MEASURE_WORDS.has(word)) &&
         (unit
@@ -110,7 +121,7 @@ export function findDescribedMeasure(food: WeighedFood, typedWords: string[], un
           : !words.some(isAbsoluteUnit)),
     )
     .sort((left, right) => right.words.length - left.words.length);
-  return best && { unit: best.name, grams: best.grams, isEstimated: false };
+  return best?.weight;
 }
 
 /** `weight` in another size. The result is an estimate, as the food lists no such size. */
@@ -134,11 +145,8 @@ export function findSizedMeasure(food: WeighedFood, unit: string, size: Size | n
 
 /** The measure that counts the food, such as its egg, slice or bar. */
 export function findPieceWeight(food: WeighedFood): UnitWeight | undefined {
-  const measure = listMeasures(food).find(({ name }) => {
-    const noun = name.split(" ").at(-1) ?? "";
-    return !BULK_UNITS.has(findUnit(name) ?? findUnit(noun) ?? "");
-  });
-  return measure && { unit: measure.name, grams: measure.grams, isEstimated: false };
+  const isBulk = (name: string) => BULK_UNITS.has(findUnit(name) ?? "");
+  return [...getWeightsByName(food).values()].find(({ unit }) => !isBulk(unit) && !unit.split(" ").some(isBulk));
 }
 
 /** The weight of one piece or helping in `size`, where the food lists that size by itself. */
