@@ -46,7 +46,7 @@ export const matchConnective = createSequenceMatcher(
     `,
     verb: `
       had, have, having, ate, eat, eating, drank, drinking, enjoyed, enjoy, enjoying, grabbed
-      grabbing, got, ordered, consumed, savored, savoured, savoring, devoured, sipped, sipped on
+      grabbing, got, got through, put, ordered, consumed, savored, savoured, savoring, devoured, sipped, sipped on
       sipping, sipping on, munched on, munching on, nibbled on, snacked on, snacking on, feasted on
       indulged in, indulging in, treated myself to, treating myself to, helped myself to, opted for
       went for, went with, chose, picked up, dug into, whipped up, i made, we made
@@ -59,7 +59,7 @@ export const matchConnective = createSequenceMatcher(
     `,
     aside: `
       i, im, ive, id, we, he, she, to, for, at, as, after, before, during, while, when, because
-      since, until, on my, in my, on the way, on the go, on the side, in the morning
+      since, until, throughout, on my, in my, on the way, on the go, on the side, in the morning
       in the afternoon, in the evening, with my, with our, ich, zum, zur, nach, vor
     `,
   }).set(",", "comma"),
@@ -77,7 +77,7 @@ const FUNCTION_WORDS = parseSet(`
   amounting, measuring, worth, served, serving, portion, helping, bit, touch, hint, lot, lots, amount
   kind, sort, type, variety, version, sized, size, each, apiece, both, either, along, together
   rinsed, divided, softened, beaten, optional, assorted, various, medley, mixture, perfection
-  place, joint, spot, chain, local, nearby, entirely, completely, mostly, fully, already, still
+  separately, straight, course, place, joint, spot, chain, local, nearby, entirely, completely, mostly, fully, already, still
   etwa, etwas, ungefahr, heute, gestern, noch, der, die, das, dem, den, je
 `);
 

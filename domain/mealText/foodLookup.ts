@@ -41,7 +41,12 @@ export function isUnaskedBrand({ food, ownItem }: Match, text: string): boolean 
  * Searches for the parts of one text. Only `partialWord`, its last, may be unfinished. A best match
  * is the first of `resultLimit`, so that one cached search also serves a list of that length.
  */
-export function createFoodLookup(finder: FoodFinder, options: LookupOptions, partialWord: string, resultLimit = 1) {
+export function createFoodLookup(
+  finder: FoodFinder,
+  options: LookupOptions,
+  partialWord: string,
+  resultLimit = 1,
+) {
   async function findMatches(text: string, limit: number): Promise<Match[]> {
     const isLastWordPartial = partialWord !== "" && ` ${text}`.endsWith(` ${partialWord}`);
     const matches = await finder.findFoods(text, { ...options, limit, isLastWordPartial });
@@ -56,7 +61,8 @@ export function createFoodLookup(finder: FoodFinder, options: LookupOptions, par
   }
 
   async function isFoodName(texts: string[]): Promise<boolean[]> {
-    const checks = nameChecksByOwnItems.get(options.ownItems) ?? new LRUCache({ max: MAX_CACHED_TEXT_COUNT });
+    const checks =
+      nameChecksByOwnItems.get(options.ownItems) ?? new LRUCache({ max: MAX_CACHED_TEXT_COUNT });
     nameChecksByOwnItems.set(options.ownItems, checks);
     const newTexts = texts.filter((text) => checks.get(text) === undefined);
     const results = newTexts.length > 0 ? await finder.isFoodName(newTexts, options.ownItems) : [];

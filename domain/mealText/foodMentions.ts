@@ -13,6 +13,7 @@ import {
 } from "./phraseMerging";
 import { hasOwnAmount, type Phrase } from "./phrases";
 import { prepareSearchPhrases } from "./searchPhrases";
+import type { FoodWord } from "./textItems";
 import { createAmount } from "./typedAmount";
 
 type MentionOptions = {
@@ -71,16 +72,19 @@ function findDoubleCount(phrase: TextPhrase, nextPhrases: TextPhrase[]): TextPhr
 
 /** Whether `mention` is a stray word that some name in the table happens to have: "cooled". */
 function isChat(mention: Mention, next: TextPhrase | undefined): boolean {
-  const { match, text, words } = mention;
+  const { match, text, words, amount } = mention;
   if (hasOwnAmount(mention)) return false;
-  const isNamedFood =
-    match?.isExact && !isUnaskedBrand(match, text) && hasSameSubject(match.label, text);
-  const lastWord = words.findLast(({ isOptional }) => !isOptional)?.word ?? "";
-  const leadsFood = !match && !mention.amount && next?.linkText === "with" && next.amount !== null;
-  const isChatWord = VERB_OR_ADVERB.test(lastWord) || OCCASION_WORDS.has(lastWord) || leadsFood;
-  return (
-    isDescription(mention) || (!isNamedFood && isChatWord && !FOOD_ENDING_IN_ING.test(lastWord))
-  );
+  if (isDescription(mention)) return true;
+  if (match?.isExact && !isUnaskedBrand(match, text) && hasSameSubject(match.label, text))
+    return false;
+  // A word that leads straight into an amount is a verb: "and put 60 g of creamer in".
+  const leadsAmount =
+    !amount && words.length === 1 && next?.linkText === "" && next.amount !== null;
+  const isChatWord = ({ word, isOptional }: FoodWord) =>
+    isOptional ||
+    OCCASION_WORDS.has(word) ||
+    (VERB_OR_ADVERB.test(word) && !FOOD_ENDING_IN_ING.test(word));
+  return leadsAmount || words.every(isChatWord);
 }
 
 /** In a meal, "eggs" are at least two, and the milk in tea or coffee is a splash. */

@@ -38,7 +38,7 @@ export const FORM_WORDS = parseSet(`
   store, bought, prepackaged, packaged, deli, recipe, home, bakery, school, cafeteria, organic
   skin, peel, coating, removed, not, ready, to, heat, eat, fortified, enriched, spicy, mild, on
   thin, thick, crust, rare, medium, small, large, regular, roh, gekocht, gebraten, gegrillt
-  over, easy, sunny, less, only, caffeinated, white, brown, black, red, green, lactose, gluten, caffeine, ice, added, calcium, from, fresh
+  lunch, fiber, fibre, marinated, over, easy, sunny, less, only, caffeinated, white, brown, black, red, green, lactose, gluten, caffeine, ice, added, calcium, from, fresh
   trocken, fettarm, mager, natur
 `);
 

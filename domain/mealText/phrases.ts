@@ -46,7 +46,12 @@ function isTrailingAmount(items: Item[], index: number, item: AmountItem, phrase
     .filter((later) => later.type !== "word" || !later.word.isOptional);
   if (item.amount.form === "article") return false;
   if (laterItems[0]?.type !== "word") return true;
-  if (item.nextWord === "of" || (phrase.amount && phrase.amount.form !== "article")) return false;
+  if (
+    phrase.isAside ||
+    item.nextWord === "of" ||
+    (phrase.amount && phrase.amount.form !== "article")
+  )
+    return false;
   return laterItems.at(-1)?.type === "amount" || GRAMS_PER_UNIT.has(item.amount.unit ?? "");
 }
 

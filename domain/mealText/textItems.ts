@@ -9,6 +9,7 @@ import {
   NON_FOOD_UNITS,
   type Link,
 } from "./chatWords";
+import { FORM_WORDS } from "./foodWords";
 import { isNumeral, readQuantity } from "./quantity";
 import type { Token } from "./tokens";
 import { isSizeName, multiplyAmounts, readAmount, type TypedAmount } from "./typedAmount";
@@ -92,7 +93,13 @@ function readItem(tokens: Token[], words: string[], index: number): [Item | null
     return [{ type: "word", word: sizeWord }, size.wordCount];
   }
   const token = tokens[index];
-  if (!token || isFunctionWord(word)) return [null, 1];
+  // The participle of "dusted with" or "dunked in" says nothing about either food.
+  const isLinkVerb =
+    /[^e]ed$/.test(word) &&
+    word.length > 5 &&
+    /^(with|in)$/.test(words[index + 1] ?? "") &&
+    !FORM_WORDS.has(word);
+  if (!token || isFunctionWord(word) || isLinkVerb) return [null, 1];
   return [
     {
       type: "word",

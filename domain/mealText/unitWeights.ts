@@ -146,7 +146,9 @@ export function findSizedMeasure(food: WeighedFood, unit: string, size: Size | n
 /** The measure that counts the food, such as its egg, slice or bar. */
 export function findPieceWeight(food: WeighedFood): UnitWeight | undefined {
   const isBulk = (name: string) => BULK_UNITS.has(findUnit(name) ?? "");
-  return [...getWeightsByName(food).values()].find(({ unit }) => !isBulk(unit) && !unit.split(" ").some(isBulk));
+  return [...getWeightsByName(food).values()].find(
+    ({ unit }) => !isBulk(unit) && !unit.split(" ").some(isBulk),
+  );
 }
 
 /** The weight of one piece or helping in `size`, where the food lists that size by itself. */
