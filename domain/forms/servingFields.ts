@@ -25,8 +25,8 @@ const APPROXIMATION = /^(about|approx\.?|ca\.|~) ?/i;
 const LEADING_LENGTH = /^\d+[ -]?(inch|in\b|cm\b|["”])/i;
 
 function parseServingAmount(text: string, defaultUnit: string): ParseResult<Amount> {
-  if (!/^\p{L}/u.test(text) && !LEADING_LENGTH.test(text))
-    return parseTypedAmount(text, defaultUnit);
+  if (LEADING_LENGTH.test(text)) return { value: { quantity: 1, unit: normalizeUnitName(text) } };
+  if (!/^\p{L}/u.test(text)) return parseTypedAmount(text, defaultUnit);
   const words = text.toLowerCase().split(" ");
   const { value: quantity = 1, error, wordCount = 0 } = readQuantity(words) ?? {};
   if (error) return { error };
