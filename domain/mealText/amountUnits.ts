@@ -106,8 +106,8 @@ export const matchSize = createSequenceMatcher(
     thin: "thin, dunne",
     small:
       "small, little, personal, child size, child sized, kid size, kid sized, klein, kleine, kleiner, kleines, kleinen",
-    medium: "medium, med, regular, standard, average, normal, mittlere, mittelgrosse",
-    large: "large, lg, big, king size, king sized, gross, grosse, grosser, grosses, grossen",
+    medium: "medium, med, grande, regular, standard, average, normal, mittlere, mittelgrosse",
+    large: "large, lg, venti, big, king size, king sized, gross, grosse, grosser, grosses, grossen",
     thick: "thick, dicke",
     "extra large": "extra large, xl, jumbo, huge, giant, massive",
   }),

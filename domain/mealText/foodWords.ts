@@ -79,9 +79,9 @@ export const FILLED_DISH_TERMS = createTermSet(`
   quesadilla salad sandwich smoothie soup stew sub taco wrap
 `);
 
-export const MAIN_CATEGORIES = parseSet("egg, fish, meat, poultry, sausage, supplement, yogurt");
+export const MAIN_CATEGORIES = parseSet("egg, fish, meat, poultry, sandwich, sausage, supplement, yogurt");
 export const SIDE_CATEGORIES = parseSet(`
-  bread, coffee, egg, fruit, grain, legume, milk, pasta, rice, vegetable
+  bread, coffee, drink, egg, fruit, grain, legume, milk, pasta, rice, vegetable
 `);
 export const DISH_CATEGORIES = parseSet("dish, pizza, sandwich, soup, taco");
 

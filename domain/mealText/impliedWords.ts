@@ -76,17 +76,18 @@ async function addChain(phrases: TextPhrase[], lookup: FoodLookup): Promise<Text
   for (const chain of phrases.length > 1 ? phrases.filter((phrase) => !hasOwnAmount(phrase)) : []) {
     if (!(await isChain(chain.text, lookup))) continue;
     const items = phrases.filter((phrase) => phrase !== chain);
+    const nearestIndex = Math.max(0, phrases.indexOf(chain) - 1);
     const chainItems = await Promise.all(
-      items.map(async (phrase) => {
+      items.map(async (phrase, index) => {
         const text = `${chain.text} ${phrase.text}`;
-        return phrase.link !== "without" && (await lookup.findBestMatch(text))?.isExact
+        const isSold = chain.link === "detail" ? index === nearestIndex : phrase.link !== "without";
+        return isSold && (await lookup.findBestMatch(text))?.isExact
           ? { ...phrase, text }
           : phrase;
       }),
     );
     if (chainItems.some((item, index) => item !== items[index])) return chainItems;
     // The chain's name stays in the nearest food, which then shows as only similar.
-    const nearestIndex = Math.max(0, phrases.indexOf(chain) - 1);
     return items.map((item, index) =>
       index === nearestIndex ? { ...item, text: `${chain.text} ${item.text}` } : item,
     );

@@ -89,7 +89,9 @@ function readItem(tokens: Token[], words: string[], index: number): [Item | null
 
   const size = matchSize(words, index);
   if (size) {
-    const sizeWord = { text: size.value, word, isOptional: true, size: size.value };
+    // Coffee chains name their items after these two sizes.
+    const text = word === "grande" || word === "venti" ? word : size.value;
+    const sizeWord = { text, word, isOptional: true, size: size.value };
     return [{ type: "word", word: sizeWord }, size.wordCount];
   }
   const token = tokens[index];

@@ -104,6 +104,7 @@ describe("a typed amount", () => {
     ["rice 9000g", "Enter 1 to 5,000 g"],
     ["0 g rice", "Enter 1 to 5,000 g"],
     ["10 rice", "grams or servings"],
+    ["30g protein shake", "its protein or its weight"],
     ["chicken 8", "grams or servings"],
   ])("is questioned in %j", async (text, message) => {
     expect((await readFirstChoice(text)).amountError).toContain(message);
