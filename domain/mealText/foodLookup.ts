@@ -13,6 +13,9 @@ export type LookupOptions = Pick<FindOptions<OwnItem>, "region" | "ownItems" | "
 
 export type FoodLookup = ReturnType<typeof createFoodLookup>;
 
+/** More than the own items that one search returns. */
+const MIN_CANDIDATE_COUNT = 12;
+
 // Each keystroke reads the whole text again, so what its earlier words gave is kept.
 const MAX_CACHED_TEXT_COUNT = 1000;
 const termsByText = new LRUCache<string, string[]>({
@@ -47,13 +50,29 @@ export function createFoodLookup(
   partialWord: string,
   resultLimit = 1,
 ) {
-  async function findMatches(text: string, limit: number): Promise<Match[]> {
+  async function searchFoods(text: string, limit: number): Promise<Match[]> {
     const isLastWordPartial = partialWord !== "" && ` ${text}`.endsWith(` ${partialWord}`);
     const matches = await finder.findFoods(text, { ...options, limit, isLastWordPartial });
     return matches.flatMap((match) => {
       const food = match.tableFood?.food ?? match.ownItem?.food;
       return food ? { ...match, food } : [];
     });
+  }
+
+  /** "Whey" leads with whey, and not with a saved meal that is named after it and other foods. */
+  async function findMatches(text: string, limit: number): Promise<Match[]> {
+    const matches = await searchFoods(text, limit);
+    const isPartlyNamedMeal = ({ ownItem }: Match) =>
+      ownItem !== null &&
+      ownItem.kind !== "food" &&
+      listTerms(ownItem.name).length > listTerms(text).length;
+    if (!matches[0] || !isPartlyNamedMeal(matches[0])) return matches;
+    const candidates = await searchFoods(text, Math.max(limit, MIN_CANDIDATE_COUNT));
+    const food = candidates.find((match) => !isPartlyNamedMeal(match));
+    const isNamed = food?.isExact && (food.ownItem || (await isFoodName([text]))[0]);
+    return isNamed
+      ? [food, ...candidates.filter((match) => match !== food)].slice(0, limit)
+      : matches;
   }
 
   async function findBestMatch(text: string): Promise<Match | null> {

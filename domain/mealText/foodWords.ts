@@ -79,7 +79,9 @@ export const FILLED_DISH_TERMS = createTermSet(`
   quesadilla salad sandwich smoothie soup stew sub taco wrap
 `);
 
-export const MAIN_CATEGORIES = parseSet("egg, fish, meat, poultry, sandwich, sausage, supplement, yogurt");
+export const MAIN_CATEGORIES = parseSet(
+  "egg, fish, meat, poultry, sandwich, sausage, supplement, yogurt",
+);
 export const SIDE_CATEGORIES = parseSet(`
   bread, coffee, drink, egg, fruit, grain, legume, milk, pasta, rice, vegetable
 `);

@@ -81,9 +81,7 @@ async function addChain(phrases: TextPhrase[], lookup: FoodLookup): Promise<Text
       items.map(async (phrase, index) => {
         const text = `${chain.text} ${phrase.text}`;
         const isSold = chain.link === "detail" ? index === nearestIndex : phrase.link !== "without";
-        return isSold && (await lookup.findBestMatch(text))?.isExact
-          ? { ...phrase, text }
-          : phrase;
+        return isSold && (await lookup.findBestMatch(text))?.isExact ? { ...phrase, text } : phrase;
       }),
     );
     if (chainItems.some((item, index) => item !== items[index])) return chainItems;

@@ -7,6 +7,7 @@ import { tokenizeText, type Token } from "./tokens";
 import { createSequenceMatcher, type SequenceMatcher } from "./wordLists";
 
 const MAX_BRAND_WORD_COUNT = 3;
+const ENDS_IN_AMOUNT = /(\d|two|three|four)[a-wyz]{0,8}$/;
 
 function createNameMatcher(names: string[]): SequenceMatcher<true> {
   return createSequenceMatcher(new Map(names.map((name) => [name, true])));
@@ -20,6 +21,11 @@ function listOwnNames(text: string, ownItems: OwnItem[]): string[] {
   return (
     ownItems
       .filter(({ compactName }) => compactedText.includes(compactName))
+      // In "2 eggs and toast", the number counts eggs and not a saved "Eggs and toast".
+      .filter(
+        ({ kind, compactName }) =>
+          kind === "food" || !ENDS_IN_AMOUNT.test(compactedText.split(compactName)[0] ?? ""),
+      )
       .map(({ name }) =>
         tokenizeText(name)
           .map(({ word }) => word)

@@ -98,7 +98,10 @@ function hasPair(label: string, text: string, nextText: string): boolean {
 
 /** Whether `label` has a meat or a dish that `text` lacks: "Ramen with meat and egg" for an egg. */
 function namesMore(label: string, text: string): boolean {
-  const typedTerms = listTerms(text.replace(/scrambled|fried/i, "omelette $&")).flatMap((term) => [term, ...listBroaderTerms(term)]);
+  const typedTerms = listTerms(text.replace(/scrambled|fried/i, "omelette $&")).flatMap((term) => [
+    term,
+    ...listBroaderTerms(term),
+  ]);
   const labelTerms = listTerms(label);
   const dishTerms = labelTerms.filter((term) => FILLED_DISH_TERMS.has(term));
   const hasOtherDish = dishTerms.length > 0 && !dishTerms.some((term) => typedTerms.includes(term));
@@ -118,7 +121,10 @@ function isOneFood(
   const isSide = SIDE_TERMS.has(nextNoun);
   const areSeparate =
     (isSide && SIDE_TERMS.has(subject)) || (BREADS.has(subject) && SPREAD_TERMS.has(nextNoun));
-  const hasAdditions = LABEL_LINK.test(label) && hasSameSubject(label, mention.text) && !namesMore(match.label, joinPhrases(mention.text, [next]));
+  const hasAdditions =
+    LABEL_LINK.test(label) &&
+    hasSameSubject(label, mention.text) &&
+    !namesMore(match.label, joinPhrases(mention.text, [next]));
   const isNamedAfterNext =
     FILLED_DISH_TERMS.has(subject) && getLastNoun(label.split(/,| with /)[0] ?? "") === subject;
   switch (next.link) {

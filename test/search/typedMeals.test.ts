@@ -36,7 +36,10 @@ describe("a typed meal", () => {
     ["a kind bar and a banana", ["kind bar", "banana"]],
     ["protein shake with 300ml milk", ["whey protein", "milk"]],
     ["a ham sandwich on 2 slices of rye, an apple", ["ham sandwich", "apple"]],
-    ["At McDonald's I had a cheeseburger and fries", ["McDonald's cheeseburger", "McDonald's fries"]],
+    [
+      "At McDonald's I had a cheeseburger and fries",
+      ["McDonald's cheeseburger", "McDonald's fries"],
+    ],
     ["Feeling tired, I unwrapped a doughnut dusted with 5g of sugar", ["doughnut", "sugar"]],
     ["oats 80g whey 30g banana", ["oats", "whey", "banana"]],
     ["greek yogurt with blueberries and honey", ["greek yogurt", "blueberries", "honey"]],
@@ -134,6 +137,14 @@ describe("the user's own items", () => {
   it("include a saved meal, which logs a share of each of its items", async () => {
     const { portion } = await readFirstChoice("half a morning shake", { ownItems: [shake] });
     expect(listEntryContents(portion, shake)).toMatchObject([{ grams: 40 }, { grams: 40 }]);
+  });
+
+  it.each([
+    ["Oats + Whey protein powder", "30g whey and an apple"],
+    ["Eggs and toast", "2 eggs and toast"],
+  ])("do not put the saved meal %j into %j", async (name, text) => {
+    const ownItems = [createSavedMealItem({ id: randomUUID(), name, portions: [oats] })];
+    expect(await readTypedFoods(text, { ownItems })).toEqual(await readTypedFoods(text));
   });
 
   it("include a named quick add, which logs as a quick add", async () => {
