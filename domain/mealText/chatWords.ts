@@ -77,7 +77,7 @@ const FUNCTION_WORDS = parseSet(`
   amounting, measuring, worth, served, serving, portion, helping, bit, touch, hint, lot, lots, amount
   kind, sort, type, variety, version, sized, size, each, apiece, both, either, along, together
   rinsed, divided, softened, beaten, optional, assorted, various, medley, mixture, perfection
-  separately, straight, course, place, joint, spot, chain, local, nearby, entirely, completely, mostly, fully, already, still
+  guideline, separately, straight, course, place, joint, spot, chain, local, nearby, entirely, completely, mostly, fully, already, still
   etwa, etwas, ungefahr, heute, gestern, noch, der, die, das, dem, den, je
 `);
 

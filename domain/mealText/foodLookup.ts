@@ -112,6 +112,7 @@ export function createFoodLookup(
   }
 
   return {
+    prefersRaw: options.prefersRaw,
     findMatches,
     findBestMatch,
     selectText,

@@ -1,9 +1,8 @@
 import { getDefaultPortion } from "../portion";
-import { isOptionalTerm } from "../search/label";
-import { createTermSet } from "../search/lexicon";
 import { OCCASION_WORDS } from "./chatWords";
+import { findDoubleCount } from "./dishHeadings";
 import { getLastNoun, isUnaskedBrand, listTerms, type FoodLookup } from "./foodLookup";
-import { BASES_BY_DISH, BREADS, HOT_DRINK_TERMS, MILK_TERMS } from "./foodWords";
+import { HOT_DRINK_TERMS, MILK_TERMS } from "./foodWords";
 import {
   hasSameSubject,
   isDescription,
@@ -23,52 +22,9 @@ type MentionOptions = {
   pinnedTexts: string[];
 };
 
-const DISH_STYLE_TERMS = createTermSet("breakfast garden green mixed side");
 const MAX_PAIRED_PIECE_G = 110;
 const VERB_OR_ADVERB = /..(ed|ing|ly)$/;
 const FOOD_ENDING_IN_ING = /(dress|dumpl|fill|frost|herr|pudd|stuff|topp|^w)ing$/;
-
-/** The phrases that list what is in the dish `phrase`, if its bread or other base has an amount. */
-function findIngredients(phrase: TextPhrase, nextPhrases: TextPhrase[]) {
-  const bases = BASES_BY_DISH.get(getLastNoun(phrase.text));
-  const opensList = ["with", "madeOf", "detail"].includes(nextPhrases[0]?.link ?? "");
-  if (!bases || !opensList || phrase.amount?.form === "measure") return null;
-  const endIndex = nextPhrases.findIndex(
-    ({ link, linkText }) => link === "stop" && linkText !== "",
-  );
-  const parts = nextPhrases.slice(0, endIndex < 0 ? undefined : endIndex);
-  const base = parts.find(({ text }) => listTerms(text).some((term) => bases.has(term)));
-  // In "ham sandwich on rye (150 g)", the amount is the sandwich's.
-  const isMeasured = (part?: TextPhrase) =>
-    part && hasOwnAmount(part) && (!part.amount?.isTrailing || phrase.words.length === 1);
-  const isListed =
-    isMeasured(parts[0]) ||
-    (base?.link === "with" && isMeasured(base)) ||
-    (bases !== BREADS && parts.length > 2);
-  return base && isListed ? { parts, base, isOnBread: bases === BREADS } : null;
-}
-
-/**
- * The phrase to leave out so that a dish and its ingredients do not count twice: the dish of "a
- * sandwich with 2 slices of bread and 50 g ham", or the bread of "a ham sandwich on 2 slices of rye".
- */
-function findDoubleCount(phrase: TextPhrase, nextPhrases: TextPhrase[]): TextPhrase | null {
-  const ingredients = findIngredients(phrase, nextPhrases);
-  if (!ingredients) return null;
-  const { parts, base, isOnBread } = ingredients;
-  const listedTerms = parts.flatMap(({ text }) => listTerms(text));
-  const fillingText = phrase.text
-    .replace(/\w*burgers?$/i, "beef patty $&")
-    .replace(/^protein/i, "whey powder")
-    .replace(/^burrito (?=bowl)/i, "");
-  const fillings = listTerms(fillingText)
-    .slice(0, -1)
-    .filter((term) => !isOptionalTerm(term) && !DISH_STYLE_TERMS.has(term));
-  const isFillingListed =
-    fillings.length === 0 || fillings.some((term) => listedTerms.includes(term));
-  if (isFillingListed || (isOnBread && base !== parts[0])) return phrase;
-  return isOnBread ? base : null;
-}
 
 /** Whether `mention` is a stray word that some name in the table happens to have: "cooled". */
 function isChat(mention: Mention, next: TextPhrase | undefined): boolean {
@@ -135,7 +91,7 @@ export async function findMentions(phrases: Phrase[], lookup: FoodLookup, option
     const text = isExcluded ? `no ${phrase.text}` : phrase.text;
     // A negation that leads a longer text is in a name: "no sugar added applesauce".
     const isInName = hasOwnAmount(phrase) || (mentions.length === 0 && phrase.words.length > 1);
-    const doubleCount = findDoubleCount(phrase, queue);
+    const doubleCount = await findDoubleCount(phrase, queue, lookup);
     if ((isExcluded && !isInName) || doubleCount === phrase) {
       skippedTexts.push(text);
       continue;

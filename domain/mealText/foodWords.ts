@@ -65,7 +65,7 @@ const LIQUIDS = createTermSet("juice kefir milk powder water whey yogurt");
 /** A dish whose base is listed after it is only a heading: "a sandwich with 2 slices of bread". */
 export const BASES_BY_DISH = new Map(
   Object.entries({
-    "burger burrito cheeseburger hamburger quesadilla sandwich sub taco toastie wrap": BREADS,
+    "burger burrito cheeseburger dog hamburger hotdog quesadilla sandwich sub taco toastie wrap": BREADS,
     bowl: createTermSet("oats quinoa rice"),
     salad: LEAVES,
     "shake smoothie": LIQUIDS,
@@ -94,6 +94,12 @@ export const SPREAD_TERMS = createTermSet("butter cheese jam jelly margarine nut
 export const FLAVOUR_TERMS = createTermSet(
   "apple banana berries blueberries coffee honey strawberries",
 );
+
+/** Words that season the food after them: "honey garlic chicken" is one dish. */
+export const SEASONING_TERMS = createTermSet(`
+  barbecue buffalo butter chili chocolate cinnamon coconut garlic ginger herb honey lemon lime maple
+  miso mustard pepper pesto sesame soy teriyaki vanilla
+`);
 
 export const HOT_DRINK_TERMS = createTermSet("americano coffee espresso kaffee tea tee");
 export const MILK_TERMS = createTermSet("hafermilch milch milk");

@@ -1,8 +1,8 @@
 import { calculatePortionNutrients, getDefaultPortion } from "../portion";
-import { DISH_TERMS } from "../search/lexicon";
+import { COOKING_TERMS, DISH_TERMS } from "../search/lexicon";
 import { findUnit } from "./amountUnits";
 import { getLastNoun, isUnaskedBrand, listTerms, type FoodLookup } from "./foodLookup";
-import { hasSameSubject, type TextPhrase } from "./phraseMerging";
+import { hasSameSubject, isDescription, type TextPhrase } from "./phraseMerging";
 import { hasOwnAmount } from "./phrases";
 
 // Adds to each phrase's search text what the rest of the text implies about its food.
@@ -93,6 +93,19 @@ async function addChain(phrases: TextPhrase[], lookup: FoodLookup): Promise<Text
   return phrases;
 }
 
+function isCooked(text: string): boolean {
+  return listTerms(text).some((term) => COOKING_TERMS.has(term));
+}
+
+/** A recipe weighs its meat, grains and vegetables before cooking. Its beans are usually canned. */
+async function addRawForm(phrase: TextPhrase, lookup: FoodLookup): Promise<TextPhrase> {
+  const match = lookup.prefersRaw && !isCooked(phrase.text) ? await lookup.findBestMatch(phrase.text) : null;
+  if (!match || match.ownItem || !isCooked(match.food.name) || /bean|chickpea/i.test(phrase.text)) return phrase;
+  const text = `raw ${phrase.text}`;
+  const rawMatch = await lookup.findBestMatch(text);
+  return rawMatch?.isExact && !rawMatch.food.brand ? { ...phrase, text } : phrase;
+}
+
 /** "Turkey on rye" is a sandwich. */
 async function addSandwich(phrase: TextPhrase, next: TextPhrase | undefined, lookup: FoodLookup) {
   const isOnBread =
@@ -121,15 +134,17 @@ function addPowder(phrase: TextPhrase, laterPhrases: TextPhrase[]): TextPhrase {
 
 export async function addImpliedWords(phrases: TextPhrase[], lookup: FoodLookup) {
   const chainPhrases = await addChain(phrases, lookup);
+  const hasSandwich = phrases.some(({ text }) => /sandwich/i.test(text));
   return Promise.all(
-    chainPhrases.map(async (phrase, index) => {
+    chainPhrases.map(async (typedPhrase, index) => {
       const laterPhrases = chainPhrases.slice(index + 1);
-      const dishPhrase = await addSandwich(
-        addPowder(phrase, laterPhrases),
-        laterPhrases[0],
-        lookup,
-      );
-      return addItemNumber(await addForm(dishPhrase, lookup), lookup);
+      const [next] = laterPhrases;
+      let phrase = addPowder(typedPhrase, laterPhrases);
+      if (!hasSandwich) phrase = await addSandwich(phrase, next, lookup);
+      phrase = await addForm(phrase, lookup);
+      const isCookedLater = next && isDescription(next) && isCooked(next.text);
+      if (!isDescription(phrase) && !isCookedLater) phrase = await addRawForm(phrase, lookup);
+      return addItemNumber(phrase, lookup);
     }),
   );
 }

@@ -26,6 +26,7 @@ type Merge = { mention: Mention; phraseCount: number; skippedText?: string };
 /** The longest list in a dish's name: "bacon, egg and cheese biscuit". */
 const MAX_LISTED_PHRASE_COUNT = 3;
 const NUTRIENT_WORD = /^(sugar|salt|protein|carbs?|fib(er|re))$/;
+const PARTICIPLE = /...[^e]ed$/;
 const LABEL_LINK = /\b(?:with|in|on|and|mit|und)\b|&/i;
 
 const LINK_WORDS = {
@@ -47,6 +48,7 @@ export function isDescription({ words }: Phrase): boolean {
       ({ word, isOptional }, index) =>
         isOptional ||
         FORM_WORDS.has(word) ||
+        PARTICIPLE.test(word) ||
         /^\d.*[%\d]$/.test(word) ||
         (NUTRIENT_WORD.test(word) &&
           (/^(less|low|reduced|high)$/.test(words[index - 1]?.word ?? "") ||
@@ -256,12 +258,13 @@ function isCovered(mention: Mention, next: TextPhrase, isInList: boolean): boole
   const isInside =
     next.link === "madeOf" || next.link === "with" || (isInList && next.link !== "without");
   const isBread = BASES_BY_DISH.get(subject) === BREADS && BREADS.has(getLastNoun(next.text));
+  const isRepeated = !next.amount && isFilledDish(mention) && listTerms(mention.text).includes(getLastNoun(next.text));
   const isFilling =
     isWeighed &&
     isFilledDish(mention) &&
     !next.amount &&
     (next.link === "madeOf" || !SIDE_TERMS.has(getLastNoun(next.text)));
-  return next.linkText === "from" || next.linkText === "or" || (isInside && (isBread || isFilling));
+  return next.linkText === "from" || next.linkText === "or" || (isInside && (isBread || isFilling || isRepeated));
 }
 
 /**

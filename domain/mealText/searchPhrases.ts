@@ -6,6 +6,7 @@ import {
   FLAVOUR_TERMS,
   FORM_WORDS,
   MAIN_CATEGORIES,
+  SEASONING_TERMS,
   SIDE_CATEGORIES,
   SIDE_TERMS,
 } from "./foodWords";
@@ -105,7 +106,10 @@ async function splitUnseparatedFoods(
   const match = await lookup.findBestMatch(phrase.text);
   const isFound = match?.isExact && !isUnaskedBrand(match, phrase.text);
   const hasBrand = (await lookup.classifyWords(words)).includes("brand");
-  if (endsInDish || hasBrand || (isFound && !areSides)) return [phrase];
+  const isSeasoned =
+    SEASONING_TERMS.has(nouns[0] ?? "") ||
+    (FLAVOUR_TERMS.has(nouns.at(-2) ?? "") && !SIDE_TERMS.has(nouns.at(-1) ?? "") && !SIDE_TERMS.has(nouns.at(-3) ?? ""));
+  if (endsInDish || isSeasoned || hasBrand || (isFound && !areSides)) return [phrase];
   const isList =
     areSides || names.length > 2 || hasInnerPlural || (await isMainAndSide(names, lookup));
   if (!isList) return [phrase];

@@ -1,4 +1,5 @@
 import type { Meal } from "../meal";
+import { DISH_TERMS } from "../search/lexicon";
 import { matchSize, type Size } from "./amountUnits";
 import {
   findNamedMeal,
@@ -79,6 +80,10 @@ function readItem(tokens: Token[], words: string[], index: number): [Item | null
     return [{ type: "amount", amount, nextWord: words[index + wordCount] ?? "" }, wordCount];
   }
 
+  // "A salad of 80 g apple" lists what the salad is made of.
+  if (word === "of" && isNumeral(words[index + 1]) && DISH_TERMS.has(previousWord)) {
+    return [{ type: "link", link: "madeOf", text: word }, 1];
+  }
   const connective = matchConnective(words, index);
   if (connective) {
     const { value, wordCount } = connective;
@@ -89,8 +94,8 @@ function readItem(tokens: Token[], words: string[], index: number): [Item | null
 
   const size = matchSize(words, index);
   if (size) {
-    // Coffee chains name their items after these two sizes.
-    const text = word === "grande" || word === "venti" ? word : size.value;
+    // The table's names have these sizes as they are.
+    const text = /^(grande|venti|regular)$/.test(word) ? word : size.value;
     const sizeWord = { text, word, isOptional: true, size: size.value };
     return [{ type: "word", word: sizeWord }, size.wordCount];
   }

@@ -8,6 +8,9 @@ const MIN_DETACHED_WORD_LENGTH = 3;
 
 const LIST_MARKER = /^[ \t]*(?:[-–—*]\s|[•·▢□☐]|\d{1,2}[.)]\s)/gm;
 const UNSPACED_LIST_MARKER = /^[ \t]*[-–—*]/gm;
+/** The headings and instructions of a pasted ingredient list. */
+const RECIPE_NOTES =
+  /^ *(?:(?:ingredients|zutaten)\b[^:\n]*:?|for the [a-z ]+: *$|(?:serves|makes|yields?|servings):? \d.*)|\b(?:cut|chopped|sliced|torn) into [^,\n]*|\b(?:juice|zest) of(?= \d| an? | half)/gim;
 const PICTOGRAPHS = /[\u2190-\u2bff\ud800-\udfff\ufe0f\u200b-\u200d]/g;
 
 function foldWord(text: string): string {
@@ -46,6 +49,7 @@ function normalizeWording(text: string): string {
     .replace(/\bsalt (and|&) (?=pepper)/gi, "$&black ")
     .replace(/\b(?:the )?whole (?=(?!wheat|grain)(?:[a-z]+ )?pizza)/gi, "one ")
     .replace(/, (?:finely )?minced(?= *(?:$|[,\r\n]))/gi, "")
+    .replace(/(\d|\ba) stick (?=(?:(?:un)?salted )?butter)/gi, "$1 stick of ")
     .replace(/\bw\/o(?:ut)?\b/gi, " without ")
     .replace(/\bw\//gi, " with ")
     .replace(
@@ -87,7 +91,7 @@ function separateAmounts(text: string): string {
  * Each line break or end of a sentence becomes ".".
  */
 export function tokenizeText(text: string): Token[] {
-  const unmarkedText = text.replace(LIST_MARKER, " ").replace(PICTOGRAPHS, " ");
+  const unmarkedText = text.replace(RECIPE_NOTES, " ").replace(LIST_MARKER, " ").replace(PICTOGRAPHS, " ");
   // On a single line, "-5g" is a negative amount and not a list item.
   const plainText = text.trim().includes("\n")
     ? unmarkedText.replace(UNSPACED_LIST_MARKER, " ")

@@ -61,6 +61,7 @@ const TYPICAL_GRAMS = new Map(
     scoop: 30,
     slice: 28,
     sprinkle: 5,
+    "surface inch": 6,
   }),
 );
 const CAN_GRAMS_BY_CATEGORY = new Map(Object.entries({ fish: 120, poultry: 125, legume: 250 }));

@@ -29,6 +29,10 @@ describe("a typed meal", () => {
     ["chicken rice broccoli", ["chicken", "rice", "broccoli"]],
     ["2 eggs and toast", ["eggs", "toast"]],
     ["10oz ribeye mashed potatoes", ["ribeye", "mashed potatoes"]],
+    ["a stir-fry with 100g tofu and 80g broccoli", ["tofu", "broccoli"]],
+    ["a wrap made with a tortilla and a cup of chicken", ["tortilla", "chicken"]],
+    ["a bowl of cereal with 45g Cheerios and 200ml milk", ["Cheerios", "milk"]],
+    ["oatmeal made with 200ml milk and a banana", ["oatmeal", "milk", "banana"]],
     ["3 pancakes with syrup", ["pancakes", "syrup"]],
     ["1 cup egg whites with spinach", ["egg whites", "spinach"]],
     ["tofu, firm, 200g, rice", ["tofu, firm", "rice"]],
@@ -78,6 +82,14 @@ describe("a typed meal", () => {
         },
       ],
     });
+  });
+
+  it("reads a pasted ingredient list into raw foods", async () => {
+    const text = "Ingredients:\n2 lbs chicken thighs, cut into 1-inch pieces\n1½ cups long grain rice\n1 bell pepper, seeded and sliced\nServes 6";
+    const typedFoods = await readTypedFoods(text, { prefersRaw: true });
+    expect(typedFoods.map(({ choice }) => choice?.portion.food.name)).toEqual(
+      [/thigh.*raw/i, /rice.*(dry|raw)/i, /pepper.*raw/i].map((name) => expect.stringMatching(name)),
+    );
   });
 
   it("says what it left out", async () => {
