@@ -9,8 +9,8 @@ import { createSequenceMatcher, invertLists, parseSet } from "./wordLists";
  */
 export type Link = "stop" | "comma" | "and" | "or" | "with" | "madeOf" | "detail" | "without";
 
-/** A `verb` introduces foods. An `aside` introduces talk about something else, such as the day. */
-type Connective = Link | "verb" | "aside";
+/** A `verb` introduces foods. A `pronoun` or an `aside` introduces talk about something else, such as the day. */
+type Connective = Link | "verb" | "pronoun" | "aside";
 
 export const matchConnective = createSequenceMatcher(
   invertLists<Connective>({
@@ -57,10 +57,11 @@ export const matchConnective = createSequenceMatcher(
       i peeled, i packed, i dipped, i sprinkled, i drizzled, i topped, i tossed, stirred, nibbled
       munched, threw in, tossed together, hatte, habe, gegessen, getrunken, gab es, esse
     `,
+    pronoun: "i, im, ive, id, we, he, she, ich",
     aside: `
-      i, im, ive, id, we, he, she, to, for, at, as, after, before, during, while, when, because
+      to, for, at, as, after, before, during, while, when, because
       since, until, throughout, on my, in my, on the way, on the go, on the side, in the morning
-      in the afternoon, in the evening, with my, with our, ich, zum, zur, nach, vor
+      in the afternoon, in the evening, with my, with our, zum, zur, nach, vor
     `,
   }).set(",", "comma"),
 );

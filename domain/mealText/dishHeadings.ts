@@ -1,5 +1,5 @@
 import { isOptionalTerm } from "../search/label";
-import { createTermSet, DISH_TERMS } from "../search/lexicon";
+import { createTermSet, DISH_TERMS, listBroaderTerms } from "../search/lexicon";
 import { isAbsoluteUnit } from "./amountUnits";
 import { getLastNoun, listTerms, type FoodLookup } from "./foodLookup";
 import { BASES_BY_DISH, BREADS } from "./foodWords";
@@ -15,8 +15,12 @@ const ASSEMBLED_DISH = /\b(stir fry|parfait|platter|hash|skillet|trail mix)$/i;
 function listParts(dish: TextPhrase, laterPhrases: TextPhrase[]): TextPhrase[] {
   const opensList = ["with", "madeOf", "detail"].includes(laterPhrases[0]?.link ?? "");
   if (!opensList || isAbsoluteUnit(dish.amount?.unit ?? null)) return [];
-  const endIndex = laterPhrases.findIndex(({ link, linkText }) => link === "stop" && linkText !== "");
-  return laterPhrases.slice(0, endIndex < 0 ? undefined : endIndex).filter(({ link }) => link !== "without");
+  const endIndex = laterPhrases.findIndex(
+    ({ link, linkText }) => link === "stop" && linkText !== "",
+  );
+  return laterPhrases
+    .slice(0, endIndex < 0 ? undefined : endIndex)
+    .filter(({ link }) => link !== "without");
 }
 
 /** Whether `parts` have what the dish is named after, such as the ham of a ham sandwich. */
@@ -25,8 +29,12 @@ function isFillingListed(dish: TextPhrase, parts: TextPhrase[]): boolean {
     .replace(/\w*burgers?$/i, "beef patty $&")
     .replace(/hot ?dogs?$/i, "frankfurter frank sausage bun")
     .replace(/^protein/i, "whey powder");
-  const fillings = listTerms(text).slice(0, -1).filter((term) => !isOptionalTerm(term) && !STYLE_TERMS.has(term));
-  const listedTerms = parts.flatMap((part) => listTerms(part.text));
+  const fillings = listTerms(text)
+    .slice(0, -1)
+    .filter((term) => !isOptionalTerm(term) && !STYLE_TERMS.has(term));
+  const listedTerms = parts
+    .flatMap((part) => listTerms(part.text))
+    .flatMap((term) => [term, ...listBroaderTerms(term)]);
   return fillings.length === 0 || fillings.some((term) => listedTerms.includes(term));
 }
 
@@ -34,27 +42,43 @@ function isFillingListed(dish: TextPhrase, parts: TextPhrase[]): boolean {
 async function restatesDish(dish: TextPhrase, part: TextPhrase, lookup: FoodLookup) {
   const noun = getLastNoun(dish.text);
   const food = (await lookup.findBestMatch(part.text))?.food;
-  return getLastNoun(part.text) === noun || (Boolean(food?.brand) && noun === "cereal" && food?.category === "grain");
+  return (
+    getLastNoun(part.text) === noun ||
+    (Boolean(food?.brand) && noun === "cereal" && food?.category === "grain")
+  );
 }
 
 /**
  * The phrase to leave out so that a dish and its ingredients do not count twice: the dish of "a
  * sandwich with 2 slices of bread and 50 g ham", or the bread of "a ham sandwich on 2 slices of rye".
  */
-export async function findDoubleCount(dish: TextPhrase, laterPhrases: TextPhrase[], lookup: FoodLookup): Promise<TextPhrase | null> {
+export async function findDoubleCount(
+  dish: TextPhrase,
+  laterPhrases: TextPhrase[],
+  lookup: FoodLookup,
+): Promise<TextPhrase | null> {
   const parts = listParts(dish, laterPhrases);
   const [firstPart] = parts;
   if (!firstPart) return null;
   // In "ham sandwich on rye (150 g)", the amount is the sandwich's.
-  const measuredParts = parts.filter((part) => hasOwnAmount(part) && (!part.amount?.isTrailing || parts.length > 1));
+  const measuredParts = parts.filter(
+    (part) => hasOwnAmount(part) && (!part.amount?.isTrailing || parts.length > 1),
+  );
   for (const part of measuredParts) if (await restatesDish(dish, part, lookup)) return dish;
 
   const noun = getLastNoun(dish.text);
   const isItemized = firstPart.amount !== null && parts.filter(({ amount }) => amount).length > 1;
   const bases = BASES_BY_DISH.get(noun);
   if (!bases) {
-    const isRecipe = firstPart.link === "madeOf" && DISH_TERMS.has(noun) && !/^(filled|stuffed)/.test(firstPart.linkText);
-    return isItemized && (isRecipe || ASSEMBLED_DISH.test(dish.text)) && isFillingListed({ ...dish, text: dish.text.replace(ASSEMBLED_DISH, "dish") }, parts) ? dish : null;
+    const isRecipe =
+      firstPart.link === "madeOf" &&
+      DISH_TERMS.has(noun) &&
+      !/^(filled|stuffed)/.test(firstPart.linkText);
+    return isItemized &&
+      (isRecipe || ASSEMBLED_DISH.test(dish.text)) &&
+      isFillingListed({ ...dish, text: dish.text.replace(ASSEMBLED_DISH, "dish") }, parts)
+      ? dish
+      : null;
   }
 
   const base = parts.find(({ text }) => listTerms(text).some((term) => bases.has(term)));
@@ -67,6 +91,10 @@ export async function findDoubleCount(dish: TextPhrase, laterPhrases: TextPhrase
 
   const isOnBase = base?.link === "with" && measuredParts.includes(base);
   if (!base || !(isItemized || isOnBase || measuredParts.includes(firstPart))) return null;
-  const hasFilling = parts.length > 1 && (isFillingListed(dish, parts) || base !== firstPart);
-  return hasFilling ? dish : base;
+  const isComplete =
+    isFillingListed(dish, parts) ||
+    (isItemized && firstPart.link === "madeOf") ||
+    measuredParts.length > 3;
+  if (parts.length > 1 && isComplete) return dish;
+  return hasOwnAmount(base) && (base.link === "with" || base.link === "madeOf") ? base : null;
 }

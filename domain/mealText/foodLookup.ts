@@ -91,12 +91,18 @@ export function createFoodLookup(
 
   /** `words` as search text, with a word of taste only if it names a food: "apple crisp". */
   async function selectText(words: FoodWord[]): Promise<string> {
-    const isKept = ({ isOptional, size }: FoodWord) => !isOptional || size !== undefined;
+    // A size picks among a chain's items, but must not lead to a chain that was not named.
+    const sizedText = joinTokens(words.filter(({ isOptional, size }) => !isOptional || size));
+    const sizedMatch = words.some(({ size }) => size) ? await findBestMatch(sizedText) : null;
+    const keepsSizes = !sizedMatch || !isUnaskedBrand(sizedMatch, sizedText);
+    const isKept = ({ isOptional, size }: FoodWord) =>
+      !isOptional || (keepsSizes && size !== undefined);
     const plainText = joinTokens(words.filter(isKept));
     const firstIndex = words.findIndex(({ isOptional }) => !isOptional);
     const lastIndex = words.findLastIndex(({ isOptional }) => !isOptional);
     const nearbyWords = words.filter(
-      (word, index) => isKept(word) || (index >= firstIndex - 1 && index <= lastIndex + 1),
+      (word, index) =>
+        isKept(word) || (!word.size && index >= firstIndex - 1 && index <= lastIndex + 1),
     );
     const fullText = joinTokens(nearbyWords);
     if (fullText === plainText) return plainText;

@@ -65,7 +65,8 @@ const LIQUIDS = createTermSet("juice kefir milk powder water whey yogurt");
 /** A dish whose base is listed after it is only a heading: "a sandwich with 2 slices of bread". */
 export const BASES_BY_DISH = new Map(
   Object.entries({
-    "burger burrito cheeseburger dog hamburger hotdog quesadilla sandwich sub taco toastie wrap": BREADS,
+    "burger burrito cheeseburger dog hamburger hotdog quesadilla sandwich sub taco toastie wrap":
+      BREADS,
     bowl: createTermSet("oats quinoa rice"),
     salad: LEAVES,
     "shake smoothie": LIQUIDS,

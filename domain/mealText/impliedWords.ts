@@ -99,8 +99,10 @@ function isCooked(text: string): boolean {
 
 /** A recipe weighs its meat, grains and vegetables before cooking. Its beans are usually canned. */
 async function addRawForm(phrase: TextPhrase, lookup: FoodLookup): Promise<TextPhrase> {
-  const match = lookup.prefersRaw && !isCooked(phrase.text) ? await lookup.findBestMatch(phrase.text) : null;
-  if (!match || match.ownItem || !isCooked(match.food.name) || /bean|chickpea/i.test(phrase.text)) return phrase;
+  const match =
+    lookup.prefersRaw && !isCooked(phrase.text) ? await lookup.findBestMatch(phrase.text) : null;
+  if (!match || match.ownItem || !isCooked(match.food.name) || /bean|chickpea/i.test(phrase.text))
+    return phrase;
   const text = `raw ${phrase.text}`;
   const rawMatch = await lookup.findBestMatch(text);
   return rawMatch?.isExact && !rawMatch.food.brand ? { ...phrase, text } : phrase;

@@ -69,7 +69,8 @@ function getSubject({ text }: Mention): string {
 function isFilledDish(mention: Mention): boolean {
   return (
     FILLED_DISH_TERMS.has(getSubject(mention)) ||
-    DISH_CATEGORIES.has(mention.match?.food.category ?? "")
+    DISH_CATEGORIES.has(mention.match?.food.category ?? "") ||
+    /^mac\w* \S+ cheese/i.test(mention.text)
   );
 }
 
@@ -150,7 +151,9 @@ function isOneFood(
     default:
       return mention.text.includes(" with ")
         ? (hasAdditions || isNamedAfterNext) && (!isSide || isFilledDish(mention))
-        : hasPair(label, mention.text, next.text) && !areSeparate;
+        : hasPair(label, mention.text, next.text) &&
+            !areSeparate &&
+            (Boolean(match.food.brand) || hasSameSubject(label, joinPhrases(mention.text, [next])));
   }
 }
 
@@ -258,13 +261,20 @@ function isCovered(mention: Mention, next: TextPhrase, isInList: boolean): boole
   const isInside =
     next.link === "madeOf" || next.link === "with" || (isInList && next.link !== "without");
   const isBread = BASES_BY_DISH.get(subject) === BREADS && BREADS.has(getLastNoun(next.text));
-  const isRepeated = !next.amount && isFilledDish(mention) && listTerms(mention.text).includes(getLastNoun(next.text));
+  const isRepeated =
+    !next.amount &&
+    isFilledDish(mention) &&
+    listTerms(mention.text).includes(getLastNoun(next.text));
   const isFilling =
     isWeighed &&
     isFilledDish(mention) &&
     !next.amount &&
     (next.link === "madeOf" || !SIDE_TERMS.has(getLastNoun(next.text)));
-  return next.linkText === "from" || next.linkText === "or" || (isInside && (isBread || isFilling || isRepeated));
+  return (
+    next.linkText === "from" ||
+    next.linkText === "or" ||
+    (isInside && (isBread || isFilling || isRepeated))
+  );
 }
 
 /**

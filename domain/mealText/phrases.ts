@@ -129,8 +129,8 @@ function assemblePhrases(items: Item[]): Phrase[] {
       startPhrase(item.link, staysAside, item.text);
     } else {
       // What stands between a sentence's start and its verb sets the scene: "Feeling tired, I had".
-      if (item.type === "verb") markSceneSetting(phrases);
-      startPhrase("stop", item.type === "aside", item.type);
+      if (item.type === "verb" || item.type === "pronoun") markSceneSetting(phrases);
+      startPhrase("stop", item.type === "aside" || item.type === "pronoun", item.type);
     }
   });
   return phrases;
@@ -191,8 +191,8 @@ function attachLoneAmounts(allPhrases: Phrase[]): Phrase[] {
 export function readPhrases(tokens: Token[], nameMatchers: SequenceMatcher<true>[]) {
   const items = readItems(tokens, nameMatchers);
   const meals = items.flatMap((item) => (item.type === "meal" && item.meal) || []);
-  const isSentence = items.some(
-    ({ type }) => type === "verb" || type === "aside" || type === "meal",
+  const isSentence = items.some((item) =>
+    item.type === "link" ? item.link === "madeOf" : item.type !== "word" && item.type !== "amount",
   );
   return { phrases: attachLoneAmounts(assemblePhrases(items)), meal: meals[0] ?? null, isSentence };
 }

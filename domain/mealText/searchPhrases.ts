@@ -108,7 +108,9 @@ async function splitUnseparatedFoods(
   const hasBrand = (await lookup.classifyWords(words)).includes("brand");
   const isSeasoned =
     SEASONING_TERMS.has(nouns[0] ?? "") ||
-    (FLAVOUR_TERMS.has(nouns.at(-2) ?? "") && !SIDE_TERMS.has(nouns.at(-1) ?? "") && !SIDE_TERMS.has(nouns.at(-3) ?? ""));
+    (FLAVOUR_TERMS.has(nouns.at(-2) ?? "") &&
+      !SIDE_TERMS.has(nouns.at(-1) ?? "") &&
+      !SIDE_TERMS.has(nouns.at(-3) ?? ""));
   if (endsInDish || isSeasoned || hasBrand || (isFound && !areSides)) return [phrase];
   const isList =
     areSides || names.length > 2 || hasInnerPlural || (await isMainAndSide(names, lookup));
@@ -127,7 +129,9 @@ async function splitUnseparatedFoods(
 /** Gives a size that stands among the food words, as in "a large latte", to the amount. */
 function applySize(phrase: Phrase): Phrase {
   const size = phrase.amount?.size ?? phrase.words.find((word) => word.size)?.size ?? null;
-  const amount = phrase.amount ?? (size && createAmount("article"));
+  // By itself, "regular" is more often the opposite of "diet" than a size.
+  const impliesOne = size !== null && !phrase.words.some(({ word }) => word === "regular");
+  const amount = phrase.amount ?? (impliesOne ? createAmount("article") : null);
   if (!amount) return phrase;
   const sizeWords = phrase.words.filter(({ isOptional }) => isOptional).map(({ word }) => word);
   return { ...phrase, amount: { ...amount, size, wording: [...amount.wording, ...sizeWords] } };

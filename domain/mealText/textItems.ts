@@ -25,7 +25,7 @@ export type Item =
   | { type: "word"; word: FoodWord }
   | { type: "link"; link: Link; text: string }
   | { type: "meal"; meal: Meal | null }
-  | { type: "verb" | "aside" };
+  | { type: "verb" | "pronoun" | "aside" };
 
 /** Stands for each word of a fixed name, so that no rule takes it for an amount or a link. */
 const NAME_MASK = "name";
@@ -87,7 +87,8 @@ function readItem(tokens: Token[], words: string[], index: number): [Item | null
   const connective = matchConnective(words, index);
   if (connective) {
     const { value, wordCount } = connective;
-    if (value === "verb" || value === "aside") return [{ type: value }, wordCount];
+    if (value === "verb" || value === "pronoun" || value === "aside")
+      return [{ type: value }, wordCount];
     const text = words.slice(index, index + wordCount).join(" ");
     return [{ type: "link", link: value, text }, wordCount];
   }

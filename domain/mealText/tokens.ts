@@ -91,7 +91,10 @@ function separateAmounts(text: string): string {
  * Each line break or end of a sentence becomes ".".
  */
 export function tokenizeText(text: string): Token[] {
-  const unmarkedText = text.replace(RECIPE_NOTES, " ").replace(LIST_MARKER, " ").replace(PICTOGRAPHS, " ");
+  const unmarkedText = text
+    .replace(RECIPE_NOTES, " ")
+    .replace(LIST_MARKER, " ")
+    .replace(PICTOGRAPHS, " ");
   // On a single line, "-5g" is a negative amount and not a list item.
   const plainText = text.trim().includes("\n")
     ? unmarkedText.replace(UNSPACED_LIST_MARKER, " ")

@@ -85,10 +85,13 @@ describe("a typed meal", () => {
   });
 
   it("reads a pasted ingredient list into raw foods", async () => {
-    const text = "Ingredients:\n2 lbs chicken thighs, cut into 1-inch pieces\n1½ cups long grain rice\n1 bell pepper, seeded and sliced\nServes 6";
+    const text =
+      "Ingredients:\n2 lbs chicken thighs, cut into 1-inch pieces\n1½ cups long grain rice\n1 bell pepper, seeded and sliced\nServes 6";
     const typedFoods = await readTypedFoods(text, { prefersRaw: true });
     expect(typedFoods.map(({ choice }) => choice?.portion.food.name)).toEqual(
-      [/thigh.*raw/i, /rice.*(dry|raw)/i, /pepper.*raw/i].map((name) => expect.stringMatching(name)),
+      [/thigh.*raw/i, /rice.*(dry|raw)/i, /pepper.*raw/i].map((name) =>
+        expect.stringMatching(name),
+      ),
     );
   });
 
