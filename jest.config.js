@@ -1,3 +1,8 @@
+const { randomUUID } = require("node:crypto");
+
+// Workers inherit this, so they share one compilation of the styles.
+process.env.JEST_RUN_ID = randomUUID();
+
 /** Packages that ship ES modules or uncompiled source, which Metro compiles for a phone. */
 const COMPILED_PACKAGE_PREFIXES = [
   "@expo",
@@ -45,6 +50,9 @@ module.exports = {
   projects: ["ios", "android"].map(createProject),
   // One for each platform: a third would compile the same modules again.
   maxWorkers: 2,
+  // A worker keeps the modules of every file that it ran. With gigabytes to free, it takes longer
+  // to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: "300MB",
   // With an empty cache, the first test compiles every route.
   testTimeout: 300_000,
 };

@@ -16,12 +16,13 @@ export default defineConfig({
   fullyParallel: true,
   workers: Math.max(2, availableParallelism() - 1),
   forbidOnly: Boolean(process.env.CI),
-  retries: process.env.CI ? 1 : 0,
   reporter: "list",
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
     ...PHONE_OPTIONS,
+    // Without a GPU, animation frames are costly. Tests that need them turn motion back on.
+    contextOptions: { reducedMotion: "reduce" },
     launchOptions: LAUNCH_OPTIONS,
     actionTimeout: 30_000,
     screenshot: "only-on-failure",

@@ -10,6 +10,8 @@ import {
 } from "../support/appActions";
 import { expect, test } from "./fixtures";
 
+test.use({ contextOptions: { reducedMotion: "no-preference" } });
+
 test.describe("search", () => {
   test.beforeEach(async ({ page, signInToNewAccount }) => {
     await signInToNewAccount();

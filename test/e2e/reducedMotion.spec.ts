@@ -1,9 +1,12 @@
 import type { Page } from "@playwright/test";
-import { expectProtein, fillFields, findButton, waitForSheet } from "../support/appActions";
+import {
+  expectProtein,
+  fillFields,
+  findButton,
+  waitForSheet,
+  waitUntilSettled,
+} from "../support/appActions";
 import { expect, test } from "./fixtures";
-
-/** Longer than the ring's animation. */
-const ANIMATION_WAIT_MS = 650;
 
 /** Logs an entry, and counts the distinct positions that the sheet and the ring are drawn in. */
 async function countPositionsWhileLogging(page: Page) {
@@ -26,7 +29,7 @@ async function countPositionsWhileLogging(page: Page) {
   await fillFields(page, { "Protein (g)": "75" });
   await findButton(page, /^Add to /).click();
   await expectProtein(page, 75);
-  await page.waitForTimeout(ANIMATION_WAIT_MS);
+  await waitUntilSettled(page);
   return positions.evaluate(({ sheet, ring }) => ({ sheet: sheet.size, ring: ring.size }));
 }
 

@@ -1,8 +1,6 @@
 import { expect, test, type Page } from "@playwright/test";
 import axe from "axe-core";
-
-/** Longer than the ring's and the sheets' animations. */
-const ANIMATION_WAIT_MS = 650;
+import { waitUntilSettled } from "../support/appActions";
 
 function isClipped(page: Page, node: axe.NodeResult): Promise<boolean> {
   return page
@@ -39,7 +37,7 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
 export async function captureScreen(page: Page, name: string): Promise<void> {
   await test.step(name, async () => {
     const { width, height } = page.viewportSize()!;
-    await page.waitForTimeout(ANIMATION_WAIT_MS);
+    await waitUntilSettled(page);
     await page.screenshot({ path: `screenshots/${width}x${height}/${name}.png` });
     expect.soft(await findSeriousViolations(page), `axe on ${name}`).toEqual([]);
   });
@@ -48,6 +46,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 /** Scrolls whatever is under the centre of the screen down by `distance` points. */
 export async function scrollDown(page: Page, distance = 10_000): Promise<void> {
   const { width, height } = page.viewportSize()!;
+  await waitUntilSettled(page);
   await page.mouse.move(width / 2, height * 0.6);
   await page.mouse.wheel(0, distance);
 }

@@ -2,7 +2,7 @@ import { expect, type Locator, type Page } from "@playwright/test";
 
 export const SEARCH_BUTTON_LABEL = "Add a food or a meal";
 
-const DOUBLE_TAP_GAP_MS = 250;
+const SETTLED_FRAME_COUNT = 10;
 
 export function findButton(scope: Page | Locator, name: string | RegExp): Locator {
   return scope.getByRole("button", { name, exact: true });
@@ -36,6 +36,27 @@ export async function waitForSheet(page: Page): Promise<void> {
   const heading = page.getByRole("dialog").getByRole("heading").first();
   await expect(heading).toBeInViewport();
   await heading.click({ trial: true });
+}
+
+/** Waits until the screen accepts touches and has stopped changing. */
+export async function waitUntilSettled(page: Page): Promise<void> {
+  await page.evaluate(async (settledFrameCount) => {
+    let unchangedFrameCount = 0;
+    const observer = new MutationObserver(() => (unchangedFrameCount = 0));
+    observer.observe(document.body, {
+      attributes: true,
+      characterData: true,
+      childList: true,
+      subtree: true,
+    });
+    while (
+      unchangedFrameCount++ < settledFrameCount ||
+      document.querySelector("[data-testid=touch-blocker]")
+    ) {
+      await new Promise(requestAnimationFrame);
+    }
+    observer.disconnect();
+  }, SETTLED_FRAME_COUNT);
 }
 
 export async function submitSignIn(
@@ -78,25 +99,13 @@ export async function quickAdd(page: Page, valuesByLabel: Record<string, string>
   await fillFields(page, valuesByLabel);
   await findButton(page, /^Add to /).click();
   await expect(page.getByRole("dialog")).toBeHidden();
+  // The address changes later than the screen, and a reload before that would reopen the sheet.
+  await expect(page).not.toHaveURL(/\/add\b/);
 }
 
 export async function fillFields(page: Page, valuesByLabel: Record<string, string>): Promise<void> {
   for (const [label, value] of Object.entries(valuesByLabel))
     await findField(page, label).fill(value);
-}
-
-/** Two taps on one point, with time between them for the first one to change the screen. */
-export async function doubleTap(
-  control: Locator,
-  position?: { x: number; y: number },
-): Promise<void> {
-  const page = control.page();
-  await control.hover({ position });
-  for (const clickCount of [1, 2]) {
-    await page.mouse.down({ clickCount });
-    await page.mouse.up({ clickCount });
-    await page.waitForTimeout(DOUBLE_TAP_GAP_MS);
-  }
 }
 
 export async function swipeRow(row: Locator, direction: "left" | "right"): Promise<void> {

@@ -14,6 +14,7 @@ import type { RecordChange } from "@/domain/sync/record";
 import { createGoalChange, createProfileChange } from "@/domain/sync/recordChanges";
 import type { Services } from "@/services/services";
 import { secureSessionStorage } from "@/services/session/secureSessionStorage";
+import { dismissAllToasts } from "@/stores/toastStore";
 import { buildGoal, buildProfile } from "../../support/records";
 import { openTestStore } from "../../support/sqlite";
 import { phone, PHONE_TIME_ZONE } from "./phone";
@@ -46,6 +47,8 @@ const productionRoot = loadProductionEntry();
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOON_MS });
+  // Module state outlives a test, but the timers that would dismiss its toasts do not.
+  dismissAllToasts();
 });
 
 /** A profile in the phone's time zone, and goals of 150 g and 2,400 kcal. */
