@@ -145,11 +145,13 @@ export function replacePortionFood(portion: Portion, food: Food): Portion {
   return scalePortion(getDefaultPortion(food), servingCount);
 }
 
-/** What to offer of `food` after `lastPortion`. A default portion follows a corrected default. */
+/** What to offer of `food` after `lastPortion`. A default portion follows the user's correction. */
 export function repeatPortion(lastPortion: Portion, food: Food): Portion {
   const { unit, grams, food: lastFood } = lastPortion;
   const wasDefault = unit === null && grams === getDefaultPortion(lastFood).grams;
-  return wasDefault ? getDefaultPortion(food) : replacePortionFood(lastPortion, food);
+  return wasDefault && food.source === "custom"
+    ? getDefaultPortion(food)
+    : replacePortionFood(lastPortion, food);
 }
 
 function getServingCountRange({ perServing }: ServingFood): NumberRange {

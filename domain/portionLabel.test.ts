@@ -21,6 +21,9 @@ test.each([
   [2, "large", "2 large"],
   [2, "large slice", "2 large slices"],
   [2, "cup diced", "2 cups diced"],
+  [2, "drumstick with skin", "2 drumsticks with skin"],
+  [2, "packet reconstituted", "2 packet reconstituted"],
+  [2, "6 oz container", "2 × 6 oz container"],
   [12, "fl oz", "12 fl oz"],
 ])("%d of %j reads as %j", (quantity, unit, expected) => {
   expect(formatAmount({ quantity, unit })).toBe(expected);

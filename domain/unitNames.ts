@@ -33,8 +33,11 @@ export const SYMBOLS_BY_SPELLING = new Map(
   ),
 );
 
-const SIZE_ADJECTIVE =
-  /\b(mini|miniature|small|medium|regular|large|jumbo|thin|thick|whole|tall|grande|venti|size)$/;
+/** A last word that has no plural: a size, or a state such as "diced" or "boneless". */
+const TRAILING_ADJECTIVE =
+  /\b(mini|miniature|small|medium|regular|large|jumbo|thin|thick|whole|tall|grande|venti|size|child|sharing|frozen|\w+[^e]ed|\w+less)$/;
+
+const PREPOSITIONAL_PHRASE = /^(.+?)( (?:of|in|with|without) .+)$/;
 
 /** A noun that the rest of the name qualifies: "cup diced", "slice of pie". */
 const LEADING_NOUN = /^(cup|slice|piece|can|scoop|serving)(s?)(?=,? )/;
@@ -57,9 +60,11 @@ export function normalizeUnitName(text: string): string {
 export function inflectUnit(unit: string, quantity: number): string {
   if (roundHalfUp(quantity, 2) <= 1) return unit;
   if (LEADING_NOUN.test(unit)) return unit.replace(LEADING_NOUN, "$1s");
+  const [, noun, phrase] = PREPOSITIONAL_PHRASE.exec(unit) ?? [];
+  if (noun) return inflectUnit(noun, quantity) + phrase;
   const words = unit.split(" ");
   const hasSymbol = [words[0], words.at(-1)].some((word = "") =>
     Object.hasOwn(SYMBOL_SPELLINGS, word),
   );
-  return hasSymbol || SIZE_ADJECTIVE.test(unit) ? unit : pluralize(unit);
+  return hasSymbol || TRAILING_ADJECTIVE.test(unit) ? unit : pluralize(unit);
 }

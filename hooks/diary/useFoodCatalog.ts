@@ -1,4 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+import type { Entry } from "@/domain/entry";
+import { addTableDetails, listFoodsWithoutDetails } from "@/domain/habits/tableDetails";
 import { useServices } from "../contexts";
 import { useRegion } from "../useRegion";
 
@@ -13,4 +16,17 @@ export function useProteinStaples() {
     queryFn: () => foodCatalog.listProteinStaples(region),
     staleTime: Infinity,
   });
+}
+
+/** The table foods that `entries` hold without details, with those added. Usually there are none. */
+export function useDetailedFoods(entries: Entry[] | undefined) {
+  const foodCatalog = useFoodCatalog();
+  const region = useRegion();
+  const foods = useMemo(() => listFoodsWithoutDetails(entries ?? []), [entries]);
+  return useQuery({
+    queryKey: ["detailedFoods", region, foods.map(({ id }) => id)],
+    queryFn: () => Promise.all(foods.map((food) => addTableDetails(food, foodCatalog, region))),
+    enabled: foods.length > 0,
+    staleTime: Infinity,
+  }).data;
 }

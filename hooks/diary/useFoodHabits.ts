@@ -7,6 +7,7 @@ import { useDiary } from "../contexts";
 import { useOwnFoods } from "../myFoods/useOwnFoods";
 import { combineQueryStatuses, useStoreQuery } from "../useStoreQuery";
 import { useDayEntries } from "./useDayEntries";
+import { useDetailedFoods } from "./useFoodCatalog";
 
 /** About a month of a full diary. A count, not a date range, so that habits survive a break. */
 const MAX_PAST_ENTRIES = 400;
@@ -35,15 +36,16 @@ export function useFoodHabits() {
   const pastEntries = pastQuery.data;
   const customFoods = customFoodsQuery.data;
   const products = productsQuery.data;
+  const detailedFoods = useDetailedFoods(pastEntries);
   const habits = useMemo(() => {
     if (!todayEntries || !pastEntries || !customFoods || !products) return undefined;
     return buildFoodHabits({
       entries: [...pastEntries, ...todayEntries],
       customFoods,
-      products,
+      products: [...products, ...(detailedFoods ?? [])],
       today,
     });
-  }, [todayEntries, pastEntries, customFoods, products, today]);
+  }, [todayEntries, pastEntries, customFoods, products, detailedFoods, today]);
 
   const queries = [todayQuery, pastQuery, customFoodsQuery, productsQuery];
   return { data: habits, ...combineQueryStatuses(queries) };

@@ -89,10 +89,10 @@ test("a new barcode fails offline without a request", async () => {
 });
 
 describe("a barcode of the bundled table", () => {
-  test("scans offline, in either form", async () => {
+  test("scans offline", async () => {
     const sources = { ...(await createSources(BUNDLED_PRODUCT)), isOnline: false };
 
-    expect(await resolveBarcode(UPC_E, sources)).toMatchObject({ food: BUNDLED_PRODUCT });
+    expect(await resolveBarcode(EAN_13, sources)).toMatchObject({ food: BUNDLED_PRODUCT });
   });
 
   test.each([

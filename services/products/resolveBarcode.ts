@@ -32,16 +32,9 @@ async function fetchProduct(
   return bestLookup;
 }
 
-async function findBundledProduct({ foodTable }: BarcodeSources, barcode: string) {
-  const matches = await Promise.all(
-    listBarcodeForms(barcode).map((form) => foodTable.findByBarcode(form)),
-  );
-  return matches.find(Boolean)?.food;
-}
-
 async function findNewProduct(sources: BarcodeSources, barcode: string): Promise<ProductLookup> {
-  const { products, isOnline } = sources;
-  const bundledProduct = await findBundledProduct(sources, barcode);
+  const { products, foodTable, isOnline } = sources;
+  const bundledProduct = (await foodTable.findByBarcode(barcode))?.food;
   if (!bundledProduct) {
     if (!isOnline) throw new Error(`Barcode ${barcode} is not stored locally`);
     return fetchProduct(products, barcode, PRODUCT_TIMEOUT_MS);

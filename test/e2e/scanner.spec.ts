@@ -204,6 +204,14 @@ test.describe("offline", () => {
     await expect(findField(page, "Protein (g)")).toBeFocused();
   });
 
+  test("a product of the bundled table opens", async ({ page, context }) => {
+    await context.setOffline(true);
+    await findButton(page, "Scan").click();
+    await typeBarcode(page, "073731071601");
+
+    await expect(findPortionSheet(page)).toContainText("Mission · USDA");
+  });
+
   test("a product scanned before still opens", async ({ page, context, showBarcode }) => {
     await showBarcode(skyr.code);
     await findButton(page, "Scan").click();
