@@ -78,7 +78,7 @@ const FUNCTION_WORDS = parseSet(`
   amounting, measuring, worth, served, serving, portion, helping, bit, touch, hint, lot, lots, amount
   kind, sort, type, variety, version, sized, size, each, apiece, both, either, along, together
   rinsed, divided, softened, beaten, optional, assorted, various, medley, mixture, perfection
-  guideline, separately, straight, course, place, joint, spot, chain, local, nearby, entirely, completely, mostly, fully, already, still
+  guideline, separately, straight, course, local, nearby, entirely, completely, mostly, fully, already, still
   etwa, etwas, ungefahr, heute, gestern, noch, der, die, das, dem, den, je
 `);
 
@@ -102,11 +102,22 @@ const OPTIONAL_WORDS = parseSet(`
 /** Words of an aside that the food table also knows, as in "after the game" and "on leg day". */
 export const OCCASION_WORDS = parseSet(`
   game, leg, legs, back, chest, shoulder, shoulders, date, bar, club, party, break, run, gym, work
+  place, joint, spot, chain, shop, restaurant, cafe, diner, house, truck, stand, buffet, canteen
   stay, stayed, hydrated, cooled, picnic, practice, training, session, shift, desk, couch, park
   home, school, office, movie, movies, car, bed, family, friend, friends, kids, wife, husband, mom
   dad, dog, heart, hand, food, fuel, light, full, hungry, fast, round, finish, wash, dip, spread
   wrap, mix, pair, balance, complete, power, spice, protein, carbs, fiber, fibre, fat, time, go
 `);
+
+const VERB_OR_ADVERB = /..(ed|ing|ly)$/;
+const FOOD_WITH_VERB_ENDING = /(dress|dumpl|fill|frost|herr|pudd|stuff|topp|^w)ing$|eed$|elly$/;
+
+/** Whether `word` looks like a verb or an adverb, or speaks of the occasion. */
+export function isChatWord(word: string): boolean {
+  return (
+    OCCASION_WORDS.has(word) || (VERB_OR_ADVERB.test(word) && !FOOD_WITH_VERB_ENDING.test(word))
+  );
+}
 
 export function isFunctionWord(word: string): boolean {
   return FUNCTION_WORDS.has(word);

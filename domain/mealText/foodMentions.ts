@@ -1,5 +1,5 @@
 import { getDefaultPortion } from "../portion";
-import { OCCASION_WORDS } from "./chatWords";
+import { isChatWord } from "./chatWords";
 import { findDoubleCount } from "./dishHeadings";
 import { getLastNoun, isUnaskedBrand, listTerms, type FoodLookup } from "./foodLookup";
 import { HOT_DRINK_TERMS, MILK_TERMS } from "./foodWords";
@@ -12,7 +12,6 @@ import {
 } from "./phraseMerging";
 import { hasOwnAmount, type Phrase } from "./phrases";
 import { prepareSearchPhrases } from "./searchPhrases";
-import type { FoodWord } from "./textItems";
 import { createAmount } from "./typedAmount";
 
 type MentionOptions = {
@@ -23,8 +22,6 @@ type MentionOptions = {
 };
 
 const MAX_PAIRED_PIECE_G = 110;
-const VERB_OR_ADVERB = /..(ed|ing|ly)$/;
-const FOOD_ENDING_IN_ING = /(dress|dumpl|fill|frost|herr|pudd|stuff|topp|^w)ing$/;
 
 /** Whether `mention` is a stray word that some name in the table happens to have: "cooled". */
 function isChat(mention: Mention, next: TextPhrase | undefined): boolean {
@@ -36,11 +33,7 @@ function isChat(mention: Mention, next: TextPhrase | undefined): boolean {
   // A word that leads straight into an amount is a verb: "and put 60 g of creamer in".
   const leadsAmount =
     !amount && words.length === 1 && next?.linkText === "" && next.amount !== null;
-  const isChatWord = ({ word, isOptional }: FoodWord) =>
-    isOptional ||
-    OCCASION_WORDS.has(word) ||
-    (VERB_OR_ADVERB.test(word) && !FOOD_ENDING_IN_ING.test(word));
-  return leadsAmount || words.every(isChatWord);
+  return leadsAmount || words.every(({ word, isOptional }) => isOptional || isChatWord(word));
 }
 
 /** In a meal, "eggs" are at least two, and the milk in tea or coffee is a splash. */

@@ -1,5 +1,5 @@
 import { DISH_TERMS } from "../search/lexicon";
-import { OCCASION_WORDS } from "./chatWords";
+import { isChatWord, OCCASION_WORDS } from "./chatWords";
 import { getLastNoun, isUnaskedBrand, type FoodLookup } from "./foodLookup";
 import {
   CONDIMENT_TERMS,
@@ -37,17 +37,16 @@ function attachLeadingDescriptions(phrases: Phrase[]): Phrase[] {
   }, []);
 }
 
-/** The food that an aside names, as in "I demolished pancakes", or else no words. */
+/** The words of an aside that names a food, as "I inhaled pancakes" does, or else none. */
 async function listAsideFoodWords({ words }: Phrase, lookup: FoodLookup): Promise<FoodWord[]> {
-  const kinds = await lookup.classifyWords(words);
-  const foodWords = words.filter(
-    ({ word, isOptional }, index) =>
-      !isOptional &&
-      !OCCASION_WORDS.has(word) &&
-      (kinds[index] === "food" || kinds[index] === "brand" || FORM_WORDS.has(word)),
+  const requiredWords = words.filter(({ isOptional }) => !isOptional);
+  // "The pizza place" is not pizza.
+  if (OCCASION_WORDS.has(requiredWords.at(-1)?.word ?? "")) return [];
+  const names = requiredWords.flatMap(({ text, word }, index) =>
+    OCCASION_WORDS.has(word) ? [] : [text, joinTokens(requiredWords.slice(index))],
   );
-  const endings = foodWords.map((_, index) => joinTokens(foodWords.slice(index)));
-  return foodWords.length > 0 && (await lookup.isFoodName(endings)).includes(true) ? foodWords : [];
+  if (!(await lookup.isFoodName(names)).includes(true)) return [];
+  return words.slice(words.findIndex(({ word }) => FORM_WORDS.has(word) || !isChatWord(word)));
 }
 
 /** The fewest whole food names that `words` consist of, each with the descriptions before it. */

@@ -76,6 +76,7 @@ function readUnit(words: string[], startIndex: number) {
       const endIndex = index + unitMatch.wordCount;
       const isPluralBeforeFood =
         word !== unitMatch.value &&
+        !/^(bars|rolls)$/.test(word) &&
         /^[a-z]{3}/.test(words[endIndex] ?? "") &&
         !/^(and|with|for|from)$/.test(words[endIndex] ?? "");
       const isUnit =

@@ -33,6 +33,8 @@ describe("a typed meal", () => {
     ["a wrap made with a tortilla and a cup of chicken", ["tortilla", "chicken"]],
     ["a bowl of cereal with 45g Cheerios and 200ml milk", ["Cheerios", "milk"]],
     ["oatmeal made with 200ml milk and a banana", ["oatmeal", "milk", "banana"]],
+    ["At the pizza place I had a salad and a cola", ["salad", "cola"]],
+    ["chicken qwxzy, then I had a cookie", ["chicken qwxzy", "cookie"]],
     ["3 pancakes with syrup", ["pancakes", "syrup"]],
     ["1 cup egg whites with spinach", ["egg whites", "spinach"]],
     ["tofu, firm, 200g, rice", ["tofu, firm", "rice"]],
@@ -52,7 +54,7 @@ describe("a typed meal", () => {
     ["ham and cheese sandwich and an apple", ["ham and cheese sandwich", "apple"]],
     ["rice 200g cooked, chicken 150g raw", ["rice, cooked", "chicken, raw"]],
     ["a sandwich made with 2 slices of bread and 50g ham", ["bread", "ham"]],
-    ["After the game I demolished pancakes and a banana", ["pancakes", "banana"]],
+    ["After the game I inhaled pancakes and a banana", ["pancakes", "banana"]],
     ["250g Magerquark mit Haferflocken und einer Banane", ["Magerquark", "Haferflocken", "Banane"]],
   ])("%j has the foods %j", async (text, expected) => {
     expect(await readTerms(text)).toEqual(expected);
