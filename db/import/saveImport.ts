@@ -13,7 +13,6 @@ import { writeRecords } from "../recordWrites";
 import { createBatchWriter } from "./batchWriter";
 
 export type ImportRequest = {
-  name: string;
   preview: ImportPreview;
   /** The files' days and weigh-ins take the place of those that the diary has. */
   replacesExisting: boolean;
@@ -80,7 +79,7 @@ function createImportWriter(store: AccountStore, importId: string, onItemWritten
  */
 export function saveImport(
   accountStore: AccountStore,
-  { name, preview, replacesExisting }: ImportRequest,
+  { preview, replacesExisting }: ImportRequest,
   reportProgress: ReportProgress,
 ): Promise<ImportRecord | null> {
   return runStoreTransaction(accountStore, async (store) => {
@@ -99,7 +98,7 @@ export function saveImport(
 
     const earlierImports = await listRecords(store, "import");
     const data = {
-      name,
+      name: preview.apps.join(", ") || "Spreadsheet",
       importedAt: store.getNowMs(),
       firstDate: span.from,
       lastDate: span.to,

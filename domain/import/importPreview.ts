@@ -28,9 +28,9 @@ export function findWeightWithoutUnit(history: History): WeightRow | undefined {
   return history.mentionedWeightUnit ? undefined : history.weightRows.findLast((row) => !row.unit);
 }
 
-/** The unit in which `value` is nearer to what the user weighs now. */
-export function guessWeightUnit(value: number, currentKg: number): "kg" | "lb" {
-  const getDistance = (unit: BodyUnit) => Math.abs(Math.log(convertToKg(value, unit) / currentKg));
+/** The unit in which `value` is nearer to `likelyKg`. */
+export function guessWeightUnit(value: number, likelyKg: number): "kg" | "lb" {
+  const getDistance = (unit: BodyUnit) => Math.abs(Math.log(convertToKg(value, unit) / likelyKg));
   return getDistance("kg") <= getDistance("lb") ? "kg" : "lb";
 }
 

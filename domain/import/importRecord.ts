@@ -12,7 +12,7 @@ const countSchema = z.int().min(0);
 
 /** One import. The ids of its entries derive from its id: see `deriveImportedId`. */
 export const importSchema = z.object({
-  /** The apps that the files came from, else the first file's name. */
+  /** The apps that the files came from. */
   name: nameSchema,
   /** Epoch milliseconds. */
   importedAt: countSchema,

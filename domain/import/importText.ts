@@ -2,6 +2,7 @@ import pluralize from "pluralize";
 import { formatCalendarDate, type DateRange } from "../calendarDate";
 import { formatNumber } from "../numbers";
 import type { ImportPreview } from "./importPreview";
+import type { History } from "./readHistory";
 import type { UnreadableRow } from "./readTableRows";
 import type { Table } from "./readTables";
 
@@ -35,7 +36,7 @@ export function getPreviewHeadline({ apps, days }: ImportPreview): string {
   return `${owner} ${days.length > 0 ? "diary is" : "weigh-ins are"} ready to bring in.`;
 }
 
-export function describeAverages({ dayTotals }: ImportPreview): string {
+export function describeAverages(dayTotals: ImportPreview["dayTotals"]): string {
   const formatAverage = (key: "kcal" | "proteinG") =>
     formatNumber(dayTotals.reduce((total, day) => total + day[key], 0) / dayTotals.length);
   return `You averaged ${formatAverage("proteinG")} g protein and ${formatAverage("kcal")} kcal a day.`;
@@ -49,7 +50,7 @@ export function describeUnusedTable({ layout }: Table): string {
 }
 
 /** Why the files hold nothing to import. */
-export function explainEmptyImport({ unreadableRows, unusedTables }: ImportPreview): string {
+export function explainEmptyImport({ unreadableRows, unusedTables }: History): string {
   const [unreadableRow] = unreadableRows;
   if (unreadableRow) {
     return `${unreadableRow.tableLabel} has no row that can be read. ${describeUnreadableRow(unreadableRow)}.`;
