@@ -15,6 +15,7 @@ const COMPILED_PACKAGE_PREFIXES = [
   "p-limit",
   "react-freeze",
   "react-native",
+  "saxen",
   "standard-navigation",
   "uuid",
   "yocto-queue",

@@ -37,6 +37,12 @@ export async function findRecord<Kind extends RecordKind>(
   return record ?? null;
 }
 
+/** The live records among `ids`, in no particular order. */
+export function listRecordsById<Kind extends RecordKind>(store: AccountStore, kind: Kind, ids: string[]) {
+  const clauses = "AND id IN (SELECT value FROM json_each(?))";
+  return selectLiveRecords(store, kind, clauses, [JSON.stringify(ids)]);
+}
+
 /** All records of `kind`, or those dated within `dates`, oldest date first. */
 export function listRecords<Kind extends RecordKind>(
   store: AccountStore,

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { calendarDateSchema } from "./calendarDate";
+import { idSchema } from "./ids";
 import { createNumberField } from "./numberInput";
 import { clampToRange, createRangeSchema, roundHalfUp, type NumberRange } from "./numbers";
 import {
@@ -14,7 +15,12 @@ const BODY_WEIGHT_RANGE: NumberRange = { min: 30, max: 300, unit: "kg" };
 
 export const bodyWeightSchema = createRangeSchema(BODY_WEIGHT_RANGE);
 
-export const weighInSchema = z.object({ date: calendarDateSchema, kg: bodyWeightSchema });
+export const weighInSchema = z.object({
+  date: calendarDateSchema,
+  kg: bodyWeightSchema,
+  /** The import that wrote this weigh-in, and whose undoing deletes it. */
+  importId: idSchema.optional(),
+});
 
 export type WeighIn = z.infer<typeof weighInSchema>;
 
