@@ -1,9 +1,10 @@
 import { EditorPlaceholder } from "@/components/myFoods/EditorScreen";
 import { SavedMealEditor } from "@/components/myFoods/SavedMealEditor";
-import { useMealEditorSource } from "@/hooks/myFoods/useMealEditorSource";
+import { useMealEditorKind, useMealEditorSource } from "@/hooks/myFoods/useMealEditorSource";
 
 export default function SavedMealRoute() {
+  const kind = useMealEditorKind();
   const query = useMealEditorSource();
-  if (!query.data) return <EditorPlaceholder kind="savedMeal" query={query} />;
+  if (!query.data) return <EditorPlaceholder kind={kind} query={query} />;
   return <SavedMealEditor source={query.data} />;
 }

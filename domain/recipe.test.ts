@@ -8,13 +8,12 @@ import {
   getDefaultPortion,
 } from "./portion";
 import { createRecipeFood, isRecipe, type RecipeYield } from "./recipe";
-import { createMealItem } from "./savedMeal";
 
 /** 338 g of protein and 3,040 kcal. */
 function buildChili(recipeYield: RecipeYield) {
   const beef = buildFood({ protein100: 16.9, kcal100: 152, carb100: 5, fat100: 7 });
-  const items = [createMealItem(createGramsPortion(beef, 2000))];
-  return { id: "6f0c3a52-8d1e-4b7a-9c55-0a1b2c3d4e5f", name: "Chili", items, ...recipeYield };
+  const recipe = { id: "6f0c3a52-8d1e-4b7a-9c55-0a1b2c3d4e5f", name: "Chili", ...recipeYield };
+  return createRecipeFood(recipe, [createGramsPortion(beef, 2000)]);
 }
 
 describe("isRecipe", () => {
@@ -26,26 +25,26 @@ describe("isRecipe", () => {
 
 describe("createRecipeFood", () => {
   it("gives 54.1 g of protein in 400 g of a 2,500 g pot with 338 g", () => {
-    const food = createRecipeFood(buildChili({ cookedGrams: 2500 }));
+    const food = buildChili({ cookedGrams: 2500 });
     const portion = createPortion(food, { quantity: 400, unit: "g" })!;
     expect(calculatePortionNutrients(portion)).toMatchObject({ proteinG: 54.1, kcal: 486 });
   });
 
   it("defaults to one serving, which is a share of the cooked weight", () => {
-    const food = createRecipeFood(buildChili({ cookedGrams: 2500, servingCount: 6 }));
+    const food = buildChili({ cookedGrams: 2500, servingCount: 6 });
     const portion = getDefaultPortion(food);
     expect(portion).toMatchObject({ quantity: 1, unit: "serving", grams: 416.667 });
     expect(calculatePortionNutrients(portion).proteinG).toBe(56.3);
   });
 
   it("invents no weight for a recipe that has only servings", () => {
-    const portion = getDefaultPortion(createRecipeFood(buildChili({ servingCount: 4 })));
+    const portion = getDefaultPortion(buildChili({ servingCount: 4 }));
     expect(portion.grams).toBeNull();
     expect(calculatePortionNutrients(portion)).toMatchObject({ proteinG: 84.5, kcal: 760 });
   });
 
   it("ignores a cooked weight that cannot hold the ingredients", () => {
-    const food = createRecipeFood(buildChili({ cookedGrams: 250, servingCount: 4 }));
+    const food = buildChili({ cookedGrams: 250, servingCount: 4 });
     expect(getDefaultPortion(food).grams).toBeNull();
   });
 
@@ -53,7 +52,7 @@ describe("createRecipeFood", () => {
     "logs %o as one valid entry",
     (recipeYield) => {
       const content = createEntryContent(
-        getDefaultPortion(createRecipeFood(buildChili(recipeYield))),
+        getDefaultPortion(buildChili(recipeYield)),
       );
       const entry = entrySchema.parse({
         ...content,

@@ -2,7 +2,7 @@ import { fitValuesToWeight, GRAMS_RANGE, type Food, type Nutrition } from "./foo
 import { isInRange, roundHalfUp } from "./numbers";
 import { convertToPer100g, mapNutrients, type FoodNutrients, type Nutrients } from "./nutrients";
 import { SERVING_UNIT, sumPortions, type Portion } from "./portion";
-import { getMealItemPortion, type SavedMeal } from "./savedMeal";
+import type { SavedMeal } from "./savedMeal";
 
 export type RecipeYield = Pick<SavedMeal, "cookedGrams" | "servingCount">;
 
@@ -17,7 +17,7 @@ export function isRecipe({ cookedGrams, servingCount }: RecipeYield): boolean {
  * The values of a dish whose ingredients add up to `totals`. It has no weight if `cookedGrams` is
  * absent, or too little to hold them.
  */
-export function calculateRecipeNutrition(
+function calculateRecipeNutrition(
   totals: Nutrients,
   { cookedGrams, servingCount }: RecipeYield,
 ): Nutrition {
@@ -43,8 +43,8 @@ export function calculateRecipeNutrition(
 
 /** The food that logs `recipe` as one entry. `portions` are its ingredients at their current values. */
 export function createRecipeFood(
-  recipe: SavedMeal & { id: string },
-  portions: Portion[] = recipe.items.map(getMealItemPortion),
+  recipe: RecipeYield & Pick<Food, "id" | "name">,
+  portions: Portion[],
 ): Food {
   return {
     id: recipe.id,

@@ -4,8 +4,8 @@ import { sortByName } from "@/domain/nameFilter";
 import { getDefaultPortion } from "@/domain/portion";
 import { useUnits } from "@/hooks/contexts";
 import { openRecordEditor } from "@/hooks/myFoods/navigation";
+import { useDeleteOwnRecord } from "@/hooks/myFoods/useRecordEditor";
 import { useRecords } from "@/hooks/useRecords";
-import { useDeleteWithUndo } from "@/hooks/useSaveChanges";
 import { RecordList } from "./RecordList";
 import { RecordRow } from "./RecordRow";
 import { summarizePortion } from "./RowSummary";
@@ -14,13 +14,13 @@ type CustomFoodRowProps = { food: LiveRecord<"food"> };
 
 const CustomFoodRow = memo(function CustomFoodRow({ food }: CustomFoodRowProps) {
   const { foodUnit } = useUnits();
-  const deleteWithUndo = useDeleteWithUndo();
+  const deleteOwnRecord = useDeleteOwnRecord();
   return (
     <RecordRow
       summary={summarizePortion(getDefaultPortion(food), foodUnit)}
       syncState={food.syncState}
       onEdit={() => openRecordEditor("food", food.id)}
-      onDelete={() => deleteWithUndo({ kind: "food", id: food.id, data: food }, food.name)}
+      onDelete={() => deleteOwnRecord("food", food)}
     />
   );
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { canCreateRecord, FREE_RECORD_LIMITS, type LimitedRecordKind } from "@/domain/freeLimits";
+import { canCreateRecord, FREE_RECORD_LIMITS } from "@/domain/freeLimits";
 import { useDiary } from "@/hooks/contexts";
+import type { EditorKind } from "@/hooks/myFoods/navigation";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useRecordCount } from "@/hooks/useRecords";
 import { SyncErrorNotice } from "../sync/SyncErrorNotice";
@@ -12,7 +13,7 @@ import { QueryPlaceholder } from "../ui/QueryPlaceholder";
 import { RECORD_KIND_LABELS } from "./recordKinds";
 
 type EditorScreenProps = {
-  kind: LimitedRecordKind;
+  kind: EditorKind;
   /** Absent for a new food or meal. */
   record: { syncError: string | null } | undefined;
   onSave(): unknown;
@@ -20,11 +21,11 @@ type EditorScreenProps = {
   children: ReactNode;
 };
 
-/** The frame of the Custom Food and Saved Meal editors. */
+/** The frame of the food, meal and recipe editors. */
 export function EditorScreen({ kind, record, onSave, onDelete, children }: EditorScreenProps) {
-  const { noun, editorTitle } = RECORD_KIND_LABELS[kind];
+  const { storedAs, noun, editorTitle } = RECORD_KIND_LABELS[kind];
   const { tier } = useDiary();
-  const { data: recordCount = 0 } = useRecordCount(kind);
+  const { data: recordCount = 0 } = useRecordCount(storedAs);
 
   return (
     <FormScreen
@@ -32,10 +33,10 @@ export function EditorScreen({ kind, record, onSave, onDelete, children }: Edito
       exit="close"
       footer={<Button title={`Save ${noun}`} onPress={onSave} />}
     >
-      {!record && !canCreateRecord(kind, recordCount, tier) && (
+      {!record && !canCreateRecord(storedAs, recordCount, tier) && (
         <Notice
           icon="lock-outline"
-          message={`You’ve used your ${FREE_RECORD_LIMITS[kind]} free ${noun}s. Saving another needs Pro.`}
+          message={`You’ve used your ${FREE_RECORD_LIMITS[storedAs]} free ${kind === "recipe" ? "meals and recipes" : `${noun}s`}. Saving another needs Pro.`}
         />
       )}
       <SyncErrorNotice syncError={record?.syncError} />
@@ -53,7 +54,7 @@ export function EditorScreen({ kind, record, onSave, onDelete, children }: Edito
 }
 
 type EditorPlaceholderProps = {
-  kind: LimitedRecordKind;
+  kind: EditorKind;
   query: { data: unknown; isError: boolean; refetch(): unknown };
 };
 

@@ -1,43 +1,82 @@
 import { Fragment } from "react";
 import { View } from "react-native";
-import { sumPortions, type Portion } from "@/domain/portion";
+import { formatNumber } from "@/domain/numbers";
+import { formatKcal } from "@/domain/nutrients";
+import { calculatePortionNutrients, sumPortions, type Portion } from "@/domain/portion";
+import { formatPortionQuantity } from "@/domain/portionLabel";
 import { useUnits } from "@/hooks/contexts";
 import { editMealItem, removeMealItem } from "@/hooks/myFoods/mealItemActions";
-import { NutrientFigures } from "../logging/PortionFigures";
-import { Card, CONTINUOUS_CORNERS } from "../ui/Card";
+import { openMealFoodPicker, type MealEditorKind } from "@/hooks/myFoods/navigation";
+import { FoodIcon } from "../logging/FoodIcon";
+import { FoodName } from "../logging/FoodRow";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { Card, CardHeader } from "../ui/Card";
 import { Divider } from "../ui/Divider";
-import { EmptyState } from "../ui/EmptyState";
-import { RecordRow } from "./RecordRow";
-import { summarizePortion } from "./RowSummary";
+import { FieldError } from "../ui/FieldError";
+import { Pill } from "../ui/Pill";
+import { SwipeableRow } from "../ui/SwipeableRow";
+import { ValueBox } from "../ui/ValueButton";
+import { describeRowSummary, summarizePortion } from "./RowSummary";
 
-type MealItemsCardProps = { items: Portion[] };
+const WORDING = {
+  savedMeal: { title: "Foods", addTitle: "Add food", hint: "Add the foods that make up this meal." },
+  recipe: {
+    title: "Ingredients",
+    addTitle: "Type or paste ingredients",
+    hint: "Everything that goes in the pot, as you weighed it. You can scan packets too.",
+  },
+};
 
-/** The totals and foods of the meal being edited. */
-export function MealItemsCard({ items }: MealItemsCardProps) {
+function MealItemRow({ portion, itemIndex }: { portion: Portion; itemIndex: number }) {
   const { foodUnit } = useUnits();
-  if (items.length === 0) {
-    return (
-      <Card>
-        <EmptyState icon="bowl-mix-outline" message="Add the foods that make up this meal." />
-      </Card>
-    );
-  }
-
+  const amount = formatPortionQuantity(portion, foodUnit);
   return (
-    <View className="overflow-hidden rounded-card bg-card" style={CONTINUOUS_CORNERS}>
-      <View className="p-4">
-        <NutrientFigures nutrients={sumPortions(items)} />
+    <SwipeableRow
+      label={`Edit ${describeRowSummary({ ...summarizePortion(portion, foodUnit), amount })}`}
+      onEdit={() => editMealItem(itemIndex, portion)}
+      onDelete={() => removeMealItem(itemIndex, portion)}
+    >
+      <FoodIcon food={portion.food} />
+      <View className="flex-1">
+        <FoodName food={portion.food} />
+        <AppText variant="small" color="subtle" isNumeric>
+          {formatKcal(calculatePortionNutrients(portion).kcal)}
+        </AppText>
       </View>
-      {items.map((portion, itemIndex) => (
-        <Fragment key={itemIndex}>
-          <Divider className="mx-4" />
-          <RecordRow
-            summary={summarizePortion(portion, foodUnit)}
-            onEdit={() => editMealItem(itemIndex, portion)}
-            onDelete={() => removeMealItem(itemIndex, portion)}
-          />
-        </Fragment>
-      ))}
-    </View>
+      <View className="max-w-[40%]">
+        <ValueBox value={amount} />
+      </View>
+    </SwipeableRow>
+  );
+}
+
+type MealItemsCardProps = { kind: MealEditorKind; items: Portion[]; error?: string };
+
+/** The foods of the meal or recipe being edited. */
+export function MealItemsCard({ kind, items, error }: MealItemsCardProps) {
+  const { title, addTitle, hint } = WORDING[kind];
+  return (
+    <Card>
+      <CardHeader icon="format-list-bulleted" title={title}>
+        {items.length > 0 && <Pill text={`${formatNumber(sumPortions(items).proteinG)} g protein`} />}
+      </CardHeader>
+      {items.length > 0 ? (
+        <View className="-mx-4 -my-2">
+          {items.map((portion, itemIndex) => (
+            <Fragment key={itemIndex}>
+              {itemIndex > 0 && <Divider className="mx-4" />}
+              <MealItemRow portion={portion} itemIndex={itemIndex} />
+            </Fragment>
+          ))}
+        </View>
+      ) : (
+        <AppText variant="small" color="subtle">
+          {hint}
+        </AppText>
+      )}
+      <FieldError message={error} />
+      <Button variant="tinted" icon="plus" title={addTitle} onPress={() => openMealFoodPicker(kind)} />
+    </Card>
   );
 }

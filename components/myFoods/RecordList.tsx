@@ -1,10 +1,11 @@
 import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
-import { FREE_RECORD_LIMITS, type LimitedRecordKind } from "@/domain/freeLimits";
+import { FREE_RECORD_LIMITS } from "@/domain/freeLimits";
 import { formatNumber } from "@/domain/numbers";
 import { filterByName, type NamedItem } from "@/domain/nameFilter";
 import { useDiary } from "@/hooks/contexts";
+import type { EditorKind } from "@/hooks/myFoods/navigation";
 import type { QueryStatus } from "@/hooks/useStoreQuery";
 import { CardHeader, CONTINUOUS_CORNERS } from "../ui/Card";
 import { CardList } from "../ui/CardList";
@@ -29,18 +30,20 @@ function RowSeparator() {
 }
 
 type RecordListProps<Item> = {
-  kind: LimitedRecordKind;
+  kind: EditorKind;
   /** Scrolls with the list, above the filter. */
   header: ReactNode;
   query: QueryStatus;
   /** `undefined` until `query` has loaded. */
   records: Item[] | undefined;
+  /** What counts towards the free limit, if that is more than `records`. */
+  usedCount?: number;
   renderRecord(record: Item): ReactElement;
 };
 
-/** A filterable card of custom foods or saved meals. */
+/** A filterable card of custom foods, recipes or saved meals. */
 export function RecordList<Item extends NamedItem & { id: string }>(props: RecordListProps<Item>) {
-  const { kind, header, query, records, renderRecord } = props;
+  const { kind, header, query, records, usedCount, renderRecord } = props;
   const { icon, noun, listTitle } = RECORD_KIND_LABELS[kind];
   const { tier } = useDiary();
   const [filterText, setFilterText] = useState("");
@@ -54,7 +57,8 @@ export function RecordList<Item extends NamedItem & { id: string }>(props: Recor
     );
   }
 
-  const countText = formatNumber(records.length);
+  const freeLimit = FREE_RECORD_LIMITS[RECORD_KIND_LABELS[kind].storedAs];
+  const usageText = `${formatNumber(usedCount ?? records.length)} of ${freeLimit} used`;
   return (
     <FlashList
       data={matches}
@@ -79,7 +83,7 @@ export function RecordList<Item extends NamedItem & { id: string }>(props: Recor
             <CardHeader icon={icon} title={listTitle}>
               <Pill
                 text={
-                  tier === "free" ? `${countText} of ${FREE_RECORD_LIMITS[kind]} used` : countText
+                  tier === "free" ? usageText : formatNumber(records.length)
                 }
               />
             </CardHeader>

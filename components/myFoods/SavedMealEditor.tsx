@@ -1,40 +1,54 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { router } from "expo-router";
 import pluralize from "pluralize";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
-import { createMealItem, savedMealSchema } from "@/domain/savedMeal";
+import { z } from "zod";
+import { createYieldFormSchema, getYieldFormValues, type YieldFormValues } from "@/domain/forms/recipeForm";
+import { sumPortions } from "@/domain/portion";
+import type { RecipeYield } from "@/domain/recipe";
+import { createMealItem } from "@/domain/savedMeal";
+import { nameSchema } from "@/domain/text";
+import { useUnits } from "@/hooks/contexts";
 import { getMealItemsError } from "@/hooks/myFoods/mealItemActions";
 import type { MealEditorSource } from "@/hooks/myFoods/useMealEditorSource";
 import { useRecordEditor } from "@/hooks/myFoods/useRecordEditor";
 import { useSubmit } from "@/hooks/useSubmit";
 import { resetMealDraft, useMealDraftStore } from "@/stores/mealDraftStore";
+import { NutrientFigures } from "../logging/PortionFigures";
+import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
-import { FieldError } from "../ui/FieldError";
+import { Card } from "../ui/Card";
 import { Notice } from "../ui/Notice";
 import { TextField } from "../ui/TextField";
 import { EditorScreen } from "./EditorScreen";
 import { MealItemsCard } from "./MealItemsCard";
+import { RecipeYieldCard } from "./RecipeYieldCard";
 
-const mealNameSchema = savedMealSchema.pick({ name: true });
+const NO_YIELD_SCHEMA = z.custom<YieldFormValues>().transform((): RecipeYield => ({}));
 
 type SavedMealEditorProps = { source: MealEditorSource };
 
+/** Edits a saved meal, or a recipe: a saved meal that says what it makes. */
 export function SavedMealEditor({ source }: SavedMealEditorProps) {
   const { record, items: initialItems, omittedQuickAddCount = 0 } = source;
+  const { foodUnit } = useUnits();
+  const [kind, setKind] = useState(source.kind);
   const items = useMealDraftStore((state) => state.items) ?? initialItems;
   const itemsError = getMealItemsError(items);
+  const totals = sumPortions(items);
+
+  const yieldSchema = kind === "recipe" ? createYieldFormSchema(totals, foodUnit, record ?? {}) : NO_YIELD_SCHEMA;
   const form = useForm({
-    resolver: zodResolver(mealNameSchema),
-    defaultValues: { name: source.name },
+    resolver: zodResolver(z.object({ name: nameSchema, recipeYield: yieldSchema })),
+    defaultValues: { name: source.name, recipeYield: getYieldFormValues(record ?? {}, foodUnit) },
   });
   const { isDirty, isSubmitted } = form.formState;
-  const hasUnsavedChanges = isDirty || items !== initialItems;
-  const { saveRecord, deleteRecord } = useRecordEditor("savedMeal", record, hasUnsavedChanges);
-  const submitMeal = useSubmit(
-    form,
-    ({ name }) => !itemsError && saveRecord({ name, items: items.map(createMealItem) }),
-  );
+  const hasEditedItems = items !== initialItems;
+  const { saveRecord, deleteRecord } = useRecordEditor("savedMeal", record, isDirty || hasEditedItems);
+  const submitMeal = useSubmit(form, ({ name, recipeYield }) => {
+    const storedItems = record && !hasEditedItems ? record.items : items.map(createMealItem);
+    return !itemsError && saveRecord({ name, items: storedItems, ...recipeYield });
+  });
 
   useEffect(() => {
     resetMealDraft(initialItems);
@@ -42,7 +56,7 @@ export function SavedMealEditor({ source }: SavedMealEditorProps) {
   }, [initialItems]);
 
   return (
-    <EditorScreen kind="savedMeal" record={record} onSave={submitMeal} onDelete={deleteRecord}>
+    <EditorScreen kind={kind} record={record} onSave={submitMeal} onDelete={deleteRecord}>
       {omittedQuickAddCount > 0 && (
         <Notice
           message={`${pluralize("quick add", omittedQuickAddCount, true)} left out: a saved meal holds only foods.`}
@@ -52,17 +66,31 @@ export function SavedMealEditor({ source }: SavedMealEditorProps) {
         control={form.control}
         name="name"
         label="Name"
-        placeholder="e.g. Post-workout shake"
-        autoFocus={!record}
+        placeholder={kind === "recipe" ? "e.g. Sunday chili" : "e.g. Post-workout shake"}
+        autoFocus={!source.name}
       />
-      <MealItemsCard items={items} />
-      <FieldError message={isSubmitted ? itemsError : undefined} />
-      <Button
-        variant="tinted"
-        icon="plus"
-        title="Add food"
-        onPress={() => router.navigate("/meal-food")}
-      />
+      <MealItemsCard kind={kind} items={items} error={isSubmitted ? itemsError : undefined} />
+      {kind === "recipe" && (
+        <RecipeYieldCard
+          control={form.control}
+          yieldSchema={yieldSchema}
+          items={items}
+          // Either field can resolve the other's error.
+          onChange={() => isSubmitted && form.trigger("recipeYield")}
+          onSubmit={submitMeal}
+        />
+      )}
+      {kind === "savedMeal" && items.length > 0 && (
+        <Card>
+          <NutrientFigures nutrients={totals} />
+          <Button variant="neutral" icon="pot-steam-outline" title="Make it a recipe" onPress={() => setKind("recipe")} />
+        </Card>
+      )}
+      {record && kind === "recipe" && (
+        <AppText variant="small" color="subtle" className="px-4">
+          Cooking it again? Change the amounts here. What you already logged stays as it is.
+        </AppText>
+      )}
     </EditorScreen>
   );
 }

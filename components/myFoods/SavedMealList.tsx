@@ -1,28 +1,45 @@
-import type { ReactNode } from "react";
-import { openRecordEditor } from "@/hooks/myFoods/navigation";
-import { useSavedMeals } from "@/hooks/myFoods/useSavedMeals";
-import { useDeleteWithUndo } from "@/hooks/useSaveChanges";
+import { useMemo, type ReactNode } from "react";
+import { getDefaultPortion } from "@/domain/portion";
+import { isRecipe } from "@/domain/recipe";
+import { useUnits } from "@/hooks/contexts";
+import { openRecordEditor, type MealEditorKind } from "@/hooks/myFoods/navigation";
+import { useDeleteOwnRecord } from "@/hooks/myFoods/useRecordEditor";
+import { useSavedMeals, type ResolvedMeal } from "@/hooks/myFoods/useSavedMeals";
 import { RecordList } from "./RecordList";
 import { RecordRow } from "./RecordRow";
-import { summarizeMeal } from "./RowSummary";
+import { summarizeMeal, summarizePortion } from "./RowSummary";
 
-type SavedMealListProps = { header: ReactNode };
+type SavedMealListProps = { kind: MealEditorKind; header: ReactNode };
 
-export function SavedMealList({ header }: SavedMealListProps) {
+export function SavedMealList({ kind, header }: SavedMealListProps) {
+  const { foodUnit } = useUnits();
+  const deleteOwnRecord = useDeleteOwnRecord();
   const query = useSavedMeals();
-  const deleteWithUndo = useDeleteWithUndo();
+  const meals = useMemo(
+    () => query.data?.filter((meal) => isRecipe(meal) === (kind === "recipe")),
+    [query.data, kind],
+  );
+
+  /** A recipe shows the figures of one portion, not of the pot. */
+  function summarizeRow(meal: ResolvedMeal) {
+    const summary = summarizeMeal(meal);
+    if (!meal.recipeFood) return summary;
+    return { ...summarizePortion(getDefaultPortion(meal.recipeFood), foodUnit), detail: summary.detail };
+  }
+
   return (
     <RecordList
-      kind="savedMeal"
+      kind={kind}
       header={header}
       query={query}
-      records={query.data}
+      records={meals}
+      usedCount={query.data?.length}
       renderRecord={(meal) => (
         <RecordRow
-          summary={summarizeMeal(meal)}
+          summary={summarizeRow(meal)}
           syncState={meal.syncState}
-          onEdit={() => openRecordEditor("savedMeal", meal.id)}
-          onDelete={() => deleteWithUndo({ kind: "savedMeal", id: meal.id, data: meal }, meal.name)}
+          onEdit={() => openRecordEditor(kind, meal.id)}
+          onDelete={() => deleteOwnRecord("savedMeal", meal)}
         />
       )}
     />

@@ -1,41 +1,59 @@
 import { Fragment } from "react";
 import { View } from "react-native";
 import { createEntryContent, type DiarySlot } from "@/domain/entry";
+import type { Food } from "@/domain/food";
+import { getDefaultPortion } from "@/domain/portion";
 import { useLogFood } from "@/hooks/diary/useLogFood";
-import { openRecordEditor } from "@/hooks/myFoods/navigation";
+import { openMealPortion, openRecordEditor } from "@/hooks/myFoods/navigation";
 import { useSavedMeals, type ResolvedMeal } from "@/hooks/myFoods/useSavedMeals";
+import { openPortion } from "@/hooks/navigation";
+import { FoodIcon } from "../logging/FoodIcon";
+import { FoodRow } from "../logging/FoodRow";
 import { Button } from "../ui/Button";
 import { Divider } from "../ui/Divider";
-import { IconButton } from "../ui/IconButton";
 import { QueryPlaceholder } from "../ui/QueryPlaceholder";
 import { SheetScrollView } from "../ui/Sheet";
 import { Touchable } from "../ui/Touchable";
+import { ValueButton } from "../ui/ValueButton";
 import { NoRecordsState } from "./NoRecordsState";
 import { describeRowSummary, RowSummary, summarizeMeal } from "./RowSummary";
 
-type LoggableMealRowProps = { savedMeal: ResolvedMeal; slot: DiarySlot };
+type MealRowProps = { savedMeal: ResolvedMeal; slot: DiarySlot };
 
-function LoggableMealRow({ savedMeal, slot }: LoggableMealRowProps) {
-  const { id, name, portions } = savedMeal;
+function SavedMealRow({ savedMeal, slot }: MealRowProps) {
+  const { name, portions } = savedMeal;
   const { logContents } = useLogFood();
   const summary = summarizeMeal(savedMeal);
+  const adjustMeal = () => openMealPortion({ name, portions, slot });
   return (
-    <View className="-mr-1.5 flex-row items-center gap-2">
+    <View className="flex-row items-center gap-3">
       <Touchable
         ignoresDoubleTap
         aria-label={`Log ${describeRowSummary(summary)}`}
         onPress={() => logContents(portions.map(createEntryContent), slot, `Logged ${name}`)}
-        className="flex-1 flex-row py-2.5"
+        onLongPress={adjustMeal}
+        className="flex-1 flex-row items-center gap-3 py-2.5"
       >
+        <FoodIcon food={{ source: "custom" }} />
         <RowSummary {...summary} />
       </Touchable>
-      <IconButton
-        isRound
-        icon="pencil-outline"
-        label={`Change ${name}`}
-        onPress={() => openRecordEditor("savedMeal", id)}
-      />
+      <ValueButton value="All" label={`Change amount of ${name}, all`} onPress={adjustMeal} />
     </View>
+  );
+}
+
+/** A recipe without servings has no amount that one tap could log, so it opens Portion. */
+function RecipeRow({ savedMeal, slot, food }: MealRowProps & { food: Food }) {
+  const { logPortion } = useLogFood();
+  return (
+    <FoodRow
+      portion={getDefaultPortion(food)}
+      kind="Recipe"
+      needsReview={!savedMeal.servingCount}
+      actionVerb="Log"
+      onPick={(portion) => logPortion(portion, slot)}
+      onAdjust={(portion) => openPortion({ portion, slot })}
+    />
   );
 }
 
@@ -45,22 +63,30 @@ type SavedMealsTabProps = { slot: DiarySlot };
 export function SavedMealsTab({ slot }: SavedMealsTabProps) {
   const query = useSavedMeals();
   if (!query.data) return <QueryPlaceholder query={query} />;
-  if (query.data.length === 0) return <NoRecordsState kind="savedMeal" />;
+  if (query.data.length === 0) {
+    return (
+      <NoRecordsState kind="savedMeal">
+        <Button variant="tinted" title="Create a recipe" onPress={() => openRecordEditor("recipe")} />
+      </NoRecordsState>
+    );
+  }
+  const newButtonProps = { variant: "neutral", className: "flex-1", isCompact: true } as const;
   return (
     <SheetScrollView className="pb-20">
       {query.data.map((savedMeal, index) => (
         <Fragment key={savedMeal.id}>
           {index > 0 && <Divider />}
-          <LoggableMealRow savedMeal={savedMeal} slot={slot} />
+          {savedMeal.recipeFood ? (
+            <RecipeRow savedMeal={savedMeal} slot={slot} food={savedMeal.recipeFood} />
+          ) : (
+            <SavedMealRow savedMeal={savedMeal} slot={slot} />
+          )}
         </Fragment>
       ))}
-      <Button
-        variant="neutral"
-        icon="plus"
-        title="Create a meal"
-        className="mt-3"
-        onPress={() => openRecordEditor("savedMeal")}
-      />
+      <View className="mt-3 flex-row gap-2">
+        <Button {...newButtonProps} icon="plus" title="New meal" onPress={() => openRecordEditor("savedMeal")} />
+        <Button {...newButtonProps} icon="pot-steam" title="New recipe" onPress={() => openRecordEditor("recipe")} />
+      </View>
     </SheetScrollView>
   );
 }

@@ -1,10 +1,13 @@
+import type { ReactNode } from "react";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
-type CheckboxProps = { label: string; isChecked: boolean; onChange(isChecked: boolean): void };
+type CheckboxProps = { label: string; isChecked: boolean; onChange(isChecked: boolean): void;
+/** Shown at the right. */
+children?: ReactNode };
 
-export function Checkbox({ label, isChecked, onChange }: CheckboxProps) {
+export function Checkbox({ label, isChecked, onChange, children }: CheckboxProps) {
   return (
     <Touchable
       role="checkbox"
@@ -20,6 +23,7 @@ export function Checkbox({ label, isChecked, onChange }: CheckboxProps) {
       <AppText variant="small" className="flex-1">
         {label}
       </AppText>
+      {children}
     </Touchable>
   );
 }

@@ -1,18 +1,22 @@
 import { useLocalSearchParams } from "expo-router";
 import type { AccountStore } from "@/db/accountStore";
-import { findRecord, listRecords, type LiveRecord } from "@/db/recordReads";
+import { listRecords, type LiveRecord } from "@/db/recordReads";
+import { listResolvedMeals } from "@/db/savedMeals";
 import { getEntryPortion, type DiarySlot } from "@/domain/entry";
 import { compareEntriesByLogOrder } from "@/domain/entryOrder";
 import { createCurrentFoodLookup } from "@/domain/habits/foodHabits";
 import type { Portion } from "@/domain/portion";
-import { getMealItemPortion, refreshPortions } from "@/domain/savedMeal";
+import { refreshPortions } from "@/domain/savedMeal";
+import { capitalize } from "@/domain/text";
 import { useSlotParams } from "../diary/useSlotParams";
 import { useStoreQuery } from "../useStoreQuery";
+import type { MealEditorKind } from "./navigation";
 
 export type MealEditorSource = {
+  kind: MealEditorKind;
   name: string;
   items: Portion[];
-  /** Absent for a new meal. */
+  /** Absent for a new meal or recipe. */
   record?: LiveRecord<"savedMeal">;
   /** Quick adds have no food, so a saved meal cannot hold them. */
   omittedQuickAddCount?: number;
@@ -22,29 +26,38 @@ async function readLoggedMeal(store: AccountStore, slot: DiarySlot): Promise<Mea
   const entries = (await listRecords(store, "entry", { from: slot.date, to: slot.date }))
     .filter(({ meal }) => meal === slot.meal)
     .sort(compareEntriesByLogOrder);
-  const items = entries.flatMap((entry) => getEntryPortion(entry) ?? []);
-  return { name: "", items, omittedQuickAddCount: entries.length - items.length };
+  const items = refreshPortions(
+    entries.flatMap((entry) => getEntryPortion(entry) ?? []),
+    createCurrentFoodLookup(await listRecords(store, "food"), []),
+  );
+  return { kind: "savedMeal", name: "", items, omittedQuickAddCount: entries.length - items.length };
 }
 
 async function readSavedMeal(store: AccountStore, id: string): Promise<MealEditorSource | null> {
-  const record = await findRecord(store, "savedMeal", id);
-  return record && { name: record.name, items: record.items.map(getMealItemPortion), record };
+  const record = (await listResolvedMeals(store)).find((meal) => meal.id === id);
+  if (!record) return null;
+  const kind = record.recipeFood ? "recipe" : "savedMeal";
+  return { kind, name: record.name, items: record.portions, record };
 }
 
-/** The saved meal or logged meal that the route names, else an empty one. `null` if it is deleted. */
+/** Whether the route was opened for a recipe or for a meal. */
+export function useMealEditorKind(): MealEditorKind {
+  return useLocalSearchParams().kind === "recipe" ? "recipe" : "savedMeal";
+}
+
+/** The saved meal, recipe or logged meal that the route names, else an empty one. `null` if it is deleted. */
 export function useMealEditorSource() {
-  const { id, meal } = useLocalSearchParams<{ id?: string; meal?: string }>();
+  const { id, meal, name = "" } = useLocalSearchParams<{ id?: string; meal?: string; name?: string }>();
+  const kind = useMealEditorKind();
   const slot = useSlotParams();
   return useStoreQuery({
-    key: ["mealEditorSource", id, meal],
+    key: ["mealEditorSource", id, meal, kind, name],
     // Read once: a change from another device must not replace a draft.
     topics: [],
     isUncached: true,
     read: async (store): Promise<MealEditorSource | null> => {
-      if (!id && !meal) return { name: "", items: [] };
-      const source = await (id ? readSavedMeal(store, id) : readLoggedMeal(store, slot));
-      const findCurrentFood = createCurrentFoodLookup(await listRecords(store, "food"), []);
-      return source && { ...source, items: refreshPortions(source.items, findCurrentFood) };
+      if (id) return readSavedMeal(store, id);
+      return meal ? readLoggedMeal(store, slot) : { kind, name: capitalize(String(name)), items: [] };
     },
   });
 }

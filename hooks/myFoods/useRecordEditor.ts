@@ -1,4 +1,5 @@
 import { countRecords, type LiveRecord } from "@/db/recordReads";
+import { updateMealSnapshots } from "@/db/savedMeals";
 import { canCreateRecord, type LimitedRecordKind } from "@/domain/freeLimits";
 import type { RecordChange, RecordData } from "@/domain/sync/record";
 import { pickChangedFields, type RecordEdit } from "@/domain/sync/recordEdits";
@@ -6,7 +7,17 @@ import { showToast } from "@/stores/toastStore";
 import { useDiary, useSession } from "../contexts";
 import { openPaywall } from "../navigation";
 import { useDiscardGuard } from "../useDiscardGuard";
-import { useDeleteWithUndo, useSaveChanges } from "../useSaveChanges";
+import { reportWriteFailure, useDeleteWithUndo, useSaveChanges } from "../useSaveChanges";
+
+/** Returns a function that deletes a food, meal or recipe with an Undo. Meals that hold it keep its latest values. */
+export function useDeleteOwnRecord() {
+  const { store } = useSession();
+  const deleteWithUndo = useDeleteWithUndo();
+  return async <Kind extends LimitedRecordKind>(kind: Kind, record: LiveRecord<Kind>) =>
+    (await reportWriteFailure(updateMealSnapshots(store))) &&
+    // TypeScript cannot relate a generic `kind` to one member of the union.
+    deleteWithUndo({ kind, id: record.id, data: record } as RecordChange, record.name);
+}
 
 /** Saving, deleting and leaving for the food and meal editors. `record` is absent for a new one. */
 export function useRecordEditor<Kind extends LimitedRecordKind>(
@@ -18,10 +29,7 @@ export function useRecordEditor<Kind extends LimitedRecordKind>(
   const { tier } = useDiary();
   const leaveAfterSave = useDiscardGuard(hasUnsavedChanges);
   const saveChanges = useSaveChanges();
-  const deleteWithUndo = useDeleteWithUndo();
-
-  // TypeScript cannot relate a generic `kind` to one member of the union.
-  const createChange = (id: string, data: RecordData[Kind]) => ({ kind, id, data }) as RecordChange;
+  const deleteOwnRecord = useDeleteOwnRecord();
 
   /** Closes the editor and resolves to the id, or keeps it open and resolves to `null`. */
   async function saveRecord(data: RecordData[Kind]): Promise<string | null> {
@@ -32,13 +40,14 @@ export function useRecordEditor<Kind extends LimitedRecordKind>(
     const id = record?.id ?? store.createId();
     const fields = record ? pickChangedFields(kind, record, data) : data;
     if (!(await saveChanges([{ kind, id, fields, initial: data } as RecordEdit]))) return null;
+    await reportWriteFailure(updateMealSnapshots(store));
     leaveAfterSave();
     showToast({ tone: "success", message: `Saved ${data.name}` });
     return id;
   }
 
   async function deleteRecord(): Promise<void> {
-    if (record && (await deleteWithUndo(createChange(record.id, record), record.name))) {
+    if (record && (await deleteOwnRecord(kind, record))) {
       leaveAfterSave();
     }
   }

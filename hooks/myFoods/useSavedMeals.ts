@@ -1,23 +1,14 @@
-import { useMemo } from "react";
-import type { LiveRecord } from "@/db/recordReads";
+import { listResolvedMeals } from "@/db/savedMeals";
 import { sortByName } from "@/domain/nameFilter";
-import type { Portion } from "@/domain/portion";
-import { resolveMealPortions } from "@/domain/savedMeal";
-import { useRecords } from "../useRecords";
-import { useCurrentFoodLookup } from "./useCurrentFoodLookup";
+import { useStoreQuery } from "../useStoreQuery";
 
-export type ResolvedMeal = LiveRecord<"savedMeal"> & { portions: Portion[] };
+export type { ResolvedMeal } from "@/db/savedMeals";
 
-/** The saved meals by name, with each item's food at its current values. */
+/** The saved meals and recipes by name, with each item's food at its current values. */
 export function useSavedMeals() {
-  const { data: savedMeals, isError, refetch } = useRecords("savedMeal");
-  const findCurrentFood = useCurrentFoodLookup();
-  const data = useMemo(() => {
-    if (!savedMeals || !findCurrentFood) return undefined;
-    return sortByName(savedMeals).map((savedMeal) => ({
-      ...savedMeal,
-      portions: resolveMealPortions(savedMeal, findCurrentFood),
-    }));
-  }, [savedMeals, findCurrentFood]);
-  return { data, isError, refetch };
+  return useStoreQuery({
+    key: ["savedMeals"],
+    topics: ["savedMeal", "food"],
+    read: async (store) => sortByName(await listResolvedMeals(store)),
+  });
 }

@@ -5,17 +5,17 @@ import { SavedMealList } from "@/components/myFoods/SavedMealList";
 import { Button } from "@/components/ui/Button";
 import { SegmentedControl, type Segment } from "@/components/ui/SegmentedControl";
 import { TabScreen } from "@/components/ui/TabScreen";
-import type { LimitedRecordKind } from "@/domain/freeLimits";
-import { openRecordEditor } from "@/hooks/myFoods/navigation";
+import { openRecordEditor, type EditorKind } from "@/hooks/myFoods/navigation";
 
-const KIND_SEGMENTS: Segment<LimitedRecordKind>[] = [
+const KIND_SEGMENTS: Segment<EditorKind>[] = [
   { value: "food", label: "Foods" },
+  { value: "recipe", label: "Recipes" },
   { value: "savedMeal", label: "Meals" },
 ];
 
 export default function MyFoodsScreen() {
-  const [kind, setKind] = useState<LimitedRecordKind>("food");
-  const List = kind === "food" ? CustomFoodList : SavedMealList;
+  const [kind, setKind] = useState<EditorKind>("food");
+  const header = <SegmentedControl label="Show" segments={KIND_SEGMENTS} value={kind} onChange={setKind} />;
   return (
     <TabScreen
       title="My foods"
@@ -28,11 +28,7 @@ export default function MyFoodsScreen() {
         />
       }
     >
-      <List
-        header={
-          <SegmentedControl label="Show" segments={KIND_SEGMENTS} value={kind} onChange={setKind} />
-        }
-      />
+      {kind === "food" ? <CustomFoodList header={header} /> : <SavedMealList key={kind} kind={kind} header={header} />}
     </TabScreen>
   );
 }
