@@ -8,6 +8,7 @@ import { DEV_API_URL } from "./devApi";
 import { showBrowserAlert } from "./standIns/BrowserAlert";
 import { BrowserDateTimePicker } from "./standIns/BrowserDateTimePicker";
 import { browserConnectivity } from "./standIns/browserConnectivity";
+import { browserFilePicker } from "./standIns/browserFilePicker";
 import { browserFileSharer } from "./standIns/browserFileSharer";
 import { openBrowserFoodDatabase } from "./standIns/browserFoodDatabase";
 import { browserSessionStorage } from "./standIns/browserSessionStorage";
@@ -32,6 +33,7 @@ export const devServices: Services = {
   notifier: createRecordingNotifier(),
   widgetDisplay: createRecordingWidgetDisplay(),
   platformSignIn: createLocalPlatformSignIn(),
+  filePicker: browserFilePicker,
   fileSharer: browserFileSharer,
   openSystemSettings: explainBrowserSettings,
 };

@@ -2,6 +2,7 @@ import { openSettings } from "expo-linking";
 import { createFoodCatalog } from "@/data/foodCatalog";
 import { readBuildSettings } from "./buildSettings";
 import { deviceConnectivity } from "./connectivity/deviceConnectivity";
+import { deviceFilePicker } from "./files/deviceFilePicker";
 import { deviceFileSharer } from "./files/deviceFileSharer";
 import { createProductionProductClient } from "./products/productionProductClient";
 import { createDeviceBilling } from "./billing/deviceBilling";
@@ -26,6 +27,7 @@ export function createProductionServices(): Services {
     notifier: createDeviceNotifier(),
     widgetDisplay: createDeviceWidgetDisplay(),
     platformSignIn: createDevicePlatformSignIn(settings),
+    filePicker: deviceFilePicker,
     fileSharer: deviceFileSharer,
     openSystemSettings: openSettings,
   };

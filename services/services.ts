@@ -1,6 +1,7 @@
 import type { SqlDriver } from "@/db/sqlDriver";
 import type { FoodCatalog } from "@/domain/search/foodFinder";
 import type { Connectivity } from "./connectivity/connectivity";
+import type { FilePicker } from "./files/filePicker";
 import type { FileSharer } from "./files/fileSharer";
 import type { ProductClient } from "./products/productClient";
 import type { Billing } from "./billing/billing";
@@ -23,6 +24,7 @@ export type Services = {
   widgetDisplay: WidgetDisplay;
   /** `null` where the build has no platform sign-in. */
   platformSignIn: PlatformSignIn | null;
+  filePicker: FilePicker;
   fileSharer: FileSharer;
   /** Opens the system's settings for this app, where a refused permission can be granted. */
   openSystemSettings(): Promise<void>;

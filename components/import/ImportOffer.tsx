@@ -4,8 +4,8 @@ import { getDateInZone } from "@/domain/timeZone";
 import { useUpdateProfile } from "@/hooks/account/useUpdateProfile";
 import { useDiary } from "@/hooks/contexts";
 import { useRecordCount } from "@/hooks/useRecords";
-import { Button } from "../ui/Button";
-import { Notice } from "../ui/Notice";
+import { IconButton } from "../ui/IconButton";
+import { PromptRow } from "../ui/PromptRow";
 
 const OFFER_DAY_COUNT = 3;
 
@@ -24,9 +24,8 @@ export function ImportOffer() {
   }
 
   return (
-    <Notice icon="tray-arrow-down" message="Switching apps? Bring your diary from MyFitnessPal, Lose It!, Cronometer or MacroFactor.">
-      <Button isCompact variant="plain" title="No thanks" onPress={dismissOffer} />
-      <Button isCompact variant="plain" title="Import history" onPress={acceptOffer} />
-    </Notice>
+    <PromptRow icon="tray-arrow-down" message="Switching from another tracker?" actionTitle="Import" onPress={acceptOffer}>
+      <IconButton icon="close" label="Don’t import" onPress={dismissOffer} />
+    </PromptRow>
   );
 }

@@ -6,6 +6,7 @@ import { findPortionError, scalePortion, sumPortions, type Portion } from "@/dom
 import { formatPortionQuantity } from "@/domain/portionLabel";
 import { useUnits } from "@/hooks/contexts";
 import { useLogFood } from "@/hooks/diary/useLogFood";
+import { useLoggingSlot } from "@/hooks/diary/useLoggingSlot";
 import type { MealPortionRequest } from "@/hooks/myFoods/navigation";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { NutrientFigures } from "../logging/PortionFigures";
@@ -31,7 +32,9 @@ function findRangeError(portions: Portion[]): string | undefined {
 type MealPortionSheetProps = MealPortionRequest & { onLogged(portions: Portion[]): void };
 
 /** Logs a saved meal at a half or a double, and without the items that are unticked. */
-export function MealPortionSheet({ name, portions, slot, onLogged }: MealPortionSheetProps) {
+export function MealPortionSheet(props: MealPortionSheetProps) {
+  const { name, portions, onLogged } = props;
+  const [slot] = useLoggingSlot(props.slot);
   const { foodUnit } = useUnits();
   const { logContents } = useLogFood();
   const closeScreen = useCloseScreen();

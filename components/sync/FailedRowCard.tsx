@@ -33,6 +33,10 @@ function describeRow(row: RecordRow): { title: string; editorHref?: Href } {
       return { title: "Profile", editorHref: "/settings/profile" };
     case "excludedDay":
       return { title: "A day left out of expenditure" };
+    case "import":
+      return { title: `Import from ${record.data.name}` };
+    case "replacedRecord":
+      return { title: "A copy kept for undoing an import" };
   }
 }
 

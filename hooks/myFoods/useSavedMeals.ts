@@ -8,7 +8,7 @@ export type { ResolvedMeal } from "@/db/savedMeals";
 export function useSavedMeals() {
   return useStoreQuery({
     key: ["savedMeals"],
-    topics: ["savedMeal", "food"],
+    topics: ["savedMeal", "savedMealSyncState", "food"],
     read: async (store) => sortByName(await listResolvedMeals(store)),
   });
 }

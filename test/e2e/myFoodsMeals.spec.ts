@@ -51,13 +51,28 @@ test("a meal logs its foods' current values", async ({ page }) => {
   await expectProtein(page, 38);
 });
 
-test("a meal still logs a food that was deleted", async ({ page }) => {
+test("a meal keeps the latest values of a food that was corrected, then deleted", async ({ page }) => {
   await openTab(page, "My foods");
   await findButton(page, /^Edit Quark,/).click();
+  await fillFields(page, { Name: "Lean quark", "Protein (g)": "10" });
+  await findButton(page, "Save food").click();
+  await findButton(page, /^Edit Lean quark,/).click();
   await findButton(page, "Delete food").click();
   await logSavedMeal(page, "Quark bowl");
 
-  await expectProtein(page, 43);
+  await expect(findEntryRows(page, "Lean quark")).toContainText("25 g");
+});
+
+test("a meal logs at a double, without an unticked item", async ({ page }) => {
+  await openSearch(page);
+  await findSegment(page, "Meals").click();
+  await findButton(page, /^Change amount of Quark bowl/).click();
+  await findSegment(page, "Double").click();
+  await page.getByRole("checkbox", { name: /Egg/ }).click();
+  await findButton(page, "Add to Lunch").click();
+  await findButton(page, "Done").click();
+
+  await expect(findEntryRows(page)).toHaveText([/Quark.*500 g/]);
 });
 
 test("a logged meal is saved without its quick adds", async ({ page }) => {

@@ -1,4 +1,6 @@
 import { strToU8, zipSync, type Zippable } from "fflate";
+import type { AccountStore } from "@/db/accountStore";
+import { saveImport } from "@/db/import/saveImport";
 import { addCalendarDays, type CalendarDate } from "@/domain/calendarDate";
 import { createImportPreview, type ImportPreview } from "@/domain/import/importPreview";
 import { readHistory, type HistoryOptions } from "@/domain/import/readHistory";
@@ -70,6 +72,12 @@ export async function previewFiles(
   const tables = await readTables(contents.map((content) => createChosenFile(content)), ignoreProgress);
   const history = await readHistory(tables, { ...HISTORY_OPTIONS, ...options }, ignoreProgress);
   return createImportPreview(history, history.mentionedWeightUnit ?? weightUnit);
+}
+
+export const WEIGHTS = joinLines("Date,Weight (kg)", "2026-05-20,80", "2026-05-21,79.6");
+
+export async function importFiles(store: AccountStore, files: string[], replacesExisting = false) {
+  return saveImport(store, { preview: await previewFiles(files), replacesExisting }, ignoreProgress);
 }
 
 export const MYFITNESSPAL_HEADER =

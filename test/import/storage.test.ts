@@ -14,13 +14,7 @@ import { createGramsPortion, getDefaultPortion } from "@/domain/portion";
 import { buildFood, buildQuickEntry, buildServingFood, createEntryChange } from "../support/records";
 import { openTestStore } from "../support/sqlite";
 import { countRowsByTable } from "../sync/support/diaryStore";
-import { createLongDiary, CRONOMETER_DAY_TOTALS, CRONOMETER_SERVINGS, CRONOMETER_SUMMARY, ignoreProgress, joinLines, LOSE_IT_HEADER, previewFiles } from "./exportFiles";
-
-const WEIGHTS = joinLines("Date,Weight (kg)", "2026-05-20,80", "2026-05-21,79.6");
-
-async function importFiles(store: AccountStore, files: string[], replacesExisting = false) {
-  return saveImport(store, { preview: await previewFiles(files), replacesExisting }, ignoreProgress);
-}
+import { createLongDiary, CRONOMETER_DAY_TOTALS, CRONOMETER_SERVINGS, CRONOMETER_SUMMARY, ignoreProgress, importFiles, joinLines, LOSE_IT_HEADER, previewFiles, WEIGHTS } from "./exportFiles";
 
 async function importIntoNewStore(...files: string[]) {
   const store = await openTestStore();

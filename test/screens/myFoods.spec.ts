@@ -66,6 +66,7 @@ test("foods and meals at the free limit, offline", async ({ page, signInToNewAcc
       ...createNumberedFoodChanges(8),
       createSavedMealChange("Post-workout", [whey, eggs, { food: bar, grams: 60 }]),
       createSavedMealChange(LONG_FOOD_NAME, [{ food: longFood, grams: 4555 }]),
+      createSavedMealChange("Protein pancakes", [whey, eggs], { servingCount: 2 }),
       createEntryChange(buildQuickEntry(getDateDaysAgo(0))),
     ],
   });
@@ -101,6 +102,11 @@ test("foods and meals at the free limit, offline", async ({ page, signInToNewAcc
   await findSegment(page.getByRole("dialog"), "Meals").click();
   await findButton(page, /^Log Post-workout/).click();
   await captureScreen(page, "meals-tab");
+  await findButton(page, /^Change amount of Post-workout/).click();
+  await findSegment(page, "Half").click();
+  await page.getByRole("checkbox", { name: /Crunch bar/ }).click();
+  await captureScreen(page, "meal-portion");
+  await findButton(page, "Add to Lunch").click();
   await findButton(page, "Done").click();
   await findButton(page, "Lunch menu").click();
   await findButton(page, "Save as a meal").click();

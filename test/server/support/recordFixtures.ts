@@ -33,6 +33,8 @@ export const COLLECTION_URLS: Record<Exclude<RecordKind, "profile">, string> = {
   excludedDay: "/v1/excluded-days",
   food: "/v1/foods",
   savedMeal: "/v1/saved-meals",
+  import: "/v1/imports",
+  replacedRecord: "/v1/replaced-records",
 };
 
 export function getRecordUrl({ kind, id }: SyncRecord): string {
@@ -114,6 +116,26 @@ export function createSampleRecords(): SyncRecord[] {
     { kind: "savedMeal", id: SAMPLE_ID, data: { name: "Dessert", items: [portion] } },
     { kind: "weight", id: deriveDatedId("weight", date), data: { date, kg: 66.4 } },
     { kind: "excludedDay", id: deriveDatedId("excludedDay", date), data: { date } },
+    {
+      kind: "import",
+      id: SAMPLE_ID,
+      data: {
+        name: "Cronometer",
+        importedAt: 1000,
+        firstDate: date,
+        lastDate: date,
+        dayCount: 1,
+        entryCount: 2,
+        weighInCount: 1,
+        foods: [[1, 2]],
+        reconciledImportIds: [],
+      },
+    },
+    {
+      kind: "replacedRecord",
+      id: SAMPLE_ID,
+      data: { recordId: deriveDatedId("weight", date), weighIn: { date, kg: 67 } },
+    },
   ];
   return changes.map(addFirstVersion);
 }
