@@ -7,7 +7,7 @@ import { createPortion, findPortionError, getDefaultPortion, type Portion } from
 import { capitalize, MAX_NAME_LENGTH } from "../text";
 import { GRAMS_PER_UNIT } from "../units";
 import { memoizeByText } from "./memoize";
-import { fitsItsWeight, getFoodValues, type FoodRow } from "./readTableRows";
+import { getFoodValues, type FoodRow } from "./readTableRows";
 
 const TOTAL_SUFFIX = " (imported total)";
 const DAY_TOTAL_NAME = `Whole day${TOTAL_SUFFIX}`;
@@ -50,11 +50,12 @@ export function createEntryBuilder() {
   function createContent(row: FoodRow): EntryContent {
     const values = getFoodValues(row);
     if (!values) return createQuickContent(row);
-    if (!fitsItsWeight(row)) return createEntryContent(createRowPortion(row, values, null));
-
     const content = createEntryContent(createRowPortion(row, values, row.grams));
+    if (row.grams === null) return content;
+
     const totals = scaleNutrients(values, 1);
-    if (NUTRIENT_KEYS.every((key) => content[key] === totals[key])) return content;
+    const hasRowTotals = NUTRIENT_KEYS.every((key) => content[key] === totals[key]);
+    if (content.type === "weighed" && hasRowTotals) return content;
     // A weight trims values that it cannot hold, such as 130 kcal in 14 g. The totals matter more.
     const servingPortion = createRowPortion(row, values, null);
     return findPortionError(servingPortion) ? content : createEntryContent(servingPortion);

@@ -56,7 +56,7 @@ export function getFoodValues({ detail, name, amount, grams, nutrients }: FoodRo
   return { ...nutrients, kcal, proteinG };
 }
 
-export function fitsItsWeight(row: FoodRow): boolean {
+function fitsItsWeight(row: FoodRow): boolean {
   const values = getFoodValues(row);
   const grams = row.grams ?? 0;
   return values !== null && isInRange(grams, GRAMS_RANGE) && fitValuesToWeight(values, grams) !== null;
