@@ -38,7 +38,11 @@ export async function findRecord<Kind extends RecordKind>(
 }
 
 /** The live records among `ids`, in no particular order. */
-export function listRecordsById<Kind extends RecordKind>(store: AccountStore, kind: Kind, ids: string[]) {
+export function listRecordsById<Kind extends RecordKind>(
+  store: AccountStore,
+  kind: Kind,
+  ids: string[],
+) {
   const clauses = "AND id IN (SELECT value FROM json_each(?))";
   return selectLiveRecords(store, kind, clauses, [JSON.stringify(ids)]);
 }

@@ -45,7 +45,9 @@ describe("listResolvedMeals", () => {
   it("carries a correction through a recipe into a meal that holds the recipe", async () => {
     const store = await openStoreWithShake();
     const recipe = { id: randomUUID(), name: "Pancakes", items, servingCount: 2 };
-    const serving = createMealItem(getDefaultPortion(createRecipeFood(recipe, [getDefaultPortion(whey)])));
+    const serving = createMealItem(
+      getDefaultPortion(createRecipeFood(recipe, [getDefaultPortion(whey)])),
+    );
     await writeRecords(store, [
       { kind: "savedMeal", id: recipe.id, data: recipe },
       { kind: "savedMeal", id: randomUUID(), data: { name: "Brunch", items: [serving] } },

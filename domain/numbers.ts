@@ -6,7 +6,11 @@ export type NumberRange = { min: number; max: number; unit: string };
 /** Rounds half away from zero on the decimal value, so 14.35 (stored as 14.3499…) gives 14.4. */
 export function roundHalfUp(value: number, decimalPlaces = 0): number {
   const scale = 10 ** decimalPlaces;
-  const magnitude = Math.round(Number((Math.abs(value) * scale).toPrecision(12))) / scale;
+  const scaledValue = Math.abs(value) * scale;
+  // `toPrecision` is slow, and changes the result only for a value this close to a half.
+  const isNearHalf = Math.abs((scaledValue % 1) - 0.5) <= scaledValue * 1e-11;
+  const magnitude =
+    Math.round(isNearHalf ? Number(scaledValue.toPrecision(12)) : scaledValue) / scale;
   return value < 0 && magnitude > 0 ? -magnitude : magnitude;
 }
 

@@ -36,6 +36,7 @@ export const profileSchema = z.object({
   foodUnit: foodUnitSchema.optional(),
   /** A `Region`. Without it, search follows the phone. */
   foodRegion: z.string().max(8).optional(),
+  hasAnsweredImportOffer: z.boolean().optional(),
   /** Epoch milliseconds at which onboarding ended, with consent to storing health data. */
   createdAt: z.int().min(0).max(Date.parse(SUPPORTED_DATES.to)),
 });

@@ -51,9 +51,7 @@ describe("createRecipeFood", () => {
   it.each([{ cookedGrams: 2500 }, { servingCount: 6 }])(
     "logs %o as one valid entry",
     (recipeYield) => {
-      const content = createEntryContent(
-        getDefaultPortion(buildChili(recipeYield)),
-      );
+      const content = createEntryContent(getDefaultPortion(buildChili(recipeYield)));
       const entry = entrySchema.parse({
         ...content,
         date: "2027-01-08",

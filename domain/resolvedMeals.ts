@@ -29,6 +29,10 @@ export function resolveSavedMeals<Meal extends SavedMeal & { id: string }>(
   const findOwnFood = createCurrentFoodLookup([...customFoods, ...recipeFoods], []);
   const meals = savedMeals
     .filter((meal) => !isRecipe(meal))
-    .map((meal) => ({ ...meal, portions: resolveMealPortions(meal, findOwnFood), recipeFood: null }));
+    .map((meal) => ({
+      ...meal,
+      portions: resolveMealPortions(meal, findOwnFood),
+      recipeFood: null,
+    }));
   return [...recipes, ...meals];
 }

@@ -3,7 +3,11 @@ import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { parseArgs } from "node:util";
 import { z } from "zod";
-import { createImportPreview, findWeightWithoutUnit, guessWeightUnit } from "@/domain/import/importPreview";
+import {
+  createImportPreview,
+  findWeightWithoutUnit,
+  guessWeightUnit,
+} from "@/domain/import/importPreview";
 import { ImportError } from "@/domain/import/importTask";
 import { describeUnreadableRow, explainEmptyImport, formatCount } from "@/domain/import/importText";
 import { readHistory } from "@/domain/import/readHistory";
@@ -25,7 +29,9 @@ const optionsSchema = z.object({
 function listFiles(filePath: string): ChosenFile[] {
   const stats = statSync(filePath);
   if (!stats.isDirectory()) {
-    return [{ name: path.basename(filePath), byteCount: stats.size, readBytes: () => readFile(filePath) }];
+    return [
+      { name: path.basename(filePath), byteCount: stats.size, readBytes: () => readFile(filePath) },
+    ];
   }
   return readdirSync(filePath, { recursive: true, encoding: "utf8" })
     .filter((name) => /\.(csv|xlsx|zip)$/i.test(name))
@@ -42,7 +48,10 @@ async function summarizeFiles(files: ChosenFile[], options: z.infer<typeof optio
   );
   const weightWithoutUnit = options.unit ? undefined : findWeightWithoutUnit(history);
   const guessedUnit = guessWeightUnit(weightWithoutUnit?.value ?? 1, TYPICAL_WEIGHT_KG);
-  const preview = createImportPreview(history, options.unit ?? history.mentionedWeightUnit ?? guessedUnit);
+  const preview = createImportPreview(
+    history,
+    options.unit ?? history.mentionedWeightUnit ?? guessedUnit,
+  );
   const { dayTotals, weighIns, unreadableRows, dateQuestion } = preview;
 
   for (const row of unreadableRows.slice(0, MAX_LISTED_ROWS)) {
@@ -51,9 +60,14 @@ async function summarizeFiles(files: ChosenFile[], options: z.infer<typeof optio
   const notes = [
     unreadableRows.length > 0 && `${formatCount(unreadableRows.length, "row")} can't be read.`,
     weightWithoutUnit && "The weights have no unit: pass --unit.",
-    dateQuestion && `Day and month are ambiguous, and were read as ${dateQuestion.order}: see --dates.`,
+    dateQuestion &&
+      `Day and month are ambiguous, and were read as ${dateQuestion.order}: see --dates.`,
   ];
-  const sumDays = (key: "kcal" | "proteinG") => roundHalfUp(dayTotals.reduce((total, day) => total + day[key], 0), 2);
+  const sumDays = (key: "kcal" | "proteinG") =>
+    roundHalfUp(
+      dayTotals.reduce((total, day) => total + day[key], 0),
+      2,
+    );
   const lastWeighIn = weightWithoutUnit ? undefined : weighIns.at(-1);
   return {
     days: dayTotals.length,
@@ -61,7 +75,9 @@ async function summarizeFiles(files: ChosenFile[], options: z.infer<typeof optio
     proteinG: sumDays("proteinG"),
     weighIns: weighIns.length,
     lastWeightKg: lastWeighIn ? roundHalfUp(lastWeighIn.kg, 2) : null,
-    message: preview.span ? notes.filter(Boolean).join(" ") || undefined : explainEmptyImport(preview),
+    message: preview.span
+      ? notes.filter(Boolean).join(" ") || undefined
+      : explainEmptyImport(preview),
   };
 }
 

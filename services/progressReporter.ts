@@ -4,7 +4,10 @@ import type { ReportProgress } from "@/domain/import/importTask";
 const TIME_SLICE_MS = 80;
 
 /** Runs a long task in time slices. After `signal` aborts, the task's next report throws. */
-export function createProgressReporter(signal?: AbortSignal, onProgress?: (fraction: number) => void): ReportProgress {
+export function createProgressReporter(
+  signal?: AbortSignal,
+  onProgress?: (fraction: number) => void,
+): ReportProgress {
   let sliceStartMs = performance.now();
   return async function reportProgress(fraction) {
     if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {

@@ -65,6 +65,12 @@ export default function SettingsScreen() {
       <PlanSection />
       <RowGroup title="Your data">
         <SyncStatusRow onPress={() => router.navigate("/settings/sync")} />
+        <ListRow
+          icon="tray-arrow-down"
+          title="Import history"
+          detail="From another tracker or a scale"
+          onPress={() => router.navigate("/import")}
+        />
         <ExportRow />
       </RowGroup>
       <AccountSection />

@@ -24,7 +24,12 @@ type DetailPageProps = { headline: string; onBack(): void; children: ReactNode }
 export function DetailPage({ headline, onBack, children }: DetailPageProps) {
   useBackButton(onBack);
   return (
-    <FormScreen title="Import" exit="back" onExit={onBack} footer={<Button variant="neutral" title="Done" onPress={onBack} />}>
+    <FormScreen
+      title="Import"
+      exit="back"
+      onExit={onBack}
+      footer={<Button variant="neutral" title="Done" onPress={onBack} />}
+    >
       <AppText role="heading" variant="heading">
         {headline}
       </AppText>
@@ -33,7 +38,10 @@ export function DetailPage({ headline, onBack, children }: DetailPageProps) {
   );
 }
 
-type ExistingDataChoiceProps = { replacesExisting: boolean; onChange(replacesExisting: boolean): void };
+type ExistingDataChoiceProps = {
+  replacesExisting: boolean;
+  onChange(replacesExisting: boolean): void;
+};
 
 export function ExistingDataChoice({ replacesExisting, onChange }: ExistingDataChoiceProps) {
   return (
@@ -63,7 +71,11 @@ export function UnreadableRowList({ rows }: { rows: UnreadableRow[] }) {
         ))}
       </RowGroup>
       {rows.length > shownCount && (
-        <Button variant="tinted" title="Show more" onPress={() => setShownCount(shownCount + ROWS_PER_PAGE)} />
+        <Button
+          variant="tinted"
+          title="Show more"
+          onPress={() => setShownCount(shownCount + ROWS_PER_PAGE)}
+        />
       )}
     </>
   );

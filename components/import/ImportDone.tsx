@@ -11,7 +11,11 @@ type ImportDoneProps = { flow: ImportFlow; record: ImportRecord };
 
 export function ImportDone({ flow, record }: ImportDoneProps) {
   return (
-    <ImportScreen flow={flow} headline="Your history is in." actions={<Button title="Go to Today" onPress={returnToToday} />}>
+    <ImportScreen
+      flow={flow}
+      headline="Your history is in."
+      actions={<Button title="Go to Today" onPress={returnToToday} />}
+    >
       <HistoryCard span={{ from: record.firstDate, to: record.lastDate }} counts={record} />
       <HiddenHistoryNotice firstDate={record.firstDate} />
       <AppText variant="small" color="subtle">

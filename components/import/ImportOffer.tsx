@@ -14,8 +14,12 @@ export function ImportOffer() {
   const { profile, today } = useDiary();
   const updateProfile = useUpdateProfile();
   const { data: importCount } = useRecordCount("import");
-  const accountAgeDays = countDaysBetween(getDateInZone(profile.createdAt, profile.timezone), today);
-  if (profile.hasAnsweredImportOffer || accountAgeDays >= OFFER_DAY_COUNT || importCount !== 0) return null;
+  const accountAgeDays = countDaysBetween(
+    getDateInZone(profile.createdAt, profile.timezone),
+    today,
+  );
+  if (profile.hasAnsweredImportOffer || accountAgeDays >= OFFER_DAY_COUNT || importCount !== 0)
+    return null;
 
   const dismissOffer = () => updateProfile({ hasAnsweredImportOffer: true });
   function acceptOffer() {
@@ -24,7 +28,12 @@ export function ImportOffer() {
   }
 
   return (
-    <PromptRow icon="tray-arrow-down" message="Switching from another tracker?" actionTitle="Import" onPress={acceptOffer}>
+    <PromptRow
+      icon="tray-arrow-down"
+      message="Switching from another tracker?"
+      actionTitle="Import"
+      onPress={acceptOffer}
+    >
       <IconButton icon="close" label="Don’t import" onPress={dismissOffer} />
     </PromptRow>
   );

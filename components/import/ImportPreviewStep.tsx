@@ -1,5 +1,11 @@
 import { useState } from "react";
-import { describeImportCounts, describeUnreadableRow, describeUnusedTable, formatCount, getPreviewHeadline } from "@/domain/import/importText";
+import {
+  describeImportCounts,
+  describeUnreadableRow,
+  describeUnusedTable,
+  formatCount,
+  getPreviewHeadline,
+} from "@/domain/import/importText";
 import type { History } from "@/domain/import/readHistory";
 import type { ImportFlow } from "@/hooks/import/useImportFlow";
 import { useImportPreview } from "@/hooks/import/useImportPreview";
@@ -10,14 +16,24 @@ import { RowGroup } from "../ui/RowGroup";
 import { blockScreenTouches } from "../ui/TouchBlocker";
 import { HiddenHistoryNotice } from "./HiddenHistoryNotice";
 import { HistoryCard } from "./HistoryCard";
-import { DetailPage, ExistingDataChoice, UnreadableRowList, UnusedTableList } from "./ImportDetails";
+import {
+  DetailPage,
+  ExistingDataChoice,
+  UnreadableRowList,
+  UnusedTableList,
+} from "./ImportDetails";
 import { DateOrderCard, WeightUnitCard } from "./ImportQuestions";
 import { ImportScreen } from "./ImportScreen";
 
 type PreviewState = ReturnType<typeof useImportPreview>;
 
 /** What is not simply imported. Each is a row of the preview that opens a page. */
-function listExceptions({ preview, existingCounts, replacesExisting, setReplacesExisting }: PreviewState) {
+function listExceptions({
+  preview,
+  existingCounts,
+  replacesExisting,
+  setReplacesExisting,
+}: PreviewState) {
   const { unreadableRows, unusedTables } = preview;
   const existingCount = existingCounts.dayCount + existingCounts.weighInCount;
   const [unreadableRow] = unreadableRows;
@@ -29,7 +45,9 @@ function listExceptions({ preview, existingCounts, replacesExisting, setReplaces
       key: "existing",
       title: `${describeImportCounts(existingCounts)} ${existingCount === 1 ? "is" : "are"} already in your diary`,
       detail: replacesExisting ? "The file replaces what you logged" : keptText,
-      page: <ExistingDataChoice replacesExisting={replacesExisting} onChange={setReplacesExisting} />,
+      page: (
+        <ExistingDataChoice replacesExisting={replacesExisting} onChange={setReplacesExisting} />
+      ),
     },
     unreadableRow && {
       key: "unreadable",
@@ -96,7 +114,11 @@ export function ImportPreviewStep({ flow, history }: ImportPreviewStepProps) {
       }
     >
       {span && (
-        <HistoryCard span={span} counts={{ dayCount: dayTotals.length, entryCount, weighInCount: weighIns.length }} dayTotals={dayTotals} />
+        <HistoryCard
+          span={span}
+          counts={{ dayCount: dayTotals.length, entryCount, weighInCount: weighIns.length }}
+          dayTotals={dayTotals}
+        />
       )}
       {dateQuestion && <DateOrderCard question={dateQuestion} onChange={flow.chooseDateOrder} />}
       {unitQuestion && <WeightUnitCard {...unitQuestion} />}

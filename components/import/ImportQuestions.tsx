@@ -13,16 +13,28 @@ const UNIT_SEGMENTS = [
 
 const DATE_ORDERS: DateOrder[] = ["dayFirst", "monthFirst"];
 
-type WeightUnitCardProps = { lastWeight: number; unit: "kg" | "lb"; chooseUnit(unit: "kg" | "lb"): void };
+type WeightUnitCardProps = {
+  lastWeight: number;
+  unit: "kg" | "lb";
+  chooseUnit(unit: "kg" | "lb"): void;
+};
 
 export function WeightUnitCard({ lastWeight, unit, chooseUnit }: WeightUnitCardProps) {
   return (
     <Card>
-      <CardHeader icon="scale-bathroom" title={`Your last weight was ${formatNumber(lastWeight, 1)}`} />
+      <CardHeader
+        icon="scale-bathroom"
+        title={`Your last weight was ${formatNumber(lastWeight, 1)}`}
+      />
       <AppText variant="small" color="subtle">
         The file doesn’t give the unit.
       </AppText>
-      <SegmentedControl label="Unit of the weights" segments={UNIT_SEGMENTS} value={unit} onChange={chooseUnit} />
+      <SegmentedControl
+        label="Unit of the weights"
+        segments={UNIT_SEGMENTS}
+        value={unit}
+        onChange={chooseUnit}
+      />
     </Card>
   );
 }
@@ -40,7 +52,12 @@ export function DateOrderCard({ question, onChange }: DateOrderCardProps) {
       <AppText variant="small" color="subtle">
         The file’s dates could start with the day or the month.
       </AppText>
-      <SegmentedControl label="Order of day and month" segments={segments} value={question.order} onChange={onChange} />
+      <SegmentedControl
+        label="Order of day and month"
+        segments={segments}
+        value={question.order}
+        onChange={onChange}
+      />
     </Card>
   );
 }

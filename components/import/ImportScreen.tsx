@@ -8,7 +8,12 @@ import { FormScreen } from "../ui/FormScreen";
 import { LinearProgress } from "../ui/LinearProgress";
 import { Notice } from "../ui/Notice";
 
-type ImportScreenProps = { flow: ImportFlow; headline: string; actions: ReactNode; children: ReactNode };
+type ImportScreenProps = {
+  flow: ImportFlow;
+  headline: string;
+  actions: ReactNode;
+  children: ReactNode;
+};
 
 /** The frame of each step. While a task runs, its progress takes the place of the step. */
 export function ImportScreen({ flow, headline, actions, children }: ImportScreenProps) {

@@ -11,7 +11,8 @@ import { ImportScreen } from "./ImportScreen";
 
 const DIARY_SOURCES = {
   MyFitnessPal: "Nutrition, then Export (needs Premium). It emails you a ZIP file.",
-  Cronometer: "On its website: More, Your Account, Export Data. Take Food & Recipe Entries and Biometrics.",
+  Cronometer:
+    "On its website: More, Your Account, Export Data. Take Food & Recipe Entries and Biometrics.",
   MacroFactor: "More, then Data Export. Include the food log and scale weight.",
   "Lose It!": "Sign in on its website, then open loseit.com/export/data.",
   Wheypoint: "Settings, then Export CSV.",
@@ -60,7 +61,12 @@ function EarlierImports({ onUndo }: { onUndo(importId: string): unknown }) {
             title={record.name}
             detail={`${describeImportCounts(record)}\n${formatSpan({ from: record.firstDate, to: record.lastDate })}`}
           >
-            <Button variant="neutral" title="Undo" label={`Undo import of ${record.name}`} onPress={() => confirmUndo(record)} />
+            <Button
+              variant="neutral"
+              title="Undo"
+              label={`Undo import of ${record.name}`}
+              onPress={() => confirmUndo(record)}
+            />
           </ListRow>
         ))}
     </RowGroup>
@@ -72,10 +78,13 @@ export function ImportStart({ flow }: { flow: ImportFlow }) {
     <ImportScreen
       flow={flow}
       headline="Bring your history with you."
-      actions={<Button icon="folder-open-outline" title="Choose files" onPress={flow.chooseFiles} />}
+      actions={
+        <Button icon="folder-open-outline" title="Choose files" onPress={flow.chooseFiles} />
+      }
     >
       <AppText color="subtle">
-        Export from your old app, then choose its CSV, XLSX or ZIP files here. They are read on this phone, and you see what they hold before anything is added.
+        Export from your old app, then choose its CSV, XLSX or ZIP files here. They are read on this
+        phone, and you see what they hold before anything is added.
       </AppText>
       <EarlierImports onUndo={flow.startUndo} />
       <SourceGroup title="Export your diary" sources={DIARY_SOURCES} />

@@ -20,7 +20,11 @@ import { ValueBox } from "../ui/ValueButton";
 import { describeRowSummary, summarizePortion } from "./RowSummary";
 
 const WORDING = {
-  savedMeal: { title: "Foods", addTitle: "Add food", hint: "Add the foods that make up this meal." },
+  savedMeal: {
+    title: "Foods",
+    addTitle: "Add food",
+    hint: "Add the foods that make up this meal.",
+  },
   recipe: {
     title: "Ingredients",
     addTitle: "Type or paste ingredients",
@@ -59,7 +63,9 @@ export function MealItemsCard({ kind, items, error }: MealItemsCardProps) {
   return (
     <Card>
       <CardHeader icon="format-list-bulleted" title={title}>
-        {items.length > 0 && <Pill text={`${formatNumber(sumPortions(items).proteinG)} g protein`} />}
+        {items.length > 0 && (
+          <Pill text={`${formatNumber(sumPortions(items).proteinG)} g protein`} />
+        )}
       </CardHeader>
       {items.length > 0 ? (
         <View className="-mx-4 -my-2">
@@ -76,7 +82,12 @@ export function MealItemsCard({ kind, items, error }: MealItemsCardProps) {
         </AppText>
       )}
       <FieldError message={error} />
-      <Button variant="tinted" icon="plus" title={addTitle} onPress={() => openMealFoodPicker(kind)} />
+      <Button
+        variant="tinted"
+        icon="plus"
+        title={addTitle}
+        onPress={() => openMealFoodPicker(kind)}
+      />
     </Card>
   );
 }

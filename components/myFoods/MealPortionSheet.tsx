@@ -26,7 +26,10 @@ const FACTOR_SEGMENTS = [
 
 function findRangeError(portions: Portion[]): string | undefined {
   const invalidPortion = portions.find(findPortionError);
-  return invalidPortion && `That amount of ${invalidPortion.food.name} can’t be logged. Untick it to log the rest.`;
+  return (
+    invalidPortion &&
+    `That amount of ${invalidPortion.food.name} can’t be logged. Untick it to log the rest.`
+  );
 }
 
 type MealPortionSheetProps = MealPortionRequest & { onLogged(portions: Portion[]): void };
@@ -46,7 +49,8 @@ export function MealPortionSheet(props: MealPortionSheetProps) {
   const error = findRangeError(tickedPortions);
 
   async function logMeal() {
-    if (!(await logContents(tickedPortions.map(createEntryContent), slot, `Logged ${name}`))) return;
+    if (!(await logContents(tickedPortions.map(createEntryContent), slot, `Logged ${name}`)))
+      return;
     closeScreen();
     onLogged(tickedPortions);
   }
@@ -55,16 +59,27 @@ export function MealPortionSheet(props: MealPortionSheetProps) {
     <Sheet label="Portion of a meal">
       <SheetScrollView>
         <SheetHeader title={name} subtitle="Saved meal" />
-        <SegmentedControl label="How much" segments={FACTOR_SEGMENTS} value={factor} onChange={setFactor} />
+        <SegmentedControl
+          label="How much"
+          segments={FACTOR_SEGMENTS}
+          value={factor}
+          onChange={setFactor}
+        />
         <View>
           {scaledPortions.map((portion, index) => (
             <Checkbox
               key={index}
               label={portion.food.name}
               isChecked={!isUntickedByIndex[index]}
-              onChange={(isChecked) => setIsUntickedByIndex({ ...isUntickedByIndex, [index]: !isChecked })}
+              onChange={(isChecked) =>
+                setIsUntickedByIndex({ ...isUntickedByIndex, [index]: !isChecked })
+              }
             >
-              <AppText variant="smallStrong" color={isUntickedByIndex[index] ? "subtle" : "foreground"} isNumeric>
+              <AppText
+                variant="smallStrong"
+                color={isUntickedByIndex[index] ? "subtle" : "foreground"}
+                isNumeric
+              >
                 {formatPortionQuantity(portion, foodUnit)}
               </AppText>
             </Checkbox>

@@ -16,11 +16,17 @@ import { NumberField } from "../ui/TextField";
 export type MealFormValues = { name: string; recipeYield: YieldFormValues };
 
 /** The portion that one tap would log. */
-function listPortionFigures(items: Portion[], recipeYield: RecipeYield, foodUnit: FoodUnit): Figure[] {
+function listPortionFigures(
+  items: Portion[],
+  recipeYield: RecipeYield,
+  foodUnit: FoodUnit,
+): Figure[] {
   const { servingCount } = recipeYield;
   const portion = getDefaultPortion(createRecipeFood({ id: "", name: "", ...recipeYield }, items));
   const { proteinG, kcal } = calculatePortionNutrients(portion);
-  const size = portion.grams ? formatFoodWeight(Math.round(portion.grams), foodUnit) : `1 of ${servingCount}`;
+  const size = portion.grams
+    ? formatFoodWeight(Math.round(portion.grams), foodUnit)
+    : `1 of ${servingCount}`;
   return [
     { label: servingCount ? "A serving" : "Cooked", value: size },
     { label: "Protein", value: formatGrams(proteinG), color: "brand" },
@@ -40,13 +46,23 @@ export function RecipeYieldCard<Output>(props: RecipeYieldCardProps<Output>) {
   const { control, yieldSchema, items, onChange, onSubmit } = props;
   const { foodUnit } = useUnits();
   const recipeYield = yieldSchema.safeParse(useWatch({ control, name: "recipeYield" })).data;
-  const fieldProps = { control, className: "flex-1", onChangeText: onChange, onSubmitEditing: onSubmit };
+  const fieldProps = {
+    control,
+    className: "flex-1",
+    onChangeText: onChange,
+    onSubmitEditing: onSubmit,
+  };
 
   return (
     <Card>
       <CardHeader icon="scale" title="It makes" />
       <View className="flex-row gap-3">
-        <NumberField {...fieldProps} name="recipeYield.cookedWeight" label="Cooked weight" unit={foodUnit} />
+        <NumberField
+          {...fieldProps}
+          name="recipeYield.cookedWeight"
+          label="Cooked weight"
+          unit={foodUnit}
+        />
         <NumberField {...fieldProps} name="recipeYield.servingCount" label="Servings" />
       </View>
       {recipeYield && items.length > 0 ? (

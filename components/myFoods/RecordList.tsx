@@ -81,11 +81,7 @@ export function RecordList<Item extends NamedItem & { id: string }>(props: Recor
           />
           <View className="rounded-t-card bg-card px-4 pb-1 pt-4" style={CONTINUOUS_CORNERS}>
             <CardHeader icon={icon} title={listTitle}>
-              <Pill
-                text={
-                  tier === "free" ? usageText : formatNumber(records.length)
-                }
-              />
+              <Pill text={tier === "free" ? usageText : formatNumber(records.length)} />
             </CardHeader>
           </View>
         </View>

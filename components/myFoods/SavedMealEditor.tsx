@@ -3,7 +3,11 @@ import pluralize from "pluralize";
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
-import { createYieldFormSchema, getYieldFormValues, type YieldFormValues } from "@/domain/forms/recipeForm";
+import {
+  createYieldFormSchema,
+  getYieldFormValues,
+  type YieldFormValues,
+} from "@/domain/forms/recipeForm";
 import { sumPortions } from "@/domain/portion";
 import type { RecipeYield } from "@/domain/recipe";
 import { createMealItem } from "@/domain/savedMeal";
@@ -37,14 +41,19 @@ export function SavedMealEditor({ source }: SavedMealEditorProps) {
   const itemsError = getMealItemsError(items);
   const totals = sumPortions(items);
 
-  const yieldSchema = kind === "recipe" ? createYieldFormSchema(totals, foodUnit, record ?? {}) : NO_YIELD_SCHEMA;
+  const yieldSchema =
+    kind === "recipe" ? createYieldFormSchema(totals, foodUnit, record ?? {}) : NO_YIELD_SCHEMA;
   const form = useForm({
     resolver: zodResolver(z.object({ name: nameSchema, recipeYield: yieldSchema })),
     defaultValues: { name: source.name, recipeYield: getYieldFormValues(record ?? {}, foodUnit) },
   });
   const { isDirty, isSubmitted } = form.formState;
   const hasEditedItems = items !== initialItems;
-  const { saveRecord, deleteRecord } = useRecordEditor("savedMeal", record, isDirty || hasEditedItems);
+  const { saveRecord, deleteRecord } = useRecordEditor(
+    "savedMeal",
+    record,
+    isDirty || hasEditedItems,
+  );
   const submitMeal = useSubmit(form, ({ name, recipeYield }) => {
     const storedItems = record && !hasEditedItems ? record.items : items.map(createMealItem);
     return !itemsError && saveRecord({ name, items: storedItems, ...recipeYield });
@@ -83,7 +92,12 @@ export function SavedMealEditor({ source }: SavedMealEditorProps) {
       {kind === "savedMeal" && items.length > 0 && (
         <Card>
           <NutrientFigures nutrients={totals} />
-          <Button variant="neutral" icon="pot-steam-outline" title="Make it a recipe" onPress={() => setKind("recipe")} />
+          <Button
+            variant="neutral"
+            icon="pot-steam-outline"
+            title="Make it a recipe"
+            onPress={() => setKind("recipe")}
+          />
         </Card>
       )}
       {record && kind === "recipe" && (

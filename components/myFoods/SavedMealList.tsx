@@ -24,7 +24,10 @@ export function SavedMealList({ kind, header }: SavedMealListProps) {
   function summarizeRow(meal: ResolvedMeal) {
     const summary = summarizeMeal(meal);
     if (!meal.recipeFood) return summary;
-    return { ...summarizePortion(getDefaultPortion(meal.recipeFood), foodUnit), detail: summary.detail };
+    return {
+      ...summarizePortion(getDefaultPortion(meal.recipeFood), foodUnit),
+      detail: summary.detail,
+    };
   }
 
   return (

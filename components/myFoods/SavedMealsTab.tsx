@@ -66,7 +66,11 @@ export function SavedMealsTab({ slot }: SavedMealsTabProps) {
   if (query.data.length === 0) {
     return (
       <NoRecordsState kind="savedMeal">
-        <Button variant="tinted" title="Create a recipe" onPress={() => openRecordEditor("recipe")} />
+        <Button
+          variant="tinted"
+          title="Create a recipe"
+          onPress={() => openRecordEditor("recipe")}
+        />
       </NoRecordsState>
     );
   }
@@ -84,8 +88,18 @@ export function SavedMealsTab({ slot }: SavedMealsTabProps) {
         </Fragment>
       ))}
       <View className="mt-3 flex-row gap-2">
-        <Button {...newButtonProps} icon="plus" title="New meal" onPress={() => openRecordEditor("savedMeal")} />
-        <Button {...newButtonProps} icon="pot-steam" title="New recipe" onPress={() => openRecordEditor("recipe")} />
+        <Button
+          {...newButtonProps}
+          icon="plus"
+          title="New meal"
+          onPress={() => openRecordEditor("savedMeal")}
+        />
+        <Button
+          {...newButtonProps}
+          icon="pot-steam"
+          title="New recipe"
+          onPress={() => openRecordEditor("recipe")}
+        />
       </View>
     </SheetScrollView>
   );

@@ -12,6 +12,7 @@ import { usePurchaseUpdates } from "@/hooks/billing/usePurchaseUpdates";
 import { DiaryContext, useDiary, type Diary } from "@/hooks/contexts";
 import { useDayEntries } from "@/hooks/diary/useDayEntries";
 import { useDaySummaries } from "@/hooks/diary/useDaySummaries";
+import { useImportReconciliation } from "@/hooks/import/useImportReconciliation";
 import { useDeviceTokenRegistration } from "@/hooks/notifications/useDeviceTokenRegistration";
 import { useReminderSchedule, useReminderTaps } from "@/hooks/notifications/useReminders";
 import { useClockValue } from "@/hooks/useClockValue";
@@ -42,6 +43,7 @@ function DiaryEffects() {
   useReminderTaps();
   useDeviceTokenRegistration();
   usePurchaseUpdates();
+  useImportReconciliation();
   return null;
 }
 

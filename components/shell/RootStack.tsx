@@ -12,10 +12,11 @@ const SHEET_OPTIONS = {
 } as const;
 
 /** Each of these renders a `FormScreen`. */
-const MODAL_ROUTES = ["custom-food", "saved-meal", "paywall", "check-in"];
+const MODAL_ROUTES = ["custom-food", "saved-meal", "paywall", "check-in", "import"];
 const SHEET_ROUTES = [
   "add",
   "portion",
+  "meal-portion",
   "entry/[id]",
   "close-gap",
   "pick-day",

@@ -1,5 +1,6 @@
 import { memo } from "react";
 import { CheckInNotice } from "../checkIn/CheckInNotice";
+import { ImportOffer } from "../import/ImportOffer";
 import { FailedRowsNotice, PullProgressNotice } from "../sync/SyncNotices";
 import { TimeZoneNotice } from "./TimeZoneNotice";
 
@@ -10,6 +11,7 @@ export const TodayNotices = memo(function TodayNotices() {
       <FailedRowsNotice />
       <TimeZoneNotice />
       <CheckInNotice />
+      <ImportOffer />
     </>
   );
 });

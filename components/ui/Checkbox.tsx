@@ -3,9 +3,13 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
-type CheckboxProps = { label: string; isChecked: boolean; onChange(isChecked: boolean): void;
-/** Shown at the right. */
-children?: ReactNode };
+type CheckboxProps = {
+  label: string;
+  isChecked: boolean;
+  onChange(isChecked: boolean): void;
+  /** Shown at the right. */
+  children?: ReactNode;
+};
 
 export function Checkbox({ label, isChecked, onChange, children }: CheckboxProps) {
   return (

@@ -1,6 +1,12 @@
 import type { CalendarDate } from "@/domain/calendarDate";
 import { getEntryPortion } from "@/domain/entry";
-import { deriveImportedId, getImportedIdRange, listUnreconciledPairs, MAX_IMPORTED_FOODS, MAX_RECONCILED_IMPORTS } from "@/domain/import/importRecord";
+import {
+  deriveImportedId,
+  getImportedIdRange,
+  listUnreconciledPairs,
+  MAX_IMPORTED_FOODS,
+  MAX_RECONCILED_IMPORTS,
+} from "@/domain/import/importRecord";
 import type { ReportProgress } from "@/domain/import/importTask";
 import type { Portion } from "@/domain/portion";
 import type { RecordKind } from "@/domain/sync/record";
@@ -23,10 +29,14 @@ function listImportedKeys(store: AccountStore, kind: RecordKind, importId: strin
 }
 
 function createDeletions(kind: RecordKind, keys: { id: string }[]): RecordWrite[] {
-  return keys.map(({ id }) => ({ kind, id, data: null }));
+  return keys.map(({ id }) => ({ kind, id, data: null }) as RecordWrite);
 }
 
-async function writeInBatches(store: AccountStore, writes: RecordWrite[], reportProgress: ReportProgress) {
+async function writeInBatches(
+  store: AccountStore,
+  writes: RecordWrite[],
+  reportProgress: ReportProgress,
+) {
   const writer = createBatchWriter(store);
   for (const [index, write] of writes.entries()) {
     await writer.add(write);
@@ -45,18 +55,36 @@ function listLaterReplacements(store: AccountStore, importId: string) {
 }
 
 /** Deletes what an import added and restores what it replaced, in one transaction. */
-export function undoImport(accountStore: AccountStore, importId: string, reportProgress: ReportProgress) {
+export function undoImport(
+  accountStore: AccountStore,
+  importId: string,
+  reportProgress: ReportProgress,
+) {
   return runStoreTransaction(accountStore, async (store) => {
-    const weighIns = (await listRecords(store, "weight")).filter((weighIn) => weighIn.importId === importId);
+    const weighIns = (await listRecords(store, "weight")).filter(
+      (weighIn) => weighIn.importId === importId,
+    );
     const replacedKeys = await listImportedKeys(store, "replacedRecord", importId);
-    const replacedRecords = await listRecordsById(store, "replacedRecord", replacedKeys.map(({ id }) => id));
-    const replacedWeighIns = new Map(replacedRecords.map(({ recordId, weighIn }) => [recordId, weighIn]));
+    const replacedRecords = await listRecordsById(
+      store,
+      "replacedRecord",
+      replacedKeys.map(({ id }) => id),
+    );
+    const replacedWeighIns = new Map(
+      replacedRecords.map(({ recordId, weighIn }) => [recordId, weighIn]),
+    );
 
     const writes = [
       createDeletions("import", [{ id: importId }]),
       createDeletions("entry", await listImportedKeys(store, "entry", importId)),
-      weighIns.map(({ id }): RecordWrite => ({ kind: "weight", id, data: replacedWeighIns.get(id) ?? null })),
-      replacedRecords.flatMap(({ recordId, entry }): RecordWrite[] => (entry ? [{ kind: "entry", id: recordId, data: entry }] : [])),
+      weighIns.map(({ id }): RecordWrite => ({
+        kind: "weight",
+        id,
+        data: replacedWeighIns.get(id) ?? null,
+      })),
+      replacedRecords.flatMap(({ recordId, entry }): RecordWrite[] =>
+        entry ? [{ kind: "entry", id: recordId, data: entry }] : [],
+      ),
       createDeletions("replacedRecord", replacedKeys),
       createDeletions("replacedRecord", await listLaterReplacements(store, importId)),
     ];
@@ -71,12 +99,20 @@ export function undoImport(accountStore: AccountStore, importId: string, reportP
 export async function reconcileImports(accountStore: AccountStore, reportProgress: ReportProgress) {
   await runStoreTransaction(accountStore, async (store) => {
     for (const { kept, dropped } of listUnreconciledPairs(await listRecords(store, "import"))) {
-      const keptDates = new Set((await listImportedKeys(store, "entry", kept.id)).map(({ date }) => date));
-      const duplicates = (await listImportedKeys(store, "entry", dropped.id)).filter(({ date }) => keptDates.has(date));
+      const keptDates = new Set(
+        (await listImportedKeys(store, "entry", kept.id)).map(({ date }) => date),
+      );
+      const duplicates = (await listImportedKeys(store, "entry", dropped.id)).filter(({ date }) =>
+        keptDates.has(date),
+      );
       await writeInBatches(store, createDeletions("entry", duplicates), reportProgress);
 
-      kept.reconciledImportIds = [...kept.reconciledImportIds, dropped.id].slice(-MAX_RECONCILED_IMPORTS);
-      await writeRecords(store, [{ kind: "import", id: kept.id, fields: { reconciledImportIds: kept.reconciledImportIds } }]);
+      kept.reconciledImportIds = [...kept.reconciledImportIds, dropped.id].slice(
+        -MAX_RECONCILED_IMPORTS,
+      );
+      await writeRecords(store, [
+        { kind: "import", id: kept.id, fields: { reconciledImportIds: kept.reconciledImportIds } },
+      ]);
     }
   });
 }
@@ -87,7 +123,11 @@ export type ImportedFood = { portion: Portion; logCount: number };
 export async function listImportedFoods(store: AccountStore): Promise<ImportedFood[]> {
   const imports = await listRecords(store, "import");
   const foods = imports
-    .flatMap((record) => record.foods.map(([index, logCount]) => [deriveImportedId(record.id, index), logCount] as const))
+    .flatMap((record) =>
+      record.foods.map(
+        ([index, logCount]) => [deriveImportedId(record.id, index), logCount] as const,
+      ),
+    )
     .sort((left, right) => right[1] - left[1])
     .slice(0, MAX_IMPORTED_FOODS);
 

@@ -1,8 +1,17 @@
 import type { CalendarDate, DateRange } from "@/domain/calendarDate";
 import { deriveDatedId } from "@/domain/ids";
 import { createEntryBuilder } from "@/domain/import/importedEntries";
-import { selectImportedData, type ExistingDates, type ImportPreview } from "@/domain/import/importPreview";
-import { deriveImportedId, MAX_IMPORTED_FOODS, MAX_RECONCILED_IMPORTS, type ImportRecord } from "@/domain/import/importRecord";
+import {
+  selectImportedData,
+  type ExistingDates,
+  type ImportPreview,
+} from "@/domain/import/importPreview";
+import {
+  deriveImportedId,
+  MAX_IMPORTED_FOODS,
+  MAX_RECONCILED_IMPORTS,
+  type ImportRecord,
+} from "@/domain/import/importRecord";
 import type { ReportProgress } from "@/domain/import/importTask";
 import type { RecordChange } from "@/domain/sync/record";
 import type { WeighIn } from "@/domain/weighIn";
@@ -18,7 +27,10 @@ export type ImportRequest = {
   replacesExisting: boolean;
 };
 
-export async function readExistingDates(store: AccountStore, span: DateRange): Promise<ExistingDates> {
+export async function readExistingDates(
+  store: AccountStore,
+  span: DateRange,
+): Promise<ExistingDates> {
   const collectDates = (items: { date: CalendarDate }[]) => new Set(items.map(({ date }) => date));
   return {
     loggedDates: collectDates(await listDayTotals(store, span)),
@@ -27,7 +39,11 @@ export async function readExistingDates(store: AccountStore, span: DateRange): P
 }
 
 /** Writes the rows of one import. `onItemWritten` is awaited after each entry and weigh-in. */
-function createImportWriter(store: AccountStore, importId: string, onItemWritten: () => Promise<void>) {
+function createImportWriter(
+  store: AccountStore,
+  importId: string,
+  onItemWritten: () => Promise<void>,
+) {
   const writer = createBatchWriter(store);
   // A weigh-in that the user made on another device, and that has not synced yet, outranks these.
   const automaticWriter = createBatchWriter(store, { isAutomatic: true });
@@ -37,11 +53,17 @@ function createImportWriter(store: AccountStore, importId: string, onItemWritten
   let replacedCount = 0;
 
   function keepReplacedRecord(data: Extract<RecordChange, { kind: "replacedRecord" }>["data"]) {
-    return writer.add({ kind: "replacedRecord", id: deriveImportedId(importId, replacedCount++), data });
+    return writer.add({
+      kind: "replacedRecord",
+      id: deriveImportedId(importId, replacedCount++),
+      data,
+    });
   }
 
   async function writeDay({ date, rows }: ImportPreview["days"][number], isReplacement: boolean) {
-    for (const entry of isReplacement ? await listRecords(store, "entry", { from: date, to: date }) : []) {
+    for (const entry of isReplacement
+      ? await listRecords(store, "entry", { from: date, to: date })
+      : []) {
       await keepReplacedRecord({ recordId: entry.id, entry });
       await writer.add({ kind: "entry", id: entry.id, data: null });
     }
@@ -50,7 +72,11 @@ function createImportWriter(store: AccountStore, importId: string, onItemWritten
       if (entry.foodId) {
         foodsById.set(entry.foodId, [entryCount, (foodsById.get(entry.foodId)?.[1] ?? 0) + 1]);
       }
-      await writer.add({ kind: "entry", id: deriveImportedId(importId, entryCount++), data: entry });
+      await writer.add({
+        kind: "entry",
+        id: deriveImportedId(importId, entryCount++),
+        data: entry,
+      });
       await onItemWritten();
     }
   }
@@ -59,14 +85,20 @@ function createImportWriter(store: AccountStore, importId: string, onItemWritten
     const id = deriveDatedId("weight", weighIn.date);
     const replacedWeighIn = isReplacement && (await findRecord(store, "weight", id));
     if (replacedWeighIn) await keepReplacedRecord({ recordId: id, weighIn: replacedWeighIn });
-    await (isReplacement ? writer : automaticWriter).add({ kind: "weight", id, data: { ...weighIn, importId } });
+    await (isReplacement ? writer : automaticWriter).add({
+      kind: "weight",
+      id,
+      data: { ...weighIn, importId },
+    });
     await onItemWritten();
   }
 
   async function finishWriting() {
     await writer.flush();
     await automaticWriter.flush();
-    const foods = [...foodsById.values()].sort((left, right) => right[1] - left[1] || right[0] - left[0]);
+    const foods = [...foodsById.values()].sort(
+      (left, right) => right[1] - left[1] || right[0] - left[0],
+    );
     return { entryCount, foods: foods.slice(0, MAX_IMPORTED_FOODS) };
   }
 
@@ -94,7 +126,8 @@ export function saveImport(
     let writtenCount = 0;
     const writer = createImportWriter(store, id, () => reportProgress(++writtenCount / itemCount));
     for (const day of days) await writer.writeDay(day, existing.loggedDates.has(day.date));
-    for (const weighIn of weighIns) await writer.writeWeighIn(weighIn, existing.weighInDates.has(weighIn.date));
+    for (const weighIn of weighIns)
+      await writer.writeWeighIn(weighIn, existing.weighInDates.has(weighIn.date));
 
     const earlierImports = await listRecords(store, "import");
     const data = {

@@ -20,7 +20,9 @@ describe("createYieldFormSchema", () => {
     ["", "1", "Too few for this much food"],
   ])("refuses the weight %j with the servings %j", (cookedWeight, servingCount, message) => {
     const schema = createYieldFormSchema(TOTALS, "g", {});
-    expect(schema.safeParse({ cookedWeight, servingCount }).error?.issues).toMatchObject([{ message }]);
+    expect(schema.safeParse({ cookedWeight, servingCount }).error?.issues).toMatchObject([
+      { message },
+    ]);
   });
 
   it("keeps the stored grams when their text in ounces is unchanged", () => {

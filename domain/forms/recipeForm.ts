@@ -5,11 +5,20 @@ import { NUTRIENT_KEYS, type Nutrients } from "../nutrients";
 import { PER_SERVING_RANGES } from "../nutrientSchemas";
 import { isRecipe, type RecipeYield } from "../recipe";
 import { COOKED_GRAMS_RANGE, SERVING_COUNT_RANGE } from "../savedMeal";
-import { convertFromMetric, convertRange, convertToMetric, FOOD_WEIGHT_UNITS, type FoodUnit } from "../units";
+import {
+  convertFromMetric,
+  convertRange,
+  convertToMetric,
+  FOOD_WEIGHT_UNITS,
+  type FoodUnit,
+} from "../units";
 
 export type YieldFormValues = { cookedWeight: string; servingCount: string };
 
-export function getYieldFormValues({ cookedGrams, servingCount }: RecipeYield, foodUnit: FoodUnit): YieldFormValues {
+export function getYieldFormValues(
+  { cookedGrams, servingCount }: RecipeYield,
+  foodUnit: FoodUnit,
+): YieldFormValues {
   const cookedWeight = cookedGrams && convertFromMetric(cookedGrams, FOOD_WEIGHT_UNITS[foodUnit]);
   return {
     cookedWeight: formatFieldValue(cookedWeight ?? null, foodUnit === "g" ? 0 : 1),
@@ -21,7 +30,11 @@ export function getYieldFormValues({ cookedGrams, servingCount }: RecipeYield, f
  * The form schema of what a recipe makes, given the `totals` of its ingredients. A weight whose text
  * is unchanged keeps its exact value from `storedYield`.
  */
-export function createYieldFormSchema(totals: Nutrients, foodUnit: FoodUnit, storedYield: RecipeYield) {
+export function createYieldFormSchema(
+  totals: Nutrients,
+  foodUnit: FoodUnit,
+  storedYield: RecipeYield,
+) {
   const unit = FOOD_WEIGHT_UNITS[foodUnit];
   const storedWeight = Number(getYieldFormValues(storedYield, foodUnit).cookedWeight);
   const convertToGrams = (weight: number) =>
@@ -30,7 +43,10 @@ export function createYieldFormSchema(totals: Nutrients, foodUnit: FoodUnit, sto
   return z
     .object({
       // Whole grams, so that "2,500" is not ambiguous.
-      cookedWeight: createOptionalNumberField({ ...convertRange(COOKED_GRAMS_RANGE, unit), isInteger: foodUnit === "g" }),
+      cookedWeight: createOptionalNumberField({
+        ...convertRange(COOKED_GRAMS_RANGE, unit),
+        isInteger: foodUnit === "g",
+      }),
       servingCount: createOptionalNumberField(SERVING_COUNT_RANGE),
     })
     .transform((values, context): RecipeYield => {

@@ -8,7 +8,12 @@ import { findConversionFactor } from "../units";
 import { parseDateCell, parseTimeCell, type DateOrder, type DateTime } from "./dateCell";
 import type { Column } from "./formats";
 import { memoizeByText } from "./memoize";
-import { detectDecimalSeparator, isMissingValue, parseLeadingNumber, type DecimalSeparator } from "./numberCell";
+import {
+  detectDecimalSeparator,
+  isMissingValue,
+  parseLeadingNumber,
+  type DecimalSeparator,
+} from "./numberCell";
 import type { KnownTable, TableRow } from "./readTables";
 import { normalizeCell } from "./tableLayout";
 
@@ -95,7 +100,10 @@ function parseAmount(text: string, separator: DecimalSeparator | null): Amount |
 }
 
 /** Reads the values of one table's cells. A function throws `RowError` for text that it cannot read. */
-export function createCellReader({ layout, rows, uses1904Dates }: KnownTable, options: CellOptions) {
+export function createCellReader(
+  { layout, rows, uses1904Dates }: KnownTable,
+  options: CellOptions,
+) {
   const separators = findDecimalSeparators(rows);
   const dateOptions = { ...options, uses1904Dates };
   const readKeyword = memoizeByText((text) => normalizeCell(text.slice(0, MAX_VALUE_LENGTH)));
@@ -111,15 +119,21 @@ export function createCellReader({ layout, rows, uses1904Dates }: KnownTable, op
     if (!dateTime || dateTime.date < SUPPORTED_DATES.from) {
       throw new RowError(`has ${quoteCell(cells.date)} for a date`);
     }
-    if (dateTime.date > latestDate) throw new RowError(`has a date in the future, ${dateTime.date}`);
-    return dateTime.time || !cells.time ? dateTime : { date: dateTime.date, time: parseTime(cells.time) };
+    if (dateTime.date > latestDate)
+      throw new RowError(`has a date in the future, ${dateTime.date}`);
+    return dateTime.time || !cells.time
+      ? dateTime
+      : { date: dateTime.date, time: parseTime(cells.time) };
   }
 
   /** The cell's number and any text after it; `null` for a blank or unknown value. */
   function readNumberWithSuffix(cells: Cells, column: NumberColumn) {
     const text = cells[column];
     if (text === undefined) return null;
-    const number = parseLeadingNumber(text.slice(0, MAX_VALUE_LENGTH), separators.get(column) ?? null);
+    const number = parseLeadingNumber(
+      text.slice(0, MAX_VALUE_LENGTH),
+      separators.get(column) ?? null,
+    );
     if (number || isMissingValue(text)) return number;
     throw new RowError(`has ${quoteCell(text)} for ${NUMBER_LABELS[column]}`);
   }
@@ -129,7 +143,8 @@ export function createCellReader({ layout, rows, uses1904Dates }: KnownTable, op
     const number = readNumberWithSuffix(cells, column);
     if (!number) return null;
     const statedUnit = number.suffix || layout.columns[column]?.unit || unit;
-    const factor = statedUnit === unit ? 1 : findConversionFactor(normalizeUnitName(statedUnit), unit);
+    const factor =
+      statedUnit === unit ? 1 : findConversionFactor(normalizeUnitName(statedUnit), unit);
     if (factor) return number.value * factor;
     throw new RowError(`has ${quoteCell(cells[column] ?? "")} for ${NUMBER_LABELS[column]}`);
   }

@@ -14,15 +14,28 @@ export type DateCellOptions = {
 };
 
 const MONTH_PATTERNS = [
-  /^jan/, /^feb/, /^m[aä]r/, /^apr/, /^ma[yi]/, /^jun/, /^jul/, /^aug/, /^sep/, /^o[ck]t/, /^nov/, /^de[cz]/,
+  /^jan/,
+  /^feb/,
+  /^m[aä]r/,
+  /^apr/,
+  /^ma[yi]/,
+  /^jun/,
+  /^jul/,
+  /^aug/,
+  /^sep/,
+  /^o[ck]t/,
+  /^nov/,
+  /^de[cz]/,
 ];
 
 const LEADING_WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/;
 const YEAR_FIRST = /^(\d{4})[-/. ]+(\d{1,2})[-/. ]+(\d{1,2})(?!\d)(.*)$/;
 const COMPACT = /^(\d{4})(\d{2})(\d{2})$/;
 const YEAR_LAST = /^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|\d{2})(?!\d)(.*)$/;
-const DAY_THEN_MONTH_NAME = /^(\d{1,2})(?:st|nd|rd|th)?[-/. ]+([a-zä]{3,})[-/., ]+(\d{4}|\d{2})(?![\d:])(.*)$/;
-const MONTH_NAME_THEN_DAY = /^([a-zä]{3,})[-/. ]+(\d{1,2})(?:st|nd|rd|th)?[-/, ]+(\d{4}|\d{2})(?![\d:])(.*)$/;
+const DAY_THEN_MONTH_NAME =
+  /^(\d{1,2})(?:st|nd|rd|th)?[-/. ]+([a-zä]{3,})[-/., ]+(\d{4}|\d{2})(?![\d:])(.*)$/;
+const MONTH_NAME_THEN_DAY =
+  /^([a-zä]{3,})[-/. ]+(\d{1,2})(?:st|nd|rd|th)?[-/, ]+(\d{4}|\d{2})(?![\d:])(.*)$/;
 const SERIAL_DATE = /^\d{5}([.,]\d+)?$/;
 const CLOCK_TIME = /(\d{1,2}):(\d{2})(?::(\d{2}))?\s*(?:([ap])\.? ?m)?/;
 const DAY_FRACTION = /^(0|0[.,]\d+|\d[.,]\d+e-\d+)$/;
@@ -82,7 +95,10 @@ export function parseDateCell(text: string, options: DateCellOptions): DateTime 
     return { date: fromEpochDay(Math.floor(serial) - epochSerial), time };
   }
 
-  const [year, month, day, rest = ""] = splitDate(text.replace(LEADING_WEEKDAY, ""), options.dateOrder);
+  const [year, month, day, rest = ""] = splitDate(
+    text.replace(LEADING_WEEKDAY, ""),
+    options.dateOrder,
+  );
   if (!year || !month || !day) return null;
   const fullYear = year.length === 2 ? `20${year}` : year;
   const date = `${fullYear}-${padNumber(month)}-${padNumber(day)}`;

@@ -72,7 +72,10 @@ export const TABLE_FORMATS: TableFormat[] = [
     headers: ["exercise", "exercisecalories"],
     weightUnitPattern: /,(kilograms|pounds)(,|$)/,
   },
-  { ...EXERCISE_LOG, anyHeader: ["reps", "caloriesburned", "exercisename", "activitytype", "übung"] },
+  {
+    ...EXERCISE_LOG,
+    anyHeader: ["reps", "caloriesburned", "exercisename", "activitytype", "übung"],
+  },
   { tabName: /trend|expenditure|program|goal|target|workout|exercise/i, columns: [] },
   { headers: ["name", "value"], columns: [], weightUnitPattern: /^plan,.*?(lbs?|pounds?|kg)/ },
   { headers: ["foodcals", "budgetcals"], columns: [], description: "a summary of food-logs.csv" },
@@ -103,11 +106,20 @@ export const TABLE_FORMATS: TableFormat[] = [
 
   { app: "MacroFactor", headers: ["foodname", "servingqty"], columns: FOODS },
   { app: "MacroFactor", headers: ["expenditure", "trendweight"], columns: [...TOTALS, "weight"] },
-  { app: "MacroFactor", tabName: /^(calories & macros|scale weight)$/i, columns: [...TOTALS, "weight"] },
+  {
+    app: "MacroFactor",
+    tabName: /^(calories & macros|scale weight)$/i,
+    columns: [...TOTALS, "weight"],
+  },
 
   { app: "Withings", headers: ["fatmass", "hydration"], columns: WEIGHTS },
   { app: "Withings", headers: ["fettmasse", "wasseranteil"], columns: WEIGHTS },
-  { app: "Renpho", headers: ["bmi", "metabolicage"], columns: WEIGHTS, likelyDateOrder: "dayFirst" },
+  {
+    app: "Renpho",
+    headers: ["bmi", "metabolicage"],
+    columns: WEIGHTS,
+    likelyDateOrder: "dayFirst",
+  },
   {
     app: "Libra",
     headers: ["weighttrend", "bodyfattrend"],
@@ -121,11 +133,20 @@ export const TABLE_FORMATS: TableFormat[] = [
     columns: FOODS,
     hasUnquotedNotes: true,
   },
-  { app: "MyFitnessPal", headers: ["mahlzeit", "vitamina"], columns: FOODS, hasUnquotedNotes: true },
+  {
+    app: "MyFitnessPal",
+    headers: ["mahlzeit", "vitamina"],
+    columns: FOODS,
+    hasUnquotedNotes: true,
+  },
 
   // A scale's "Protein" and "Calories" describe the body, and a food's "Weight" is no weigh-in.
   { anyHeader: ["bmi", "bonemass", "musclemass"], columns: WEIGHTS },
-  { ...EXERCISE_LOG, anyHeader: ["exercise", "workout", "activity", "duration"], noHeader: COLUMN_HEADERS.protein },
+  {
+    ...EXERCISE_LOG,
+    anyHeader: ["exercise", "workout", "activity", "duration"],
+    noHeader: COLUMN_HEADERS.protein,
+  },
   { anyHeader: COLUMN_HEADERS.name, columns: FOODS },
   { columns: [...TOTALS, ...WEIGHTS], weightUnitPattern: UNITS_LINE_PATTERN },
 ];

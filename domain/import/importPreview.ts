@@ -55,7 +55,9 @@ export function createImportPreview(history: History, weightUnit: BodyUnit): Imp
     kcal: rows.reduce((total, { nutrients }) => total + (nutrients.kcal ?? 0), 0),
     proteinG: rows.reduce((total, { nutrients }) => total + (nutrients.proteinG ?? 0), 0),
   }));
-  const endDates = [days[0], days.at(-1), weighIns[0], weighIns.at(-1)].flatMap((item) => item?.date ?? []).sort();
+  const endDates = [days[0], days.at(-1), weighIns[0], weighIns.at(-1)]
+    .flatMap((item) => item?.date ?? [])
+    .sort();
   const [from, to] = [endDates[0], endDates.at(-1)];
   return {
     ...history,

@@ -53,8 +53,12 @@ export function getImportedIdRange(importId: string): [string, string] {
 
 /** A total order, alike on every device: foods before totals, then the later export. */
 function compareByPrecedence(left: ImportRecord, right: ImportRecord): number {
-  const getDetail = (record: ImportRecord) => Number(record.foods.length > 0) + Number(record.entryCount > record.dayCount);
-  return getDetail(right) - getDetail(left) || (left.lastDate + left.id > right.lastDate + right.id ? -1 : 1);
+  const getDetail = (record: ImportRecord) =>
+    Number(record.foods.length > 0) + Number(record.entryCount > record.dayCount);
+  return (
+    getDetail(right) - getDetail(left) ||
+    (left.lastDate + left.id > right.lastDate + right.id ? -1 : 1)
+  );
 }
 
 /**
@@ -67,7 +71,15 @@ export function listUnreconciledPairs(imports: ImportRecord[]) {
     diaryImports
       .slice(index + 1)
       .filter((right) => left.firstDate <= right.lastDate && right.firstDate <= left.lastDate)
-      .filter((right) => !left.reconciledImportIds.includes(right.id) && !right.reconciledImportIds.includes(left.id))
-      .map((right) => (compareByPrecedence(left, right) < 0 ? { kept: left, dropped: right } : { kept: right, dropped: left })),
+      .filter(
+        (right) =>
+          !left.reconciledImportIds.includes(right.id) &&
+          !right.reconciledImportIds.includes(left.id),
+      )
+      .map((right) =>
+        compareByPrecedence(left, right) < 0
+          ? { kept: left, dropped: right }
+          : { kept: right, dropped: left },
+      ),
   );
 }

@@ -14,7 +14,10 @@ export function formatCount(count: number, noun: string): string {
 /** "421 days and 141 weigh-ins", without a part that is 0. */
 export function describeImportCounts(counts: { dayCount: number; weighInCount: number }): string {
   const { dayCount, weighInCount } = counts;
-  return [dayCount && formatCount(dayCount, "day"), weighInCount && formatCount(weighInCount, "weigh-in")]
+  return [
+    dayCount && formatCount(dayCount, "day"),
+    weighInCount && formatCount(weighInCount, "weigh-in"),
+  ]
     .filter(Boolean)
     .join(" and ");
 }

@@ -5,7 +5,8 @@ export type LeadingNumber = { value: number; suffix: string };
 
 /** Most cells. Not "1.234", which needs the column's separator. */
 const PLAIN_NUMBER = /^\d+(\.\d{1,2})?$/;
-const LEADING_NUMBER = /^([-+]?)(\d+(?:[.,' ]\d{3}(?!\d))*(?:[.,]\d*)?|[.,]\d+)(e[-+]?\d+)?\s*(.*)$/i;
+const LEADING_NUMBER =
+  /^([-+]?)(\d+(?:[.,' ]\d{3}(?!\d))*(?:[.,]\d*)?|[.,]\d+)(e[-+]?\d+)?\s*(.*)$/i;
 const THOUSANDS_OR_DECIMAL = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const MISSING_VALUE = /^(n\/?a|#n\/a|null|none|nan|-+|[–—])$/i;
 
@@ -28,13 +29,18 @@ export function isMissingValue(text: string): boolean {
 }
 
 /** `columnSeparator` settles "1,250" and "1.250"; with `null`, both are 1250. */
-export function parseLeadingNumber(text: string, columnSeparator: DecimalSeparator | null): LeadingNumber | null {
+export function parseLeadingNumber(
+  text: string,
+  columnSeparator: DecimalSeparator | null,
+): LeadingNumber | null {
   if (PLAIN_NUMBER.test(text)) return { value: Number(text), suffix: "" };
   const match = LEADING_NUMBER.exec(text.normalize("NFKC").replace("−", "-").replaceAll("’", "'"));
   if (!match) return null;
 
   const [, sign = "", digits = "", exponent = "", suffix = ""] = match;
-  const separator = THOUSANDS_OR_DECIMAL.test(digits) ? columnSeparator : findDecimalSeparator(digits);
+  const separator = THOUSANDS_OR_DECIMAL.test(digits)
+    ? columnSeparator
+    : findDecimalSeparator(digits);
   const [integerPart = "", fractionPart = "0"] = separator ? digits.split(separator) : [digits];
   const value = Number(`${sign}${integerPart.replace(/\D/g, "")}.${fractionPart}${exponent}`);
   return { value, suffix };

@@ -2,7 +2,14 @@ import { countDaysBetween, type CalendarDate } from "../calendarDate";
 import type { BodyUnit } from "../units";
 import { detectDateOrder, parseDateCell, type DateOrder } from "./dateCell";
 import type { ReportProgress } from "./importTask";
-import { DETAIL_LEVELS, readTableRows, type FoodRow, type TableContents, type UnreadableRow, type WeightRow } from "./readTableRows";
+import {
+  DETAIL_LEVELS,
+  readTableRows,
+  type FoodRow,
+  type TableContents,
+  type UnreadableRow,
+  type WeightRow,
+} from "./readTableRows";
 import type { KnownTable, Table } from "./readTables";
 
 export type HistoryOptions = {
@@ -13,7 +20,11 @@ export type HistoryOptions = {
 };
 
 /** `example` is a date as the file writes it, and `order` the order that it was read in. */
-export type DateQuestion = { example: string; order: DateOrder; readings: Record<DateOrder, CalendarDate> };
+export type DateQuestion = {
+  example: string;
+  order: DateOrder;
+  readings: Record<DateOrder, CalendarDate>;
+};
 
 /** What the chosen files hold, before anything is compared with the user's diary. */
 export type History = {
@@ -38,7 +49,9 @@ function compareText(left: string, right: string): number {
 
 /** The order of a table's dates, with the question to ask if it is only a guess or an answer. */
 function resolveDateOrder({ layout, rows, uses1904Dates }: KnownTable, options: HistoryOptions) {
-  const texts = [...new Set(rows.map(({ cells }) => cells.date ?? ""))].map((text) => text.toLowerCase());
+  const texts = [...new Set(rows.map(({ cells }) => cells.date ?? ""))].map((text) =>
+    text.toLowerCase(),
+  );
   const detectedOrder = detectDateOrder(texts);
   if (detectedOrder === "either") return { order: "dayFirst" as const };
   if (detectedOrder !== "ambiguous") return { order: detectedOrder };
@@ -46,7 +59,8 @@ function resolveDateOrder({ layout, rows, uses1904Dates }: KnownTable, options: 
   if (slashDateOrder && texts.some((text) => text.includes("/"))) return { order: slashDateOrder };
 
   const datedTexts = texts.flatMap((example) => {
-    const readDate = (dateOrder: DateOrder) => parseDateCell(example, { ...options, dateOrder, uses1904Dates })?.date;
+    const readDate = (dateOrder: DateOrder) =>
+      parseDateCell(example, { ...options, dateOrder, uses1904Dates })?.date;
     const [dayFirst, monthFirst] = [readDate("dayFirst"), readDate("monthFirst")];
     return dayFirst && monthFirst ? [{ example, readings: { dayFirst, monthFirst } }] : [];
   });
@@ -55,9 +69,12 @@ function resolveDateOrder({ layout, rows, uses1904Dates }: KnownTable, options: 
     return countDaysBetween(dates[0] ?? options.today, dates.at(-1) ?? options.today);
   }
   // A diary is more likely twelve days in a row than one day of each month.
-  const closerOrder = countSpannedDays("monthFirst") < countSpannedDays("dayFirst") ? "monthFirst" : "dayFirst";
+  const closerOrder =
+    countSpannedDays("monthFirst") < countSpannedDays("dayFirst") ? "monthFirst" : "dayFirst";
   const order = options.dateOrder ?? likelyDateOrder ?? closerOrder;
-  const ambiguousDate = datedTexts.find(({ readings }) => readings.dayFirst !== readings.monthFirst);
+  const ambiguousDate = datedTexts.find(
+    ({ readings }) => readings.dayFirst !== readings.monthFirst,
+  );
   return { order, question: ambiguousDate && { ...ambiguousDate, order } };
 }
 
@@ -93,7 +110,9 @@ function mergeFoodRows(rowsByDate: Map<CalendarDate, FoodRow[]>, foodRows: FoodR
 
 /** A meal that totals nothing is left out, unless it is all that marks the day as logged. */
 function dropEmptyTotals(rows: FoodRow[]): FoodRow[] {
-  const keptRows = rows.filter((row) => row.detail === "food" || Object.values(row.nutrients).some(Boolean));
+  const keptRows = rows.filter(
+    (row) => row.detail === "food" || Object.values(row.nutrients).some(Boolean),
+  );
   return keptRows.length > 0 ? keptRows : rows.slice(0, 1);
 }
 
@@ -108,7 +127,11 @@ function isKnownTable(table: Table): table is KnownTable {
 }
 
 /** Reads the rows of `tables` and joins them into one history. */
-export async function readHistory(tables: Table[], options: HistoryOptions, reportProgress: ReportProgress): Promise<History> {
+export async function readHistory(
+  tables: Table[],
+  options: HistoryOptions,
+  reportProgress: ReportProgress,
+): Promise<History> {
   const knownTables = tables.filter(isKnownTable);
   const rowCount = knownTables.reduce((total, table) => total + table.rows.length, 0);
   let readRowCount = 0;
@@ -127,16 +150,23 @@ export async function readHistory(tables: Table[], options: HistoryOptions, repo
     mergeFoodRows(rowsByDate, contents.foodRows);
     allContents.push(contents);
     if (contents.foodRows.length + contents.weightRows.length > 0) usedTables.push(table);
-    if (usedTables.at(-1) === table || contents.unreadableRows.length > 0) dateQuestion ??= question;
+    if (usedTables.at(-1) === table || contents.unreadableRows.length > 0)
+      dateQuestion ??= question;
   }
 
   return {
     apps: [...new Set(usedTables.flatMap((table) => table.layout?.format.app ?? []))],
-    days: [...rowsByDate].map(([date, rows]) => ({ date, rows: dropEmptyTotals(rows) })).sort((left, right) => compareText(left.date, right.date)),
+    days: [...rowsByDate]
+      .map(([date, rows]) => ({ date, rows: dropEmptyTotals(rows) }))
+      .sort((left, right) => compareText(left.date, right.date)),
     weightRows: allContents
       .flatMap((contents) => orderOldestFirst(contents.weightRows))
-      .sort((left, right) => compareText(left.date, right.date) || compareText(left.time ?? "", right.time ?? "")),
-    mentionedWeightUnit: knownTables.map(({ layout }) => layout.mentionedWeightUnit).find(Boolean) ?? null,
+      .sort(
+        (left, right) =>
+          compareText(left.date, right.date) || compareText(left.time ?? "", right.time ?? ""),
+      ),
+    mentionedWeightUnit:
+      knownTables.map(({ layout }) => layout.mentionedWeightUnit).find(Boolean) ?? null,
     unreadableRows: allContents.flatMap((contents) => contents.unreadableRows),
     dateQuestion,
     unusedTables: tables.filter((table) => !usedTables.includes(table)),

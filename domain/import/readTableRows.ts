@@ -4,8 +4,15 @@ import type { Meal } from "../meal";
 import { formatNumber, isInRange, roundHalfUp } from "../numbers";
 import { NUTRIENT_KEYS, NUTRIENTS, type FoodNutrients, type NutrientKey } from "../nutrients";
 import { PER_SERVING_RANGES } from "../nutrientSchemas";
+import { PLANNING_DAYS } from "../planning";
 import { GRAMS_PER_UNIT, type BodyUnit } from "../units";
-import { createCellReader, quoteCell, RowError, type CellOptions, type CellReader } from "./cellReader";
+import {
+  createCellReader,
+  quoteCell,
+  RowError,
+  type CellOptions,
+  type CellReader,
+} from "./cellReader";
 import type { DateTime } from "./dateCell";
 import { resolveMeal } from "./mealNames";
 import type { KnownTable, TableRow } from "./readTables";
@@ -40,7 +47,6 @@ export type TableContents = {
 };
 
 const ROWS_PER_BATCH = 500;
-const PLANNED_DAY_COUNT = 7;
 
 const LIVE_ROW = /^(0([.,]0*)?|false|falsch|faux|no)?$/;
 /** What other apps call their quick adds, whose amounts mean nothing. */
@@ -50,16 +56,25 @@ const TOTAL_LABEL = /^(totals?|sum|average)\b/;
 const WEIGHT_METRIC = /^(weight|gewicht)( ?\(.*\))?$/;
 
 /** The values of a row that says enough to be logged again; `null` for one that is a quick add. */
-export function getFoodValues({ detail, name, amount, grams, nutrients }: FoodRow): FoodNutrients | null {
+export function getFoodValues({
+  detail,
+  name,
+  amount,
+  grams,
+  nutrients,
+}: FoodRow): FoodNutrients | null {
   const { kcal, proteinG } = nutrients;
-  if (detail !== "food" || !name || !(amount || grams) || kcal === null || proteinG === null) return null;
+  if (detail !== "food" || !name || !(amount || grams) || kcal === null || proteinG === null)
+    return null;
   return { ...nutrients, kcal, proteinG };
 }
 
 function fitsItsWeight(row: FoodRow): boolean {
   const values = getFoodValues(row);
   const grams = row.grams ?? 0;
-  return values !== null && isInRange(grams, GRAMS_RANGE) && fitValuesToWeight(values, grams) !== null;
+  return (
+    values !== null && isInRange(grams, GRAMS_RANGE) && fitValuesToWeight(values, grams) !== null
+  );
 }
 
 /** Only an entry with a weight may exceed the limits of a serving. */
@@ -86,7 +101,12 @@ function readGrams({ cells }: TableRow, amount: Amount | null, reader: CellReade
   return grams > 0 && Number.isFinite(grams) ? grams : null;
 }
 
-function readFoodRow(row: TableRow, layout: TableLayout, reader: CellReader, latestDate: CalendarDate): FoodRow | null {
+function readFoodRow(
+  row: TableRow,
+  layout: TableLayout,
+  reader: CellReader,
+  latestDate: CalendarDate,
+): FoodRow | null {
   const { cells } = row;
   const mealName = reader.readKeyword(cells.meal);
   if (!cells.energy && !cells.protein) return null;
@@ -110,13 +130,20 @@ function readFoodRow(row: TableRow, layout: TableLayout, reader: CellReader, lat
   const totalDetail = isMealTotal ? "meal" : "day";
   const detail = layout.columns.name ? "food" : totalDetail;
   const meal = detail === "day" ? "snack" : resolveMeal(mealName, time);
-  const name = reader.readText(detail === "food" ? cells.name : cells.meal).replace(QUICK_ADD_NAME, "");
+  const name = reader
+    .readText(detail === "food" ? cells.name : cells.meal)
+    .replace(QUICK_ADD_NAME, "");
   const foodRow: FoodRow = { date, time, detail, meal, name, amount, grams, nutrients };
   checkNutrientRanges(foodRow);
   return foodRow;
 }
 
-function readWeight({ cells }: TableRow, layout: TableLayout, reader: CellReader, latestDate: CalendarDate) {
+function readWeight(
+  { cells }: TableRow,
+  layout: TableLayout,
+  reader: CellReader,
+  latestDate: CalendarDate,
+) {
   const isMetricRow = WEIGHT_METRIC.test(reader.readKeyword(cells.metric));
   const column = isMetricRow ? "amount" : "weight";
   if (!cells[column]) return null;
@@ -146,7 +173,7 @@ export async function readTableRows(
 ): Promise<TableContents> {
   const { label: tableLabel, layout, rows } = table;
   const reader = createCellReader(table, options);
-  const lastPlannedDate = addCalendarDays(options.today, PLANNED_DAY_COUNT);
+  const lastPlannedDate = addCalendarDays(options.today, PLANNING_DAYS);
   const contents: TableContents = { foodRows: [], weightRows: [], unreadableRows: [] };
 
   function readRow(row: TableRow) {

@@ -5,7 +5,12 @@ import { MAX_HEADER_ROW_COUNT, type Sheet, type SheetRow } from "./files/sheet";
 import { isWorkbook, openWorkbookSheets } from "./files/workbookSheets";
 import { hasZipSignature, listZipEntries } from "./files/zipArchive";
 import type { Column } from "./formats";
-import { createSizeLimitError, IMPORT_LIMITS, ImportError, type ReportProgress } from "./importTask";
+import {
+  createSizeLimitError,
+  IMPORT_LIMITS,
+  ImportError,
+  type ReportProgress,
+} from "./importTask";
 import { countKnownHeaders, findTableLayout, type TableLayout } from "./tableLayout";
 
 /** A file that the user chose. `byteCount` is known before the file is read into memory. */
@@ -75,7 +80,12 @@ function createReadBudget(reportProgress: ReportProgress) {
 type ReadBudget = ReturnType<typeof createReadBudget>;
 
 /** The contents decide what a file is, as its name is often not the original. */
-async function openSheets(name: string, bytes: Uint8Array, budget: ReadBudget, depth = 1): Promise<Sheet[]> {
+async function openSheets(
+  name: string,
+  bytes: Uint8Array,
+  budget: ReadBudget,
+  depth = 1,
+): Promise<Sheet[]> {
   if (!hasZipSignature(bytes)) {
     const source = { name, byteCount: bytes.length, readChunks: () => splitBytes(bytes) };
     return [openCsvSheet(budget.trackSource(source), countKnownHeaders)];
@@ -128,7 +138,9 @@ function isCutOff(lastRow: SheetRow, earlierRows: TableRow[], layout: TableLayou
   if (!lacksLineEnd || cells.length >= layout.headerCount) return false;
   const isRestOfNote = layout.format.hasUnquotedNotes && !/^[\d./-]+$/.test(cells[0] ?? "");
   const isCompleteRow = (row: TableRow) => /^\d/.test(row.cells.date ?? "");
-  return !isRestOfNote && !earlierRows.some((row) => row.cellCount <= cells.length && isCompleteRow(row));
+  return (
+    !isRestOfNote && !earlierRows.some((row) => row.cellCount <= cells.length && isCompleteRow(row))
+  );
 }
 
 async function readTable(sheet: Sheet, budget: ReadBudget): Promise<Table> {
@@ -159,13 +171,18 @@ async function readTable(sheet: Sheet, budget: ReadBudget): Promise<Table> {
     lastRow = batch.at(-1) ?? lastRow;
   }
   if (lastRow && isCutOff(lastRow, rows.slice(0, -1), layout)) {
-    throw new ImportError(`${label} is cut off in line ${lastRow.line}. Download or export it again.`);
+    throw new ImportError(
+      `${label} is cut off in line ${lastRow.line}. Download or export it again.`,
+    );
   }
   return { label, uses1904Dates, layout, rows };
 }
 
 /** Every table in `files`, at any depth of an archive. Throws `ImportError` to refuse them all. */
-export async function readTables(files: ChosenFile[], reportProgress: ReportProgress): Promise<Table[]> {
+export async function readTables(
+  files: ChosenFile[],
+  reportProgress: ReportProgress,
+): Promise<Table[]> {
   const byteCount = files.reduce((total, file) => total + file.byteCount, 0);
   if (byteCount > IMPORT_LIMITS.unpackedBytes) throw createSizeLimitError();
 

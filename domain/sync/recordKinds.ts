@@ -2,6 +2,7 @@ import { z } from "zod";
 import { calendarDateSchema } from "../calendarDate";
 import { entrySchema } from "../entry";
 import { goalSchema } from "../goal";
+import { importSchema, replacedRecordSchema } from "../import/importRecord";
 import { DEFAULT_REMINDER_TIME, profileSchema } from "../profile";
 import { savedMealSchema } from "../savedMeal";
 import { customFoodSchema } from "../storedFood";
@@ -68,7 +69,7 @@ export const RECORD_KINDS = {
     schema: weighInSchema,
     idSource: "date",
     path: "weights",
-    fieldGroups: [],
+    fieldGroups: [["kg", "importId"]],
     fallbacks: {},
     bootstrapCount: 1,
     isLarge: false,
@@ -112,7 +113,7 @@ export const RECORD_KINDS = {
     schema: savedMealSchema,
     idSource: "random",
     path: "saved-meals",
-    fieldGroups: [],
+    fieldGroups: [["items", "cookedGrams", "servingCount"]],
     fallbacks: {},
     bootstrapCount: 0,
     isLarge: true,
@@ -122,6 +123,24 @@ export const RECORD_KINDS = {
     schema: z.object({ date: calendarDateSchema }),
     idSource: "date",
     path: "excluded-days",
+    fieldGroups: [],
+    fallbacks: {},
+    bootstrapCount: 0,
+    isLarge: false,
+  }),
+  import: defineKind({
+    schema: importSchema,
+    idSource: "random",
+    path: "imports",
+    fieldGroups: [],
+    fallbacks: { name: "Import", foods: [] },
+    bootstrapCount: 0,
+    isLarge: true,
+  }),
+  replacedRecord: defineKind({
+    schema: replacedRecordSchema,
+    idSource: "random",
+    path: "replaced-records",
     fieldGroups: [],
     fallbacks: {},
     bootstrapCount: 0,

@@ -25,7 +25,9 @@ export function useCancellableTask() {
     setErrorMessage(null);
     setProgress({ title, fraction: 0 });
     try {
-      await run(createProgressReporter(controller.signal, (fraction) => setProgress({ title, fraction })));
+      await run(
+        createProgressReporter(controller.signal, (fraction) => setProgress({ title, fraction })),
+      );
     } catch (error) {
       if (error instanceof ImportError) {
         setErrorMessage(error.message);

@@ -35,7 +35,9 @@ export function useImportFlow() {
   /** Without the whole diary, a day that the user has could not be told from one that they lack. */
   async function checkHistoryIsComplete() {
     if ((await readPullState(store)).lastSyncedAt !== null) return;
-    throw new ImportError("This phone is still fetching your history. Try again once it has synced.");
+    throw new ImportError(
+      "This phone is still fetching your history. Try again once it has synced.",
+    );
   }
 
   async function chooseFiles() {
@@ -46,7 +48,9 @@ export function useImportFlow() {
       ...READING,
       async run(reportProgress) {
         const tables = await readTables(files, (fraction) => reportProgress(fraction / 2));
-        const history = await readHistory(tables, historyOptions, (fraction) => reportProgress((1 + fraction) / 2));
+        const history = await readHistory(tables, historyOptions, (fraction) =>
+          reportProgress((1 + fraction) / 2),
+        );
         if (history.days.length + history.weightRows.length === 0) {
           throw new ImportError(explainEmptyImport(history));
         }
@@ -60,7 +64,11 @@ export function useImportFlow() {
     await runTask({
       ...READING,
       async run(reportProgress) {
-        const history = await readHistory(step.tables, { ...historyOptions, dateOrder }, reportProgress);
+        const history = await readHistory(
+          step.tables,
+          { ...historyOptions, dateOrder },
+          reportProgress,
+        );
         setStep({ ...step, history });
       },
     });

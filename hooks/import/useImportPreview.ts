@@ -1,7 +1,12 @@
 import { useMemo, useState } from "react";
 import { readExistingDates } from "@/db/import/saveImport";
 import { SUPPORTED_DATES } from "@/domain/calendarDate";
-import { createImportPreview, findWeightWithoutUnit, guessWeightUnit, selectImportedData } from "@/domain/import/importPreview";
+import {
+  createImportPreview,
+  findWeightWithoutUnit,
+  guessWeightUnit,
+  selectImportedData,
+} from "@/domain/import/importPreview";
 import type { History } from "@/domain/import/readHistory";
 import { useDiary } from "../contexts";
 import { useStoreQuery } from "../useStoreQuery";
@@ -16,7 +21,11 @@ export function useImportPreview(history: History) {
   const unitQuestion =
     lastWeight === undefined
       ? null
-      : { lastWeight, unit: chosenUnit ?? guessWeightUnit(lastWeight, profile.targetWeightKg), chooseUnit };
+      : {
+          lastWeight,
+          unit: chosenUnit ?? guessWeightUnit(lastWeight, profile.targetWeightKg),
+          chooseUnit,
+        };
   const weightUnit = unitQuestion?.unit ?? history.mentionedWeightUnit ?? "kg";
   const preview = useMemo(() => createImportPreview(history, weightUnit), [history, weightUnit]);
 
@@ -28,7 +37,10 @@ export function useImportPreview(history: History) {
   });
   const allCounts = { dayCount: preview.days.length, weighInCount: preview.weighIns.length };
   const newData = existingQuery.data && selectImportedData(preview, existingQuery.data, false);
-  const newCounts = { dayCount: newData?.days.length ?? 0, weighInCount: newData?.weighIns.length ?? 0 };
+  const newCounts = {
+    dayCount: newData?.days.length ?? 0,
+    weighInCount: newData?.weighIns.length ?? 0,
+  };
 
   return {
     preview,

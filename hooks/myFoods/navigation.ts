@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { DiarySlot } from "@/domain/entry";
 import type { Food } from "@/domain/food";
 import type { NutrientKey } from "@/domain/nutrients";
 import type { Portion } from "@/domain/portion";

@@ -30,7 +30,12 @@ async function readLoggedMeal(store: AccountStore, slot: DiarySlot): Promise<Mea
     entries.flatMap((entry) => getEntryPortion(entry) ?? []),
     createCurrentFoodLookup(await listRecords(store, "food"), []),
   );
-  return { kind: "savedMeal", name: "", items, omittedQuickAddCount: entries.length - items.length };
+  return {
+    kind: "savedMeal",
+    name: "",
+    items,
+    omittedQuickAddCount: entries.length - items.length,
+  };
 }
 
 async function readSavedMeal(store: AccountStore, id: string): Promise<MealEditorSource | null> {
@@ -47,7 +52,11 @@ export function useMealEditorKind(): MealEditorKind {
 
 /** The saved meal, recipe or logged meal that the route names, else an empty one. `null` if it is deleted. */
 export function useMealEditorSource() {
-  const { id, meal, name = "" } = useLocalSearchParams<{ id?: string; meal?: string; name?: string }>();
+  const {
+    id,
+    meal,
+    name = "",
+  } = useLocalSearchParams<{ id?: string; meal?: string; name?: string }>();
   const kind = useMealEditorKind();
   const slot = useSlotParams();
   return useStoreQuery({
@@ -57,7 +66,9 @@ export function useMealEditorSource() {
     isUncached: true,
     read: async (store): Promise<MealEditorSource | null> => {
       if (id) return readSavedMeal(store, id);
-      return meal ? readLoggedMeal(store, slot) : { kind, name: capitalize(String(name)), items: [] };
+      return meal
+        ? readLoggedMeal(store, slot)
+        : { kind, name: capitalize(String(name)), items: [] };
     },
   });
 }

@@ -1,6 +1,16 @@
 import type { Page } from "@playwright/test";
 import { createLongDiary, createZip, joinLines, MYFITNESSPAL_HEADER } from "../import/exportFiles";
-import { expectProtein, findButton, findEntryRows, findField, findSegment, openSearch, openSettings, signIn, waitUntilSynced } from "../support/appActions";
+import {
+  expectProtein,
+  findButton,
+  findEntryRows,
+  findField,
+  findSegment,
+  openSearch,
+  openSettings,
+  signIn,
+  waitUntilSynced,
+} from "../support/appActions";
 import { chooseImportFiles } from "../support/importActions";
 import { buildQuickEntry, createEntryChange } from "../support/records";
 import { getDateDaysAgo } from "../support/seededAccount";
@@ -22,7 +32,11 @@ async function finishImport(page: Page): Promise<void> {
   await findButton(page, "Go to Today").click();
 }
 
-test("an import reaches a second device, which can undo it", async ({ page, signInToNewAccount, openOtherDevice }) => {
+test("an import reaches a second device, which can undo it", async ({
+  page,
+  signInToNewAccount,
+  openOtherDevice,
+}) => {
   const account = await signInToNewAccount();
   await openSettings(page, /Import/);
   await chooseImportFiles(page, { "export.zip": createMyFitnessPalExport() });
@@ -56,7 +70,10 @@ test("a logged day is replaced only on request", async ({ page, signInToNewAccou
   await expect(findEntryRows(page)).toHaveText([/Breakfast \(imported total\)/]);
 });
 
-test("imported foods are offered by the chips, and by search after years", async ({ page, signInToNewAccount }) => {
+test("imported foods are offered by the chips, and by search after years", async ({
+  page,
+  signInToNewAccount,
+}) => {
   await signInToNewAccount();
   await openSettings(page, /Import/);
   await chooseImportFiles(page, {
@@ -65,7 +82,9 @@ test("imported foods are offered by the chips, and by search after years", async
     "servings.csv": joinLines(
       "Day,Group,Food Name,Amount,Energy (kcal),Protein (g)",
       `${getDateDaysAgo(900)},Dinner,Nana Goulash,350 g,520,44`,
-      ...[1, 2, 3].map((dayCount) => `${getDateDaysAgo(dayCount)},Lunch,Moor Isolate,1.5 Scoops,170,29`),
+      ...[1, 2, 3].map(
+        (dayCount) => `${getDateDaysAgo(dayCount)},Lunch,Moor Isolate,1.5 Scoops,170,29`,
+      ),
     ),
   });
   await expect(page.getByText(/kept but hidden/)).toBeVisible();

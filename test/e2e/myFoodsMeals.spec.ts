@@ -51,7 +51,9 @@ test("a meal logs its foods' current values", async ({ page }) => {
   await expectProtein(page, 38);
 });
 
-test("a meal keeps the latest values of a food that was corrected, then deleted", async ({ page }) => {
+test("a meal keeps the latest values of a food that was corrected, then deleted", async ({
+  page,
+}) => {
   await openTab(page, "My foods");
   await findButton(page, /^Edit Quark,/).click();
   await fillFields(page, { Name: "Lean quark", "Protein (g)": "10" });

@@ -49,10 +49,13 @@ export function createWorkbook(
   let [tabs, relationships] = ["", ""];
   for (const [tabIndex, [tabName, rows]] of Object.entries(rowsByTabName).entries()) {
     const rowElements = rows.map((values, rowIndex) => {
-      const cells = values.map((value, index) => formatCell(value, String.fromCharCode(65 + index) + (rowIndex + 1)));
+      const cells = values.map((value, index) =>
+        formatCell(value, String.fromCharCode(65 + index) + (rowIndex + 1)),
+      );
       return `<row r="${rowIndex + 1}">${cells.join("")}</row>`;
     });
-    parts[`xl/worksheets/sheet${tabIndex}.xml`] = `<worksheet><sheetData>${rowElements.join("")}</sheetData></worksheet>`;
+    parts[`xl/worksheets/sheet${tabIndex}.xml`] =
+      `<worksheet><sheetData>${rowElements.join("")}</sheetData></worksheet>`;
     tabs += `<sheet name="${escapeXml(tabName)}" r:id="rId${tabIndex}"/>`;
     relationships += `<Relationship Id="rId${tabIndex}" Target="worksheets/sheet${tabIndex}.xml"/>`;
   }
@@ -69,7 +72,10 @@ export async function previewFiles(
   contents: FileContent[],
   { weightUnit = "kg", ...options }: Partial<HistoryOptions> & { weightUnit?: BodyUnit } = {},
 ): Promise<ImportPreview> {
-  const tables = await readTables(contents.map((content) => createChosenFile(content)), ignoreProgress);
+  const tables = await readTables(
+    contents.map((content) => createChosenFile(content)),
+    ignoreProgress,
+  );
   const history = await readHistory(tables, { ...HISTORY_OPTIONS, ...options }, ignoreProgress);
   return createImportPreview(history, history.mentionedWeightUnit ?? weightUnit);
 }
@@ -77,7 +83,11 @@ export async function previewFiles(
 export const WEIGHTS = joinLines("Date,Weight (kg)", "2026-05-20,80", "2026-05-21,79.6");
 
 export async function importFiles(store: AccountStore, files: string[], replacesExisting = false) {
-  return saveImport(store, { preview: await previewFiles(files), replacesExisting }, ignoreProgress);
+  return saveImport(
+    store,
+    { preview: await previewFiles(files), replacesExisting },
+    ignoreProgress,
+  );
 }
 
 export const MYFITNESSPAL_HEADER =

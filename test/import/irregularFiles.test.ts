@@ -3,7 +3,18 @@ import { describe, expect, it } from "vitest";
 import { ImportError } from "@/domain/import/importTask";
 import { describeUnreadableRow } from "@/domain/import/importText";
 import { readTables } from "@/domain/import/readTables";
-import { createChosenFile, createLongDiary, createWorkbook, createZip, CRONOMETER_DAY_TOTALS, CRONOMETER_SERVINGS, ignoreProgress, joinLines, previewFiles, type FileContent } from "./exportFiles";
+import {
+  createChosenFile,
+  createLongDiary,
+  createWorkbook,
+  createZip,
+  CRONOMETER_DAY_TOTALS,
+  CRONOMETER_SERVINGS,
+  ignoreProgress,
+  joinLines,
+  previewFiles,
+  type FileContent,
+} from "./exportFiles";
 
 const DAY_TOTALS = [
   { date: "2026-05-09", kcal: 2140, proteinG: 150.5 },
@@ -13,16 +24,38 @@ const HEADER = "Date,Calories,Protein (g)";
 
 describe("a file that a spreadsheet saved again", () => {
   it.each([
-    ["semicolons and decimal commas", "Date;Calories;Protein (g)\n09.05.2026;2.140;150,5\n20.05.2026;980;61\n"],
-    ["tabs and spaced thousands", "Date\tCalories\tProtein (g)\n2026/05/09\t2\u00a0140\t150,5\n2026/05/20\t980\t61"],
-    ["month-first dates with short years", `${HEADER}\r\n5/9/26,"2,140",150.5\r\n5/20/26,980,61\r\n`],
-    ["month names and old line ends", `${HEADER}\r9-May-26,2140,150.5\r"Wed, May 20, 2026",980,61\r`],
+    [
+      "semicolons and decimal commas",
+      "Date;Calories;Protein (g)\n09.05.2026;2.140;150,5\n20.05.2026;980;61\n",
+    ],
+    [
+      "tabs and spaced thousands",
+      "Date\tCalories\tProtein (g)\n2026/05/09\t2\u00a0140\t150,5\n2026/05/20\t980\t61",
+    ],
+    [
+      "month-first dates with short years",
+      `${HEADER}\r\n5/9/26,"2,140",150.5\r\n5/20/26,980,61\r\n`,
+    ],
+    [
+      "month names and old line ends",
+      `${HEADER}\r9-May-26,2140,150.5\r"Wed, May 20, 2026",980,61\r`,
+    ],
     ["serial dates and exponents", `${HEADER}\n46151,2.14E+03,150.5\n46162,980,61\n`],
     ["units in cells", `${HEADER}\n2026-05-09,2140 kcal,150.5 g\n2026-05-20,980 kcal,61g\n`],
-    ["spaces after separators", 'Date, Note, Calories, Protein (g)\n2026-05-09, "a, b", 2140, 150.5\n2026-05-20, , 980, 61\n'],
-    ["a title, capitals, empty rows and a sum", "My diary\n\n PROTEIN (G) ,DATE,CALORIES\n150.5,2026-05-09,2140\n,,\n61,2026-05-20,980\n211.5,Total,3120\n"],
+    [
+      "spaces after separators",
+      'Date, Note, Calories, Protein (g)\n2026-05-09, "a, b", 2140, 150.5\n2026-05-20, , 980, 61\n',
+    ],
+    [
+      "a title, capitals, empty rows and a sum",
+      "My diary\n\n PROTEIN (G) ,DATE,CALORIES\n150.5,2026-05-09,2140\n,,\n61,2026-05-20,980\n211.5,Total,3120\n",
+    ],
   ])("gives the same result with %s", async (_description, file) => {
-    expect(await previewFiles([file])).toMatchObject({ dayTotals: DAY_TOTALS, unreadableRows: [], dateQuestion: null });
+    expect(await previewFiles([file])).toMatchObject({
+      dayTotals: DAY_TOTALS,
+      unreadableRows: [],
+      dateQuestion: null,
+    });
   });
 
   it("asks about dates that fit both orders, suggesting the closer one", async () => {
@@ -89,7 +122,11 @@ describe("limits", () => {
   }
 
   it("refuses an oversized file without reading it", async () => {
-    const file = { name: "big.csv", byteCount: 100_000_001, readBytes: () => Promise.reject(new Error("Read")) };
+    const file = {
+      name: "big.csv",
+      byteCount: 100_000_001,
+      readBytes: () => Promise.reject(new Error("Read")),
+    };
     await expect(readTables([file], ignoreProgress)).rejects.toThrow("more than 100 MB");
   });
 
@@ -118,7 +155,11 @@ describe("limits", () => {
 describe("damaged files", () => {
   const PROPERTY_OPTIONS = { seed: 16, numRuns: 200 };
   const csvBytes = new TextEncoder().encode(CRONOMETER_SERVINGS);
-  const workbookRows = CRONOMETER_DAY_TOTALS.map(({ date, kcal, proteinG }) => [date, kcal, proteinG]);
+  const workbookRows = CRONOMETER_DAY_TOTALS.map(({ date, kcal, proteinG }) => [
+    date,
+    kcal,
+    proteinG,
+  ]);
   const archives = fc.constantFrom(
     createZip({ "servings.csv": CRONOMETER_SERVINGS }),
     createWorkbook({ Diary: [HEADER.split(","), ...workbookRows] }),
@@ -155,19 +196,27 @@ describe("damaged files", () => {
 
   it("refuses a file whose bytes are shuffled", () =>
     fc.assert(
-      fc.asyncProperty(fc.shuffledSubarray([...csvBytes], { minLength: csvBytes.length }), async (bytes) => {
-        expect(await readDayTotals(Uint8Array.from(bytes))).toBeNull();
-      }),
+      fc.asyncProperty(
+        fc.shuffledSubarray([...csvBytes], { minLength: csvBytes.length }),
+        async (bytes) => {
+          expect(await readDayTotals(Uint8Array.from(bytes))).toBeNull();
+        },
+      ),
       PROPERTY_OPTIONS,
     ));
 
   it("never reads other figures from an archive or a workbook with a changed byte", () =>
     fc.assert(
-      fc.asyncProperty(archives, fc.nat(), fc.integer({ min: 1, max: 255 }), async (archive, index, mask) => {
-        const damagedArchive = archive.slice();
-        damagedArchive[index % archive.length] ^= mask;
-        expect([null, CRONOMETER_DAY_TOTALS]).toContainEqual(await readDayTotals(damagedArchive));
-      }),
+      fc.asyncProperty(
+        archives,
+        fc.nat(),
+        fc.integer({ min: 1, max: 255 }),
+        async (archive, index, mask) => {
+          const damagedArchive = archive.slice();
+          damagedArchive[index % archive.length] ^= mask;
+          expect([null, CRONOMETER_DAY_TOTALS]).toContainEqual(await readDayTotals(damagedArchive));
+        },
+      ),
       { ...PROPERTY_OPTIONS, numRuns: 500 },
     ));
 });

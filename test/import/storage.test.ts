@@ -11,10 +11,26 @@ import { SUPPORTED_DATES } from "@/domain/calendarDate";
 import { createEntryContent, getEntryPortion } from "@/domain/entry";
 import { deriveDatedId } from "@/domain/ids";
 import { createGramsPortion, getDefaultPortion } from "@/domain/portion";
-import { buildFood, buildQuickEntry, buildServingFood, createEntryChange } from "../support/records";
+import {
+  buildFood,
+  buildQuickEntry,
+  buildServingFood,
+  createEntryChange,
+} from "../support/records";
 import { openTestStore } from "../support/sqlite";
 import { countRowsByTable } from "../sync/support/diaryStore";
-import { createLongDiary, CRONOMETER_DAY_TOTALS, CRONOMETER_SERVINGS, CRONOMETER_SUMMARY, ignoreProgress, importFiles, joinLines, LOSE_IT_HEADER, previewFiles, WEIGHTS } from "./exportFiles";
+import {
+  createLongDiary,
+  CRONOMETER_DAY_TOTALS,
+  CRONOMETER_SERVINGS,
+  CRONOMETER_SUMMARY,
+  ignoreProgress,
+  importFiles,
+  joinLines,
+  LOSE_IT_HEADER,
+  previewFiles,
+  WEIGHTS,
+} from "./exportFiles";
 
 async function importIntoNewStore(...files: string[]) {
   const store = await openTestStore();
@@ -52,37 +68,55 @@ describe("imported entries", () => {
   });
 
   it("keep the row's totals where its weight could not hold them", async () => {
-    const store = await importIntoNewStore(joinLines(LOSE_IT_HEADER, "05/20/2026,Oil,,Lunch,14,Grams,130,0,14,0,0"));
+    const store = await importIntoNewStore(
+      joinLines(LOSE_IT_HEADER, "05/20/2026,Oil,,Lunch,14,Grams,130,0,14,0,0"),
+    );
     expect(await listRecords(store, "entry")).toMatchObject([{ kcal: 130, fatG: 14 }]);
   });
 
   it("are quick adds where protein is unknown", async () => {
     const store = await importIntoNewStore(
-      joinLines(LOSE_IT_HEADER, "05/20/2026,Stew,,Lunch,1,Serving,350,0,n/a,n/a,n/a", "05/20/2026,Calories,,Lunch,61,Each,610,0,0,0,0"),
+      joinLines(
+        LOSE_IT_HEADER,
+        "05/20/2026,Stew,,Lunch,1,Serving,350,0,n/a,n/a,n/a",
+        "05/20/2026,Calories,,Lunch,61,Each,610,0,0,0,0",
+      ),
     );
     expect((await listRecords(store, "entry")).map(getEntryPortion)).toEqual([null, null]);
   });
 
   it("are plainly named quick entries for a meal's total", async () => {
     const [entry] = await listRecords(await importIntoNewStore(CRONOMETER_SUMMARY), "entry");
-    expect(entry).toMatchObject({ nameSnapshot: "Breakfast (imported total)", totalOf: "meal", meal: "breakfast" });
+    expect(entry).toMatchObject({
+      nameSnapshot: "Breakfast (imported total)",
+      totalOf: "meal",
+      meal: "breakfast",
+    });
   });
 
   it("stay out of protein by meal when they total a day", async () => {
-    const store = await importIntoNewStore(CRONOMETER_SUMMARY, joinLines("Date,Protein", "2026-05-19,150"));
+    const store = await importIntoNewStore(
+      CRONOMETER_SUMMARY,
+      joinLines("Date,Protein", "2026-05-19,150"),
+    );
     const days = await listMealProtein(store, SUPPORTED_DATES);
     expect(days.map(({ date }) => date)).toEqual(["2026-05-20", "2026-05-21"]);
   });
 
   it("have storable names, whatever the file holds", async () => {
-    const file = joinLines("Date,Food,Amount,kcal,Protein", `2026-05-20,"<b>Tea</b>\0\n${"🍵".repeat(200)}",1 cup,2,0`);
+    const file = joinLines(
+      "Date,Food,Amount,kcal,Protein",
+      `2026-05-20,"<b>Tea</b>\0\n${"🍵".repeat(200)}",1 cup,2,0`,
+    );
     const [entry] = await listRecords(await importIntoNewStore(file), "entry");
     expect(entry.nameSnapshot).toBe(`<b>Tea</b> ${"🍵".repeat(94)}`);
   });
 
   it("give each food once, with its number of entries", async () => {
     const foods = await listImportedFoods(await importIntoNewStore(CRONOMETER_SERVINGS));
-    expect(Object.fromEntries(foods.map(({ portion, logCount }) => [portion.food.name, logCount]))).toEqual({
+    expect(
+      Object.fromEntries(foods.map(({ portion, logCount }) => [portion.food.name, logCount])),
+    ).toEqual({
       "Kefir, Plain": 1,
       "Moor Isolate": 2,
       "Zander Fillet": 1,
@@ -103,11 +137,14 @@ describe("saveImport", () => {
     expect(await readFigures(store)).toEqual({ kcal: [520, 410], kg: [80, 79.6] });
   });
 
-  it.each([false, true])("doubles nothing the second time (replacesExisting: %s)", async (replacesExisting) => {
-    const store = await importIntoNewStore(CRONOMETER_SUMMARY);
-    await importFiles(store, [CRONOMETER_SERVINGS], replacesExisting);
-    expect(await listDayTotals(store, SUPPORTED_DATES)).toMatchObject(CRONOMETER_DAY_TOTALS);
-  });
+  it.each([false, true])(
+    "doubles nothing the second time (replacesExisting: %s)",
+    async (replacesExisting) => {
+      const store = await importIntoNewStore(CRONOMETER_SUMMARY);
+      await importFiles(store, [CRONOMETER_SERVINGS], replacesExisting);
+      expect(await listDayTotals(store, SUPPORTED_DATES)).toMatchObject(CRONOMETER_DAY_TOTALS);
+    },
+  );
 
   it("writes nothing when it is cancelled part of the way", async () => {
     const store = await openTestStore();
@@ -115,7 +152,9 @@ describe("saveImport", () => {
     const cancelLate = async (fraction: number) => {
       if (fraction > 0.9) throw new Error("Cancelled");
     };
-    await expect(saveImport(store, { preview, replacesExisting: false }, cancelLate)).rejects.toThrow("Cancelled");
+    await expect(
+      saveImport(store, { preview, replacesExisting: false }, cancelLate),
+    ).rejects.toThrow("Cancelled");
     expect(await countRowsByTable(store.database)).toEqual({ accounts: 1 });
   });
 
@@ -123,14 +162,22 @@ describe("saveImport", () => {
     const store = await importIntoNewStore(joinLines("Date,Protein", "2026-05-19,150"));
     const portions = [
       createGramsPortion(buildFood({ name: '=Bar;+"20"', protein100: 33.3 }), 47.5),
-      createGramsPortion(buildFood({ name: "Oil", kcal100: 900, protein100: 0, carb100: 0, fat100: 100 }), 1.5),
+      createGramsPortion(
+        buildFood({ name: "Oil", kcal100: 900, protein100: 0, carb100: 0, fat100: 100 }),
+        1.5,
+      ),
       createGramsPortion(buildFood({ name: "Feast", kcal100: 400 }), 5000),
       getDefaultPortion(buildServingFood()),
     ];
     await writeRecords(store, [
       createEntryChange(buildQuickEntry("2026-05-21", { nameSnapshot: "Shake" })),
       ...portions.map((portion, createdAt) =>
-        createEntryChange({ ...createEntryContent(portion), date: "2026-05-20", meal: "dinner", createdAt }),
+        createEntryChange({
+          ...createEntryContent(portion),
+          date: "2026-05-20",
+          meal: "dinner",
+          createdAt,
+        }),
       ),
     ]);
     const readDiary = async (source: AccountStore) => ({

@@ -8,7 +8,14 @@ import { SUPPORTED_DATES } from "@/domain/calendarDate";
 import { deriveDatedId } from "@/domain/ids";
 import { startSyncServer } from "../sync/support/syncServer";
 import type { TestDevice } from "../sync/support/testDevice";
-import { CRONOMETER_DAY_TOTALS, CRONOMETER_SERVINGS, CRONOMETER_SUMMARY, ignoreProgress, importFiles, WEIGHTS } from "./exportFiles";
+import {
+  CRONOMETER_DAY_TOTALS,
+  CRONOMETER_SERVINGS,
+  CRONOMETER_SUMMARY,
+  ignoreProgress,
+  importFiles,
+  WEIGHTS,
+} from "./exportFiles";
 
 const { openDevicePair } = await startSyncServer("postgres");
 
@@ -25,7 +32,10 @@ async function syncBothDevices() {
 it.each([
   ["the same file", CRONOMETER_SERVINGS],
   ["a summary of it", CRONOMETER_SUMMARY],
-  ["an earlier export that ends during the first day", CRONOMETER_SERVINGS.split("\n", 3).join("\n")],
+  [
+    "an earlier export that ends during the first day",
+    CRONOMETER_SERVINGS.split("\n", 3).join("\n"),
+  ],
 ])("doubles nothing when an offline device imports %s", async (_description, otherFile) => {
   await importFiles(phone.store, [CRONOMETER_SERVINGS]);
   await importFiles(tablet.store, [otherFile]);
@@ -41,7 +51,9 @@ it.each([
 
 it("keeps a weigh-in that another device had not synced before the import", async () => {
   const date = "2026-05-20";
-  await writeRecords(tablet.store, [{ kind: "weight", id: deriveDatedId("weight", date), data: { date, kg: 77 } }]);
+  await writeRecords(tablet.store, [
+    { kind: "weight", id: deriveDatedId("weight", date), data: { date, kg: 77 } },
+  ]);
   await importFiles(phone.store, [WEIGHTS]);
   await syncBothDevices();
 

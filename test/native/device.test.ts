@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { File } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import { NativeModules, Platform } from "react-native";
 import { generateDemoDiary } from "@/dev/demoDiary";
 import { FREE_RECORD_LIMITS } from "@/domain/freeLimits";
 import type { SyncRecord } from "@/domain/sync/record";
+import { createWorkbook } from "../import/exportFiles";
 import { buildQuickEntry, createEntryChange } from "../support/records";
 import {
   advanceTime,
@@ -35,6 +36,27 @@ async function launchDiary(): Promise<void> {
   await storeDiary();
   await launchApp();
 }
+
+test("a workbook from the system's file picker is imported", async () => {
+  const file = new File(Paths.cache, "export.xlsx");
+  file.write(
+    createWorkbook({
+      Diary: [
+        ["Date", "Protein (g)"],
+        [TODAY, 88],
+      ],
+    }),
+  );
+  jest.spyOn(File, "pickFileAsync").mockResolvedValueOnce({ canceled: false, result: [file] });
+  await storeAccount(buildOnboardingRecords(), "free");
+  await launchApp();
+
+  await navigateTo("/import");
+  await pressButton("Choose files");
+  await pressButton("Import 1 day");
+  await pressButton("Go to Today");
+  await expectProtein(88);
+});
 
 describe("while the app is suspended", () => {
   beforeEach(launchDiary);

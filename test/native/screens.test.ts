@@ -94,6 +94,7 @@ describe("routes", () => {
     ["/weigh-in", "free", "Save"],
     ["/custom-food", "free", "Save food"],
     ["/saved-meal", "free", "Save meal"],
+    ["/saved-meal?kind=recipe", "free", "It makes"],
     ["/paywall", "free", "About €2.00 a month"],
     ["/paywall", "paid", "Everything is unlocked"],
     ["/settings", "free", "At a glance"],

@@ -7,9 +7,13 @@ import { getDateDaysAgo } from "../support/seededAccount";
 import { captureScreen } from "./captureScreen";
 
 function createNutritionSummary(): string {
-  const loggedDays = Array.from({ length: 480 }, (_, index) => 480 - index).filter((day) => (day * day) % 17 > 1 || day < 4);
+  const loggedDays = Array.from({ length: 480 }, (_, index) => 480 - index).filter(
+    (day) => (day * day) % 17 > 1 || day < 4,
+  );
   const lines = loggedDays.flatMap((day) =>
-    ["Breakfast", "Lunch", "Dinner"].map((meal) => `${getDateDaysAgo(day)},${meal},,810,25,0,85,${44 + ((day * 7) % 19)},0,`),
+    ["Breakfast", "Lunch", "Dinner"].map(
+      (meal) => `${getDateDaysAgo(day)},${meal},,810,25,0,85,${44 + ((day * 7) % 19)},0,`,
+    ),
   );
   return joinLines(MYFITNESSPAL_HEADER, ...lines, ",Snacks,,200,5,0,20,10,0,");
 }
@@ -43,7 +47,9 @@ test("import", async ({ page, signInToNewAccount }) => {
   await page.goto("/import");
   await findButton(page, "Undo import of MyFitnessPal").waitFor();
   await captureScreen(page, "import-earlier");
-  await chooseImportFiles(page, { "weights.csv": joinLines("Date,Weight (kg)", "03/04/2024,83.1") });
+  await chooseImportFiles(page, {
+    "weights.csv": joinLines("Date,Weight (kg)", "03/04/2024,83.1"),
+  });
   await findButton(page, "Import 1 weigh-in").waitFor();
   await captureScreen(page, "import-dates");
 });

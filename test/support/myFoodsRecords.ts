@@ -5,7 +5,11 @@ import { createMealItem } from "@/domain/savedMeal";
 import type { RecordChange } from "@/domain/sync/record";
 import { buildFood, createFoodChange, type FoodAndGrams } from "./records";
 
-export function createSavedMealChange(name: string, foods: FoodAndGrams[], recipeYield: RecipeYield = {}): RecordChange {
+export function createSavedMealChange(
+  name: string,
+  foods: FoodAndGrams[],
+  recipeYield: RecipeYield = {},
+): RecordChange {
   const items = foods.map(({ food, grams }) => createMealItem(createGramsPortion(food, grams)));
   return { kind: "savedMeal", id: randomUUID(), data: { name, items, ...recipeYield } };
 }

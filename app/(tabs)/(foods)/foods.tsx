@@ -15,7 +15,9 @@ const KIND_SEGMENTS: Segment<EditorKind>[] = [
 
 export default function MyFoodsScreen() {
   const [kind, setKind] = useState<EditorKind>("food");
-  const header = <SegmentedControl label="Show" segments={KIND_SEGMENTS} value={kind} onChange={setKind} />;
+  const header = (
+    <SegmentedControl label="Show" segments={KIND_SEGMENTS} value={kind} onChange={setKind} />
+  );
   return (
     <TabScreen
       title="My foods"
@@ -28,7 +30,11 @@ export default function MyFoodsScreen() {
         />
       }
     >
-      {kind === "food" ? <CustomFoodList header={header} /> : <SavedMealList key={kind} kind={kind} header={header} />}
+      {kind === "food" ? (
+        <CustomFoodList header={header} />
+      ) : (
+        <SavedMealList key={kind} kind={kind} header={header} />
+      )}
     </TabScreen>
   );
 }

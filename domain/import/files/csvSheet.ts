@@ -34,7 +34,10 @@ function findDelimiter(text: string, countKnownHeaders: CountKnownHeaders): stri
       if (headerCount <= best.headerCount) continue;
       // Papa Parse honours a quote only directly after the delimiter, so the space must be in it.
       const isPadded = cells.slice(1).every((cell) => cell.startsWith(" "));
-      best = { delimiter: isPadded && text.includes(`${delimiter} "`) ? `${delimiter} ` : delimiter, headerCount };
+      best = {
+        delimiter: isPadded && text.includes(`${delimiter} "`) ? `${delimiter} ` : delimiter,
+        headerCount,
+      };
     }
   }
   return best.delimiter;
@@ -74,7 +77,10 @@ function parseRows(text: string, delimiter: string, firstLine: number): ParsedRo
   return rows;
 }
 
-function* readRowBatches(source: ByteSource, countKnownHeaders: CountKnownHeaders): Iterable<SheetRow[]> {
+function* readRowBatches(
+  source: ByteSource,
+  countKnownHeaders: CountKnownHeaders,
+): Iterable<SheetRow[]> {
   let delimiter: string | undefined;
   // The last row of a chunk may continue in the next one, so it is parsed again with it.
   let lastRow: ParsedRow | undefined;

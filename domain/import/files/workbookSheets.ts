@@ -18,7 +18,9 @@ type XmlHandlers = {
 };
 
 function removePrefix(qualifiedName: string): string {
-  return qualifiedName.length > 2 ? qualifiedName.slice(qualifiedName.indexOf(":") + 1) : qualifiedName;
+  return qualifiedName.length > 2
+    ? qualifiedName.slice(qualifiedName.indexOf(":") + 1)
+    : qualifiedName;
 }
 
 /** Parses one chunk of `part` for each step of the returned iterator. */
@@ -128,7 +130,8 @@ export async function openWorkbookSheets(
   await parsePart(WORKBOOK_PATH, {
     onOpenTag(name, getAttributes) {
       if (name === "sheet") tabs.push(getAttributes());
-      if (name === "workbookPr") uses1904Dates ||= /^(1|true)$/.test(getAttributes().date1904 ?? "");
+      if (name === "workbookPr")
+        uses1904Dates ||= /^(1|true)$/.test(getAttributes().date1904 ?? "");
     },
   });
 
