@@ -1,23 +1,35 @@
 import { Redirect } from "expo-router";
 import pluralize from "pluralize";
+import { useState } from "react";
 import { View } from "react-native";
+import { ScanTab } from "@/components/scanner/ScanTab";
 import { FoodPicker } from "@/components/search/FoodPicker";
 import { Button } from "@/components/ui/Button";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Sheet } from "@/components/ui/Sheet";
 import { SheetHeader } from "@/components/ui/SheetChrome";
 import { formatGrams } from "@/domain/nutrients";
 import { sumPortions, type Portion } from "@/domain/portion";
 import { useCurrentMeal } from "@/hooks/diary/useLoggingSlot";
 import { addMealItems, addMealItemWithAmount } from "@/hooks/myFoods/mealItemActions";
+import { useMealEditorKind } from "@/hooks/myFoods/useMealEditorSource";
 import { useFoodSearch } from "@/hooks/search/useFoodSearch";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useMealDraftStore } from "@/stores/mealDraftStore";
+
+const TAB_SEGMENTS = [
+  { value: "search", label: "Search" },
+  { value: "scan", label: "Scan" },
+];
 
 export default function MealFoodSheet() {
   const items = useMealDraftStore((state) => state.items);
   const currentMeal = useCurrentMeal();
   const closeScreen = useCloseScreen();
-  const search = useFoodSearch({ isFoodsOnly: true });
+  const isForRecipe = useMealEditorKind() === "recipe";
+  const title = isForRecipe ? "Add ingredients" : "Add to meal";
+  const [tab, setTab] = useState("search");
+  const search = useFoodSearch({ isFoodsOnly: true, prefersRaw: isForRecipe });
   if (!items) return <Redirect href="/foods" />;
 
   function addPortions(portions: Portion[]) {
@@ -31,21 +43,32 @@ export default function MealFoodSheet() {
   }
 
   return (
-    <Sheet label="Add to meal" isFullHeight>
-      <View className="px-4 pb-3">
+    <Sheet label={title} isFullHeight>
+      <View className="gap-3 px-4 pb-3">
         <SheetHeader
-          title="Add to meal"
+          title={title}
           subtitle={`${pluralize("food", items.length, true)} · ${formatGrams(sumPortions(items).proteinG)} protein`}
           action={<Button isCompact variant="plain" title="Done" onPress={closeScreen} />}
         />
+        <SegmentedControl
+          label="How to add"
+          segments={TAB_SEGMENTS}
+          value={tab}
+          onChange={setTab}
+        />
       </View>
-      <FoodPicker
-        search={search}
-        meal={currentMeal}
-        actionVerb="Add"
-        onPick={addPortions}
-        onAdjust={addWithAmount}
-      />
+      {tab === "scan" ? (
+        <ScanTab onFound={addMealItemWithAmount} />
+      ) : (
+        <FoodPicker
+          search={search}
+          meal={currentMeal}
+          actionVerb="Add"
+          placeholder={isForRecipe ? "Try “1 kg mince, 2 onions”" : undefined}
+          onPick={addPortions}
+          onAdjust={addWithAmount}
+        />
+      )}
     </Sheet>
   );
 }

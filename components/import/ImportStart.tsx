@@ -1,3 +1,4 @@
+import { useState } from "react";
 import type { ImportRecord } from "@/domain/import/importRecord";
 import { describeImportCounts, formatSpan } from "@/domain/import/importText";
 import type { ImportFlow } from "@/hooks/import/useImportFlow";
@@ -7,34 +8,8 @@ import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { ListRow } from "../ui/ListRow";
 import { RowGroup } from "../ui/RowGroup";
+import { EXPORT_GUIDES, ExportGuidePage, type ExportGuide } from "./ExportGuides";
 import { ImportScreen } from "./ImportScreen";
-
-const DIARY_SOURCES = {
-  MyFitnessPal: "Nutrition, then Export (needs Premium). It emails you a ZIP file.",
-  Cronometer:
-    "On its website: More, Your Account, Export Data. Take Food & Recipe Entries and Biometrics.",
-  MacroFactor: "More, then Data Export. Include the food log and scale weight.",
-  "Lose It!": "Sign in on its website, then open loseit.com/export/data.",
-  Wheypoint: "Settings, then Export CSV.",
-};
-
-const WEIGHT_SOURCES = {
-  Withings: "Profile, Settings, Export All Health Data. It emails you a ZIP file.",
-  Renpho: "Trends, then the history list, then Export.",
-  Libra: "Export its database as a CSV file.",
-};
-
-type SourceGroupProps = { title: string; footnote?: string; sources: Record<string, string> };
-
-function SourceGroup({ sources, ...groupProps }: SourceGroupProps) {
-  return (
-    <RowGroup {...groupProps}>
-      {Object.entries(sources).map(([app, steps]) => (
-        <ListRow key={app} title={app} detail={steps} />
-      ))}
-    </RowGroup>
-  );
-}
 
 function EarlierImports({ onUndo }: { onUndo(importId: string): unknown }) {
   const { data: imports = [] } = useRecords("import");
@@ -74,6 +49,9 @@ function EarlierImports({ onUndo }: { onUndo(importId: string): unknown }) {
 }
 
 export function ImportStart({ flow }: { flow: ImportFlow }) {
+  const [openGuide, setOpenGuide] = useState<ExportGuide | null>(null);
+  if (openGuide) return <ExportGuidePage guide={openGuide} onBack={() => setOpenGuide(null)} />;
+
   return (
     <ImportScreen
       flow={flow}
@@ -87,12 +65,19 @@ export function ImportStart({ flow }: { flow: ImportFlow }) {
         phone, and you see what they hold before anything is added.
       </AppText>
       <EarlierImports onUndo={flow.startUndo} />
-      <SourceGroup title="Export your diary" sources={DIARY_SOURCES} />
-      <SourceGroup
-        title="Export your weigh-ins"
-        sources={WEIGHT_SOURCES}
+      <RowGroup
+        title="How to export from"
         footnote="Your own spreadsheet works too, if it has a Date column beside Calories, Protein or Weight."
-      />
+      >
+        {EXPORT_GUIDES.map((guide) => (
+          <ListRow
+            key={guide.app}
+            icon={guide.icon}
+            title={guide.app}
+            onPress={() => setOpenGuide(guide)}
+          />
+        ))}
+      </RowGroup>
     </ImportScreen>
   );
 }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { formatNumber } from "@/domain/numbers";
 import { formatKcal } from "@/domain/nutrients";
 import { calculatePortionNutrients, sumPortions, type Portion } from "@/domain/portion";
-import { formatPortionQuantity } from "@/domain/portionLabel";
+import { describeFoodBrand, formatPortionQuantity } from "@/domain/portionLabel";
 import { useUnits } from "@/hooks/contexts";
 import { editMealItem, removeMealItem } from "@/hooks/myFoods/mealItemActions";
 import { openMealFoodPicker, type MealEditorKind } from "@/hooks/myFoods/navigation";
@@ -17,7 +17,6 @@ import { FieldError } from "../ui/FieldError";
 import { Pill } from "../ui/Pill";
 import { SwipeableRow } from "../ui/SwipeableRow";
 import { ValueBox } from "../ui/ValueButton";
-import { describeRowSummary, summarizePortion } from "./RowSummary";
 
 const WORDING = {
   savedMeal: {
@@ -35,9 +34,12 @@ const WORDING = {
 function MealItemRow({ portion, itemIndex }: { portion: Portion; itemIndex: number }) {
   const { foodUnit } = useUnits();
   const amount = formatPortionQuantity(portion, foodUnit);
+  const kcal = formatKcal(calculatePortionNutrients(portion).kcal);
   return (
     <SwipeableRow
-      label={`Edit ${describeRowSummary({ ...summarizePortion(portion, foodUnit), amount })}`}
+      label={[`Edit ${portion.food.name}`, describeFoodBrand(portion.food), kcal, amount]
+        .filter(Boolean)
+        .join(", ")}
       onEdit={() => editMealItem(itemIndex, portion)}
       onDelete={() => removeMealItem(itemIndex, portion)}
     >
@@ -45,7 +47,7 @@ function MealItemRow({ portion, itemIndex }: { portion: Portion; itemIndex: numb
       <View className="flex-1">
         <FoodName food={portion.food} />
         <AppText variant="small" color="subtle" isNumeric>
-          {formatKcal(calculatePortionNutrients(portion).kcal)}
+          {kcal}
         </AppText>
       </View>
       <View className="max-w-[40%]">

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useIsFocused } from "expo-router";
 import pluralize from "pluralize";
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
@@ -63,6 +64,14 @@ export function SavedMealEditor({ source }: SavedMealEditorProps) {
     resetMealDraft(initialItems);
     return () => resetMealDraft(null);
   }, [initialItems]);
+
+  // Once a new recipe has its list of ingredients, what it makes is the next thing to enter.
+  const isAwaitingYield = useIsFocused() && source.kind === "recipe" && !record && items.length > 1;
+  useEffect(() => {
+    const { cookedWeight, servingCount } = form.getValues("recipeYield");
+    if (isAwaitingYield && !cookedWeight && !servingCount)
+      form.setFocus("recipeYield.cookedWeight");
+  }, [isAwaitingYield, form]);
 
   return (
     <EditorScreen kind={kind} record={record} onSave={submitMeal} onDelete={deleteRecord}>

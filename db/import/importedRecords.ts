@@ -131,13 +131,15 @@ export async function listImportedFoods(store: AccountStore): Promise<ImportedFo
     .sort((left, right) => right[1] - left[1])
     .slice(0, MAX_IMPORTED_FOODS);
 
-  const importedFoods: ImportedFood[] = [];
+  const foodsById = new Map<string, ImportedFood>();
   for (let startIndex = 0; startIndex < foods.length; startIndex += FOODS_PER_QUERY) {
     const logCountsByEntryId = new Map(foods.slice(startIndex, startIndex + FOODS_PER_QUERY));
     for (const entry of await listRecordsById(store, "entry", [...logCountsByEntryId.keys()])) {
       const portion = getEntryPortion(entry);
-      if (portion) importedFoods.push({ portion, logCount: logCountsByEntryId.get(entry.id) ?? 0 });
+      // Several imports can hold one food.
+      if (!portion || foodsById.has(portion.food.id)) continue;
+      foodsById.set(portion.food.id, { portion, logCount: logCountsByEntryId.get(entry.id) ?? 0 });
     }
   }
-  return importedFoods;
+  return [...foodsById.values()];
 }

@@ -30,7 +30,7 @@ export function addMealItems(portions: Portion[]): boolean {
 
 /** Asks for the amount first. Resolves to whether the user chose one. */
 export async function addMealItemWithAmount(portion: Portion): Promise<boolean> {
-  const result = await openAmountEditor({ portion, submitTitle: "Add to meal" });
+  const result = await openAmountEditor({ portion, submitTitle: "Add" });
   if (!result || result === "removed") return false;
   return addMealItems([result]);
 }
@@ -39,7 +39,7 @@ export async function editMealItem(itemIndex: number, portion: Portion): Promise
   const result = await openAmountEditor({
     portion,
     submitTitle: "Set amount",
-    removeTitle: "Remove from meal",
+    removeTitle: "Remove",
   });
   if (result === "removed") removeMealItem(itemIndex, portion);
   else if (result)

@@ -1,4 +1,5 @@
 import { useMemo } from "react";
+import { listImportedFoods } from "@/db/import/importedRecords";
 import { listNamedQuickAdds } from "@/db/recordReads";
 import { addCalendarDays } from "@/domain/calendarDate";
 import {
@@ -6,6 +7,7 @@ import {
   createQuickAddItems,
   createSavedMealItem,
 } from "@/domain/mealText/ownItems";
+import { isRecipe } from "@/domain/recipe";
 import { useDiary } from "../contexts";
 import { useFoodHabits } from "../diary/useFoodHabits";
 import { useSavedMeals } from "../myFoods/useSavedMeals";
@@ -28,19 +30,36 @@ export function useOwnItems(isFoodsOnly: boolean) {
     dates,
     read: (store) => listNamedQuickAdds(store, dates, MAX_QUICK_ADD_COUNT),
   });
+  const importedItemsQuery = useStoreQuery({
+    key: ["importedItems"],
+    topics: ["import"],
+    read: async (store) =>
+      (await listImportedFoods(store)).map(({ portion, logCount }) =>
+        createFoodItem(portion.food, logCount, portion),
+      ),
+  });
 
   const habits = habitsQuery.data;
   const meals = mealsQuery.data;
   const quickAdds = quickAddsQuery.data;
+  const importedItems = importedItemsQuery.data;
   const data = useMemo(() => {
-    if (!habits || !meals || !quickAdds) return undefined;
-    const foodItems = habits.map((habit) =>
-      createFoodItem(habit.food, habit.logCount, habit.lastPortion),
-    );
+    if (!habits || !meals || !quickAdds || !importedItems) return undefined;
+    const habitFoodIds = new Set(habits.map(({ food }) => food.id));
+    const foodItems = [
+      ...habits.map((habit) => createFoodItem(habit.food, habit.logCount, habit.lastPortion)),
+      ...importedItems.filter(({ food }) => !habitFoodIds.has(food.id)),
+    ];
+    // A recipe is a food, so it is among the habits.
+    const mealItems = meals.filter((meal) => !isRecipe(meal)).map(createSavedMealItem);
     return isFoodsOnly
       ? foodItems
-      : [...foodItems, ...meals.map(createSavedMealItem), ...createQuickAddItems(quickAdds)];
-  }, [habits, meals, quickAdds, isFoodsOnly]);
+      : [...foodItems, ...mealItems, ...createQuickAddItems(quickAdds)];
+  }, [habits, meals, quickAdds, importedItems, isFoodsOnly]);
 
-  return { data, habits, ...combineQueryStatuses([habitsQuery, mealsQuery, quickAddsQuery]) };
+  return {
+    data,
+    habits,
+    ...combineQueryStatuses([habitsQuery, mealsQuery, quickAddsQuery, importedItemsQuery]),
+  };
 }

@@ -100,7 +100,7 @@ test.describe("the editor", () => {
   test("dismisses the Undo of a removed item on closing", async ({ page }) => {
     await findButton(page, /^Edit Quark bowl/).click();
     await findButton(page, /Egg, hard-boiled/).click();
-    await findButton(page, "Remove from meal").click();
+    await findButton(page, "Remove").click();
     await findButton(page, "Save meal").click();
 
     // The timeout is shorter than a toast's own duration.
@@ -125,7 +125,7 @@ test.describe("the editor", () => {
     await findField(page, "Amount (g)").fill("500");
     await findButton(page, "Set amount").click();
     await findButton(page, /^Edit Egg,/).click();
-    await findButton(page, "Remove from meal").click();
+    await findButton(page, "Remove").click();
     await findButton(page, "Save meal").click();
 
     await expect(findButton(page, /^Edit Quark bowl, Quark, 60 g protein/)).toBeVisible();

@@ -34,6 +34,18 @@ test("acceptance 2: a scanned product opens Portion, and saving adds to the ring
   await expect(findEntryRows(page)).toHaveText([/Vanilla skyr.*250 g · 185 kcal/]);
 });
 
+test("a scanned product becomes a recipe's ingredient", async ({ page, showBarcode }) => {
+  await showBarcode(skyr.code);
+  await page.goto("/saved-meal?kind=recipe");
+  await findButton(page, "Type or paste ingredients").click();
+  await findSegment(page, "Scan").click();
+  await findField(page, "Amount (g)").fill("900");
+  await findButton(page, "Add").click();
+  await findButton(page, "Done").click();
+
+  await expect(findButton(page, /^Edit Vanilla skyr, .*666 kcal, 900 g$/)).toBeVisible();
+});
+
 test("acceptance 3: an unknown barcode opens Custom Food prefilled", async ({
   page,
   showBarcode,

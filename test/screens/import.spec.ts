@@ -27,6 +27,9 @@ test("import", async ({ page, signInToNewAccount }) => {
   await offer.waitFor();
   await captureScreen(page, "import-offer");
   await offer.click();
+  await findButton(page, /Cronometer/).click();
+  await captureScreen(page, "import-guide");
+  await findButton(page, "Done").click();
   await chooseImportFiles(page, { "workouts.csv": joinLines("Date,Exercise Name,Weight,Reps") });
   await expect(page.getByRole("alert")).toContainText("workouts.csv is an exercise log");
   await captureScreen(page, "import-start");

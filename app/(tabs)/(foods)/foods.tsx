@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { SegmentedControl, type Segment } from "@/components/ui/SegmentedControl";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { openRecordEditor, type EditorKind } from "@/hooks/myFoods/navigation";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 
 const KIND_SEGMENTS: Segment<EditorKind>[] = [
   { value: "food", label: "Foods" },
@@ -15,6 +16,8 @@ const KIND_SEGMENTS: Segment<EditorKind>[] = [
 
 export default function MyFoodsScreen() {
   const [kind, setKind] = useState<EditorKind>("food");
+  const isNarrowScreen = useIsNarrowScreen();
+  const newLabel = `New ${RECORD_KIND_LABELS[kind].noun}`;
   const header = (
     <SegmentedControl label="Show" segments={KIND_SEGMENTS} value={kind} onChange={setKind} />
   );
@@ -25,7 +28,8 @@ export default function MyFoodsScreen() {
         <Button
           variant="tinted"
           icon="plus"
-          title={`New ${RECORD_KIND_LABELS[kind].noun}`}
+          title={isNarrowScreen ? "New" : newLabel}
+          label={newLabel}
           onPress={() => openRecordEditor(kind)}
         />
       }
