@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { calendarDateSchema, SUPPORTED_DATES } from "./calendarDate";
+import { dietSchema } from "./diet";
 import { createRangeSchema, type NumberRange } from "./numbers";
 import { planSettingsSchema } from "./plan/planSettings";
 import { clockTimeSchema, timeZoneSchema } from "./timeZone";
@@ -30,6 +31,7 @@ export const profileSchema = z.object({
   timezone: timeZoneSchema,
   /** The latest day that had begun when `timezone` was last switched. */
   latestStartedDate: calendarDateSchema.optional(),
+  diet: dietSchema.optional(),
   /** Read these three through `getUnits`. */
   units: unitSystemSchema,
   bodyUnit: bodyUnitSchema.optional(),

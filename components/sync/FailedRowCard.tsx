@@ -20,6 +20,8 @@ function describeRow(row: RecordRow): { title: string; editorHref?: Href } {
       };
     case "food":
       return { title: record.data.name, editorHref: { pathname: "/custom-food", params: { id } } };
+    case "hiddenFood":
+      return { title: "A food hidden from suggestions" };
     case "savedMeal":
       return { title: record.data.name, editorHref: { pathname: "/saved-meal", params: { id } } };
     case "weight":

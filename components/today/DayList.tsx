@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { useRef } from "react";
 import { View } from "react-native";
+import { formatWeekday } from "@/domain/calendarDate";
 import type { DiarySlot } from "@/domain/entry";
 import type { Portion } from "@/domain/portion";
 import type { FoodHabit } from "@/domain/habits/foodHabits";
@@ -84,10 +85,11 @@ function scrollClearOfToasts(list: FlashListRef<DayItem> | null, index: number):
 type DayListProps = { day: DiaryDay };
 
 export function DayList({ day }: DayListProps) {
-  const { today } = useDiary();
+  const { today, latestStartedDate } = useDiary();
   const currentMeal = useCurrentMeal();
-  const { data: habits = [] } = useFoodHabits();
+  const { data: habits } = useFoodHabits();
   const isEmpty = day.entries.length === 0;
+  const isPlanned = day.date > latestStartedDate;
   const list = useRef<FlashListRef<DayItem>>(null);
 
   function renderDayItem({ item, index }: { item: DayItem; index: number }) {
@@ -111,7 +113,7 @@ export function DayList({ day }: DayListProps) {
   return (
     <FlashList
       ref={list}
-      data={buildDayItems(day, habits, day.date === today ? currentMeal : null)}
+      data={buildDayItems(day, habits ?? [], day.date === today ? currentMeal : null)}
       renderItem={renderDayItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
@@ -126,12 +128,12 @@ export function DayList({ day }: DayListProps) {
           {day.date === today && <WeighInPrompt />}
           <TodayNotices />
           <RingsCard day={day}>
-            <GapRow day={day} />
+            <GapRow day={day} habits={habits} />
           </RingsCard>
-          {isEmpty && (
+          {(isEmpty || isPlanned) && (
             <AppText variant="small" color="subtle" className="text-center">
-              {day.date > today
-                ? "Nothing planned yet. Food counts from its day."
+              {isPlanned
+                ? `Food planned here counts from ${formatWeekday(day.date)}.`
                 : "Nothing logged yet — scan or search to start."}
             </AppText>
           )}

@@ -5,6 +5,7 @@ import { formatGrams, formatKcal } from "@/domain/nutrients";
 import { formatPortionAmount } from "@/domain/portionLabel";
 import { useUnits } from "@/hooks/contexts";
 import type { DiaryEntry } from "@/hooks/diary/useDayEntries";
+import { useFoodCategory } from "@/hooks/diary/useFoodCatalog";
 import { openEntry } from "@/hooks/navigation";
 import { useDeleteWithUndo } from "@/hooks/useSaveChanges";
 import { FoodIcon } from "../logging/FoodIcon";
@@ -19,6 +20,7 @@ export const EntryRow = memo(function EntryRow({ entry, isFirst }: EntryRowProps
   const { foodUnit } = useUnits();
   const deleteWithUndo = useDeleteWithUndo();
   const portion = getEntryPortion(entry);
+  const category = useFoodCategory(portion?.food);
   const amount = portion && formatPortionAmount(portion, foodUnit);
   const detail = [amount, formatKcal(entry.kcal)].filter(Boolean).join(" · ");
   const protein = formatGrams(entry.proteinG);
@@ -39,7 +41,7 @@ export const EntryRow = memo(function EntryRow({ entry, isFirst }: EntryRowProps
           deleteWithUndo({ kind: "entry", id: entry.id, data: entry }, entry.nameSnapshot)
         }
       >
-        <FoodIcon food={portion && portion.food} />
+        <FoodIcon food={portion && { source: portion.food.source, category }} />
         <View className="flex-1">
           <AppText numberOfLines={2}>{entry.nameSnapshot}</AppText>
           <AppText variant="small" color="subtle" numberOfLines={2}>

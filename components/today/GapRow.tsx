@@ -1,8 +1,11 @@
 import { router } from "expo-router";
 import { View } from "react-native";
-import { getProteinProgress } from "@/domain/nutrients";
+import { calculateGap } from "@/domain/daySummary";
+import type { FoodHabit } from "@/domain/habits/foodHabits";
+import { summarizeSuggestion } from "@/domain/habits/gapSuggestions";
 import { useDiary } from "@/hooks/contexts";
 import type { DiaryDay } from "@/hooks/diary/useDayEntries";
+import { useGapSuggestions } from "@/hooks/diary/useGapSuggestions";
 import { useGoalOnDate } from "@/hooks/diary/useGoalOnDate";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
@@ -10,15 +13,15 @@ import { Touchable } from "../ui/Touchable";
 
 const ROW_CLASSES = "min-h-[46px] flex-row items-center gap-2 py-1";
 
-type GapRowProps = { day: DiaryDay };
+type GapRowProps = { day: DiaryDay; habits: FoodHabit[] | undefined };
 
-/** The protein left in `day`, which leads to Close the gap. */
-export function GapRow({ day: { date, totals } }: GapRowProps) {
+/** The protein left in `day`, and what would close it. */
+export function GapRow({ day: { date, totals }, habits }: GapRowProps) {
   const { latestStartedDate } = useDiary();
-  const { proteinGoalG } = useGoalOnDate(date);
-  const { remainingG, isGoalMet } = getProteinProgress(totals.proteinG, proteinGoalG);
+  const gap = calculateGap(totals, useGoalOnDate(date));
+  const suggestion = useGapSuggestions(gap, habits, 1).data?.[0];
 
-  if (isGoalMet) {
+  if (gap.proteinG <= 0) {
     return (
       <View className={ROW_CLASSES}>
         <Icon name="check-circle" color="positive" />
@@ -34,7 +37,8 @@ export function GapRow({ day: { date, totals } }: GapRowProps) {
       className={ROW_CLASSES}
     >
       <AppText variant="small" color="subtle" numberOfLines={2} className="flex-1">
-        <AppText variant="strong">{remainingG} g to go</AppText> · See what would get you there
+        <AppText variant="strong">{Math.ceil(gap.proteinG)} g to go</AppText>
+{suggestion && ` · ${summarizeSuggestion(suggestion)}`}
       </AppText>
       <Icon name="chevron-right" color="subtle" />
     </Touchable>

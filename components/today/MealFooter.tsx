@@ -96,7 +96,7 @@ type MealFooterProps = {
 /** The bottom of a meal's card, with its one-tap offers. */
 export function MealFooter({ slot, isEmpty, usualPortions, onUsualFoodLogged }: MealFooterProps) {
   return (
-    <View className="flex-row flex-wrap gap-1.5 overflow-hidden px-2 pb-2">
+    <View className="flex-row flex-wrap gap-1.5 overflow-hidden px-3 pb-3">
       {/* Taller than the footer, which can be shorter than the corner radius. */}
       <View
         className="absolute inset-x-0 -top-4 bottom-0 rounded-b-card bg-card"

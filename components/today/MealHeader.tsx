@@ -29,7 +29,7 @@ export const MealHeader = memo(function MealHeader(props: MealHeaderProps) {
   const label = MEAL_LABELS[meal];
   return (
     <View
-      className="mt-3 flex-row items-center rounded-t-card bg-card pl-4 pr-2.5 pt-2"
+      className={`mt-3 flex-row items-center rounded-t-card bg-card pl-4 pr-2.5 ${isEmpty ? "pt-3" : "pt-2"}`}
       style={CONTINUOUS_CORNERS}
     >
       <Icon name={MEAL_ICONS[meal]} />

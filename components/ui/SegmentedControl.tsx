@@ -8,11 +8,13 @@ type SegmentedControlProps<Value> = {
   label: string;
   segments: readonly Segment<Value>[];
   value: Value | undefined;
+  /** Shares the width by label length, for labels that equal parts would break. */
+  fitsLabels?: boolean;
   onChange(value: NoInfer<Value>): void;
 };
 
 export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>) {
-  const { label, segments, value, onChange } = props;
+  const { label, segments, value, fitsLabels, onChange } = props;
   return (
     <View
       role="radiogroup"
@@ -27,7 +29,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(segment.value)}
-            className="min-h-touch flex-1 py-[3px]"
+            className={`min-h-touch py-[3px] ${fitsLabels ? "flex-auto" : "flex-1"}`}
           >
             <View
               className={`grow justify-center rounded-[9px] ${isSelected ? "bg-floating" : "bg-raised"}`}

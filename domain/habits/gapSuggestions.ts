@@ -1,86 +1,176 @@
-import { GRAMS_RANGE, type Food, type WeighedFood } from "../food";
-import { roundHalfUp } from "../numbers";
-import { calculateNutrients, KCAL_PER_GRAM } from "../nutrients";
-import {
-  createGramsPortion,
-  getDefaultPortion,
-  type Portion,
-  type WeighedPortion,
-} from "../portion";
+import type { Gap } from "../daySummary";
+import { isAllowedByDiet, type Diet } from "../diet";
+import type { Food } from "../food";
+import { sumGrams } from "../nutrients";
+import { getDefaultPortion, getPortionSize, type Portion } from "../portion";
+import type { TableFood } from "../search/foodTable";
+import { listRealisticPortions, type PortionOption } from "./realisticPortions";
 
-/** What is left of the day's goals. */
-export type Gap = { proteinG: number; kcal: number };
+/** A protein food that might be suggested: one of the user's own, or a staple from the table. */
+export type GapFood = { usualPortion: Portion; isOwn: boolean; dietClass: TableFood["diet"] };
 
-/** `shortfallG` is the protein still missing after this portion; 0 when it reaches the goal. */
-export type GapSuggestion = Portion & { shortfallG: number };
+export type GapPreferences = { diet: Diet; hiddenFoods: Pick<Food, "id" | "name">[] };
+
+type CostedOption = PortionOption & { cost: number };
+
+/** A food that may be suggested. `options` is ordered smallest first, and none costs under `cost`. */
+export type GapCandidate = { food: Food; isMainCourse: boolean; cost: number; options: CostedOption[] };
+
+/** One food or two. `shortfallG` is the protein still missing; 0 when they reach the goal. */
+export type GapSuggestion = { portions: Portion[]; shortfallG: number };
+
+type RankedSuggestion = GapSuggestion & { cost: number };
 
 const MAX_SUGGESTIONS = 3;
-const MIN_PROTEIN_SHARE_OF_KCAL = 0.2;
-const MIN_PROTEIN_PER_100G = 3;
 
-/** A realistic portion is from half to twice the usual one. */
-const REALISTIC_FACTORS = { min: 0.5, max: 2 };
+/** Well under the 0.1 g to which protein is stored. */
+const FLOAT_TOLERANCE_G = 0.001;
 
-/** A portion grows beyond the usual one only up to this much protein. */
-const MAX_ENLARGED_PROTEIN_G = 75;
+/** Orders the suggestions that reach the goal, lowest sum first. Two own foods cost about one staple. */
+const COSTS = {
+  ownFood: 1,
+  staple: 2.5,
+  /** For each position down the list of foods. */
+  position: 0.02,
+  /** For twice the usual amount. */
+  enlargement: 0.8,
+  perKcal: 0.001,
+  /** For a pair of the same kind, such as chicken and turkey. */
+  similarPair: 2,
+};
 
-/** Servings up to this size, such as eggs, scoops and slices, are suggested whole. */
-const MAX_COUNTED_SERVING_G = 70;
+/** The user's foods, each with what the table knows of it, then the staples that they lack. */
+export function listGapFoods(
+  ownFoods: { portion: Portion; tableFood: TableFood | null }[],
+  staples: TableFood[],
+): GapFood[] {
+  const usedEntryIds = new Set<number>();
+  function createGapFood(portion: Portion, tableFood: TableFood | null, isOwn: boolean): GapFood[] {
+    if (!tableFood) return [{ usualPortion: portion, isOwn, dietClass: null }];
+    if (usedEntryIds.has(tableFood.entryId)) return [];
+    usedEntryIds.add(tableFood.entryId);
+    return [{ usualPortion: portion, isOwn, dietClass: tableFood.diet }];
+  }
 
-function isProteinSource({ protein100, kcal100 }: WeighedFood): boolean {
-  return (
-    protein100 >= MIN_PROTEIN_PER_100G &&
-    protein100 * KCAL_PER_GRAM.protein >= kcal100 * MIN_PROTEIN_SHARE_OF_KCAL
-  );
+  return [
+    ...ownFoods.flatMap(({ portion, tableFood }) => createGapFood(portion, tableFood, true)),
+    ...staples.flatMap((staple) => createGapFood(getDefaultPortion(staple.food), staple, false)),
+  ];
 }
 
-/** The usual amount and the round amounts near it, smallest first. */
-function listRealisticGrams({ food, grams: usualGrams }: WeighedPortion): number[] {
-  const stepGrams =
-    food.serving && food.serving.grams <= MAX_COUNTED_SERVING_G ? food.serving.grams : 10;
-  const maxGrams = Math.min(usualGrams * REALISTIC_FACTORS.max, GRAMS_RANGE.max);
-  const roundAmounts = Array.from({ length: Math.floor(maxGrams / stepGrams) }, (_, index) =>
-    roundHalfUp((index + 1) * stepGrams, 3),
-  ).filter((grams) => grams >= usualGrams * REALISTIC_FACTORS.min);
-  return [usualGrams, ...roundAmounts].sort((left, right) => left - right);
-}
-
-/** The smallest realistic portion that closes `gap` within its calories, or else the nearest. */
-function fitPortionToGap(usualPortion: WeighedPortion, gap: Gap): GapSuggestion | undefined {
+/** The diet of a food that the table does not classify is known only to the user who logged it. */
+function isSuggestible({ usualPortion, isOwn, dietClass }: GapFood, preferences: GapPreferences) {
   const { food } = usualPortion;
-  const candidates = listRealisticGrams(usualPortion)
-    .map((grams) => ({ grams, ...calculateNutrients(food, grams) }))
-    .filter(({ kcal }) => kcal <= gap.kcal)
-    .filter(
-      ({ grams, proteinG }) => grams <= usualPortion.grams || proteinG <= MAX_ENLARGED_PROTEIN_G,
-    )
-    .map(({ grams, proteinG }) => ({
-      ...createGramsPortion(food, grams),
-      shortfallG: Math.max(0, roundHalfUp(gap.proteinG - proteinG, 1)),
-    }));
-  return candidates.find(({ shortfallG }) => shortfallG === 0) ?? candidates.at(-1);
+  // Each region's table has its own record of a food, under the same name.
+  if (preferences.hiddenFoods.some(({ id, name }) => id === food.id || name === food.name)) {
+    return false;
+  }
+  return (isOwn && dietClass === null) || isAllowedByDiet(dietClass, preferences.diet);
 }
 
-function rankSuggestions(portions: Portion[], gap: Gap): GapSuggestion[] {
-  return portions
-    .filter((portion) => portion.grams !== null)
-    .filter(({ food }) => isProteinSource(food))
-    .flatMap((portion) => fitPortionToGap(portion, gap) ?? [])
-    .sort((left, right) => left.shortfallG - right.shortfallG);
+/** `foods` is ordered most usual first, and has each food once. */
+export function buildGapCandidates(foods: GapFood[], preferences: GapPreferences): GapCandidate[] {
+  return foods
+    .filter((food) => isSuggestible(food, preferences))
+    .map(({ usualPortion, isOwn, dietClass }, index) => {
+      const foodCost = (isOwn ? COSTS.ownFood : COSTS.staple) + index * COSTS.position;
+      const options = listRealisticPortions(usualPortion).map((option) => {
+        const sizeRatio = getPortionSize(option.portion) / getPortionSize(usualPortion);
+        const sizeCost = Math.max(0, sizeRatio - 1) * COSTS.enlargement;
+        return { ...option, cost: foodCost + sizeCost + option.kcal * COSTS.perKcal };
+      });
+      const isMainCourse = dietClass === "meat" || dietClass === "pescatarian";
+      return { food: usualPortion.food, isMainCourse, cost: foodCost, options };
+    });
 }
 
-/** `usualPortions` is ordered most usual first, which breaks ties. `staples` fill the remainder. */
-export function suggestGapPortions(
+function createSuggestion(options: CostedOption[], gap: Gap, extraCost = 0): RankedSuggestion {
+  return {
+    portions: options.map(({ portion }) => portion),
+    shortfallG: Math.max(0, sumGrams([gap.proteinG, ...options.map(({ proteinG }) => -proteinG)])),
+    cost: options.reduce((total, { cost }) => total + cost, extraCost),
+  };
+}
+
+/** The smallest portion that closes `gap` within its calories, or else the nearest. */
+function fitSingle({ options }: GapCandidate, gap: Gap): RankedSuggestion | undefined {
+  const affordableOptions = options.filter(({ kcal }) => kcal <= gap.kcal);
+  const option =
+    affordableOptions.find(({ proteinG }) => proteinG >= gap.proteinG) ?? affordableOptions.at(-1);
+  return option && createSuggestion([option], gap);
+}
+
+function isSimilarPair(first: GapCandidate, second: GapCandidate): boolean {
+  if (first.isMainCourse && second.isMainCourse) return true;
+  return first.food.category !== undefined && first.food.category === second.food.category;
+}
+
+/** The cheapest amounts of both foods that close `gap` within its calories, if under `maxCost`. */
+function fitPair(first: GapCandidate, second: GapCandidate, gap: Gap, maxCost: number) {
+  const pairCost = isSimilarPair(first, second) ? COSTS.similarPair : 0;
+  let best: CostedOption[] | undefined;
+  let bestCost = maxCost - pairCost;
+  // As the first portion shrinks, the smallest second portion that closes the gap can only grow.
+  let secondIndex = 0;
+  for (const option of [...first.options].reverse()) {
+    const missingG = gap.proteinG - option.proteinG - FLOAT_TOLERANCE_G;
+    let partner = second.options[secondIndex];
+    while (partner && partner.proteinG < missingG) partner = second.options[++secondIndex];
+    if (!partner) break;
+    if (option.kcal + partner.kcal > gap.kcal || option.cost + partner.cost >= bestCost) continue;
+    best = [option, partner];
+    bestCost = option.cost + partner.cost;
+  }
+  best?.sort((left, right) => right.proteinG - left.proteinG);
+  return best && createSuggestion(best, gap, pairCost);
+}
+
+function findBestSuggestion(gap: Gap, candidates: GapCandidate[]): GapSuggestion | undefined {
+  const singles = candidates.map((candidate) => fitSingle(candidate, gap));
+  let [best] = singles
+    .filter((suggestion) => suggestion !== undefined)
+    .sort((left, right) => left.shortfallG - right.shortfallG || left.cost - right.cost);
+
+  // A food that closes the gap alone needs no partner.
+  const partners = candidates.filter((_, index) => singles[index]?.shortfallG);
+  for (const [index, first] of partners.entries()) {
+    for (const second of partners.slice(index + 1)) {
+      const maxCost = best?.shortfallG === 0 ? best.cost : Infinity;
+      if (first.cost + second.cost < maxCost) best = fitPair(first, second, gap, maxCost) ?? best;
+    }
+  }
+  return best;
+}
+
+/**
+ * Up to `maxCount` suggestions within the calories of `gap`, with no food in more than one. If any
+ * food or pair can close the gap, the first suggestion does.
+ */
+export function suggestForGap(
   gap: Gap,
-  usualPortions: Portion[],
-  staples: Food[],
+  candidates: GapCandidate[],
+  maxCount = MAX_SUGGESTIONS,
 ): GapSuggestion[] {
-  if (gap.proteinG <= 0) return [];
-  const staplePortions = staples
-    .filter((staple) => !usualPortions.some(({ food }) => food.id === staple.id))
-    .map(getDefaultPortion);
-  return [...rankSuggestions(usualPortions, gap), ...rankSuggestions(staplePortions, gap)].slice(
-    0,
-    MAX_SUGGESTIONS,
-  );
+  const best = gap.proteinG > 0 && maxCount > 0 && findBestSuggestion(gap, candidates);
+  if (!best) return [];
+  const others = candidates.filter(({ food }) => !best.portions.some((used) => used.food === food));
+  return [best, ...suggestForGap(gap, others, maxCount - 1)];
+}
+
+/** Words that start a table food's name and keep their capital within a sentence. */
+const PROPER_NAME = /^(Greek|Quorn|Swiss|[A-Z]{2})/;
+
+function getShortName({ name, source, brand }: Food, startsSentence: boolean): string {
+  const [shortName = name] = name.split(/, | \(/);
+  const isNamedByUser = source === "custom" || source === "recipe" || source === "import";
+  if (startsSentence || isNamedByUser || brand || PROPER_NAME.test(shortName)) return shortName;
+  return shortName.charAt(0).toLowerCase() + shortName.slice(1);
+}
+
+/** "Salmon and skyr would do it", or "Start with salmon" if it leaves a shortfall. */
+export function summarizeSuggestion({ portions, shortfallG }: GapSuggestion): string {
+  const names = portions
+    .map(({ food }, index) => getShortName(food, index === 0 && shortfallG === 0))
+    .join(" and ");
+  return shortfallG === 0 ? `${names} would do it` : `Start with ${names}`;
 }

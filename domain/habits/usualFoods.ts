@@ -9,6 +9,7 @@ import type { FoodHabit, MealHabit } from "./foodHabits";
 const RANK_DOUBLING_PROTEIN_G = 10;
 
 const PROTEIN_SOURCE = { minPortionProteinG: 5, minShareOfKcal: 0.2 };
+const MAX_PROTEIN_FOODS = 30;
 
 const TREAT_CATEGORIES: FoodCategory[] = ["alcohol", "drink", "sweet", "dessert", "snack", "pizza"];
 
@@ -20,13 +21,21 @@ export function getHabitPortion({ food, lastPortion }: FoodHabit): Portion {
 }
 
 /** Whether someone would eat `portion` for its protein. */
-export function isProteinSource(portion: Portion): boolean {
+function isProteinSource(portion: Portion): boolean {
   const { proteinG, kcal } = calculatePortionNutrients(portion);
   return (
     portion.food.category !== "vegetable" &&
     proteinG >= PROTEIN_SOURCE.minPortionProteinG &&
     proteinG * KCAL_PER_GRAM.protein >= kcal * PROTEIN_SOURCE.minShareOfKcal
   );
+}
+
+/** The last portions of the protein sources that the user logs most. */
+export function listProteinPortions(habits: FoodHabit[]): Portion[] {
+  return habits
+    .flatMap(({ lastPortion }) => lastPortion ?? [])
+    .filter(isProteinSource)
+    .slice(0, MAX_PROTEIN_FOODS);
 }
 
 /** Drinks, treats and condiments are usual at a meal only from their second day there. */

@@ -6,6 +6,7 @@ import { importSchema, replacedRecordSchema } from "../import/importRecord";
 import { DEFAULT_REMINDER_TIME, profileSchema } from "../profile";
 import { savedMealSchema } from "../savedMeal";
 import { customFoodSchema } from "../storedFood";
+import { nameSchema } from "../text";
 import { weighInSchema } from "../weighIn";
 
 type RecordSchema = z.ZodObject | z.ZodUnion<readonly z.ZodObject[]>;
@@ -106,6 +107,16 @@ export const RECORD_KINDS = {
       fat100: null,
       serving: null,
     },
+    bootstrapCount: 0,
+    isLarge: false,
+  }),
+  /** A food that Close the gap must not suggest, under that food's id. */
+  hiddenFood: defineKind({
+    schema: z.object({ name: nameSchema }),
+    idSource: "random",
+    path: "hidden-foods",
+    fieldGroups: [],
+    fallbacks: {},
     bootstrapCount: 0,
     isLarge: false,
   }),

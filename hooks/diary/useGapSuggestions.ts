@@ -1,29 +1,65 @@
-import type { CalendarDate } from "@/domain/calendarDate";
-import { suggestGapPortions } from "@/domain/habits/gapSuggestions";
-import { getHabitPortion } from "@/domain/habits/usualFoods";
-import { sumGrams } from "@/domain/nutrients";
+import { keepPreviousData, skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useMemo } from "react";
+import type { Gap } from "@/domain/daySummary";
+import { DEFAULT_DIET } from "@/domain/diet";
+import type { Food } from "@/domain/food";
+import type { FoodHabit } from "@/domain/habits/foodHabits";
+import { buildGapCandidates, listGapFoods, suggestForGap } from "@/domain/habits/gapSuggestions";
+import { listProteinPortions } from "@/domain/habits/usualFoods";
+import type { Portion } from "@/domain/portion";
+import { showToast } from "@/stores/toastStore";
+import { useDiary } from "../contexts";
+import { useRecords } from "../useRecords";
+import { useRegion } from "../useRegion";
+import { useSaveChanges } from "../useSaveChanges";
 import { combineQueryStatuses } from "../useStoreQuery";
-import { useDayEntries } from "./useDayEntries";
-import { useProteinStaples } from "./useFoodCatalog";
-import { useGoalOnDate } from "./useGoalOnDate";
-import { useFoodHabits } from "./useFoodHabits";
+import { useFoodCatalog, useTableFoodQuery } from "./useFoodCatalog";
 
-export function useGapSuggestions(date: CalendarDate) {
-  const dayQuery = useDayEntries(date);
-  const goal = useGoalOnDate(date);
-  const habitsQuery = useFoodHabits();
-  const staplesQuery = useProteinStaples();
-  const status = combineQueryStatuses([dayQuery, habitsQuery, staplesQuery]);
-  const staples = staplesQuery.data?.map(({ food }) => food);
-  const day = dayQuery.data;
-  const habits = habitsQuery.data;
-  if (!day || !habits || !staples) return { ...status, data: undefined };
+/** While the suggestions for a new `gap` are worked out, `data` stays that of the last one. */
+export function useGapSuggestions(gap?: Gap, habits?: FoodHabit[], maxCount?: number) {
+  const { diet = DEFAULT_DIET } = useDiary().profile;
+  const foodCatalog = useFoodCatalog();
+  const getTableFoodQuery = useTableFoodQuery();
+  const queryClient = useQueryClient();
+  const region = useRegion();
+  const hiddenFoodsQuery = useRecords("hiddenFood");
+  const hiddenFoods = hiddenFoodsQuery.data;
+  const ownPortions = useMemo(() => habits && listProteinPortions(habits), [habits]);
 
-  const gap = {
-    proteinG: sumGrams([goal.proteinGoalG, -day.totals.proteinG]),
-    kcal: goal.kcalGoal - day.totals.kcal,
-  };
-  const usualPortions = habits.filter((habit) => habit.logCount > 0).map(getHabitPortion);
-  const suggestions = suggestGapPortions(gap, usualPortions, staples);
-  return { ...status, data: { gap, suggestions } };
+  async function findOwnFood(portion: Portion) {
+    return { portion, tableFood: await queryClient.fetchQuery(getTableFoodQuery(portion.food)) };
+  }
+
+  const query = useQuery({
+    queryKey: ["gapSuggestions", gap, maxCount, ownPortions, diet, hiddenFoods, region],
+    queryFn:
+      gap && ownPortions && hiddenFoods
+        ? async () => {
+            const [ownFoods, staples] = await Promise.all([
+              Promise.all(ownPortions.map(findOwnFood)),
+              foodCatalog.listProteinStaples(region),
+            ]);
+            const foods = listGapFoods(ownFoods, staples);
+            return suggestForGap(gap, buildGapCandidates(foods, { diet, hiddenFoods }), maxCount);
+          }
+        : skipToken,
+    staleTime: Infinity,
+    gcTime: 0,
+    placeholderData: keepPreviousData,
+  });
+  return { data: query.data, ...combineQueryStatuses([query, hiddenFoodsQuery]) };
+}
+
+/** The foods that the user does not want suggested. A hidden food's record has the food's id. */
+export function useHiddenFoods() {
+  const { data: hiddenFoods = [] } = useRecords("hiddenFood");
+  const saveChanges = useSaveChanges();
+  const restoreFood = (id: string) => saveChanges([{ kind: "hiddenFood", id, data: null }]);
+
+  async function hideFood({ id, name }: Food) {
+    if (!(await saveChanges([{ kind: "hiddenFood", id, data: { name } }]))) return;
+    showToast({ tone: "success", message: `Won’t suggest ${name}`, onUndo: () => restoreFood(id) });
+  }
+
+  return { hiddenFoods, hideFood, restoreFood };
 }

@@ -67,7 +67,36 @@ test("one tap on a suggestion closes the gap", async ({ page }) => {
   await quickAdd(page, { "Protein (g)": "84" });
   await findButton(page, /^66 g to go/).click();
   await expect(findButton(page, /^Log /)).toHaveCount(3);
-  await findButton(page, /^Log Chicken breast, grilled, .*, 220 g$/).click();
+  await findButton(page, "Log Chicken breast, grilled").click();
 
-  await expectProtein(page, 150);
+  await expect(page.getByText("Protein goal met", { exact: true })).toBeVisible();
+});
+
+test("a pair closes a gap that no single food can", async ({ page }) => {
+  await quickAdd(page, { "Protein (g)": "55" });
+  await findButton(page, /^95 g to go · .+ and .+ would do it$/).click();
+  await findButton(page, /^Log /).first().click();
+
+  await expect(page.getByText("Protein goal met", { exact: true })).toBeVisible();
+});
+
+test("a vegetarian is offered no meat or fish", async ({ page }) => {
+  await quickAdd(page, { "Protein (g)": "100" });
+  await findButton(page, /^50 g to go/).click();
+  await findSegment(page, "Vegetarian").click();
+
+  await expect(findButton(page, /^Log .*(chicken|turkey|beef|cod|tuna|salmon)/i)).toHaveCount(0);
+  await expect(findButton(page, /^Log /)).toHaveCount(3);
+});
+
+test("a hidden food is not suggested until it is restored", async ({ page }) => {
+  const suggestion = findButton(page, "Log Chicken breast, grilled");
+  await quickAdd(page, { "Protein (g)": "84" });
+  await findButton(page, /^66 g to go/).click();
+  await findButton(page, "Don’t suggest this: Chicken breast, grilled").click();
+  await findButton(page, "Show 1 hidden food").click();
+  await expect(suggestion).toBeHidden();
+  await findButton(page, /^Suggest again/).click();
+
+  await expect(suggestion).toBeVisible();
 });

@@ -1,0 +1,21 @@
+import { z } from "zod";
+import type { TableFood } from "./search/foodTable";
+
+export const DIETS = ["anything", "pescatarian", "vegetarian", "vegan"] as const;
+export const dietSchema = z.enum(DIETS);
+export type Diet = z.infer<typeof dietSchema>;
+
+export const DEFAULT_DIET: Diet = "anything";
+
+export const DIET_LABELS: Record<Diet, string> = {
+  anything: "Anything",
+  pescatarian: "Pescatarian",
+  vegetarian: "Vegetarian",
+  vegan: "Vegan",
+};
+
+/** `dietClass` is the strictest diet that allows a food. An unknown one is treated as meat. */
+export function isAllowedByDiet(dietClass: TableFood["diet"], diet: Diet): boolean {
+  const strictestDiet = dietClass === null || dietClass === "meat" ? "anything" : dietClass;
+  return DIETS.indexOf(diet) <= DIETS.indexOf(strictestDiet);
+}
