@@ -31,7 +31,9 @@ function SuggestionList({ slot, gap, suggestions }: SuggestionListProps) {
   const { diet = DEFAULT_DIET } = useDiary().profile;
   const updateProfile = useUpdateProfile();
   if (gap.proteinG <= 0) {
-    return <EmptyState icon="check-circle-outline" message="Protein goal met. Nothing left to close." />;
+    return (
+      <EmptyState icon="check-circle-outline" message="Protein goal met. Nothing left to close." />
+    );
   }
 
   return (
@@ -49,7 +51,11 @@ function SuggestionList({ slot, gap, suggestions }: SuggestionListProps) {
         <SectionLabel>{`Add to ${MEAL_LABELS[slot.meal]}`}</SectionLabel>
       )}
       {suggestions.map((suggestion) => (
-        <GapSuggestionCard key={suggestion.portions[0]?.food.id} slot={slot} suggestion={suggestion} />
+        <GapSuggestionCard
+          key={suggestion.portions[0]?.food.id}
+          slot={slot}
+          suggestion={suggestion}
+        />
       ))}
       <HiddenFoodList />
     </>
@@ -73,11 +79,16 @@ export default function CloseGapSheet() {
     <Sheet label="Close the gap" isFullHeight>
       <SheetScrollView className="gap-3 pb-20">
         <SheetHeader title="Close the gap" subtitle={gapText} />
-        <StillYesterdayPrompt date={slot.date} onChangeDate={(date) => chooseSlot({ ...slot, date })} />
+        <StillYesterdayPrompt
+          date={slot.date}
+          onChangeDate={(date) => chooseSlot({ ...slot, date })}
+        />
         {gap && suggestionsQuery.data ? (
           <SuggestionList slot={slot} gap={gap} suggestions={suggestionsQuery.data} />
         ) : (
-          <QueryPlaceholder query={combineQueryStatuses([gapQuery, habitsQuery, suggestionsQuery])} />
+          <QueryPlaceholder
+            query={combineQueryStatuses([gapQuery, habitsQuery, suggestionsQuery])}
+          />
         )}
         <Button
           variant="neutral"

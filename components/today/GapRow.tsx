@@ -38,7 +38,7 @@ export function GapRow({ day: { date, totals }, habits }: GapRowProps) {
     >
       <AppText variant="small" color="subtle" numberOfLines={2} className="flex-1">
         <AppText variant="strong">{Math.ceil(gap.proteinG)} g to go</AppText>
-{suggestion && ` · ${summarizeSuggestion(suggestion)}`}
+        {suggestion && ` · ${summarizeSuggestion(suggestion)}`}
       </AppText>
       <Icon name="chevron-right" color="subtle" />
     </Touchable>

@@ -44,9 +44,13 @@ function SuggestedFoodRow({ portion, slot, isOnlyFood }: SuggestedFoodRowProps) 
         <View className="flex-1">
           <FoodName food={food} />
           <View className="flex-row flex-wrap gap-x-1">
-<AppText variant="small" color="subtle">{amountText} ·</AppText>
-<AppText variant="smallStrong" color="brand">{proteinText}</AppText>
-</View>
+            <AppText variant="small" color="subtle">
+              {amountText} ·
+            </AppText>
+            <AppText variant="smallStrong" color="brand">
+              {proteinText}
+            </AppText>
+          </View>
         </View>
       </Touchable>
       <Touchable
@@ -82,14 +86,21 @@ export function GapSuggestionCard({ slot, suggestion }: GapSuggestionCardProps) 
   return (
     <View className="rounded-card bg-screen py-2 pl-3 pr-2" style={CONTINUOUS_CORNERS}>
       {portions.map((portion) => (
-        <SuggestedFoodRow key={portion.food.id} portion={portion} slot={slot} isOnlyFood={!isPair} />
+        <SuggestedFoodRow
+          key={portion.food.id}
+          portion={portion}
+          slot={slot}
+          isOnlyFood={!isPair}
+        />
       ))}
       <View className="mt-1 flex-row items-center gap-1.5">
         <View className="flex-1">
-        <AppText variant="smallStrong" color={shortfallG === 0 ? "positive" : "foreground"}>
-          {shortfallG === 0 ? "Reaches your goal" : `Leaves ${Math.ceil(shortfallG)} g to go`}
-        </AppText>
-        <AppText variant="small" color="subtle">{formatKcal(sumPortions(portions).kcal)}</AppText>
+          <AppText variant="smallStrong" color={shortfallG === 0 ? "positive" : "foreground"}>
+            {shortfallG === 0 ? "Reaches your goal" : `Leaves ${Math.ceil(shortfallG)} g to go`}
+          </AppText>
+          <AppText variant="small" color="subtle">
+            {formatKcal(sumPortions(portions).kcal)}
+          </AppText>
         </View>
         <Button
           variant="tinted"

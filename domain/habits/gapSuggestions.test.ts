@@ -29,11 +29,36 @@ function countIn(name: string, grams: number) {
 const chicken = buildStaple("meat", { name: "Chicken, grilled", protein100: 30, kcal100: 140 });
 const turkey = buildStaple("meat", { name: "Turkey", protein100: 29, kcal100: 130 });
 const salmon = buildStaple("pescatarian", { name: "Salmon, baked", protein100: 22, kcal100: 200 });
-const skyr = buildStaple("vegetarian", { name: "Skyr, plain", protein100: 11, kcal100: 60, ...countIn("pot", 150) });
-const whey = buildStaple("vegetarian", { name: "Whey", protein100: 80, kcal100: 380, ...countIn("scoop", 30) });
-const egg = buildStaple("vegetarian", { name: "Egg", protein100: 13, kcal100: 140, ...countIn("egg", 50) });
-const cheese = buildStaple("vegetarian", { name: "Cheese", protein100: 25, kcal100: 400, ...countIn("slice", 20) });
-const milk = buildStaple("vegetarian", { name: "Milk", protein100: 3.4, kcal100: 47, defaultPortionG: 250 });
+const skyr = buildStaple("vegetarian", {
+  name: "Skyr, plain",
+  protein100: 11,
+  kcal100: 60,
+  ...countIn("pot", 150),
+});
+const whey = buildStaple("vegetarian", {
+  name: "Whey",
+  protein100: 80,
+  kcal100: 380,
+  ...countIn("scoop", 30),
+});
+const egg = buildStaple("vegetarian", {
+  name: "Egg",
+  protein100: 13,
+  kcal100: 140,
+  ...countIn("egg", 50),
+});
+const cheese = buildStaple("vegetarian", {
+  name: "Cheese",
+  protein100: 25,
+  kcal100: 400,
+  ...countIn("slice", 20),
+});
+const milk = buildStaple("vegetarian", {
+  name: "Milk",
+  protein100: 3.4,
+  kcal100: 47,
+  defaultPortionG: 250,
+});
 const tofu = buildStaple("vegan", { name: "Tofu", protein100: 15, kcal100: 140 });
 
 function buildCandidates(foods: GapFood[], preferences: Partial<GapPreferences> = {}) {
@@ -80,7 +105,10 @@ test("a pair closes a gap that no single food can, with one main course", () => 
 });
 
 test("a gap that nothing closes gets the nearest portion and its shortfall", () => {
-  const suggestions = suggestForGap({ proteinG: 200, kcal: 2400 }, buildCandidates([skyr, chicken]));
+  const suggestions = suggestForGap(
+    { proteinG: 200, kcal: 2400 },
+    buildCandidates([skyr, chicken]),
+  );
 
   expect(suggestions[0]).toMatchObject({ portions: [{ grams: 250 }], shortfallG: 125 });
 });
@@ -143,7 +171,15 @@ const gapArbitrary = fc.record({
   kcal: fc.integer({ min: -100, max: 1200 }),
 });
 const candidatesArbitrary = fc
-  .shuffledSubarray([chicken, turkey, salmon, skyr, whey, tofu, ...[egg, cheese, milk].map((food) => buildOwnFood(food))])
+  .shuffledSubarray([
+    chicken,
+    turkey,
+    salmon,
+    skyr,
+    whey,
+    tofu,
+    ...[egg, cheese, milk].map((food) => buildOwnFood(food)),
+  ])
   .map((foods) => buildCandidates(foods));
 
 test("no suggestion exceeds the calories left", () => {

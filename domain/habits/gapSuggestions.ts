@@ -14,7 +14,12 @@ export type GapPreferences = { diet: Diet; hiddenFoods: Pick<Food, "id" | "name"
 type CostedOption = PortionOption & { cost: number };
 
 /** A food that may be suggested. `options` is ordered smallest first, and none costs under `cost`. */
-export type GapCandidate = { food: Food; isMainCourse: boolean; cost: number; options: CostedOption[] };
+export type GapCandidate = {
+  food: Food;
+  isMainCourse: boolean;
+  cost: number;
+  options: CostedOption[];
+};
 
 /** One food or two. `shortfallG` is the protein still missing; 0 when they reach the goal. */
 export type GapSuggestion = { portions: Portion[]; shortfallG: number };

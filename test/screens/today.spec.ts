@@ -16,7 +16,9 @@ import { captureScreen, scrollDown } from "./captureScreen";
 /** Without a category, as release 1.0.0 logged its foods. */
 function createFoodEntryChange(daysAgo: number, meal: Meal, name: string, grams: number) {
   const food = { ...getTableFood(name), category: undefined };
-  return createEntryChange(buildWeighedEntry({ date: getDateDaysAgo(daysAgo), meal }, { food, grams }));
+  return createEntryChange(
+    buildWeighedEntry({ date: getDateDaysAgo(daysAgo), meal }, { food, grams }),
+  );
 }
 
 function createWeekChanges() {
@@ -46,7 +48,9 @@ test("a day on a cut, and planning the next ones", async ({ page, signInToNewAcc
   await captureScreen(page, "today-totals");
   await findButton(page, /g to go/).click();
   await findSegment(page, "Pescatarian").click();
-  await findButton(page, /^Don’t suggest this/).last().click();
+  await findButton(page, /^Don’t suggest this/)
+    .last()
+    .click();
   await captureScreen(page, "close-gap-diet");
   await findButton(page, "Close").click();
   await findButton(page, "Breakfast menu").click();
