@@ -1,7 +1,7 @@
 import type { ReportProgress } from "@/domain/import/importTask";
 
 /** How long a task may keep the JavaScript thread before it lets touches and drawing through. */
-const TIME_SLICE_MS = 80;
+const TIME_SLICE_MS = 50;
 
 /** Runs a long task in time slices. After `signal` aborts, the task's next report throws. */
 export function createProgressReporter(

@@ -149,6 +149,7 @@ export async function readHistory(
     const contents = await readTableRows(table, { ...options, dateOrder: order }, reportBatch);
     mergeFoodRows(rowsByDate, contents.foodRows);
     allContents.push(contents);
+    await reportBatch(0);
     if (contents.foodRows.length + contents.weightRows.length > 0) usedTables.push(table);
     if (usedTables.at(-1) === table || contents.unreadableRows.length > 0)
       dateQuestion ??= question;

@@ -11,7 +11,7 @@ const SHARED_STRINGS_PATH = "xl/sharedStrings.xml";
 const MAX_COLUMN_COUNT = 500;
 
 type XmlHandlers = {
-  onOpenTag(name: string, getAttributes: () => Attributes): void;
+  onOpenTag(name: string, getAttributes: () => Attributes, isEmpty: boolean): void;
   onCloseTag?(name: string): void;
   /** `parentName` is the element that directly holds the text. */
   onText?(text: string, parentName: string): void;
@@ -27,9 +27,9 @@ function removePrefix(qualifiedName: string): string {
 function* streamXml(part: ByteSource, fileName: string, handlers: XmlHandlers): Iterable<void> {
   const parser = new Parser();
   let openTagName = "";
-  parser.on("openTag", (name, getAttributes) => {
+  parser.on("openTag", (name, getAttributes, _decodeEntities, isSelfClosing) => {
     openTagName = removePrefix(name);
-    handlers.onOpenTag(openTagName, getAttributes);
+    handlers.onOpenTag(openTagName, getAttributes, isSelfClosing);
   });
   parser.on("closeTag", (name) => {
     openTagName = "";
@@ -62,8 +62,10 @@ function* readRowBatches(part: ByteSource, fileName: string, sharedStrings: stri
   let isSharedString = false;
 
   const chunkSteps = streamXml(part, fileName, {
-    onOpenTag(name, getAttributes) {
-      if (name === "c") {
+    onOpenTag(name, getAttributes, isEmpty) {
+      if (name === "c" && isEmpty) {
+        columnIndex += 1;
+      } else if (name === "c") {
         const { r: reference, t: type } = getAttributes();
         columnIndex = reference ? getColumnIndex(reference) : columnIndex + 1;
         isSharedString = type === "s";

@@ -14,8 +14,8 @@ const ZIP64_MARKER = 0xffffffff;
 const ENCRYPTED_FLAG = 1;
 const STORED_METHOD = 0;
 
-/** Deflate expands at most 1,032 times, so one step inflates at most about 1 MB. */
-const PACKED_CHUNK_BYTES = 1024;
+/** Deflate expands at most 1,032 times, so one step inflates at most about 2 MB. */
+const PACKED_CHUNK_BYTES = 2048;
 
 type DirectoryEntry = {
   path: string;
