@@ -1,7 +1,9 @@
+import type { Entry } from "@/domain/entry";
+import { getEditTimestamp } from "@/domain/sync/conflict";
 import { formatRecordKey } from "@/domain/sync/record";
 import { applyWrite, type LocalRecord, type RecordWrite } from "@/domain/sync/recordEdits";
 import type { AccountStore, StoreChange } from "./accountStore";
-import { updateRecordRows } from "./recordRows";
+import { describeRowChanges, saveRecordRows, updateRecordRows, type RecordRow } from "./recordRows";
 import type { Queryable } from "./sqlDriver";
 
 const MAX_DELETED_RECORDS = 200;
@@ -73,5 +75,31 @@ export async function writeRecords(
   const change = await store.database.runTransaction((transaction) =>
     storeWrites(transaction, store, writes, options),
   );
+  store.publishChange({ ...change, isLocalWrite: true });
+}
+
+/**
+ * Stores new entries as pending without validating them, which is a third of the time of a large
+ * import. Each `id` must be unused, and each `data` must equal its own result from `entrySchema`.
+ */
+export async function insertValidEntries(
+  store: AccountStore,
+  entries: { id: string; data: Entry }[],
+): Promise<void> {
+  const change = await store.database.runTransaction(async (transaction) => {
+    const { accountKey, deviceId } = store;
+    const deviceSequence = await takeDeviceSequence(transaction, store);
+    const updatedAt = getEditTimestamp(undefined, store.getNowMs());
+    const rows = entries.map(({ id, data }): RecordRow => ({
+      record: { kind: "entry", id, data, updatedAt, deviceId, deviceSequence },
+      readableData: data,
+      syncState: "pending",
+      syncError: null,
+      holdReason: null,
+      serverRecord: null,
+    }));
+    await saveRecordRows(transaction, accountKey, rows);
+    return describeRowChanges(rows.map((after) => ({ before: undefined, after })));
+  });
   store.publishChange({ ...change, isLocalWrite: true });
 }

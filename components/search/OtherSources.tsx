@@ -3,7 +3,7 @@ import { Keyboard, View } from "react-native";
 import type { Food } from "@/domain/food";
 import { resolveTypedPortion, type FoodQuery } from "@/domain/mealText/typedPortion";
 import { EMPTY_FOOD_DRAFT } from "@/domain/products/foodDraft";
-import { openPrefilledFood } from "@/hooks/myFoods/navigation";
+import { openNewRecipe, openPrefilledFood } from "@/hooks/myFoods/navigation";
 import { useCurrentFoodLookup } from "@/hooks/myFoods/useCurrentFoodLookup";
 import { useProductSearch } from "@/hooks/products/useProductSearch";
 import type { FoodSearch } from "@/hooks/search/useFoodSearch";
@@ -96,6 +96,14 @@ export function OtherSources({ title, ...sourceProps }: SourceProps & { title: s
           title="New food"
           className="flex-1"
           onPress={createFood}
+        />
+        <Button
+          isCompact
+          variant="neutral"
+          icon="pot-steam"
+          title="New recipe"
+          className="flex-1"
+          onPress={() => openNewRecipe(name)}
         />
       </View>
     </View>

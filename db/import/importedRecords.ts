@@ -37,7 +37,7 @@ async function writeInBatches(
   writes: RecordWrite[],
   reportProgress: ReportProgress,
 ) {
-  const writer = createBatchWriter(store);
+  const writer = createBatchWriter((batch: RecordWrite[]) => writeRecords(store, batch));
   for (const [index, write] of writes.entries()) {
     await writer.add(write);
     await reportProgress(index / writes.length);

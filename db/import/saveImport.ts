@@ -1,4 +1,5 @@
 import type { CalendarDate, DateRange } from "@/domain/calendarDate";
+import type { Entry } from "@/domain/entry";
 import { deriveDatedId } from "@/domain/ids";
 import { createEntryBuilder } from "@/domain/import/importedEntries";
 import {
@@ -18,7 +19,7 @@ import type { WeighIn } from "@/domain/weighIn";
 import { runStoreTransaction, type AccountStore } from "../accountStore";
 import { listDayTotals } from "../dayTotals";
 import { findRecord, listRecords } from "../recordReads";
-import { writeRecords } from "../recordWrites";
+import { insertValidEntries, writeRecords } from "../recordWrites";
 import { createBatchWriter } from "./batchWriter";
 
 export type ImportRequest = {
@@ -44,9 +45,14 @@ function createImportWriter(
   importId: string,
   onItemWritten: () => Promise<void>,
 ) {
-  const writer = createBatchWriter(store);
+  const writer = createBatchWriter((batch: RecordChange[]) => writeRecords(store, batch));
+  const entryWriter = createBatchWriter((batch: { id: string; data: Entry }[]) =>
+    insertValidEntries(store, batch),
+  );
   // A weigh-in that the user made on another device, and that has not synced yet, outranks these.
-  const automaticWriter = createBatchWriter(store, { isAutomatic: true });
+  const automaticWriter = createBatchWriter((batch: RecordChange[]) =>
+    writeRecords(store, batch, { isAutomatic: true }),
+  );
   const buildEntry = createEntryBuilder();
   const foodsById = new Map<string, [entryIndex: number, logCount: number]>();
   let entryCount = 0;
@@ -61,9 +67,9 @@ function createImportWriter(
   }
 
   async function writeDay({ date, rows }: ImportPreview["days"][number], isReplacement: boolean) {
-    for (const entry of isReplacement
-      ? await listRecords(store, "entry", { from: date, to: date })
-      : []) {
+    const dates = { from: date, to: date };
+    const replacedEntries = isReplacement ? await listRecords(store, "entry", dates) : [];
+    for (const entry of replacedEntries) {
       await keepReplacedRecord({ recordId: entry.id, entry });
       await writer.add({ kind: "entry", id: entry.id, data: null });
     }
@@ -72,11 +78,7 @@ function createImportWriter(
       if (entry.foodId) {
         foodsById.set(entry.foodId, [entryCount, (foodsById.get(entry.foodId)?.[1] ?? 0) + 1]);
       }
-      await writer.add({
-        kind: "entry",
-        id: deriveImportedId(importId, entryCount++),
-        data: entry,
-      });
+      await entryWriter.add({ id: deriveImportedId(importId, entryCount++), data: entry });
       await onItemWritten();
     }
   }
@@ -94,8 +96,7 @@ function createImportWriter(
   }
 
   async function finishWriting() {
-    await writer.flush();
-    await automaticWriter.flush();
+    for (const { flush } of [writer, entryWriter, automaticWriter]) await flush();
     const foods = [...foodsById.values()].sort(
       (left, right) => right[1] - left[1] || right[0] - left[0],
     );

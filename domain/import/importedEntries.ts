@@ -15,8 +15,8 @@ const DAY_TOTAL_NAME = `Whole day${TOTAL_SUFFIX}`;
 function getQuickEntryName({ detail, name, meal }: FoodRow): string {
   if (detail === "food") return name || "Quick add";
   if (detail === "day") return DAY_TOTAL_NAME;
-  const hasRoomForName = name !== "" && name.length + TOTAL_SUFFIX.length < MAX_NAME_LENGTH;
-  return (hasRoomForName ? capitalize(name) : MEAL_LABELS[meal]) + TOTAL_SUFFIX;
+  const ownName = capitalize(name) + TOTAL_SUFFIX;
+  return name && ownName.length <= MAX_NAME_LENGTH ? ownName : MEAL_LABELS[meal] + TOTAL_SUFFIX;
 }
 
 /** The name decides `totalOf`, so that a total is still one after our own export is imported. */
