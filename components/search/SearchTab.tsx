@@ -4,6 +4,7 @@ import { MEAL_LABELS } from "@/domain/meal";
 import { findItemError, findOwnItem, listEntryContents } from "@/domain/mealText/ownItems";
 import type { Portion } from "@/domain/portion";
 import { useLogFood } from "@/hooks/diary/useLogFood";
+import { openMealPortion } from "@/hooks/myFoods/navigation";
 import { openAmountEditor, openPortion } from "@/hooks/navigation";
 import type { FoodSearch } from "@/hooks/search/useFoodSearch";
 import { useLogAndSaveMeal } from "@/hooks/search/useLogAndSaveMeal";
@@ -61,6 +62,11 @@ export function SearchTab({ search, slot, onFinished }: SearchTabProps) {
   async function adjustPortion(portion: Portion) {
     if (isFood(portion)) {
       if (await openPortion({ portion, slot })) search.changeText("");
+      return;
+    }
+    const portions = findOwnItem(portion, ownItems)?.portions;
+    if (portions) {
+      if (await openMealPortion({ name: portion.food.name, portions, slot })) search.changeText("");
       return;
     }
     const result = await openAmountEditor({ portion, submitTitle: `Add to ${mealLabel}` });

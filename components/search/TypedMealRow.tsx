@@ -16,7 +16,8 @@ import { describeResultKind } from "./resultNotes";
 function describeDoubt({ terms, choice }: MealRow, foodUnit: FoodUnit): string | null {
   if (!choice) return "Not found. Tap to search for it";
   if (choice.amountError) return choice.amountError;
-  if (!choice.isExact) return `Only similar to “${terms}”`;
+  if (!choice.isExact)
+    return `Only similar: no match for “${choice.unmatchedWords.join(" ") || terms}”`;
   return choice.isEstimated ? `Estimated at ${formatPortionSize(choice.portion, foodUnit)}` : null;
 }
 

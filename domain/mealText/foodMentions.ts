@@ -2,10 +2,11 @@ import { getDefaultPortion } from "../portion";
 import { isChatWord } from "./chatWords";
 import { findDoubleCount } from "./dishHeadings";
 import { getLastNoun, isUnaskedBrand, listTerms, type FoodLookup } from "./foodLookup";
-import { HOT_DRINK_TERMS, MILK_TERMS } from "./foodWords";
+import { HOT_DRINK_TERMS, MILK_TERMS, SUBSTANTIAL_PART_TERMS } from "./foodWords";
 import {
   hasSameSubject,
   isDescription,
+  isFilledDish,
   mergeNextPhrases,
   type Mention,
   type TextPhrase,
@@ -34,6 +35,17 @@ function isChat(mention: Mention, next: TextPhrase | undefined): boolean {
   const leadsAmount =
     !amount && words.length === 1 && next?.linkText === "" && next.amount !== null;
   return leadsAmount || words.every(({ word, isOptional }) => isOptional || isChatWord(word));
+}
+
+/** A dish is only similar to one without its bun or cheese, if the table has no such form. */
+function markUnmetExclusion(mention: Mention | undefined, excludedText: string): void {
+  if (!mention?.match) return;
+  const { match } = mention;
+  const noun = getLastNoun(excludedText);
+  const isDish = isFilledDish(mention) || match.food.source === "menustat" || noun === "yolk";
+  const hasPart =
+    listTerms(match.food.name).includes(noun) || (isDish && SUBSTANTIAL_PART_TERMS.has(noun));
+  if (hasPart) mention.unmetExclusions = [...(mention.unmetExclusions ?? []), `no ${excludedText}`];
 }
 
 /** In a meal, "eggs" are at least two, and the milk in tea or coffee is a splash. */
@@ -85,6 +97,7 @@ export async function findMentions(phrases: Phrase[], lookup: FoodLookup, option
     // A negation that leads a longer text is in a name: "no sugar added applesauce".
     const isInName = hasOwnAmount(phrase) || (mentions.length === 0 && phrase.words.length > 1);
     const doubleCount = await findDoubleCount(phrase, queue, lookup);
+    if (isExcluded && !isInName) markUnmetExclusion(mentions.at(-1), phrase.text);
     if ((isExcluded && !isInName) || doubleCount === phrase) {
       skippedTexts.push(text);
       continue;

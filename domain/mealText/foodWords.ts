@@ -81,7 +81,7 @@ export const FILLED_DISH_TERMS = createTermSet(`
 `);
 
 export const MAIN_CATEGORIES = parseSet(
-  "egg, fish, meat, poultry, sandwich, sausage, supplement, yogurt",
+  "bar, egg, fish, meat, pizza, poultry, restaurant, taco, sandwich, sausage, supplement, yogurt",
 );
 export const SIDE_CATEGORIES = parseSet(`
   bread, coffee, drink, egg, fruit, grain, legume, milk, pasta, rice, vegetable
@@ -100,6 +100,12 @@ export const FLAVOUR_TERMS = createTermSet(
 export const SEASONING_TERMS = createTermSet(`
   barbecue buffalo butter chili chocolate cinnamon coconut garlic ginger herb honey lemon lime maple
   miso mustard pepper pesto sesame soy teriyaki vanilla
+`);
+
+/** Parts of a dish whose absence changes its values. */
+export const SUBSTANTIAL_PART_TERMS = createTermSet(`
+  bacon beans bread bun cheese cream crust dressing egg fries guacamole mayo meat noodles rice roll
+  sauce shell tortilla wrap yolk
 `);
 
 export const HOT_DRINK_TERMS = createTermSet("americano coffee espresso kaffee tea tee");

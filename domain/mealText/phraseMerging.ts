@@ -18,7 +18,11 @@ import { hasOwnAmount, type Phrase } from "./phrases";
 export type TextPhrase = Phrase & { text: string };
 
 /** One food of the text: its first phrase, with the `text` of all of them and the best match. */
-export type Mention = TextPhrase & { match: Match | null };
+export type Mention = TextPhrase & {
+  match: Match | null;
+  /** What the text leaves out although `match` has it: "no bun". */
+  unmetExclusions?: string[];
+};
 
 /** `phraseCount` phrases now belong to `mention`. A `skippedText` among them is not in its match. */
 type Merge = { mention: Mention; phraseCount: number; skippedText?: string };
@@ -66,7 +70,7 @@ function getSubject({ text }: Mention): string {
   return getLastNoun(text.split(/,| with/)[0] ?? "");
 }
 
-function isFilledDish(mention: Mention): boolean {
+export function isFilledDish(mention: Mention): boolean {
   return (
     FILLED_DISH_TERMS.has(getSubject(mention)) ||
     DISH_CATEGORIES.has(mention.match?.food.category ?? "") ||

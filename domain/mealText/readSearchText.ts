@@ -67,16 +67,18 @@ const FOOD_LIMIT: TextReading = {
   message: `That is over ${MAX_FOOD_COUNT} foods. Add them in smaller groups`,
 };
 
-function createChoice(match: Match, query: FoodQuery, settings: AmountSettings): FoodChoice {
-  const { food, ownItem, isExact, unmatchedWords } = match;
+function createChoice(
+  match: Match,
+  query: FoodQuery,
+  settings: AmountSettings,
+  unmetExclusions: string[] = [],
+): FoodChoice {
+  const { food, ownItem } = match;
+  const isExact = match.isExact && unmetExclusions.length === 0;
+  const unmatchedWords = [...match.unmatchedWords, ...unmetExclusions];
   const typedPortion = resolveTypedPortion(food, query, settings, ownItem?.usualPortion);
   const amountError = typedPortion.amountError ?? findItemError(typedPortion.portion, ownItem);
   return { ...typedPortion, amountError, ownItem, isExact, unmatchedWords };
-}
-
-async function listChoices(query: FoodQuery, lookup: FoodLookup, settings: AmountSettings) {
-  const matches = await lookup.findMatches(query.terms, MAX_RESULT_COUNT);
-  return matches.map((match) => createChoice(match, query, settings));
 }
 
 /** Reads the text of the search field as one food, a meal, a quick add, or too much. */
@@ -107,10 +109,10 @@ export async function readSearchText(
   });
   if (mentions.length > MAX_FOOD_COUNT) return FOOD_LIMIT;
   if (mentions.length > 1) {
-    const typedFoods = mentions.map(({ text: terms, amount, match }) => ({
+    const typedFoods = mentions.map(({ text: terms, amount, match, unmetExclusions }) => ({
       terms,
       amount,
-      choice: match && createChoice(match, { terms, amount }, options),
+      choice: match && createChoice(match, { terms, amount }, options, unmetExclusions),
     }));
     return { kind: "meal", meal, skippedTexts, typedFoods };
   }
@@ -120,7 +122,10 @@ export async function readSearchText(
     ? { ...mention, terms: mention.text }
     : readUnfinishedQuery(tokens);
   const query = { terms, amount: amount ?? options.defaultAmount ?? null };
-  const choices = await listChoices(query, lookup, options);
+  const matches = await lookup.findMatches(terms, MAX_RESULT_COUNT);
+  const choices = matches.map((match) =>
+    createChoice(match, query, options, mention?.unmetExclusions),
+  );
   const foods: FoodReading = {
     kind: "food",
     meal,

@@ -50,6 +50,10 @@ function normalizeWording(text: string): string {
     .replace(/\b(?:the )?whole (?=(?!wheat|grain)(?:[a-z]+ )?pizza)/gi, "one ")
     .replace(/, (?:finely )?minced(?= *(?:$|[,\r\n]))/gi, "")
     .replace(/(\d|\ba) stick (?=(?:(?:un)?salted )?butter)/gi, "$1 stick of ")
+    .replace(
+      /\b(half|quarter|1\/[24])(?: of)?(?: an?)? (?=chicken *(?:$|[,+&]| (?:and|with) ))/gi,
+      "$1 roast ",
+    )
     .replace(/\bw\/o(?:ut)?\b/gi, " without ")
     .replace(/\bw\//gi, " with ")
     .replace(

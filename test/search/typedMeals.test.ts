@@ -35,6 +35,8 @@ describe("a typed meal", () => {
     ["oatmeal made with 200ml milk and a banana", ["oatmeal", "milk", "banana"]],
     ["At the pizza place I had a salad and a cola", ["salad", "cola"]],
     ["chicken qwxzy, then I had a cookie", ["chicken qwxzy", "cookie"]],
+    ["big mac large fries and a diet coke", ["big mac", "large fries", "diet coke"]],
+    ["2 large eggs toast", ["large eggs", "toast"]],
     ["3 pancakes with syrup", ["pancakes", "syrup"]],
     ["1 cup egg whites with spinach", ["egg whites", "spinach"]],
     ["tofu, firm, 200g, rice", ["tofu, firm", "rice"]],
@@ -101,6 +103,13 @@ describe("a typed meal", () => {
     expect(await readText("a bagel with no butter or jam and a banana")).toMatchObject({
       typedFoods: [{ terms: "bagel" }, { terms: "banana" }],
       skippedTexts: ["no butter", "no jam"],
+    });
+  });
+
+  it("marks a dish as only similar if it has a part that was left out", async () => {
+    expect(await readFirstChoice("big mac no bun")).toMatchObject({
+      isExact: false,
+      unmatchedWords: ["no bun"],
     });
   });
 
