@@ -16,6 +16,7 @@ function completeValue(value: unknown, storedValue: unknown): unknown {
 /** The members of a field group that stay true when the others change. */
 function listIndependentFields(incoming: SyncRecord, storedValues: JsonObject): string[] {
   if (incoming.kind === "food") return [...PER_100G_KEYS, "measures", "origin"];
+  if (incoming.kind === "savedMeal") return ["cookedGrams", "servingCount"];
   return incoming.kind === "entry" &&
     storedValues.type === "quick" &&
     incoming.data?.type === "quick"
