@@ -1,8 +1,3 @@
-const { randomUUID } = require("node:crypto");
-
-// Workers inherit this, so they share one compilation of the styles.
-process.env.JEST_RUN_ID = randomUUID();
-
 /** Packages that ship ES modules or uncompiled source, which Metro compiles for a phone. */
 const COMPILED_PACKAGE_PREFIXES = [
   "@expo",
@@ -25,6 +20,8 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    // Recorded calls would keep every test's component tree in memory.
+    clearMocks: true,
     roots: ["<rootDir>/test/native"],
     resolver: "<rootDir>/test/native/support/resolver.js",
     setupFiles: [
@@ -49,11 +46,9 @@ function createProject(platform) {
 /** @type {import("jest").Config} */
 module.exports = {
   projects: ["ios", "android"].map(createProject),
-  // One for each platform: a third would compile the same modules again.
-  maxWorkers: 2,
-  // A worker keeps the modules of every file that it ran. With gigabytes to free, it takes longer
-  // to exit than the 500 ms that Jest allows.
-  workerIdleMemoryLimit: "300MB",
+  // No worker processes: one that has rendered the whole app needs longer to exit than the 500 ms
+  // that Jest allows. `npm run test:native` starts one Jest for each platform instead.
+  maxWorkers: 1,
   // With an empty cache, the first test compiles every route.
   testTimeout: 300_000,
 };

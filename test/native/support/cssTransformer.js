@@ -1,8 +1,9 @@
 const { execFileSync } = require("node:child_process");
+const { randomUUID } = require("node:crypto");
 const { cssToReactNativeRuntime } = require("react-native-css-interop/css-to-rn");
 
 // The output depends on the class names in every source file, so it is cached for one run only.
-const RUN_ID = process.env.JEST_RUN_ID;
+const RUN_ID = randomUUID();
 
 /** Compiles `global.css` as NativeWind does in Metro, so that class names resolve to styles. */
 module.exports = {
