@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 import { z } from "zod";
-import { AddFoodHeader } from "@/components/logging/AddFoodHeader";
+import { StillYesterdayPrompt } from "@/components/diary/StillYesterdayPrompt";
 import { QuickAddFields, useQuickAddForm } from "@/components/logging/QuickAddFields";
 import { SavedMealsTab } from "@/components/myFoods/SavedMealsTab";
 import { ScanTab } from "@/components/scanner/ScanTab";
@@ -10,15 +10,39 @@ import { SearchTab } from "@/components/search/SearchTab";
 import { Button } from "@/components/ui/Button";
 import { SegmentedControl, type Segment } from "@/components/ui/SegmentedControl";
 import { Sheet, SheetScrollView } from "@/components/ui/Sheet";
-import type { QuickContent } from "@/domain/entry";
+import { SheetHeader } from "@/components/ui/SheetChrome";
+import type { DiarySlot, QuickContent } from "@/domain/entry";
 import { MEAL_LABELS } from "@/domain/meal";
 import type { Portion } from "@/domain/portion";
+import { useDayGap } from "@/hooks/diary/useDayGap";
 import { useLogFood } from "@/hooks/diary/useLogFood";
 import { useLoggingSlot } from "@/hooks/diary/useLoggingSlot";
 import { useSlotParams } from "@/hooks/diary/useSlotParams";
 import { ADD_FOOD_TABS, openPortion, type AddFoodTab } from "@/hooks/navigation";
 import { useFoodSearch } from "@/hooks/search/useFoodSearch";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+
+type AddFoodHeaderProps = { slot: DiarySlot; onChangeSlot(slot: DiarySlot): void };
+
+function AddFoodHeader({ slot: { date, meal }, onChangeSlot }: AddFoodHeaderProps) {
+  const closeScreen = useCloseScreen();
+  const { gapText } = useDayGap(date);
+
+  return (
+    <>
+      <SheetHeader
+        title={`Add to ${MEAL_LABELS[meal]}`}
+        subtitle={gapText}
+        action={<Button isCompact variant="plain" title="Done" onPress={closeScreen} />}
+      />
+      <StillYesterdayPrompt
+        date={date}
+        onChangeDate={(chosenDate) => onChangeSlot({ date: chosenDate, meal })}
+      />
+    </>
+  );
+}
 
 const TAB_SEGMENTS: Segment<AddFoodTab>[] = [
   { value: "search", label: "Search" },

@@ -1,21 +1,48 @@
 import { useState } from "react";
-import { AccountMenuButton } from "@/components/account/AccountMenuButton";
 import { BodyFields } from "@/components/profile/BodyFields";
 import { OnboardingPlanStep } from "@/components/profile/OnboardingPlanStep";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { FormScreen } from "@/components/ui/FormScreen";
+import { IconButton } from "@/components/ui/IconButton";
 import { LabeledField } from "@/components/ui/LabeledField";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import type { GoalValues } from "@/domain/goal";
 import type { BodyMeasurements } from "@/domain/goalSuggestion";
 import { createOnboardingChanges } from "@/domain/onboarding";
 import { getDateInZone } from "@/domain/timeZone";
+import { useConfirmAccountDeletion } from "@/hooks/account/useConfirmAccountDeletion";
 import { useDeviceTimeZone } from "@/hooks/account/useDeviceTimeZone";
 import { useOnboardingBodyForm } from "@/hooks/account/useOnboardingBodyForm";
 import { useOnboardingPlan } from "@/hooks/account/useOnboardingPlan";
+import { useSignOut } from "@/hooks/account/useSignOut";
+import { useSession } from "@/hooks/contexts";
 import { useClockValue } from "@/hooks/useClockValue";
+import { usePlatformUi } from "@/hooks/usePlatformUi";
 import { useSaveChanges } from "@/hooks/useSaveChanges";
+
+/** Sign out and Delete account, for a screen that cannot reach Settings. */
+function AccountMenuButton() {
+  const { account } = useSession();
+  const { showAlert } = usePlatformUi();
+  const signOut = useSignOut();
+  const confirmAccountDeletion = useConfirmAccountDeletion();
+
+  function showMenu() {
+    showAlert(
+      "Your account",
+      account.email ?? undefined,
+      [
+        { text: "Cancel", style: "cancel" },
+        { text: "Delete account", style: "destructive", onPress: () => confirmAccountDeletion() },
+        { text: "Sign out", onPress: () => signOut() },
+      ],
+      { cancelable: true },
+    );
+  }
+
+  return <IconButton isRound icon="dots-horizontal" label="Account menu" onPress={showMenu} />;
+}
 
 const UNIT_SEGMENTS = [
   { value: "kg", label: "Metric" },

@@ -1,22 +1,31 @@
-import { TextInput } from "react-native";
-import type { PlatformUi } from "@/hooks/usePlatformUi";
 import { createFoodCatalog } from "@/data/foodCatalog";
+import { createOpenFoodFactsClient } from "@/services/products/openFoodFactsClient";
+import type { ProductClient } from "@/services/products/productClient";
 import type { Services } from "@/services/services";
 import { openExpoSqlDriver } from "@/services/sqlite/expoSqlDriver";
 import { showToast } from "@/stores/toastStore";
 import { DEV_API_URL } from "./devApi";
-import { showBrowserAlert } from "./standIns/BrowserAlert";
-import { BrowserDateTimePicker } from "./standIns/BrowserDateTimePicker";
 import { browserConnectivity } from "./standIns/browserConnectivity";
 import { browserFilePicker } from "./standIns/browserFilePicker";
 import { browserFileSharer } from "./standIns/browserFileSharer";
 import { openBrowserFoodDatabase } from "./standIns/browserFoodDatabase";
 import { browserSessionStorage } from "./standIns/browserSessionStorage";
-import { createDevProductClient } from "./standIns/devProductClient";
-import { createStoredFlagBilling } from "./standIns/storedFlagBilling";
+import { fixtureProductClient } from "./standIns/fixtureProductClient";
+import { createLocalPlatformSignIn } from "./standIns/localPlatformSignIn";
 import { createRecordingNotifier } from "./standIns/recordingNotifier";
 import { createRecordingWidgetDisplay } from "./standIns/recordingWidgetDisplay";
-import { createLocalPlatformSignIn } from "./standIns/localPlatformSignIn";
+import { createStoredFlagBilling } from "./standIns/storedFlagBilling";
+
+/** The real client at `PRODUCTS_URL` when that is set, otherwise the fixture client. */
+function createDevProductClient(): ProductClient {
+  const baseUrl = process.env.EXPO_PUBLIC_PRODUCTS_URL;
+  if (!baseUrl) return fixtureProductClient;
+  return createOpenFoodFactsClient({
+    baseUrl,
+    searchBaseUrl: baseUrl,
+    headers: { "X-User-Agent": "Wheypoint/dev (development build)" },
+  });
+}
 
 async function explainBrowserSettings(): Promise<void> {
   showToast({ tone: "error", message: "In a browser, change this from the address bar." });
@@ -36,11 +45,4 @@ export const devServices: Services = {
   filePicker: browserFilePicker,
   fileSharer: browserFileSharer,
   openSystemSettings: explainBrowserSettings,
-};
-
-export const browserPlatformUi: PlatformUi = {
-  showAlert: showBrowserAlert,
-  DateTimePicker: BrowserDateTimePicker,
-  // BottomSheetTextInput calls a TextInput.State method that react-native-web lacks.
-  SheetTextInput: TextInput,
 };

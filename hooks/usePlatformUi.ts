@@ -1,5 +1,5 @@
 import { createContext, type ComponentType, type Ref } from "react";
-import type { Alert, TextInput, TextInputProps } from "react-native";
+import type { Alert, SwitchProps, TextInput, TextInputProps } from "react-native";
 import type { DateRange } from "@/domain/calendarDate";
 import { useRequiredContext } from "./contexts";
 
@@ -22,6 +22,7 @@ export type PlatformUi = {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** A text input that lifts its bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
+  Switch: ComponentType<SwitchProps>;
 };
 
 export const PlatformUiContext = createContext<PlatformUi | null>(null);

@@ -1,10 +1,10 @@
 import { router } from "expo-router";
+import { PaidPill } from "@/components/billing/PaidPill";
 import { PlanSection } from "@/components/billing/PlanSection";
 import { NotificationsSection } from "@/components/notifications/NotificationsSection";
 import { AdaptiveGoalsRow } from "@/components/plan/AdaptiveGoalsRow";
 import { BodyUnitRow, FoodUnitRow } from "@/components/profile/UnitRows";
 import { AccountSection } from "@/components/settings/AccountSection";
-import { ExportRow } from "@/components/settings/ExportRow";
 import { SyncStatusRow } from "@/components/sync/SyncStatusRow";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { ListRow } from "@/components/ui/ListRow";
@@ -12,9 +12,32 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { formatKcal } from "@/domain/nutrients";
 import { REGION_LABELS } from "@/domain/search/region";
 import { formatBodyWeight } from "@/domain/units";
+import { useCsvExport } from "@/hooks/account/useCsvExport";
 import { useDiary, useUnits } from "@/hooks/contexts";
 import { useGoalOnDate } from "@/hooks/diary/useGoalOnDate";
+import { openPaywall } from "@/hooks/navigation";
 import { useRegion } from "@/hooks/useRegion";
+
+function ExportRow() {
+  const { tier } = useDiary();
+  const csvExport = useCsvExport();
+
+  function startExport() {
+    if (tier === "free") openPaywall("export");
+    else if (!csvExport.isPending) csvExport.mutate();
+  }
+
+  return (
+    <ListRow
+      icon="tray-arrow-up"
+      title="Export CSV"
+      detail={csvExport.isPending ? "Preparing your file…" : "Every entry, for a spreadsheet"}
+      onPress={startExport}
+    >
+      {tier === "free" && <PaidPill />}
+    </ListRow>
+  );
+}
 
 export default function SettingsScreen() {
   const { profile, today } = useDiary();

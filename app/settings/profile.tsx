@@ -1,15 +1,35 @@
 import { useState } from "react";
 import { BodyFields } from "@/components/profile/BodyFields";
-import { TimeZoneRow } from "@/components/profile/TimeZoneRow";
 import { Button } from "@/components/ui/Button";
 import { FormScreen } from "@/components/ui/FormScreen";
+import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { createProfileFormSchema, getProfileFormValues } from "@/domain/forms/bodyForm";
+import { formatTimeZone } from "@/domain/timeZone";
 import { useUpdateProfile } from "@/hooks/account/useUpdateProfile";
 import { useDiary, useUnits } from "@/hooks/contexts";
+import { useTimeZoneSwitch } from "@/hooks/diary/useTimeZoneSwitch";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { isFieldEdited, pickEditedFields, useEditForm } from "@/hooks/useEditForm";
 import { useSubmit } from "@/hooks/useSubmit";
+
+function TimeZoneRow() {
+  const { timezone } = useDiary().profile;
+  const offer = useTimeZoneSwitch();
+  const detail = [formatTimeZone(timezone), offer?.effectText].filter(Boolean).join(". ");
+  return (
+    <ListRow icon="earth" title="Time zone" detail={detail}>
+      {offer && (
+        <Button
+          isCompact
+          variant="plain"
+          title={`Use ${formatTimeZone(offer.deviceZone)}`}
+          onPress={offer.switchZone}
+        />
+      )}
+    </ListRow>
+  );
+}
 
 export default function ProfileScreen() {
   const { profile, today } = useDiary();

@@ -4,8 +4,7 @@ import { SyncStatusRow } from "@/components/sync/SyncStatusRow";
 import { Button } from "@/components/ui/Button";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { RowGroup } from "@/components/ui/RowGroup";
-import { useFailedRows } from "@/hooks/sync/useFailedRows";
-import { useSyncStatus } from "@/hooks/sync/useSyncStatus";
+import { useFailedRows, useSyncStatus } from "@/hooks/sync/useSyncStatus";
 
 export default function SyncScreen() {
   const { failedRows, discardRow, retryAndSync } = useFailedRows();

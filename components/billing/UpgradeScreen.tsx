@@ -1,17 +1,42 @@
 import { useState } from "react";
-import { useWindowDimensions, View } from "react-native";
-import { useCheckout } from "@/hooks/billing/useCheckout";
-import { useOffers } from "@/hooks/billing/useOffers";
+import { ActivityIndicator, useWindowDimensions, View } from "react-native";
+import { colors } from "@/constants/theme";
+import { useCheckout, useOffers } from "@/hooks/billing/useCheckout";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { LegalLinks } from "../account/LegalLinks";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { EmptyState } from "../ui/EmptyState";
 import { FormScreen } from "../ui/FormScreen";
 import { BenefitList } from "./BenefitList";
 import { CheckoutFooter } from "./CheckoutFooter";
 import { OfferPicker } from "./OfferPicker";
-import { OffersPlaceholder } from "./OffersPlaceholder";
 import { PaywallArtwork } from "./PaywallArtwork";
+
+type OffersPlaceholderProps = { isOnline: boolean; isLoading: boolean; onRetry(): unknown };
+
+/** Takes the place of the plans while they cannot be bought. */
+function OffersPlaceholder({ isOnline, isLoading, onRetry }: OffersPlaceholderProps) {
+  return (
+    <Card className="min-h-[196px] justify-center py-0">
+      {!isOnline && (
+        <EmptyState
+          icon="cloud-off-outline"
+          message="You’re offline. Connect to see prices, or to confirm a plan you already have."
+        />
+      )}
+      {isOnline && isLoading && (
+        <ActivityIndicator aria-label="Loading prices" color={colors.brand} />
+      )}
+      {isOnline && !isLoading && (
+        <EmptyState icon="store-alert-outline" message="The store’s prices couldn’t be loaded.">
+          <Button variant="tinted" title="Try again" onPress={onRetry} />
+        </EmptyState>
+      )}
+    </Card>
+  );
+}
 
 /** On a shorter screen the plans come first, so that their prices show without scrolling. */
 const MIN_TALL_SCREEN_HEIGHT = 760;

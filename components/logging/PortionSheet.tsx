@@ -1,22 +1,48 @@
 import { useState } from "react";
+import { View } from "react-native";
 import { formatRelativeDay } from "@/domain/calendarDate";
+import type { Food } from "@/domain/food";
 import { MEAL_LABELS } from "@/domain/meal";
 import { repeatPortion, type Portion } from "@/domain/portion";
 import { describeFoodOrigin } from "@/domain/portionLabel";
+import { createFoodDraft } from "@/domain/products/foodDraft";
 import { useDiary } from "@/hooks/contexts";
 import { useLogFood } from "@/hooks/diary/useLogFood";
 import { useLoggingSlot } from "@/hooks/diary/useLoggingSlot";
+import { openPrefilledFood } from "@/hooks/myFoods/navigation";
 import { returnToToday, type PortionDraft } from "@/hooks/navigation";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useSubmit } from "@/hooks/useSubmit";
 import { MealSelector } from "../diary/MealSelector";
 import { StillYesterdayPrompt } from "../diary/StillYesterdayPrompt";
-import { ProductFooter } from "../products/ProductFooter";
+import { ProductCredit } from "../products/ProductCredit";
 import { Button } from "../ui/Button";
 import { Sheet, SheetScrollView } from "../ui/Sheet";
 import { SheetHeader } from "../ui/SheetChrome";
 import { AmountFields, useAmountEditor } from "./AmountFields";
 import { FoodReferenceValues } from "./PortionFigures";
+
+type ProductFooterProps = { food: Food; onCorrected(food: Food): void };
+
+/** Ends the Portion sheet of a product. */
+function ProductFooter({ food, onCorrected }: ProductFooterProps) {
+  async function correctProduct() {
+    const correctedFood = await openPrefilledFood({
+      draft: createFoodDraft(food),
+      notice: "Fix what’s wrong, and this barcode will open your version from now on.",
+    });
+    if (correctedFood) onCorrected(correctedFood);
+  }
+
+  return (
+    <View className="-my-2 flex-row items-center justify-between gap-2">
+      <View className="shrink">
+        {food.source === "off" && <ProductCredit barcode={food.barcode} />}
+      </View>
+      <Button isCompact variant="plain" title="Correct values" onPress={correctProduct} />
+    </View>
+  );
+}
 
 type PortionSheetProps = {
   draft: PortionDraft;

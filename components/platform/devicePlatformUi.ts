@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { Alert } from "react-native";
+import { Alert, Switch } from "react-native";
 import type { PlatformUi } from "@/hooks/usePlatformUi";
 import { DeviceDateTimePicker } from "./DeviceDateTimePicker";
 
@@ -8,4 +8,5 @@ export const devicePlatformUi: PlatformUi = {
   DateTimePicker: DeviceDateTimePicker,
   // Its declared ref type is gesture-handler's wrapper, which forwards to a TextInput.
   SheetTextInput: BottomSheetTextInput as PlatformUi["SheetTextInput"],
+  Switch,
 };

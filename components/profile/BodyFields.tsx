@@ -2,7 +2,7 @@ import type { Control } from "react-hook-form";
 import { View } from "react-native";
 import type { BodyFormValues } from "@/domain/forms/bodyForm";
 import type { BodyUnit } from "@/domain/units";
-import { SegmentedField } from "../ui/SegmentedField";
+import { SegmentedField } from "../ui/SegmentedControl";
 import { NumberField } from "../ui/TextField";
 import { BodyWeightField } from "./BodyWeightField";
 

@@ -1,15 +1,40 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
+import { useCheckInNotice } from "@/hooks/checkIn/useCheckInNotice";
 import { useDiary } from "@/hooks/contexts";
+import { openPaywall } from "@/hooks/navigation";
+import { openCheckIn } from "@/hooks/progress/navigation";
 import { LockedCard } from "../billing/LockedCard";
-import { CheckInRow } from "../checkIn/CheckInRow";
+import { PaidPill } from "../billing/PaidPill";
 import { PullProgressNotice } from "../sync/SyncNotices";
 import { CardList } from "../ui/CardList";
+import { ListRow } from "../ui/ListRow";
+import { Pill } from "../ui/Pill";
+import { RowGroup } from "../ui/RowGroup";
 import { ConsistencyCard } from "./ConsistencyCard";
 import { ExpenditureCard } from "./ExpenditureCard";
 import { HeatmapCard } from "./HeatmapCard";
 import { ProteinByMealCard } from "./ProteinByMealCard";
 import { WeightCard } from "./WeightCard";
+
+/** The way to the check-in from Progress. */
+function CheckInRow() {
+  const isLocked = useDiary().tier === "free";
+  const { isCheckInDue } = useCheckInNotice();
+  return (
+    <RowGroup>
+      <ListRow
+        icon="clipboard-check-outline"
+        title="Weekly check-in"
+        detail="What to eat next"
+        onPress={isLocked ? () => openPaywall("progress") : openCheckIn}
+      >
+        {isLocked && <PaidPill />}
+        {isCheckInDue && <Pill text="Due" />}
+      </ListRow>
+    </RowGroup>
+  );
+}
 
 /** Each paid card, and what takes its place on the free tier. */
 const PAID_CARDS = [

@@ -1,12 +1,26 @@
+import { useCameraPermissions } from "expo-camera";
 import { useIsFocused } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useServices } from "@/hooks/contexts";
-import { useCameraAccess } from "@/hooks/products/useCameraAccess";
+import { subscribeToForeground } from "@/services/foreground";
 import { Button } from "../ui/Button";
 import { CONTINUOUS_CORNERS } from "../ui/Card";
 import { EmptyState } from "../ui/EmptyState";
 import { Viewfinder } from "./Viewfinder";
+
+/** Asks for the camera on mount, and checks again on return from the system's settings. */
+function useCameraAccess(): "pending" | "granted" | "denied" {
+  const [permission, , refreshPermission] = useCameraPermissions({ request: true });
+  const isDenied = permission?.granted === false;
+
+  useEffect(() => {
+    if (isDenied) return subscribeToForeground(() => void refreshPermission());
+  }, [isDenied, refreshPermission]);
+
+  if (!permission) return "pending";
+  return isDenied ? "denied" : "granted";
+}
 
 type CameraProblemProps = { title: string; message: string; children: ReactNode };
 

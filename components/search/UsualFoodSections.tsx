@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { Fragment, useState } from "react";
+import { View } from "react-native";
 import type { Food } from "@/domain/food";
 import type { FoodHabit } from "@/domain/habits/foodHabits";
 import { listOtherPortions, listUsualPortions } from "@/domain/habits/usualFoods";
@@ -6,8 +7,27 @@ import { MEAL_LABELS, type Meal } from "@/domain/meal";
 import { getDefaultPortion, repeatPortion, type Portion } from "@/domain/portion";
 import { useProteinStaples } from "@/hooks/diary/useFoodCatalog";
 import { useCurrentFoodLookup } from "@/hooks/myFoods/useCurrentFoodLookup";
-import type { FoodRowActions } from "../logging/FoodRow";
-import { FoodSection } from "./FoodSection";
+import { FoodRow, type FoodRowActions } from "../logging/FoodRow";
+import { Divider } from "../ui/Divider";
+import { SectionLabel } from "../ui/SectionLabel";
+
+type FoodSectionProps = { title: string; portions: Portion[]; actions: FoodRowActions };
+
+function FoodSection({ title, portions, actions }: FoodSectionProps) {
+  if (portions.length === 0) return null;
+  return (
+    <View>
+      <SectionLabel className="pt-2">{title}</SectionLabel>
+      {/* Rows hold no state, and index keys let each keystroke update them instead of remounting. */}
+      {portions.map((portion, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Divider />}
+          <FoodRow portion={portion} {...actions} />
+        </Fragment>
+      ))}
+    </View>
+  );
+}
 
 const MAX_ROW_COUNT = 12;
 

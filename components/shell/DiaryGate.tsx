@@ -6,15 +6,18 @@ import { getDateInZone } from "@/domain/timeZone";
 import { getLatestStartedDate } from "@/domain/timeZoneSwitch";
 import type { GoalProgress } from "@/domain/widgetSnapshot";
 import { useAccountSetup } from "@/hooks/account/useAccountSetup";
-import { useAdaptiveGoals } from "@/hooks/goals/useAdaptiveGoals";
 import { useEntitlement } from "@/hooks/billing/useEntitlement";
-import { usePurchaseUpdates } from "@/hooks/billing/usePurchaseUpdates";
+import { usePurchaseUpdates } from "@/hooks/billing/usePurchaseSync";
 import { DiaryContext, useDiary, type Diary } from "@/hooks/contexts";
 import { useDayEntries } from "@/hooks/diary/useDayEntries";
 import { useDaySummaries } from "@/hooks/diary/useDaySummaries";
+import { useAdaptiveGoals } from "@/hooks/goals/useAdaptiveGoals";
 import { useImportReconciliation } from "@/hooks/import/useImportReconciliation";
-import { useDeviceTokenRegistration } from "@/hooks/notifications/useDeviceTokenRegistration";
-import { useReminderSchedule, useReminderTaps } from "@/hooks/notifications/useReminders";
+import {
+  useDeviceTokenRegistration,
+  useReminderSchedule,
+  useReminderTaps,
+} from "@/hooks/notifications/useReminders";
 import { useClockValue } from "@/hooks/useClockValue";
 import { useSnapshotPublishing } from "@/hooks/useWidgets";
 import { FatalErrorScreen } from "./FatalErrorScreen";

@@ -1,20 +1,23 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { router } from "expo-router";
-import { useRef } from "react";
+import { memo, useRef } from "react";
 import { View } from "react-native";
 import { formatWeekday } from "@/domain/calendarDate";
 import type { DiarySlot } from "@/domain/entry";
-import type { Portion } from "@/domain/portion";
 import type { FoodHabit } from "@/domain/habits/foodHabits";
 import { listUnloggedUsualPortions } from "@/domain/habits/usualFoods";
 import { MEALS, type Meal } from "@/domain/meal";
 import { sumNutrients } from "@/domain/nutrients";
+import type { Portion } from "@/domain/portion";
 import { useDiary } from "@/hooks/contexts";
-import { useCurrentMeal } from "@/hooks/diary/useLoggingSlot";
 import type { DiaryDay, DiaryEntry } from "@/hooks/diary/useDayEntries";
 import { useFoodHabits } from "@/hooks/diary/useFoodHabits";
+import { useCurrentMeal } from "@/hooks/diary/useLoggingSlot";
 import { useToastStore } from "@/stores/toastStore";
+import { CheckInNotice } from "../checkIn/CheckInNotice";
 import { StillYesterdayPrompt } from "../diary/StillYesterdayPrompt";
+import { ImportOffer } from "../import/ImportOffer";
+import { FailedRowsNotice, PullProgressNotice } from "../sync/SyncNotices";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { DaySwitcher } from "./DaySwitcher";
@@ -23,8 +26,20 @@ import { GapRow } from "./GapRow";
 import { MealFooter } from "./MealFooter";
 import { MealHeader, type MealHeaderProps } from "./MealHeader";
 import { RingsCard } from "./RingsCard";
-import { TodayNotices } from "./TodayNotices";
+import { TimeZoneNotice } from "./TimeZoneNotice";
 import { WeighInPrompt } from "./WeighInPrompt";
+
+const TodayNotices = memo(function TodayNotices() {
+  return (
+    <>
+      <PullProgressNotice />
+      <FailedRowsNotice />
+      <TimeZoneNotice />
+      <CheckInNotice />
+      <ImportOffer />
+    </>
+  );
+});
 
 const MAX_CURRENT_MEAL_CHIPS = 3;
 const MAX_EMPTY_MEAL_CHIPS = 2;

@@ -1,5 +1,8 @@
+import { useController, type FieldValues } from "react-hook-form";
 import { View } from "react-native";
 import { AppText } from "./AppText";
+import { LabeledField } from "./LabeledField";
+import type { FieldBinding } from "./TextField";
 import { Touchable } from "./Touchable";
 
 export type Segment<Value> = { value: Value; label: string };
@@ -46,5 +49,26 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
         );
       })}
     </View>
+  );
+}
+
+type SegmentedFieldProps<Values extends FieldValues, Output> = FieldBinding<Values, Output> & {
+  segments: readonly Segment<string>[];
+};
+
+export function SegmentedField<Values extends FieldValues, Output>(
+  props: SegmentedFieldProps<Values, Output>,
+) {
+  const { control, name, label, segments } = props;
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <LabeledField label={label} error={fieldState.error?.message}>
+      <SegmentedControl
+        label={label}
+        segments={segments}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </LabeledField>
   );
 }

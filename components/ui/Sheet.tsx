@@ -1,14 +1,27 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import type { ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { useEffect, useState, type ReactNode } from "react";
+import { Platform, Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { KeyboardController, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
-import { useKeyboardReset } from "@/hooks/useKeyboardReset";
 import { IsInSheetContext } from "./BaseInput";
 import { SheetBackground, SheetHandle } from "./SheetChrome";
 import { ToastList } from "./ToastList";
+
+/**
+ * Closes a keyboard that is open on mount, and returns `true` until it has closed. A sheet learns of
+ * the keyboard only from `keyboardDidShow`, which Android does not repeat when the focus moves.
+ */
+function useKeyboardReset(): boolean {
+  const [isClosing, setIsClosing] = useState(
+    () => Platform.OS === "android" && KeyboardController.isVisible(),
+  );
+  useEffect(() => {
+    if (isClosing) void KeyboardController.dismiss().then(() => setIsClosing(false));
+  }, [isClosing]);
+  return isClosing;
+}
 
 /** Less than the space above a screen's title, so that a full-height sheet covers the title. */
 const TOP_GAP = 10;

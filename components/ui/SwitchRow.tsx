@@ -1,5 +1,5 @@
-import { Switch } from "react-native";
 import { colors } from "@/constants/theme";
+import { usePlatformUi } from "@/hooks/usePlatformUi";
 import { playLightHaptic } from "@/services/haptics";
 import { ListRow, type ListRowProps } from "./ListRow";
 
@@ -8,15 +8,15 @@ type SwitchRowProps = Pick<ListRowProps, "title" | "detail" | "icon"> & {
   onChange(isOn: boolean): unknown;
 };
 
-// react-native-web reads the thumb's on-state colour from `activeThumbColor`.
 const SWITCH_COLORS = {
   trackColor: { false: colors.floating, true: colors.brand },
   ios_backgroundColor: colors.floating,
   thumbColor: colors.foreground,
-  activeThumbColor: colors.foreground,
 };
 
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
+  const { Switch } = usePlatformUi();
+
   function handleChange(nextValue: boolean) {
     playLightHaptic();
     onChange(nextValue);

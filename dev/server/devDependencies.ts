@@ -1,4 +1,7 @@
-import type { Dependencies } from "@/server/dependencies";
+import { openDatabase } from "@/server/database/connection";
+import { migrateDatabase } from "@/server/database/migrate";
+import { createPostgresStores } from "@/server/database/postgresStores";
+import type { Dependencies, Stores } from "@/server/dependencies";
 import type { HttpServer } from "@/server/http/httpServer";
 import {
   ACTIVE_REQUEST_LIMIT,
@@ -8,9 +11,23 @@ import {
 } from "@/server/rateLimits/rateLimitRules";
 import type { Revocation, RevocationLog } from "@/server/revocations/revocationLog";
 import { createDevAppStore } from "./devAppStore";
-import { openDevStores } from "./devStores";
+import { createDatabaseIfMissing } from "./devDatabase";
 import { startIdentityServer } from "./identityServer";
 import { createMailbox } from "./mailbox";
+import { createMemoryStores } from "./memory/memoryStores";
+
+/** In-memory stores if `databaseUrl` is `null`. PostgreSQL connections close with `server`. */
+async function openDevStores(server: HttpServer, databaseUrl: string | null): Promise<Stores> {
+  if (databaseUrl === null) return createMemoryStores();
+
+  await createDatabaseIfMissing(databaseUrl);
+  await migrateDatabase(databaseUrl);
+  const database = openDatabase(databaseUrl, (error) =>
+    server.log.warn({ err: error }, "A database connection was lost"),
+  );
+  server.addHook("onClose", () => database.$client.end());
+  return createPostgresStores(database);
+}
 
 const RATE_LIMIT_MULTIPLIER = 1000;
 

@@ -1,6 +1,8 @@
-import { useMutation, useMutationState, useQueryClient } from "@tanstack/react-query";
+import { useMutation, useMutationState, useQuery, useQueryClient } from "@tanstack/react-query";
 import { hoursToMilliseconds } from "date-fns/hoursToMilliseconds";
 import { z } from "zod";
+import { listOffers } from "@/domain/billing/offers";
+import { useServices } from "../contexts";
 import { useClockValue } from "../useClockValue";
 import { useLocalValue } from "../useLocalValue";
 import { usePurchaseFlow } from "./usePurchaseFlow";
@@ -60,4 +62,15 @@ export function useCheckout() {
     restorePurchases: () => mutation.mutateAsync({ type: "restore" }),
     retryConfirmation: () => syncQuery.refetch(),
   };
+}
+
+/** The plans on sale, at the store's prices. */
+export function useOffers() {
+  const { billing } = useServices();
+  return useQuery({
+    queryKey: ["offers"],
+    networkMode: "online",
+    refetchOnReconnect: true,
+    queryFn: async () => listOffers(await billing.products(), billing.storeName),
+  });
 }

@@ -1,4 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
+import { minutesToMilliseconds } from "date-fns/minutesToMilliseconds";
+import { useEffect } from "react";
+import { useServices } from "../contexts";
 import { usePurchaseFlow } from "./usePurchaseFlow";
 
 export const PURCHASE_SYNC_QUERY_KEY = ["purchaseSync"];
@@ -18,4 +21,13 @@ export function usePurchaseSync(maxAgeMs = 0) {
     staleTime: ({ state }) => (state.data === "unconfirmed" ? 0 : maxAgeMs),
     refetchInterval: ({ state }) => state.data === "unconfirmed" && RETRY_INTERVAL_MS,
   });
+}
+
+const MAX_SYNC_AGE_MS = minutesToMilliseconds(30);
+
+/** Delivers renewals, approvals and interrupted purchases to the server, on any screen. */
+export function usePurchaseUpdates(): void {
+  const { billing } = useServices();
+  const { refetch } = usePurchaseSync(MAX_SYNC_AGE_MS);
+  useEffect(() => billing.subscribeToChanges(() => void refetch()), [billing, refetch]);
 }

@@ -2,12 +2,29 @@ import { useMemo } from "react";
 import { listLatestRecords } from "@/db/recordReads";
 import { listScannedProducts } from "@/db/scannedProducts";
 import { addCalendarDays, SUPPORTED_DATES } from "@/domain/calendarDate";
+import type { Food } from "@/domain/food";
 import { buildFoodHabits } from "@/domain/habits/foodHabits";
 import { useDiary } from "../contexts";
-import { useOwnFoods } from "../myFoods/useOwnFoods";
+import { useSavedMeals } from "../myFoods/useSavedMeals";
+import { useRecords } from "../useRecords";
 import { combineQueryStatuses, useStoreQuery } from "../useStoreQuery";
 import { useDayEntries } from "./useDayEntries";
 import { useDetailedFoods } from "./useFoodCatalog";
+
+/** The foods that the user made: custom foods, and a food for each recipe. */
+function useOwnFoods() {
+  const customFoodsQuery = useRecords("food");
+  const savedMealsQuery = useSavedMeals();
+  const customFoods = customFoodsQuery.data;
+  const savedMeals = savedMealsQuery.data;
+
+  const data = useMemo((): Food[] | undefined => {
+    if (!customFoods || !savedMeals) return undefined;
+    return [...customFoods, ...savedMeals.flatMap(({ recipeFood }) => recipeFood ?? [])];
+  }, [customFoods, savedMeals]);
+
+  return { data, ...combineQueryStatuses([customFoodsQuery, savedMealsQuery]) };
+}
 
 /** About a month of a full diary. A count, not a date range, so that habits survive a break. */
 const MAX_PAST_ENTRIES = 400;

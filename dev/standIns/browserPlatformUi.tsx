@@ -1,8 +1,10 @@
+import { Switch, TextInput, type SwitchProps } from "react-native";
 import type { CSSProperties } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
-import type { DateTimePickerProps } from "@/hooks/usePlatformUi";
+import type { DateTimePickerProps, PlatformUi } from "@/hooks/usePlatformUi";
+import { showBrowserAlert } from "./BrowserAlert";
 
 const INVISIBLE_COVER: CSSProperties = {
   position: "absolute",
@@ -14,7 +16,7 @@ const INVISIBLE_COVER: CSSProperties = {
 };
 
 /** The browser's own date or time input, invisible over a label in the app's style. */
-export function BrowserDateTimePicker(props: DateTimePickerProps) {
+function BrowserDateTimePicker(props: DateTimePickerProps) {
   const { mode, label, value, displayValue, selectableDates, onChange } = props;
   return (
     <View className="min-h-touch flex-row items-center gap-1 rounded-control bg-raised pl-3 pr-2">
@@ -33,3 +35,17 @@ export function BrowserDateTimePicker(props: DateTimePickerProps) {
     </View>
   );
 }
+
+/** react-native-web reads the thumb's on-state colour from a prop of its own. */
+function BrowserSwitch(props: SwitchProps) {
+  const browserProps = { ...props, activeThumbColor: props.thumbColor };
+  return <Switch {...browserProps} />;
+}
+
+export const browserPlatformUi: PlatformUi = {
+  showAlert: showBrowserAlert,
+  DateTimePicker: BrowserDateTimePicker,
+  // BottomSheetTextInput calls a TextInput.State method that react-native-web lacks.
+  SheetTextInput: TextInput,
+  Switch: BrowserSwitch,
+};
