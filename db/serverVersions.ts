@@ -15,7 +15,7 @@ export function adoptServerRecord(
     return createSyncedRow(serverRecord, row);
   }
   const merged = mergeFields(row.record, serverRecord);
-  const hasDroppedFields = containsJson(merged.data, data) && !containsJson(data, merged.data);
+  const hasDroppedFields = isSameWrite(merged, serverRecord) && !isSameJson(merged.data, data);
   if (!hasDroppedFields) return createSyncedRow(serverRecord, row);
   return {
     ...createSyncedRow(merged, row),

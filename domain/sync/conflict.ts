@@ -87,7 +87,7 @@ export function mergeFields(
     }
     if (!outranks(theirs.version, ours.version)) return ours;
     if (incoming.fieldVersions) return theirs;
-    return { ...theirs, values: completeGroupValues(incoming, theirs.values, ours.values) };
+    return { ...theirs, values: completeGroupValues(incoming.kind, theirs.values, ours.values) };
   }
 
   for (const names of listFieldGroups(incoming.kind, [...incomingStates.keys()])) {

@@ -1,52 +1,102 @@
-import type { Entry } from "../entry";
-import { calculateNutrients, NUTRIENT_KEYS, NUTRIENTS } from "../nutrients";
-import { containsJson, type JsonObject } from "./json";
-import type { SyncRecord } from "./record";
-import { getReadableData } from "./recordValidation";
+import { z } from "zod";
+import { gramsSchema } from "../food";
+import { roundHalfUp } from "../numbers";
+import {
+  calculateNutrients,
+  getNutrientsPer100g,
+  mapNutrients,
+  NUTRIENT_KEYS,
+  NUTRIENTS,
+} from "../nutrients";
+import { per100gShape } from "../nutrientSchemas";
+import { foodSnapshotSchema } from "../storedFood";
+import { containsJson, isJsonContainer, type JsonObject } from "./json";
+import type { RecordKind } from "./record";
+
+/** Neither argument has been validated. `values` has no member that is `undefined`. */
+type GroupCompleter = (values: JsonObject, storedValues: JsonObject) => JsonObject;
 
 const PER_100G_KEYS = NUTRIENT_KEYS.map((key) => NUTRIENTS[key].per100gKey);
 
-/** `storedValue`, or those of its items, that `value` is an incomplete copy of. */
-function completeValue(value: unknown, storedValue: unknown): unknown {
-  if (containsJson(storedValue, value)) return storedValue;
-  if (!Array.isArray(value) || !Array.isArray(storedValue)) return value;
-  return value.map((item) => storedValue.find((stored) => containsJson(stored, item)) ?? item);
+const weighedAmountSchema = z.object({ foodSnapshot: foodSnapshotSchema, grams: gramsSchema });
+const labelSchema = z.object({
+  ...per100gShape,
+  defaultPortionG: gramsSchema,
+  serving: foodSnapshotSchema.shape.serving,
+});
+
+function pickDefinedMembers(object: JsonObject, names: string[]): JsonObject {
+  const definedNames = names.filter((name) => object[name] !== undefined);
+  return Object.fromEntries(definedNames.map((name) => [name, object[name]]));
 }
 
-/** The members of a field group that stay true when the others change. */
-function listIndependentFields(incoming: SyncRecord, storedValues: JsonObject): string[] {
-  if (incoming.kind === "food") return [...PER_100G_KEYS, "measures", "origin"];
-  if (incoming.kind === "savedMeal") return ["cookedGrams", "servingCount"];
-  return incoming.kind === "entry" &&
-    storedValues.type === "quick" &&
-    incoming.data?.type === "quick"
-    ? [...NUTRIENT_KEYS, "totalOf"]
-    : [];
+/** The first of `storedValues` that `value` is an incomplete copy of. */
+function findCompleteValue(storedValues: unknown[], value: unknown): unknown {
+  return storedValues.find((storedValue) => containsJson(storedValue, value));
 }
+
+/** Leaves out the logged unit, since "2 eggs" would be wrong beside new grams. */
+const completeEntry: GroupCompleter = (values, storedValues) => {
+  if (values.type === "quick" && storedValues.type === "quick") {
+    return { ...pickDefinedMembers(storedValues, [...NUTRIENT_KEYS, "totalOf"]), ...values };
+  }
+  const foodSnapshot = findCompleteValue([storedValues.foodSnapshot], values.foodSnapshot);
+  const amount = weighedAmountSchema.safeParse({ foodSnapshot, grams: values.grams }).data;
+  if (!amount) return values;
+  return { ...values, foodSnapshot, ...calculateNutrients(amount.foodSnapshot, amount.grams) };
+};
+
+/** Unless the portion changed, "3 cookies" stays three, and a food without a weight gains none. */
+const completeFood: GroupCompleter = (values, storedValues) => {
+  const independentValues = pickDefinedMembers(storedValues, [...PER_100G_KEYS, "measures", "origin"]);
+  const completed = { ...independentValues, ...values };
+  const food = labelSchema.safeParse(completed).data;
+  const storedFood = labelSchema.safeParse(storedValues).data;
+  const hasSamePortion =
+    food?.defaultPortionG === storedFood?.defaultPortionG &&
+    food?.serving?.name === storedFood?.serving?.name;
+  if (!food || !hasSamePortion) return completed;
+
+  const portionValues = pickDefinedMembers(storedValues, ["serving", "servingSize", "isLabelPerServing"]);
+  if (!storedValues.perServing) return { ...completed, ...portionValues };
+  const perServing = mapNutrients((key) => {
+    const valuePer100g = getNutrientsPer100g(food)[key];
+    return valuePer100g && roundHalfUp((valuePer100g * food.defaultPortionG) / 100, 4);
+  });
+  return { ...completed, ...portionValues, perServing };
+};
+
+function listMealItems({ items }: JsonObject): JsonObject[] {
+  return Array.isArray(items) ? items.filter(isJsonContainer) : [];
+}
+
+/** A recipe keeps its yield, and an item with new grams keeps all but its logged unit. */
+const completeSavedMeal: GroupCompleter = (values, storedValues) => {
+  const storedItems = listMealItems(storedValues);
+  const storedFoods = storedItems.map(({ food }) => food);
+  const items = listMealItems(values).map((item) => {
+    const food = findCompleteValue(storedFoods, item.food) ?? item.food;
+    return findCompleteValue(storedItems, item) ?? { ...item, food };
+  });
+  return { ...storedValues, ...values, items };
+};
+
+const GROUP_COMPLETERS = new Map<RecordKind, GroupCompleter>([
+  ["entry", completeEntry],
+  ["food", completeFood],
+  ["savedMeal", completeSavedMeal],
+]);
 
 /**
- * The new `values` of a field group in `incoming`, with what release 1.0.0 left out of them
- * because it does not know it. If the group changed, what could now be wrong stays out, such as
- * "2 eggs" beside new grams.
+ * The new `values` of a field, or of a group of `kind`, with what release 1.0.0 left out of them
+ * because it does not know it. What the change could have made wrong stays out.
  */
 export function completeGroupValues(
-  incoming: SyncRecord,
+  kind: RecordKind,
   values: JsonObject,
   storedValues: JsonObject,
 ): JsonObject {
   if (containsJson(storedValues, values)) return storedValues;
-
-  const independentFields = listIndependentFields(incoming, storedValues);
-  const completed: JsonObject = {};
-  for (const [name, value] of Object.entries(values)) {
-    if (value !== undefined) completed[name] = completeValue(value, storedValues[name]);
-    else if (independentFields.includes(name)) completed[name] = storedValues[name];
-  }
-  if (incoming.kind !== "entry" || completed.type !== "weighed") return completed;
-
-  const data = { ...incoming.data, ...completed } as Entry & { type: "weighed" };
-  const isValid = getReadableData({ ...incoming, data }) === data;
-  return isValid
-    ? { ...completed, ...calculateNutrients(data.foodSnapshot, data.grams) }
-    : completed;
+  const definedValues = pickDefinedMembers(values, Object.keys(values));
+  return GROUP_COMPLETERS.get(kind)?.(definedValues, storedValues) ?? values;
 }

@@ -99,6 +99,49 @@ describeOnBothStores("mixed releases", (api) => {
       expect(data).toEqual({ ...recipe, items: [wholeItem, addedItem] });
     });
 
+    it("keeps an ingredient's food whole when it changes the grams", async () => {
+      const food = { ...SAMPLE_FOOD, id: randomUUID() };
+      const wholeFood = { ...food, fibre100: 3, origin: "import" };
+      const item = { food: wholeFood, grams: 100, amount: { quantity: 1, unit: "pot" } };
+      const { data } = await overwriteRecord(
+        "savedMeal",
+        { name: "Trifle", items: [item], cookedGrams: 500 },
+        { name: "Trifle", items: [{ food, grams: 200 }] },
+      );
+      expect(data).toEqual({ name: "Trifle", items: [{ food: wholeFood, grams: 200 }], cookedGrams: 500 });
+    });
+
+    it("leaves a food without a weight when it changes the protein", async () => {
+      const food = { ...SAMPLE_FOOD, defaultPortionG: 200, serving: { name: "serving", grams: 200 } };
+      const perServing = { kcal: 240, proteinG: 25, carbG: 18, fatG: null };
+      const { data } = await overwriteRecord("food", { ...food, perServing }, { ...food, protein100: 20 });
+      expect(data).toMatchObject({ perServing: { ...perServing, proteinG: 40 } });
+    });
+
+    describe("over a food whose portion is 3 cookies", () => {
+      const createCookies = (grams: number) => ({
+        ...SAMPLE_FOOD,
+        defaultPortionG: grams,
+        serving: { name: "cookie", grams },
+      });
+      const storedFood = {
+        ...createCookies(30),
+        serving: { name: "cookie", grams: 10 },
+        servingSize: { quantity: 3, unit: "cookie" },
+        isLabelPerServing: true,
+      };
+
+      it("keeps the count when it changes the name", async () => {
+        const { data } = await overwriteRecord("food", storedFood, { ...createCookies(30), name: "Oat" });
+        expect(data).toEqual({ ...storedFood, name: "Oat" });
+      });
+
+      it("drops the count when it changes the portion", async () => {
+        const { data } = await overwriteRecord("food", storedFood, createCookies(50));
+        expect(data).toEqual(createCookies(50));
+      });
+    });
+
     it("is stored as it is over a record with no other fields", async () => {
       const { record } = await overwriteRecord("entry", createFirstReleaseEntry(100), QUICK_ENTRY);
       expect(record).toEqual({
