@@ -4,7 +4,6 @@ import { runStoreTransaction, type AccountStore } from "./accountStore";
 import { retryFailedRows } from "./outbox";
 import { updateRecordRows } from "./recordRows";
 import { mergePulledRecord } from "./serverVersions";
-import type { Queryable } from "./sqlDriver";
 
 /** Validating this many records does not hold up a frame for long. */
 const RECORDS_PER_STATEMENT = 500;
@@ -59,9 +58,9 @@ export function applyBootstrap(
 }
 
 /** After a restore from backup, the device cannot tell which versions the server has. */
-async function markAllRowsUnsent(target: Queryable, accountKey: number): Promise<void> {
-  await target.runQuery(
-    `UPDATE records SET server_record = NULL,
+export async function markAllRowsUnsent({ database, accountKey }: AccountStore): Promise<void> {
+  await database.runQuery(
+    `UPDATE records SET server_record = NULL, hold_reason = NULL,
        sync_state = iif(sync_state = 'failed', 'failed', 'pending')
      WHERE account_key = ?`,
     [accountKey],
@@ -74,7 +73,7 @@ export async function applyDatabaseEpoch(
   databaseEpoch: string,
 ): Promise<void> {
   const { cursor } = await readPullState(store);
-  if (!cursor?.startsWith(databaseEpoch)) await markAllRowsUnsent(store.database, store.accountKey);
+  if (!cursor?.startsWith(databaseEpoch)) await markAllRowsUnsent(store);
 }
 
 /** Stores the page's records and its cursor in one transaction. */
@@ -84,7 +83,7 @@ export function applyPullPage(
 ): Promise<void> {
   return runStoreTransaction(store, async (transactionStore) => {
     const { database, accountKey, publishChange } = transactionStore;
-    if (page.wasReset) await markAllRowsUnsent(database, accountKey);
+    if (page.wasReset) await markAllRowsUnsent(transactionStore);
     await database.runQuery(
       `UPDATE accounts SET cursor = ?, last_synced_at = coalesce(?, last_synced_at)
        WHERE account_key = ?`,

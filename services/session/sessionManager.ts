@@ -9,7 +9,7 @@ import {
   type StoreEnvironment,
 } from "@/db/accountStore";
 import type { Database } from "@/db/database";
-import { applyDatabaseEpoch } from "@/db/pulledRecords";
+import { applyDatabaseEpoch, markAllRowsUnsent } from "@/db/pulledRecords";
 import {
   listSignedOutAccounts,
   reassignAccountRows,
@@ -82,6 +82,8 @@ export async function openSessionManager(options: SessionManagerOptions) {
       if (databaseEpoch) await applyDatabaseEpoch(store, databaseEpoch);
       // Without an answer the unsent rows stay, and the next launch asks again.
       const status = await fetchAccountStatus(account.id).catch(() => "active" as const);
+      // The phone may hold the only copy, and a restore from a disk snapshot keeps the epoch.
+      if (status === "unknown") await markAllRowsUnsent(store);
       // A late 401 for an earlier session must not end the current one.
       if (stateStore.getState().session === session)
         void endSession(session, END_REASONS_BY_STATUS[status]);

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, it, vi } from "vitest";
 import { clearAccountStore } from "@/db/accountCleanup";
-import { countUnsentRows, findSyncHoldReason, retryFailedRows } from "@/db/outbox";
+import { countUnsentRows, findSyncHoldReason, listUnsentRows, retryFailedRows } from "@/db/outbox";
+import { applyDatabaseEpoch } from "@/db/pulledRecords";
 import { findRecord, listRecords } from "@/db/recordReads";
 import { writeRecords } from "@/db/recordWrites";
 import { PROFILE_ID } from "@/domain/ids";
@@ -60,6 +61,11 @@ describe("fields that the server drops", () => {
     const pushRecords = vi.fn();
     await phone.runSync({ pushRecords });
     expect(pushRecords).not.toHaveBeenCalled();
+  });
+
+  it("are pushed again to a server that was restored from a backup", async () => {
+    await applyDatabaseEpoch(phone.store, "another epoch");
+    expect(await listUnsentRows(phone.store, "pending", 10)).toHaveLength(2);
   });
 
   it("reach other devices after the upgrade", async () => {

@@ -226,12 +226,12 @@ describe("a 401 from a server restored to before the sign-in", () => {
   });
 });
 
-describe("a 401 from a server restored to before the sign-up", () => {
+describe.each([
+  ["a new epoch", "delete from accounts; insert into restores default values"],
+  ["the same epoch, as from a disk snapshot", "delete from accounts"],
+])("a 401 from a server restored to before the sign-up, with %s", (_case, restoreSql) => {
   beforeEach(async () => {
-    await queryDatabase(
-      server.databaseUrl!,
-      "delete from accounts; insert into restores default values",
-    );
+    await queryDatabase(server.databaseUrl!, restoreSql);
     await session.syncEngine.requestSync();
   });
 
