@@ -27,7 +27,7 @@ export type AccountStore = StoreEnvironment & {
   database: Database;
   accountKey: number;
   deviceId: string;
-  /** The latest deletions by `formatRecordKey`, so that Undo restores a later release's fields too. */
+  /** The latest deletions by `formatRecordKey`, so that Undo restores every field and version. */
   deletedRecords: Map<string, LocalRecord>;
   publishChange(change: StoreChange): void;
   /** Returns the function that unsubscribes `listener`. */

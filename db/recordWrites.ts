@@ -38,12 +38,13 @@ async function storeWrites(
 ): Promise<StoreChange> {
   const { accountKey, deviceId, deletedRecords } = store;
   const deviceSequence = await takeDeviceSequence(transaction, store);
-  const timeMs = isAutomatic ? 0 : store.getNowMs();
+  const nowMs = store.getNowMs();
 
   return updateRecordRows(transaction, accountKey, writes, (previous, write) => {
     const deletedRecord = previous && deletedRecords.get(formatRecordKey(write));
     const written = applyWrite(previous, write, {
-      timeMs,
+      nowMs,
+      isAutomatic,
       deviceId,
       deviceSequence,
       deletedRecord,

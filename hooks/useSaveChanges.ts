@@ -1,6 +1,7 @@
 import { useCallback } from "react";
 import { writeRecords } from "@/db/recordWrites";
 import type { RecordChange } from "@/domain/sync/record";
+import { createRestoration } from "@/domain/sync/recordChanges";
 import type { RecordWrite } from "@/domain/sync/recordEdits";
 import { showToast } from "@/stores/toastStore";
 import { useSession } from "./contexts";
@@ -39,7 +40,7 @@ export function useDeleteWithUndo() {
         showToast({
           tone: "deletion",
           message: `Deleted ${displayName}`,
-          onUndo: () => saveChanges([record]),
+          onUndo: () => saveChanges([createRestoration(record)]),
         });
       }
       return isDeleted;

@@ -4,6 +4,7 @@ import { deriveDatedId, PROFILE_ID } from "../ids";
 import type { Profile } from "../profile";
 import type { WeighIn } from "../weighIn";
 import type { RecordChange } from "./record";
+import type { RecordEdit } from "./recordEdits";
 
 export function createProfileChange(profile: Profile): RecordChange {
   return { kind: "profile", id: PROFILE_ID, data: profile };
@@ -20,4 +21,9 @@ export function createWeighInChange(weighIn: WeighIn): RecordChange {
 export function createExcludedDayChange(date: CalendarDate, isExcluded: boolean): RecordChange {
   const id = deriveDatedId("excludedDay", date);
   return { kind: "excludedDay", id, data: isExcluded ? { date } : null };
+}
+
+/** Undoes the deletion of `record`. If it is live again, as after an edit elsewhere, it stays as it is. */
+export function createRestoration({ kind, id, data }: RecordChange): RecordEdit {
+  return { kind, id, fields: {}, initial: data } as RecordEdit;
 }

@@ -25,7 +25,9 @@ export type RecordWrite = RecordChange | RecordEdit;
 export type LocalRecord = { record: SyncRecord; readableData: JsonObject | null };
 
 export type WriteContext = AcceptedWrite & {
-  timeMs: number;
+  nowMs: number;
+  /** Stamps the write just after what it replaces, so that any concurrent edit outranks it. */
+  isAutomatic: boolean;
   /** The record as it was before this device deleted it, if that is still known. */
   deletedRecord?: LocalRecord;
 };
@@ -71,6 +73,7 @@ function editRecord(
   { record, readableData }: LocalRecord,
   write: RecordWrite,
   version: RecordVersion,
+  isAutomatic: boolean,
 ): SyncRecord | undefined {
   const states = readFieldStates(record);
   const oldData = parseKnownFields(write, readableData);
@@ -86,9 +89,12 @@ function editRecord(
   const changedNames = RECORD_KINDS[write.kind].fieldNames.filter(isChanged);
   if (changedNames.length === 0) return undefined;
 
-  for (const name of listFieldGroups(write.kind, changedNames).flat()) {
+  const names = listFieldGroups(write.kind, changedNames).flat();
+  const replacedUpdatedAt = Math.max(...names.map((name) => states.get(name)?.version.updatedAt ?? 0));
+  const fieldVersion = isAutomatic ? { ...version, updatedAt: replacedUpdatedAt + 1 } : version;
+  for (const name of names) {
     const value = keepUnknownMembers(newData[name], oldData[name], states.get(name)?.value);
-    states.set(name, { value, version });
+    states.set(name, { value, version: fieldVersion });
   }
   return buildRecord(write, version, states);
 }
@@ -111,16 +117,18 @@ function createRecord(
     };
   }
 
+  // An Undo edits no field, so each keeps its version and cannot outrank another device's edit.
   const isUndo =
     deletedRecord && isSameJson(parseKnownFields(write, deletedRecord.readableData), knownData);
-  const data: JsonObject = (isUndo && deletedRecord.record.data) || knownData;
+  if (isUndo) return toLocalRecord(buildRecord(write, version, readFieldStates(deletedRecord.record)));
+
   const initialUpdatedAt = getEditTimestamp(previous?.updatedAt, INITIAL_VALUE_TIME_MS);
   const initialVersion = { ...version, updatedAt: Math.min(initialUpdatedAt, version.updatedAt) };
 
   const states: FieldStates = previous ? readFieldStates(previous) : new Map();
-  for (const name of [...fieldNames, ...Object.keys(data)]) {
+  for (const name of fieldNames) {
     const isInherited = "fields" in write && !(name in write.fields);
-    states.set(name, { value: data[name], version: isInherited ? initialVersion : version });
+    states.set(name, { value: knownData[name], version: isInherited ? initialVersion : version });
   }
   return toLocalRecord(buildRecord(write, version, states));
 }
@@ -133,16 +141,16 @@ function toLocalRecord(record: SyncRecord): LocalRecord {
 export function applyWrite(
   previous: LocalRecord | undefined,
   write: RecordWrite,
-  { timeMs, deviceId, deviceSequence, deletedRecord }: WriteContext,
+  { nowMs, isAutomatic, deviceId, deviceSequence, deletedRecord }: WriteContext,
 ): LocalRecord | undefined {
-  const updatedAt = getEditTimestamp(previous?.record.updatedAt, timeMs);
+  const updatedAt = getEditTimestamp(previous?.record.updatedAt, isAutomatic ? 0 : nowMs);
   const version = { updatedAt, deviceId, deviceSequence };
 
   if ("data" in write && write.data === null) {
     return toLocalRecord({ kind: write.kind, id: write.id, ...version, data: null });
   }
   if (previous?.readableData) {
-    const record = editRecord(previous, write, version);
+    const record = editRecord(previous, write, version, isAutomatic);
     return record && toLocalRecord(record);
   }
   if ("fields" in write && !write.initial) return undefined;

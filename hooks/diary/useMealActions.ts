@@ -1,6 +1,7 @@
 import { formatRelativeDay } from "@/domain/calendarDate";
 import type { DiarySlot } from "@/domain/entry";
 import { MEAL_LABELS } from "@/domain/meal";
+import { createRestoration } from "@/domain/sync/recordChanges";
 import { showToast } from "@/stores/toastStore";
 import { useDiary } from "../contexts";
 import { useSaveChanges } from "../useSaveChanges";
@@ -26,7 +27,7 @@ export function useMealActions(slot: DiarySlot, entries: DiaryEntry[]) {
     const records = entries.map((entry) => ({ kind: "entry", id: entry.id, data: entry }) as const);
     if (!(await saveChanges(records.map((record) => ({ ...record, data: null }))))) return false;
     const message = `Cleared ${MEAL_LABELS[slot.meal]}`;
-    showToast({ tone: "deletion", message, onUndo: () => saveChanges(records) });
+    showToast({ tone: "deletion", message, onUndo: () => saveChanges(records.map(createRestoration)) });
     return true;
   }
 

@@ -8,6 +8,7 @@ import { createEntryContent, entrySchema } from "@/domain/entry";
 import { deriveDatedId, PROFILE_ID } from "@/domain/ids";
 import { createGramsPortion } from "@/domain/portion";
 import type { RecordKey } from "@/domain/sync/record";
+import { createRestoration } from "@/domain/sync/recordChanges";
 import type { RecordWrite } from "@/domain/sync/recordEdits";
 import { buildFood, buildGoal, buildProfile, buildWeighedEntry } from "../support/records";
 import { createNamedEntry, DIARY_DATE } from "./support/diaryStore";
@@ -118,6 +119,60 @@ describe("concurrent edits", () => {
     await setGrams(tablet, 200);
     expect(await readConverged(ENTRY)).toMatchObject({ grams: 200, meal: "lunch" });
   });
+});
+
+describe("the Undo of a deletion", () => {
+  /** Deletes the entry on the phone, and returns the function that undoes it. */
+  async function deleteEntry() {
+    const data = await findRecord(phone.store, "entry", ENTRY.id);
+    await write(phone, { ...ENTRY, data: null });
+    return () => write(phone, createRestoration({ ...ENTRY, data }));
+  }
+
+  it("restores an entry whose deletion has reached another device", async () => {
+    const undoDeletion = await deleteEntry();
+    await syncInOrder(phone, tablet);
+    await undoDeletion();
+    expect(await readConverged(ENTRY)).toMatchObject({ grams: 50, syncState: "synced" });
+  });
+
+  it("restores an edit that was unsent at the deletion", async () => {
+    await setGrams(phone, 200);
+    const undoDeletion = await deleteEntry();
+    await phone.runSync();
+    await undoDeletion();
+    expect(await readConverged(ENTRY)).toMatchObject({ grams: 200 });
+  });
+
+  it("keeps an edit that a sync has brought since", async () => {
+    const undoDeletion = await deleteEntry();
+    await setGrams(tablet, 200);
+    await syncInOrder(phone, tablet, phone);
+    await undoDeletion();
+    expect(await readConverged(ENTRY)).toMatchObject({ grams: 200 });
+  });
+
+  it("keeps an earlier edit that the phone, being offline, has not seen", async () => {
+    await setGrams(tablet, 200);
+    await tablet.runSync();
+    const undoDeletion = await deleteEntry();
+    await undoDeletion();
+    expect(await readConverged(ENTRY)).toMatchObject({ grams: 200 });
+  });
+});
+
+it("lets an edit outrank an automatic write that followed an edit of another field", async () => {
+  await write(tablet, { ...PROFILE, fields: { heightCm: 170 } });
+  await write(phone, { ...PROFILE, fields: { reminderOn: true } });
+  await writeRecords(phone.store, [{ ...PROFILE, fields: { heightCm: 190 } }], { isAutomatic: true });
+  expect(await readConverged(PROFILE)).toMatchObject({ heightCm: 170, reminderOn: true });
+});
+
+it("delivers an automatic write that meets no edit", async () => {
+  await write(phone, { ...PROFILE, fields: { reminderOn: true } });
+  await phone.runSync();
+  await writeRecords(phone.store, [{ ...PROFILE, fields: { heightCm: 190 } }], { isAutomatic: true });
+  expect(await readConverged(PROFILE)).toMatchObject({ heightCm: 190 });
 });
 
 it("does not let a field from a fast clock win again after a lost reply", async () => {
