@@ -10,9 +10,10 @@ import {
 import type { ReportProgress } from "@/domain/import/importTask";
 import type { Portion } from "@/domain/portion";
 import type { RecordKind } from "@/domain/sync/record";
+import { createRestoration } from "@/domain/sync/recordChanges";
 import type { RecordWrite } from "@/domain/sync/recordEdits";
 import { runStoreTransaction, type AccountStore } from "../accountStore";
-import { listRecords, listRecordsById } from "../recordReads";
+import { listRecords, listRecordsById, type LiveRecord } from "../recordReads";
 import { writeRecords } from "../recordWrites";
 import { createBatchWriter } from "./batchWriter";
 
@@ -45,13 +46,68 @@ async function writeInBatches(
   await writer.flush();
 }
 
+type ReplacedRecord = LiveRecord<"replacedRecord">;
+
+function listReplacedRecords(store: AccountStore, keys: { id: string }[]) {
+  const ids = keys.map(({ id }) => id);
+  return listRecordsById(store, "replacedRecord", ids);
+}
+
 /** Copies of the import's own rows, kept by a later import that replaced them. */
-function listLaterReplacements(store: AccountStore, importId: string) {
-  return store.database.runQuery<{ id: string }>(
+async function listLaterReplacements(store: AccountStore, importId: string) {
+  const keys = await store.database.runQuery<{ id: string }>(
     `SELECT id FROM records WHERE account_key = ? AND kind = 'replacedRecord' AND data IS NOT NULL
        AND (data ->> 'recordId' BETWEEN ? AND ? OR data ->> '$.weighIn.importId' = ?)`,
     [store.accountKey, ...getImportedIdRange(importId), importId],
   );
+  return listReplacedRecords(store, keys);
+}
+
+/** Includes deleted ones, so the result is the import's first unused index. */
+async function countReplacedRecords(store: AccountStore, idRange: [string, string]) {
+  const [row] = await store.database.runQuery<{ rowCount: number }>(
+    `SELECT count(*) AS rowCount FROM records
+     WHERE account_key = ? AND kind = 'replacedRecord' AND id BETWEEN ? AND ?`,
+    [store.accountKey, ...idRange],
+  );
+  return row?.rowCount ?? 0;
+}
+
+/** An import replaces all the entries of a date, or its weigh-in. */
+function getReplacementKey({ entry, weighIn }: ReplacedRecord): string {
+  return entry ? `entry:${entry.date}` : `weight:${weighIn?.date}`;
+}
+
+function createReplacementUndo({ recordId: id, entry, weighIn }: ReplacedRecord): RecordWrite[] {
+  if (entry) return [createRestoration({ kind: "entry", id, data: entry })];
+  return weighIn ? [createRestoration({ kind: "weight", id, data: weighIn })] : [];
+}
+
+/**
+ * The writes that restore what `importId` replaced. Where a later import has replaced that date
+ * again, the record passes to that import instead, whose undoing restores it.
+ */
+async function listReplacementUndos(store: AccountStore, importId: string): Promise<RecordWrite[]> {
+  const replacedKeys = await listImportedKeys(store, "replacedRecord", importId);
+  const laterReplacements = await listLaterReplacements(store, importId);
+  const laterIdRanges = new Map(
+    laterReplacements.map((record) => [getReplacementKey(record), getImportedIdRange(record.id)]),
+  );
+  const nextIndexesByFirstId = new Map<string, number>();
+
+  const writes = createDeletions("replacedRecord", [...replacedKeys, ...laterReplacements]);
+  for (const record of await listReplacedRecords(store, replacedKeys)) {
+    const idRange = laterIdRanges.get(getReplacementKey(record));
+    if (!idRange) {
+      writes.push(...createReplacementUndo(record));
+      continue;
+    }
+    const [firstId] = idRange;
+    const index = nextIndexesByFirstId.get(firstId) ?? (await countReplacedRecords(store, idRange));
+    nextIndexesByFirstId.set(firstId, index + 1);
+    writes.push({ kind: "replacedRecord", id: deriveImportedId(firstId, index), data: record });
+  }
+  return writes;
 }
 
 /** Deletes what an import added and restores what it replaced, in one transaction. */
@@ -64,29 +120,11 @@ export function undoImport(
     const weighIns = (await listRecords(store, "weight")).filter(
       (weighIn) => weighIn.importId === importId,
     );
-    const replacedKeys = await listImportedKeys(store, "replacedRecord", importId);
-    const replacedRecords = await listRecordsById(
-      store,
-      "replacedRecord",
-      replacedKeys.map(({ id }) => id),
-    );
-    const replacedWeighIns = new Map(
-      replacedRecords.map(({ recordId, weighIn }) => [recordId, weighIn]),
-    );
-
     const writes = [
       createDeletions("import", [{ id: importId }]),
       createDeletions("entry", await listImportedKeys(store, "entry", importId)),
-      weighIns.map(({ id }): RecordWrite => ({
-        kind: "weight",
-        id,
-        data: replacedWeighIns.get(id) ?? null,
-      })),
-      replacedRecords.flatMap(({ recordId, entry }): RecordWrite[] =>
-        entry ? [{ kind: "entry", id: recordId, data: entry }] : [],
-      ),
-      createDeletions("replacedRecord", replacedKeys),
-      createDeletions("replacedRecord", await listLaterReplacements(store, importId)),
+      createDeletions("weight", weighIns),
+      await listReplacementUndos(store, importId),
     ];
     await writeInBatches(store, writes.flat(), reportProgress);
   });

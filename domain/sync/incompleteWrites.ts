@@ -48,7 +48,11 @@ const completeEntry: GroupCompleter = (values, storedValues) => {
 
 /** Unless the portion changed, "3 cookies" stays three, and a food without a weight gains none. */
 const completeFood: GroupCompleter = (values, storedValues) => {
-  const independentValues = pickDefinedMembers(storedValues, [...PER_100G_KEYS, "measures", "origin"]);
+  const independentValues = pickDefinedMembers(storedValues, [
+    ...PER_100G_KEYS,
+    "measures",
+    "origin",
+  ]);
   const completed = { ...independentValues, ...values };
   const food = labelSchema.safeParse(completed).data;
   const storedFood = labelSchema.safeParse(storedValues).data;
@@ -57,7 +61,11 @@ const completeFood: GroupCompleter = (values, storedValues) => {
     food?.serving?.name === storedFood?.serving?.name;
   if (!food || !hasSamePortion) return completed;
 
-  const portionValues = pickDefinedMembers(storedValues, ["serving", "servingSize", "isLabelPerServing"]);
+  const portionValues = pickDefinedMembers(storedValues, [
+    "serving",
+    "servingSize",
+    "isLabelPerServing",
+  ]);
   if (!storedValues.perServing) return { ...completed, ...portionValues };
   const perServing = mapNutrients((key) => {
     const valuePer100g = getNutrientsPer100g(food)[key];

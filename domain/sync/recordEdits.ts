@@ -90,7 +90,9 @@ function editRecord(
   if (changedNames.length === 0) return undefined;
 
   const names = listFieldGroups(write.kind, changedNames).flat();
-  const replacedUpdatedAt = Math.max(...names.map((name) => states.get(name)?.version.updatedAt ?? 0));
+  const replacedUpdatedAt = Math.max(
+    ...names.map((name) => states.get(name)?.version.updatedAt ?? 0),
+  );
   const fieldVersion = isAutomatic ? { ...version, updatedAt: replacedUpdatedAt + 1 } : version;
   for (const name of names) {
     const value = keepUnknownMembers(newData[name], oldData[name], states.get(name)?.value);
@@ -120,7 +122,8 @@ function createRecord(
   // An Undo edits no field, so each keeps its version and cannot outrank another device's edit.
   const isUndo =
     deletedRecord && isSameJson(parseKnownFields(write, deletedRecord.readableData), knownData);
-  if (isUndo) return toLocalRecord(buildRecord(write, version, readFieldStates(deletedRecord.record)));
+  if (isUndo)
+    return toLocalRecord(buildRecord(write, version, readFieldStates(deletedRecord.record)));
 
   const initialUpdatedAt = getEditTimestamp(previous?.updatedAt, INITIAL_VALUE_TIME_MS);
   const initialVersion = { ...version, updatedAt: Math.min(initialUpdatedAt, version.updatedAt) };

@@ -27,7 +27,11 @@ export function useMealActions(slot: DiarySlot, entries: DiaryEntry[]) {
     const records = entries.map((entry) => ({ kind: "entry", id: entry.id, data: entry }) as const);
     if (!(await saveChanges(records.map((record) => ({ ...record, data: null }))))) return false;
     const message = `Cleared ${MEAL_LABELS[slot.meal]}`;
-    showToast({ tone: "deletion", message, onUndo: () => saveChanges(records.map(createRestoration)) });
+    showToast({
+      tone: "deletion",
+      message,
+      onUndo: () => saveChanges(records.map(createRestoration)),
+    });
     return true;
   }
 

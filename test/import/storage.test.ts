@@ -11,6 +11,7 @@ import { SUPPORTED_DATES } from "@/domain/calendarDate";
 import { createEntryContent, getEntryPortion } from "@/domain/entry";
 import { deriveDatedId } from "@/domain/ids";
 import { createGramsPortion, getDefaultPortion } from "@/domain/portion";
+import { createWeighInChange } from "@/domain/sync/recordChanges";
 import {
   buildFood,
   buildQuickEntry,
@@ -206,6 +207,48 @@ describe("undoImport", () => {
     await writeRecords(store, [createEntryChange({ ...entry, date: "2027-01-08" })]);
     await undoImport(store, record!.id, ignoreProgress);
     expect(await readFigures(store)).toEqual({ kcal: [180], kg: [] });
+  });
+
+  it("restores a replaced weigh-in whose replacement the user deleted", async () => {
+    const store = await openUsedStore();
+    const record = await importFiles(store, [WEIGHTS], true);
+    await writeRecords(store, [
+      { kind: "weight", id: deriveDatedId("weight", "2026-05-20"), data: null },
+    ]);
+    await undoImport(store, record!.id, ignoreProgress);
+    expect((await readFigures(store)).kg).toEqual([77]);
+  });
+
+  it("keeps the user's correction of an imported weigh-in", async () => {
+    const store = await openUsedStore();
+    const record = await importFiles(store, [WEIGHTS], true);
+    await writeRecords(store, [createWeighInChange({ date: "2026-05-20", kg: 81 })]);
+    await undoImport(store, record!.id, ignoreProgress);
+    expect((await readFigures(store)).kg).toEqual([81]);
+  });
+
+  describe("after a second import replaced the first", () => {
+    async function undoImports(importIndexes: number[]) {
+      const store = await openUsedStore();
+      const records = [
+        await importFiles(store, [CRONOMETER_SUMMARY, WEIGHTS], true),
+        await importFiles(store, [CRONOMETER_SERVINGS, WEIGHTS], true),
+      ];
+      for (const index of importIndexes)
+        await undoImport(store, records[index]!.id, ignoreProgress);
+      return readFigures(store);
+    }
+
+    it("leaves the second one's days as they are when the first is undone", async () => {
+      expect(await undoImports([0])).toEqual({ kcal: [520, 410], kg: [80, 79.6] });
+    });
+
+    it.each([
+      [0, 1],
+      [1, 0],
+    ])("restores the user's own records when undoing import %i and then %i", async (...indexes) => {
+      expect(await undoImports(indexes)).toEqual({ kcal: [111], kg: [77] });
+    });
   });
 
   it("does not bring back an import that was undone before", async () => {

@@ -164,14 +164,18 @@ describe("the Undo of a deletion", () => {
 it("lets an edit outrank an automatic write that followed an edit of another field", async () => {
   await write(tablet, { ...PROFILE, fields: { heightCm: 170 } });
   await write(phone, { ...PROFILE, fields: { reminderOn: true } });
-  await writeRecords(phone.store, [{ ...PROFILE, fields: { heightCm: 190 } }], { isAutomatic: true });
+  await writeRecords(phone.store, [{ ...PROFILE, fields: { heightCm: 190 } }], {
+    isAutomatic: true,
+  });
   expect(await readConverged(PROFILE)).toMatchObject({ heightCm: 170, reminderOn: true });
 });
 
 it("delivers an automatic write that meets no edit", async () => {
   await write(phone, { ...PROFILE, fields: { reminderOn: true } });
   await phone.runSync();
-  await writeRecords(phone.store, [{ ...PROFILE, fields: { heightCm: 190 } }], { isAutomatic: true });
+  await writeRecords(phone.store, [{ ...PROFILE, fields: { heightCm: 190 } }], {
+    isAutomatic: true,
+  });
   expect(await readConverged(PROFILE)).toMatchObject({ heightCm: 190 });
 });
 

@@ -108,13 +108,25 @@ describeOnBothStores("mixed releases", (api) => {
         { name: "Trifle", items: [item], cookedGrams: 500 },
         { name: "Trifle", items: [{ food, grams: 200 }] },
       );
-      expect(data).toEqual({ name: "Trifle", items: [{ food: wholeFood, grams: 200 }], cookedGrams: 500 });
+      expect(data).toEqual({
+        name: "Trifle",
+        items: [{ food: wholeFood, grams: 200 }],
+        cookedGrams: 500,
+      });
     });
 
     it("leaves a food without a weight when it changes the protein", async () => {
-      const food = { ...SAMPLE_FOOD, defaultPortionG: 200, serving: { name: "serving", grams: 200 } };
+      const food = {
+        ...SAMPLE_FOOD,
+        defaultPortionG: 200,
+        serving: { name: "serving", grams: 200 },
+      };
       const perServing = { kcal: 240, proteinG: 25, carbG: 18, fatG: null };
-      const { data } = await overwriteRecord("food", { ...food, perServing }, { ...food, protein100: 20 });
+      const { data } = await overwriteRecord(
+        "food",
+        { ...food, perServing },
+        { ...food, protein100: 20 },
+      );
       expect(data).toMatchObject({ perServing: { ...perServing, proteinG: 40 } });
     });
 
@@ -132,7 +144,10 @@ describeOnBothStores("mixed releases", (api) => {
       };
 
       it("keeps the count when it changes the name", async () => {
-        const { data } = await overwriteRecord("food", storedFood, { ...createCookies(30), name: "Oat" });
+        const { data } = await overwriteRecord("food", storedFood, {
+          ...createCookies(30),
+          name: "Oat",
+        });
         expect(data).toEqual({ ...storedFood, name: "Oat" });
       });
 
