@@ -5,9 +5,9 @@ import { hasWeight } from "@/domain/food";
 import { deriveFoodId } from "@/domain/ids";
 import { calculatePortionNutrients, getDefaultPortion } from "@/domain/portion";
 import { RECORD_KINDS } from "@/domain/sync/recordKinds";
-import { openFoodCatalog } from "@/test/support/foodCatalog";
+import releasedCodes from "@/test/search/releasedCodes.json";
+import { openFoodCatalog, openFoodDatabase } from "@/test/support/foodCatalog";
 import { buildPortionEntry } from "@/test/support/records";
-import { openTestSqlDriver } from "@/test/support/sqlite";
 import { createFoodCatalog } from "./foodCatalog";
 import { createTableFood, SELECT_RECORDS, type RecordRow } from "./tableFood";
 
@@ -40,6 +40,14 @@ describe("every bundled food", () => {
 });
 
 describe("findFood", () => {
+  it.each(["ciqual", "usda"] as const)("finds every %s food of release 1.0.0", async (source) => {
+    const missingCodes: string[] = [];
+    for (const externalId of releasedCodes[source].split(" ")) {
+      if (!(await catalog.findFood({ source, externalId }, "US"))) missingCodes.push(externalId);
+    }
+    expect(missingCodes).toEqual([]);
+  });
+
   it("gives a food of release 1.0.0 its id and published figures", async () => {
     const tableFood = await catalog.findFood({ source: "ciqual", externalId: "36018" }, "US");
     expect(tableFood?.food).toMatchObject({
@@ -94,7 +102,7 @@ describe("the database", () => {
     const openDatabase = vi
       .fn()
       .mockRejectedValueOnce(new Error("Disk full"))
-      .mockResolvedValue(openTestSqlDriver(FOOD_TABLE_PATH));
+      .mockImplementation(openFoodDatabase);
     const { findFoods } = createFoodCatalog(openDatabase);
     const options = { region: "US", ownItems: [] } as const;
     await expect(findFoods("egg", options)).rejects.toThrow("Disk full");

@@ -1,8 +1,9 @@
+import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
 import type { Queryable, SqlValue } from "@/db/sqlDriver";
 import { listBarcodeForms } from "@/domain/products/barcode";
 import { createFoodFinder, type FoodCatalog } from "@/domain/search/foodFinder";
-import type { FoodTable } from "@/domain/search/foodTable";
+import type { FoodTable, TableFood } from "@/domain/search/foodTable";
 import type { Region } from "@/domain/search/region";
 import { createFoodIndex, getSourceIndex } from "./foodIndex";
 import { encodeRegions } from "./foodTableFormat";
@@ -12,6 +13,7 @@ import { createTableFood, SELECT_RECORDS, type RecordRow } from "./tableFood";
 export function createFoodCatalog(openDatabase: () => Promise<Queryable>): FoodCatalog {
   // The driver reuses prepared statements, which two queries cannot share.
   const enqueueTask = pLimit(1);
+  const foodsByQuery = new LRUCache<string, TableFood[]>({ max: 300 });
   let database: Queryable | undefined;
 
   function runQuery<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]> {
@@ -22,13 +24,21 @@ export function createFoodCatalog(openDatabase: () => Promise<Queryable>): FoodC
   }
 
   async function selectFoods(condition: string, parameters: SqlValue[], region: Region) {
-    const rows = await runQuery<RecordRow>(`${SELECT_RECORDS} WHERE ${condition}`, parameters);
-    return rows.map((row) => createTableFood(row, region));
+    const key = [condition, region, ...parameters].join();
+    const foods =
+      foodsByQuery.get(key) ??
+      (await runQuery<RecordRow>(`${SELECT_RECORDS} WHERE ${condition}`, parameters)).map((row) =>
+        createTableFood(row, region),
+      );
+    foodsByQuery.set(key, foods);
+    return foods;
   }
 
   const table: FoodTable = {
     async findFood(reference, region) {
-      const parameters = [getSourceIndex(reference), reference.externalId];
+      const sourceIndex = getSourceIndex(reference);
+      if (sourceIndex < 0) return null;
+      const parameters = [sourceIndex, reference.externalId];
       const [tableFood] = await selectFoods("source = ? AND code = ?", parameters, region);
       return tableFood ?? null;
     },

@@ -40,7 +40,9 @@ type LabelRow = {
   brand_names: string;
 };
 
-const MAX_COMPLETION_COUNT = 12;
+const MAX_COMPLETION_COUNT = 14;
+/** The first letters complete to the commonest words, which have the longest postings. */
+const COMPLETIONS_PER_LETTER = 6;
 const IN_LIST = "IN (SELECT value FROM json_each(?))";
 const SELECT_WORDS = "SELECT word, term, kind, is_common, is_name, is_german FROM words";
 const SELECT_LABELS = `
@@ -161,10 +163,16 @@ export function createFoodIndex({ runQuery }: Queryable): FoodIndex {
     findWords: async (words) =>
       words.length > 0 ? selectWords(`word ${IN_LIST}`, [JSON.stringify(words)]) : [],
     findWordsByPrefix: (prefix, includesGerman) =>
-      selectWords(
-        `word > ? AND word < ? AND is_german <= ? ORDER BY rank DESC LIMIT ${MAX_COMPLETION_COUNT}`,
-        [prefix, `${prefix}\uffff`, Number(includesGerman)],
-      ),
+      selectWords(`word > ? AND word < ? AND is_german <= ? ORDER BY rank DESC LIMIT ?`, [
+        prefix,
+        `${prefix}\uffff`,
+        Number(includesGerman),
+        Math.min(MAX_COMPLETION_COUNT, COMPLETIONS_PER_LETTER * prefix.length),
+      ]),
+    findCompounds: (suffix) =>
+      selectWords(`is_german AND word LIKE ? ORDER BY rank DESC LIMIT ${MAX_COMPLETION_COUNT}`, [
+        `%${suffix}`,
+      ]),
     findWordsBySound: (soundKey) => selectWords("sound_key = ?", [soundKey]),
     async findPhrases(phraseKeys) {
       const sql = `SELECT phrase FROM phrases WHERE phrase ${IN_LIST}`;

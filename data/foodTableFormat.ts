@@ -46,7 +46,14 @@ export const TABLE_SOURCES = [
   "bls",
   "estimate",
 ] as const satisfies FoodSource[];
-export const LABEL_KINDS: LabelKind[] = ["name", "product", "alias", "german", "similar"];
+export const LABEL_KINDS: LabelKind[] = [
+  "name",
+  "product",
+  "alias",
+  "synonym",
+  "german",
+  "similar",
+];
 
 export type TableSource = (typeof TABLE_SOURCES)[number];
 

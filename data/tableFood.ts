@@ -39,6 +39,9 @@ const DRINK_CATEGORIES: FoodCategory[] = ["drink", "alcohol", "coffee", "milk"];
 /** Below this default portion, a food of those categories is a powder, a syrup or a cream. */
 const MIN_DRINK_PORTION_G = 100;
 
+/** A portion of more pieces than this is weighed rather than counted. */
+const MAX_UNIT_COUNT = 12;
+
 /** Millilitres of the containers whose size depends on the region. The table stores the EU sizes. */
 const CONTAINER_SIZES: Record<string, Record<Region, number>> = {
   can: { US: 355, GB: 330, DE: 330, EU: 330 },
@@ -71,7 +74,10 @@ function createWeighedNutrition(row: RecordRow, region: Region) {
   const portionFields = createPortionFields(grams ?? 100, servingSize);
   const [countUnit] = measures;
   const isCountable =
-    countUnit && countUnit.name !== "ml" && isInRange(countUnit.grams, GRAMS_RANGE);
+    countUnit &&
+    countUnit.grams * MAX_UNIT_COUNT >= portionFields.defaultPortionG &&
+    (countUnit.name !== "fl oz" || region === "US") &&
+    isInRange(countUnit.grams, GRAMS_RANGE);
   return {
     ...convertToPer100g(decodeNutrients(row.nutrients), 100),
     ...portionFields,

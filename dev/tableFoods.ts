@@ -43,3 +43,8 @@ export function getTableFood(name: string): WeighedFood {
 export function listStapleFoods(): WeighedFood[] {
   return selectFoods(`entry_id IN protein_staples AND ${IS_SHOWN}`);
 }
+
+/** The first `count` foods, which begin with the commonest. */
+export function listTableFoods(count: number): WeighedFood[] {
+  return selectFoods(`${IS_SHOWN} LIMIT ?`, count);
+}

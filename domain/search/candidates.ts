@@ -6,9 +6,10 @@ const GAIN_BITS = 8;
 const GAIN_MASK = 2 ** GAIN_BITS - 1;
 /** Keeps the labels that have every word among the candidates, however long their names. */
 const FOUND_WORD_GAIN = 60;
+const BEST_POSTING_COUNT = 80;
 const INT8_RANGE = { min: -128, max: 127 };
 
-/** One label that has a term, and what the label gains when that term is typed. */
+/** One label that has a term, and what it gains when that is typed. The best labels come first. */
 export function packPosting(labelId: number, gain: number): number {
   return (labelId << GAIN_BITS) | gain;
 }
@@ -17,6 +18,16 @@ export function packPosting(labelId: number, gain: number): number {
 export function getBaseScore(label: LabelTerm[], regionalPrior: number): number {
   const totalCost = label.reduce((total, { cost }) => total + cost, 0);
   return clampToRange(regionalPrior - totalCost, INT8_RANGE);
+}
+
+function countPostings(
+  { matchKinds }: QueryWord,
+  postingsByTerm: Map<string, Uint32Array>,
+): number {
+  return [...matchKinds.keys()].reduce(
+    (total, term) => total + (postingsByTerm.get(term)?.length ?? 0),
+    0,
+  );
 }
 
 /** Sums, for each label that has a required word, the gain of each word's best term. */
@@ -28,25 +39,35 @@ function accumulateGains(
   const gains = new Int16Array(labelCount);
   const lastWordNumbers = new Uint8Array(labelCount);
   const labelIds: number[] = [];
-  const orderedWords = [...words].sort((left, right) => right.weight - left.weight);
+  const requiredWords = words
+    .filter(({ isOptional }) => !isOptional)
+    .sort(
+      (left, right) => countPostings(left, postingsByTerm) - countPostings(right, postingsByTerm),
+    );
+  const orderedWords = [...requiredWords, ...words.filter(({ isOptional }) => isOptional)];
+
   orderedWords.forEach(({ matchKinds, weight, isOptional }, wordIndex) => {
     const wordNumber = wordIndex + 1;
     for (const [term, kind] of matchKinds) {
+      if (isOptional && kind === "equivalent") continue;
       const postings = postingsByTerm.get(term) ?? [];
       const { penalty, isFound } = MATCH_KINDS[kind];
       const foundGain = isFound && !isOptional && kind !== "broader" ? FOUND_WORD_GAIN : 0;
       const wordGain = Math.max(0, weight - penalty) + foundGain;
-      const addsLabels = !isOptional && (kind !== "broader" || words.length > 1);
+      // A label that is first met at the last word has no other, so only the best of those count.
+      const isLastWord = wordNumber === (kind === "exact" ? words : requiredWords).length;
+      const newLabelLimit = isOptional ? 0 : isLastWord ? BEST_POSTING_COUNT : postings.length;
+      const endIndex =
+        wordNumber === 1 ? Math.min(newLabelLimit, postings.length) : postings.length;
       // An indexed loop: without a JIT compiler, an iterator takes several times as long.
-      for (let index = 0, count = postings.length; index < count; index++) {
+      for (let index = 0; index < endIndex; index++) {
         const posting = postings[index] ?? 0;
         const labelId = posting >>> GAIN_BITS;
         const lastWordNumber = lastWordNumbers[labelId];
-        if (lastWordNumber === wordNumber) continue;
         if (lastWordNumber === 0) {
-          if (!addsLabels) continue;
+          if (index >= newLabelLimit) continue;
           labelIds.push(labelId);
-        }
+        } else if (lastWordNumber === wordNumber) continue;
         lastWordNumbers[labelId] = wordNumber;
         gains[labelId] = (gains[labelId] ?? 0) + wordGain + (posting & GAIN_MASK);
       }

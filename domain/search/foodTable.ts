@@ -37,10 +37,11 @@ export type IndexedWord = {
 };
 
 /**
- * A "product" label is the name on a pack. A "similar" one names a food that the table lacks, and
+ * A "product" label is the name on a pack or of a chain's best-known item. A "synonym" is
+ * an alias that the row shows as its name. A "similar" one names a food that the table lacks, and
  * leads to the nearest that it has.
  */
-export type LabelKind = "name" | "product" | "alias" | "german" | "similar";
+export type LabelKind = "name" | "product" | "alias" | "synonym" | "german" | "similar";
 
 export type IndexedLabel = {
   entryId: number;
@@ -61,6 +62,8 @@ export type FoodIndex = {
   findWords(words: string[]): Promise<IndexedWord[]>;
   /** The likeliest completions of `prefix`. */
   findWordsByPrefix(prefix: string, includesGerman: boolean): Promise<IndexedWord[]>;
+  /** The German compounds that end in `suffix`. */
+  findCompounds(suffix: string): Promise<IndexedWord[]>;
   findWordsBySound(soundKey: string): Promise<IndexedWord[]>;
   /** Those of `phraseKeys` that are a whole name or alias. */
   findPhrases(phraseKeys: string[]): Promise<string[]>;

@@ -19,7 +19,8 @@ export type LabelTerm = { term: string; role: TermRole; cost: number };
 const ROLE_COSTS = { subject: 30, head: 16, tail: 8, implied: 0 };
 const CLASS_OR_FORM_COST = 7;
 const DESCRIPTIVE_COST = 3;
-const NEGATED_COST = 2;
+/** For a negation, and for the size that stands in where a menu has no medium. */
+const MINOR_COST = 2;
 /** The length of the name on a pack says little about how well the product is known. */
 const MAX_PACK_TERM_COST = 5;
 /** Either of "chicken or turkey" names the food, so that the other costs little. */
@@ -62,7 +63,7 @@ export function listTermRoles(tokens: Token[]): TermRole[] {
 
 function getTermCost(term: string, role: TermRole): number {
   if (NEUTRAL_TERMS.has(term) || USUAL_SIZE_TERMS.has(term)) return 0;
-  if (isNegated(term)) return NEGATED_COST;
+  if (isNegated(term) || term === "small") return MINOR_COST;
   if (role !== "subject" && (DESCRIPTIVE_TERMS.has(term) || /^\d/.test(term)))
     return DESCRIPTIVE_COST;
   const isCheapSubject = role === "subject" && (CLASS_TERMS.has(term) || FORM_TERMS.has(term));

@@ -21,7 +21,7 @@ export const SIZE_TERMS = new Set([
 
 /** Terms that leave a food in its usual form, so that a name loses nothing by having them. */
 export const NEUTRAL_TERMS = createTermSet(`
-  any average based caffe classic eaten flavoured made natural natur only original oz fl piece plain
+  any average based caffe classic eaten made natural natur only original oz fl piece plain
   prepared recipe standard style traditional type typical
 `);
 
@@ -30,7 +30,7 @@ export const PREPARATION_TERMS = new Set([
   ...COOKING_TERMS,
   ...UNCOOKED_TERMS,
   ...createTermSet(`
-    bakery bottled deli fastfood frozen homemade lean restaurant salted takeaway takeout thick thin
+    bakery bottled deli fastfood flavoured frozen homemade lean restaurant salted takeaway takeout thick thin
     toasted whole wild
   `),
 ]);
@@ -44,7 +44,7 @@ export const DESCRIPTIVE_TERMS = new Set([
     aged bio blended bone boneless cage caught chilled chopped chunk chunky cold count creamy
     crispy crumbled crunchy ct cubed cut diced drained extra farm farmed fat fed fillet free fresh
     freshly frisch frische grass grated half halved homestyle hot inch leaf leftover link mature
-    melted mild organic oven pack pan pasture pc peeled percent premium pure raised range ready
+    melted mild organic oven pack packet pan pouch pasture pc peeled percent premium pure raised range ready
     real ripe seasoned seedless sharp shaved shelled shredded size slice smooth soft store strip
     thinly tiefgefroren tk trimmed unflavored unflavoured virgin warm
   `),
@@ -98,6 +98,7 @@ const EQUIVALENT_TERM_GROUPS = [
     "bun roll",
     "pancake hotcake",
     "cola coke",
+    "cheese cheesy",
     "burger hamburger",
     "tender strip",
     "fastfood restaurant takeaway",
@@ -111,20 +112,27 @@ export function listEquivalentTerms(term: string): string[] {
 }
 
 /** The general words that sources use in place of an ingredient: "Muffin, fruit". */
-const MEMBERS_BY_BROADER_TERM = Object.entries({
-  fruit: "apple apricot banana berry blueberry cherry mango peach pineapple raspberry strawberry",
-  meat: "bacon beef chicken ham lamb meatball pepperoni pork sausage steak turkey",
-  poultry: "chicken turkey",
-  beef: "steak",
-  fish: "cod haddock salmon tilapia tuna",
-  seafood: "clam crab fish lobster salmon scallop shrimp tuna",
-  vegetable: "broccoli carrot mushroom onion pea pepper spinach tomato zucchini",
-  nut: "almond cashew hazelnut peanut pecan walnut",
-  cheese: "cheddar feta mozzarella parmesan provolone swiss",
-  nondairy: "almond oat soy",
-  pasta: "fettuccine fusilli linguine macaroni penne rigatoni spaghetti",
-}).map(([term, members]) => ({ term, members: createTermSet(members) }));
+const MEMBERS_BY_BROADER_TERM = new Map(
+  Object.entries({
+    fruit:
+      "apple apricot banana berry blueberry cherry mango peach pear pineapple plum raspberry rhubarb strawberry blackberry cranberry",
+    meat: "bacon beef chicken ham lamb meatball pepperoni pork sausage steak turkey",
+    poultry: "chicken turkey",
+    beef: "steak",
+    fish: "cod haddock salmon tilapia tuna",
+    seafood: "clam crab fish lobster salmon scallop shrimp tuna",
+    vegetable: "broccoli carrot mushroom onion pea pepper spinach tomato zucchini",
+    nut: "almond cashew hazelnut peanut pecan walnut",
+    cheese: "cheddar feta mozzarella parmesan provolone swiss",
+    nondairy: "almond oat soy",
+    pasta: "fettuccine fusilli linguine macaroni penne rigatoni spaghetti",
+  }).map(([term, members]) => [term, createTermSet(members)]),
+);
+
+export function isMemberOf(term: string, broaderTerm: string): boolean {
+  return MEMBERS_BY_BROADER_TERM.get(broaderTerm)?.has(term) ?? false;
+}
 
 export function listBroaderTerms(term: string): string[] {
-  return MEMBERS_BY_BROADER_TERM.filter(({ members }) => members.has(term)).map(({ term }) => term);
+  return [...MEMBERS_BY_BROADER_TERM.keys()].filter((broaderTerm) => isMemberOf(term, broaderTerm));
 }

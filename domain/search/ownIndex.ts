@@ -10,11 +10,11 @@ import type { QueryWord } from "./queryWords";
  */
 export type OwnItem = { name: string; brand: string | null; logCount: number; food: Food | null };
 
-type IndexedItem = { item: OwnItem; label: LabelTerm[]; entryId: number | null };
+/** The lower `rank`, the likelier a match: a short name that is often logged. */
+type IndexedItem = { item: OwnItem; label: LabelTerm[]; entryId: number | null; rank: number };
 
 export type OwnIndex = {
   terms: string[];
-  /** The most often logged first. */
   itemsByTerm: Map<string, IndexedItem[]>;
   /** The logged table foods. */
   itemsByEntryId: Map<number, OwnItem>;
@@ -23,7 +23,7 @@ export type OwnIndex = {
 
 export type OwnMatch = MatchScore & { item: OwnItem; entryId: number | null; label: string };
 
-const MAX_CANDIDATE_COUNT = 40;
+const MAX_CANDIDATE_COUNT = 24;
 
 /** Reuses the parsed names of `previous`, which are unchanged after a log. */
 export async function createOwnIndex(
@@ -44,7 +44,7 @@ export async function createOwnIndex(
     labelsByText.set(text, label);
     const entryId = entryIds[itemIndex] ?? null;
     if (entryId !== null && !itemsByEntryId.has(entryId)) itemsByEntryId.set(entryId, item);
-    const indexedItem = { item, label, entryId };
+    const indexedItem = { item, label, entryId, rank: label.length - Math.log2(1 + item.logCount) };
     for (const { term } of label) {
       const termItems = itemsByTerm.get(term);
       if (termItems) termItems.push(indexedItem);
@@ -64,13 +64,10 @@ export function findOwnMatches(words: QueryWord[], { itemsByTerm }: OwnIndex): O
     );
   return [...candidates]
     .filter((candidate) => otherCandidates.every((others) => others.has(candidate)))
-    .sort(
-      (left, right) =>
-        left.label.length - right.label.length - (left.item.logCount - right.item.logCount) / 4,
-    )
+    .sort((left, right) => left.rank - right.rank)
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(({ item, label, entryId }) => ({
-      ...scoreLabel(words, label, { brandTerms: [], isCommon: true }),
+      ...scoreLabel(words, { terms: label, brandTerms: [], isCommon: true, isProduct: false }),
       item,
       entryId,
       label: item.name,

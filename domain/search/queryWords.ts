@@ -9,6 +9,10 @@ export const MATCH_KINDS = {
   inflection: { penalty: 2, isFound: true },
   equivalent: { penalty: 8, isFound: true },
   prefix: { penalty: 8, isFound: true },
+  /** A prefix that common foods have as a word, as they have "bar" beside "barley". */
+  commonPrefix: { penalty: 20, isFound: true },
+  /** "Kartoffelkroketten" for "kroketten". */
+  compound: { penalty: 20, isFound: true },
   typo: { penalty: 22, isFound: true },
   /** "Muffin, fruit" for "blueberry muffin". */
   broader: { penalty: 30, isFound: true },
@@ -25,6 +29,8 @@ export type QueryWord = Token & {
   /** `null` when the table lacks the word. */
   kind: WordKind | null;
   isName: boolean;
+  /** Whether the word is the first letter of one more word, and stands for any that starts so. */
+  isInitial: boolean;
   isOptional: boolean;
   /** What a match loses when it lacks the word. */
   weight: number;
@@ -107,7 +113,13 @@ async function findNearWords(word: string, { index, ownTerms, includesGerman }: 
   return [...nearWords, ...(await index.findWordsBySound(getSoundKey(word))).filter(isInLanguage)];
 }
 
-async function expandToken(token: Token, isLast: boolean, context: QueryContext) {
+type Completeness = { isPartial: boolean; isInitial: boolean };
+
+async function expandToken(
+  token: Token,
+  { isPartial, isInitial }: Completeness,
+  context: QueryContext,
+) {
   const { index, ownTerms, includesGerman } = context;
   const { term } = token;
   const matchKinds = new Map<string, MatchKind>([[term, "exact"]]);
@@ -135,16 +147,28 @@ async function expandToken(token: Token, isLast: boolean, context: QueryContext)
   const isKnown = indexedWord !== undefined || isOwnWord || isOptionalTerm(term);
   // Labels and menus have misspellings and abbreviations of their own.
   const isDoubtful = !isKnown || (kind === "product" && !isOwnWord && !isOptionalTerm(term));
-  if ((isLast && context.isLastWordPartial) || isDoubtful) {
+  let hasCommonCompletion = false;
+  if (isPartial || isDoubtful) {
     const isWholeWord =
       word.length >= MIN_WHOLE_WORD_LENGTH && (isOwnWord || (isName && isInLanguage));
+    const longerWords = isInitial ? [] : await index.findWordsByPrefix(word, includesGerman);
+    hasCommonCompletion =
+      longerWords.some(({ isCommon }) => isCommon) && word.length < MIN_CERTAIN_TYPO_LENGTH;
     const completions = [
-      ...listTerms(await index.findWordsByPrefix(word, includesGerman)),
+      ...listTerms(longerWords),
       ...ownTerms.filter((ownTerm) => ownTerm.startsWith(word)),
     ];
-    addTerms(completions, isWholeWord ? "wordPrefix" : "prefix");
+    const isCommonWord =
+      word.length >= MIN_WHOLE_WORD_LENGTH &&
+      (indexedWord?.isCommon || kind === "product") &&
+      isInLanguage;
+    addTerms(completions, isWholeWord ? "wordPrefix" : isCommonWord ? "commonPrefix" : "prefix");
   }
-  if (isDoubtful) {
+  if (!isKnown && includesGerman && word.length >= MIN_SOUND_KEY_LENGTH) {
+    addTerms(listTerms(await index.findCompounds(term)), "compound");
+  }
+  // Most keystrokes end within a common word, and need no search for misspellings.
+  if (isDoubtful && !hasCommonCompletion) {
     const nearWords = (await findNearWords(word, context)).filter(
       ({ isCommon }) => isCommon || !isKnown,
     );
@@ -165,13 +189,15 @@ function getWeight({ term, role, kind, isOptional }: Omit<QueryWord, "weight">):
 /** Looks up what each of `tokens` can stand for, and weighs it by its role in the query. */
 export async function readQueryWords(tokens: Token[], context: QueryContext): Promise<QueryWord[]> {
   const roles = listTermRoles(tokens);
-  const hasRequiredWord = tokens.some(({ term }) => !isOptionalTerm(term));
+  const requiredTokens = tokens.filter(({ term }) => !isOptionalTerm(term));
   return Promise.all(
     tokens.map(async (token, index) => {
       const role = roles[index] ?? "tail";
-      const isOptional = hasRequiredWord && isOptionalTerm(token.term);
-      const expansion = await expandToken(token, index === tokens.length - 1, context);
-      const word = { ...token, ...expansion, role, isOptional };
+      const isOptional = requiredTokens.length > 0 && isOptionalTerm(token.term);
+      const isPartial = context.isLastWordPartial && index === tokens.length - 1;
+      const isInitial = isPartial && /^[a-z]$/.test(token.term) && requiredTokens.length > 1;
+      const expansion = await expandToken(token, { isPartial, isInitial }, context);
+      const word = { ...token, ...expansion, role, isInitial, isOptional };
       return { ...word, weight: getWeight(word) };
     }),
   );

@@ -1,6 +1,6 @@
 import { selectCandidates } from "./candidates";
 import type { FoodIndex, IndexedLabel } from "./foodTable";
-import { parseLabel, type LabelTerm } from "./label";
+import { parseLabel } from "./label";
 import { UNCOOKED_TERMS } from "./lexicon";
 import {
   COMMON_PRIOR,
@@ -8,6 +8,7 @@ import {
   getRegionalPrior,
   scoreLabel,
   type MatchScore,
+  type ParsedLabel,
 } from "./matchScore";
 import { listRespacings, readQueryWords, type QueryContext, type QueryWord } from "./queryWords";
 import type { Region } from "./region";
@@ -15,24 +16,30 @@ import { tokenize, type Token } from "./terms";
 
 export type TableMatch = MatchScore & { label: IndexedLabel };
 
-export type TableQuery = QueryContext & { region: Region; prefersRaw: boolean; limit: number };
+export type TableQuery = QueryContext & { region: Region; prefersRaw: boolean };
 
-/** How many labels are scored beyond `limit`, since estimates differ and entries have several. */
-const EXTRA_CANDIDATE_COUNT = 30;
+/** More than a screen of results, since estimates differ from scores and entries have aliases. */
+const CANDIDATE_COUNT = 44;
 const MAX_RESPACING_COUNT = 3;
 const RESPACING_PENALTY = 4;
 /** An alias such as "chestnut mushrooms" says little about a query that has only part of it. */
 const PARTIAL_ALIAS_PENALTY = 10;
 const RAW_BONUS = 8;
 
-type ParsedLabel = { terms: LabelTerm[]; brandTerms: string[][]; isCommon: boolean };
-
+const termsByBrandName = new Map<string, string[]>();
 const parsedLabels = new WeakMap<IndexedLabel, ParsedLabel>();
+
+function listBrandTerms(name: string): string[] {
+  const terms = termsByBrandName.get(name) ?? tokenize(name).map(({ term }) => term);
+  termsByBrandName.set(name, terms);
+  return terms;
+}
 
 function getParsedLabel(label: IndexedLabel): ParsedLabel {
   const parsedLabel = parsedLabels.get(label) ?? {
     terms: parseLabel(label.text, label.impliedText, label.kind === "product"),
-    brandTerms: label.brandNames.map((name) => tokenize(name).map(({ term }) => term)),
+    brandTerms: label.brandNames.map(listBrandTerms),
+    isProduct: label.kind === "product",
     isCommon: label.prior >= (label.brandNames.length > 0 ? FLAGSHIP_PRIOR : COMMON_PRIOR),
   };
   parsedLabels.set(label, parsedLabel);
@@ -52,7 +59,7 @@ function listAbsentWords(words: QueryWord[], label: IndexedLabel): string[] {
 
 function matchLabel(words: QueryWord[], label: IndexedLabel, query: TableQuery): TableMatch {
   const parsedLabel = getParsedLabel(label);
-  const match = { ...scoreLabel(words, parsedLabel.terms, parsedLabel), label };
+  const match = Object.assign(scoreLabel(words, parsedLabel), { label });
   match.score += getRegionalPrior(label, query.region);
   if (label.prior >= COMMON_PRIOR && !match.namesHead) match.score -= PARTIAL_ALIAS_PENALTY;
   if (query.prefersRaw && parsedLabel.terms.some(({ term }) => UNCOOKED_TERMS.has(term))) {
@@ -67,8 +74,17 @@ async function readCandidates(words: QueryWord[], index: FoodIndex, query: Table
     index.readPostings(words.flatMap(({ matchKinds }) => [...matchKinds.keys()])),
     index.readBaseScores(query.region),
   ]);
-  const count = query.limit + EXTRA_CANDIDATE_COUNT;
-  return index.readLabels(selectCandidates(words, postingsByTerm, baseScores, count));
+  return index.readLabels(selectCandidates(words, postingsByTerm, baseScores, CANDIDATE_COUNT));
+}
+
+/** One word of an alias is no likeness: "monster ultra" is not like "michelob ultra". */
+function isRelevant(
+  words: QueryWord[],
+  { label, namesHead, namesSubject, unmatchedWords }: TableMatch,
+): boolean {
+  if (label.kind === "similar") return namesHead && words.length >= tokenize(label.text).length;
+  const isAlias = label.kind === "alias" || label.kind === "synonym";
+  return !isAlias || namesSubject || unmatchedWords.length === 0;
 }
 
 async function rankEntries(tokens: Token[], query: TableQuery) {
@@ -77,8 +93,7 @@ async function rankEntries(tokens: Token[], query: TableQuery) {
   const matchesByEntry = new Map<number, TableMatch>();
   labels
     .map((label) => matchLabel(words, label, query))
-    // A "similar" label answers only a query that names it.
-    .filter((match) => match.label.kind !== "similar" || match.namesHead)
+    .filter((match) => isRelevant(words, match))
     .sort((left, right) => right.score - left.score)
     .forEach((match) => {
       if (!matchesByEntry.has(match.label.entryId)) matchesByEntry.set(match.label.entryId, match);

@@ -30,7 +30,7 @@ const SUBJECT_RULES = Object.entries({
   sandwich: "sandwich burger cheeseburger hamburger sub wrap panini melt dog",
   pizza: "pizza calzone",
   taco: "taco burrito quesadilla enchilada fajita nacho tamale",
-  sauce: "sauce dressing gravy dip vinaigrette",
+  sauce: "sauce dressing gravy dip vinaigrette mayonnaise pesto salsa",
   pasta: "pasta spaghetti noodle lasagna macaroni ravioli tortellini spaetzle",
   rice: "rice risotto pilau pilaf biryani paella",
   egg: "egg omelette",
@@ -42,7 +42,6 @@ const SUBJECT_RULES = Object.entries({
   yogurt: "yogurt quark skyr",
   milk: "milk",
   fat: "butter oil",
-  alcohol: "beer wine liqueur",
   drink: "juice nectar",
 } satisfies Partial<Record<FoodCategory, string>>).map(([category, words]) => ({
   category: category as FoodCategory,
@@ -76,6 +75,7 @@ const DAIRY_OR_EGG_TERMS = createTermSet(
 );
 const PLANT_NAME =
   /\b(vegan|plant[- ]based|non-?dairy|(soy|soya|almond|oat|rice|coconut|pea|hemp) ?(milk|drink|yogurt|protein)|(peanut|almond|cashew|nut|seed) butter|butter beans?)\b/i;
+const PLANT_PROTEIN_NAME = /^(seitan|tempeh|soy mince|textured soy)/i;
 const MEATLESS_NAME = /\b(vegetarian|veggie|meatless|meat-free|quorn)\b/i;
 const DIETS_BY_CATEGORY: [Diet, FoodCategory[]][] = [
   ["meat", ["meat", "poultry", "sausage"]],
@@ -114,6 +114,7 @@ export function classifyDiet(name: string, category: FoodCategory): Diet | null 
   const hasAnyOf = (termSet: Set<string>) => terms.some((term) => termSet.has(term));
   const diet =
     DIETS_BY_CATEGORY.find(([, categories]) => categories.includes(category))?.[0] ?? null;
+  if (PLANT_PROTEIN_NAME.test(name)) return "vegan";
   if (MEATLESS_NAME.test(name)) return "vegetarian";
   if (diet === "meat" || diet === "pescatarian") return diet;
   if (PLANT_NAME.test(name) && diet && category !== "bread") return "vegan";

@@ -16,7 +16,10 @@ const rowSchema = z.object({
   /** Empty where the American name follows from `name`. */
   us_name: z.string(),
   ...portionColumns,
-  /** "GB:chips" is an alias in one region, and "~birria" names a food that is only similar. */
+  /**
+   * An alias with a capital is shown as the name when it is typed. "GB:chips" holds in one region,
+   * and "~rasgulla" names a food that is only similar.
+   */
   aliases: listCell,
   /** The German name, then German aliases. */
   german: listCell,

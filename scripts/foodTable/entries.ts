@@ -33,7 +33,7 @@ export type TableEntry = {
 
 /** `prior` ranks an uncurated food of the source. `origin` tells two foods of one name apart. */
 const SOURCES: Record<TableSource, { region: Region | null; prior: number; origin: string }> = {
-  usda: { region: "US", prior: 7, origin: "US" },
+  usda: { region: "US", prior: 7, origin: "US average" },
   sr: { region: "US", prior: 0, origin: "USDA reference" },
   cofid: { region: "GB", prior: 6, origin: "UK" },
   ciqual: { region: "EU", prior: 4, origin: "France" },
@@ -48,8 +48,10 @@ const TIER_PRIORS = {
   protein: COMMON_PRIOR + 9,
 };
 const ALIAS_PENALTY = 1;
-const REGIONAL_ALIAS_BONUS = 5;
+/** With the bonus for its region this beats every tier, and without it none. */
+const REGIONAL_ALIAS_PRIOR = TIER_PRIORS.protein + 1;
 const SIMILAR_LABEL_PENALTY = 3;
+const MENU_CATEGORIES: FoodCategory[] = ["pizza", "sandwich"];
 const PACK_UNITS = ["bag", "bar", "bottle", "can", "scoop"];
 const VOLUME_UNITS = ["cup", "tbsp", "tsp"];
 
@@ -61,7 +63,13 @@ function listHomeRegions(members: SourceFood[]): Region[] {
 
 function getSourcePrior({ source, brand, name, priorOffset = 0 }: SourceFood): number {
   if (!brand) return SOURCES[source].prior + priorOffset;
-  return SOURCES.branded.prior + priorOffset + getFlagshipPrior(brand, name);
+  const flagshipPrior = getFlagshipPrior(brand, name);
+  // Among a brand's best-known items, their listed order counts for more than the source's hints.
+  return (
+    SOURCES.branded.prior +
+    flagshipPrior +
+    Math.round(flagshipPrior > 0 ? priorOffset / 3 : priorOffset)
+  );
 }
 
 /** A record's own names. A description that only reorders the name's words adds nothing. */
@@ -70,8 +78,12 @@ function listSourceLabels(food: SourceFood, regions: Region[]): EntryLabel[] {
   const { name, description = name, germanName } = food;
   const nameTerms = tokenize(name).map(({ term }) => term);
   const addsWords = tokenize(description).some(({ term }) => !nameTerms.includes(term));
+  const isMenuItem = food.source === "menustat" || MENU_CATEGORIES.includes(food.category);
+  const isPackName = food.brand
+    ? !isMenuItem || getFlagshipPrior(food.brand, name) > 0
+    : food.source === "branded";
   const labels: EntryLabel[] = [
-    { kind: food.source === "branded" ? "product" : "name", text: name, prior, regions },
+    { kind: isPackName ? "product" : "name", text: food.searchName ?? name, prior, regions },
   ];
   if (addsWords) labels.push({ kind: "alias", text: description, prior, regions });
   if (germanName) labels.push({ kind: "german", text: germanName, prior, regions: ["DE"] });
@@ -86,10 +98,17 @@ function listCuratedLabels({ tier, name, us_name, aliases, german }: CommonFood)
   const aliasLabels = aliases.map((alias): EntryLabel => {
     const region = REGIONS.find((region) => alias.startsWith(`${region}:`));
     const text = alias.replace(/^(~|\w\w:)/, "");
-    if (region)
-      return { kind: "alias", text, prior: prior + REGIONAL_ALIAS_BONUS, regions: [region] };
+    if (region) return { kind: "alias", text, prior: REGIONAL_ALIAS_PRIOR, regions: [region] };
     if (alias.startsWith("~"))
       return { kind: "similar", text, prior: prior - SIMILAR_LABEL_PENALTY, regions };
+    // A synonym's state ("Penne, cooked") is a cost that other aliases do not have.
+    if (/^[A-Z]/.test(text))
+      return {
+        kind: "synonym",
+        text,
+        prior: prior + (text.includes(",") ? 1 : -ALIAS_PENALTY),
+        regions,
+      };
     return { kind: "alias", text, prior: prior - ALIAS_PENALTY, regions };
   });
   return [
@@ -106,13 +125,19 @@ function listCuratedLabels({ tier, name, us_name, aliases, german }: CommonFood)
 
 /** The first label of each wording. A German word that is also the English one adds nothing. */
 function dropRepeatedLabels(labels: EntryLabel[]): EntryLabel[] {
-  const bestPriors = new Map<string, number>();
-  return labels.filter(({ text, prior }) => {
-    const key = getPhraseKey(text);
-    const isNew = key !== "" && prior > (bestPriors.get(key) ?? -Infinity);
-    if (isNew) bestPriors.set(key, prior);
-    return isNew;
-  });
+  const keys = labels.map(({ text }) => getPhraseKey(text));
+  const outranks = (earlier: EntryLabel, label: EntryLabel) =>
+    earlier.prior >= label.prior &&
+    label.regions.every((region) => earlier.regions.includes(region));
+  return labels.filter(
+    (label, index) =>
+      keys[index] !== "" &&
+      !labels
+        .slice(0, index)
+        .some(
+          (earlier, earlierIndex) => keys[earlierIndex] === keys[index] && outranks(earlier, label),
+        ),
+  );
 }
 
 /** A US record keeps the survey's weights of a slice, a bagel or a cup. Others take the curated. */

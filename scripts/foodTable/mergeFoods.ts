@@ -8,7 +8,7 @@ import { getFoodKey, type SourceFood } from "./sourceFood";
 export type FoodGroup = { members: [SourceFood, ...SourceFood[]]; commonFood?: CommonFood };
 
 /** How far two records' figures may differ: the larger over the smaller, beyond a small margin. */
-const MAX_RATIOS = { sameName: 1.6, similarName: 1.2, sameSource: 1.05 };
+const MAX_RATIOS = { equalName: 2.2, sameName: 1.6, similarName: 1.2, sameSource: 1.05 };
 
 const WATER_COOKING_TERMS = createTermSet("boiled steamed cooked");
 const DEFAULT_STATE_TERMS = createTermSet("raw fresh whole regular drained ripe peeled -fat -salt");
@@ -16,7 +16,7 @@ const DEFAULT_STATE_TERMS = createTermSet("raw fresh whole regular drained ripe 
 function getNameKeys(name: string, brand = "") {
   const terms = parseLabel(name)
     .map(({ term }) => (WATER_COOKING_TERMS.has(term) ? "cooked" : term))
-    .filter((term) => brand !== "" || term === "flavoured" || !NEUTRAL_TERMS.has(term));
+    .filter((term) => brand !== "" || !NEUTRAL_TERMS.has(term));
   // "Milk chocolate" and "Chocolate milk" have the same terms but are far apart in their figures.
   const getKey = (keyTerms: string[]) =>
     `${getBrandKey(brand)}: ${[...new Set(keyTerms)].sort().join(" ")}`;
@@ -78,7 +78,7 @@ export function mergeFoods(sourceFoods: SourceFood[], commonFoods: CommonFood[])
     const isProduct = food.brand !== undefined || food.source === "branded";
     const keys = getNameKeys(food.name, isProduct ? (food.brand ?? "unbranded") : "");
     const findGroup = (kind: keyof typeof keys) =>
-      groupsByKey.get(keys[kind])?.find(({ members }) => {
+      groupsByKey.get(keys[kind])?.find(({ members, commonFood }) => {
         if (isProduct) return kind === "sameName";
         // A source that lists two foods under different names tells them apart.
         const sibling = members.find(({ source }) => source === food.source);
@@ -86,7 +86,12 @@ export function mergeFoods(sourceFoods: SourceFood[], commonFoods: CommonFood[])
           return (
             sibling.name === food.name || hasCloseFigures(sibling, food, MAX_RATIOS.sameSource)
           );
-        return hasCloseFigures(members[0], food, MAX_RATIOS[kind]);
+        const hasEqualName = !commonFood && members[0].name === food.name;
+        return hasCloseFigures(
+          members[0],
+          food,
+          hasEqualName ? MAX_RATIOS.equalName : MAX_RATIOS[kind],
+        );
       });
     const group = food.isHidden ? undefined : (findGroup("sameName") ?? findGroup("similarName"));
     if (group) {

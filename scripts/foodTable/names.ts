@@ -17,7 +17,7 @@ export function applyRewrites(name: string, rewrites: Rewrite[]): string {
 
 /** "KIT KAT Bar" becomes "Kit Kat Bar". Abbreviations such as BBQ stay. */
 export function convertCapitals(text: string): string {
-  return text.replace(/\b(?!BBQ|BLT|BMT|BCAA|MCT|UHT|HMB|DHA)[A-Z][A-Z']{2,}\b/g, (word) =>
+  return text.replace(/\b(?!BBQ|BLT|BMT|BCAA|MCT|UHT|HMB|DHA)([A-Z][A-Z']{2,}|OF|OH)\b/g, (word) =>
     word.charAt(0).concat(word.slice(1).toLowerCase()),
   );
 }

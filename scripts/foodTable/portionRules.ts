@@ -27,11 +27,32 @@ const PORTION_RULES = readCsv(
   ";",
 );
 
+const MAX_PORTION_KCAL: Record<string, number> = {
+  coffee: 250,
+  drink: 280,
+  fruit: 250,
+  milk: 300,
+  soup: 450,
+  vegetable: 450,
+  sauce: 250,
+};
+const DEFAULT_MAX_PORTION_KCAL = 650;
+const CONCENTRATED_KCAL_100 = 450;
+const CONCENTRATED_PORTION_G = 20;
+
 /** The portion of the first rule that matches. `group` is a Ciqual group code or a category. */
-export function findRulePortion(group: string, name: string) {
+export function findRulePortion(group: string, name: string, kcal100: number) {
   const rule = PORTION_RULES.find(
     (rule) => group.startsWith(rule.group_prefix) && rule.name_pattern.test(name),
   );
   if (!rule) throw new Error(`No portion rule for "${name}" in group ${group}`);
-  return { grams: rule.portion_g, measures: rule.measures };
+  const maxKcal = MAX_PORTION_KCAL[group] ?? DEFAULT_MAX_PORTION_KCAL;
+  if ((rule.portion_g * kcal100) / 100 <= maxKcal)
+    return { grams: rule.portion_g, measures: rule.measures };
+  // The food is richer than the rule expects: a sauce among the dishes, a powder among the drinks.
+  const isConcentrated = kcal100 >= Math.min(maxKcal, CONCENTRATED_KCAL_100);
+  return {
+    grams: isConcentrated ? CONCENTRATED_PORTION_G : Math.floor((maxKcal / kcal100) * 10) * 10,
+    measures: [],
+  };
 }

@@ -10,6 +10,8 @@ export type SourceFood = {
   name: string;
   /** The source's own description, where it has words that `name` drops. */
   description?: string;
+  /** `name` as search reads it, where its punctuation would mislead. */
+  searchName?: string;
   germanName?: string;
   brand?: string;
   /** Words that are true of the food although its name lacks them. */

@@ -13,7 +13,7 @@ export type NumberedLabel = EntryLabel & { entry: TableEntry; entryId: number };
 
 /** How a term is used. The counts are of labels. */
 type TermUsage = {
-  postings: number[];
+  postings: { posting: number; score: number }[];
   spellings: Set<string>;
   headCount: number;
   genericCount: number;
@@ -42,6 +42,7 @@ function getWordKind({ headCount, genericCount, productCount, brandCount }: Term
 export function buildWordIndex(labels: NumberedLabel[]) {
   const usages = new Map<string, TermUsage>();
   const phrases = new Set<string>();
+  const brandPhrases = new Set<string>();
   const baseScores = REGIONS.map((region) => ({ region, scores: new Int8Array(labels.length) }));
 
   function getUsage(term: string): TermUsage {
@@ -73,7 +74,7 @@ export function buildWordIndex(labels: NumberedLabel[]) {
     for (const brandName of listBrandNames(brand)) {
       const tokens = tokenize(brandName);
       addSpellings(brandName);
-      if (isListed) phrases.add(getPhraseKey(brandName));
+      if (isListed) brandPhrases.add(getPhraseKey(brandName));
       for (const { term } of tokens) brandGains.set(term, Math.round(BRAND_BONUS / tokens.length));
     }
     brandGains.forEach((gain, term) => {
@@ -106,7 +107,13 @@ export function buildWordIndex(labels: NumberedLabel[]) {
     addSpellings(text);
     if (entry.brand) addBrand(entry.brand, gains);
     if (!entry.isProduct) phrases.add(getPhraseKey(getHead(text)));
-    gains.forEach((gain, term) => getUsage(term).postings.push(packPosting(labelId, gain)));
+    const baseScore = getBaseScore(terms, prior);
+    gains.forEach((gain, term) => {
+      getUsage(term).postings.push({
+        posting: packPosting(labelId, gain),
+        score: baseScore + gain,
+      });
+    });
   });
   SYNONYMS.forEach((term, word) => usages.get(term)?.spellings.add(word));
 
@@ -130,9 +137,15 @@ export function buildWordIndex(labels: NumberedLabel[]) {
   return {
     words: [...wordsBySpelling.values()],
     postingsByTerm: new Map(
-      [...usages].map(([term, { postings }]) => [term, Uint32Array.from(postings)]),
+      [...usages].map(([term, { postings }]) => [
+        term,
+        Uint32Array.from(
+          postings.sort((left, right) => right.score - left.score),
+          ({ posting }) => posting,
+        ),
+      ]),
     ),
-    phrases: [...phrases],
+    phrases: [...new Set([...phrases, ...brandPhrases])],
     baseScores,
   };
 }

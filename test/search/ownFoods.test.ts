@@ -70,6 +70,12 @@ describe("an own food", () => {
     expect(match?.tableFood?.food.id).toBe(banana.food?.id);
   });
 
+  it("keeps the name that it was logged under", async () => {
+    const ownItems = [{ ...createLoggedItem("Cottage cheese"), name: "Hüttenkäse" }];
+    const [match] = await findFoods("hütten", { region: "DE", ownItems });
+    expect(match?.tableFood?.food.name).toBe("Hüttenkäse");
+  });
+
   it("is left out for a near spelling of a word that the table has", async () => {
     expect(await countOwnMatches("beer", [createCustomItem("Beef")])).toBe(0);
   });

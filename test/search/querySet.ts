@@ -3,8 +3,11 @@ import path from "node:path";
 import { z } from "zod";
 import { TABLE_SOURCES } from "@/data/foodTableFormat";
 import type { Food } from "@/domain/food";
+import type { OwnItem } from "@/domain/mealText/ownItems";
+import { readSearchText } from "@/domain/mealText/readSearchText";
+import type { FoodFinder } from "@/domain/search/foodFinder";
 import type { FoodTable } from "@/domain/search/foodTable";
-import { resolveRegion } from "@/domain/search/region";
+import { resolveRegion, type Region } from "@/domain/search/region";
 
 /** Model-labelled searches for everyday foods, each with the source codes that answer it. */
 export const PROJECT_QUERY_SET_PATH = path.join(__dirname, "queries.json");
@@ -40,4 +43,23 @@ export async function findAcceptedRank(
       acceptedIds.includes(entryIds[index] ?? -1) || accept.includes(food.externalId ?? ""),
   );
   return index < 0 ? Infinity : index + 1;
+}
+
+const NO_OWN_ITEMS: OwnItem[] = [];
+
+/** The foods that the search field shows for `text`: its results, or the rows of a typed meal. */
+export async function searchShownFoods(
+  finder: FoodFinder,
+  text: string,
+  region: Region,
+  ownItems = NO_OWN_ITEMS,
+) {
+  const reading = await readSearchText(finder, text, { region, ownItems, foodUnit: "g" });
+  const choices =
+    reading.kind === "meal"
+      ? reading.typedFoods.map(({ choice }) => choice)
+      : reading.kind === "food"
+        ? reading.choices
+        : [];
+  return choices.flatMap((choice) => choice?.portion.food ?? []);
 }

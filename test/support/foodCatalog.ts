@@ -1,9 +1,23 @@
+import Sqlite from "better-sqlite3";
 import { createFoodCatalog } from "@/data/foodCatalog";
+import type { Queryable, SqlValue } from "@/db/sqlDriver";
 import { FOOD_TABLE_PATH } from "@/dev/tableFoods";
 import type { FoodCatalog } from "@/domain/search/foodFinder";
-import { openTestSqlDriver } from "./sqlite";
 
-/** A new catalog, with empty caches, over the bundled table. */
+/** The bundled table, read-only. It reuses prepared statements, as the app's driver does. */
+export async function openFoodDatabase(): Promise<Queryable> {
+  const connection = new Sqlite(FOOD_TABLE_PATH, { readonly: true });
+  const statementsBySql = new Map<string, Sqlite.Statement<SqlValue[]>>();
+  return {
+    async runQuery<Row>(sql: string, parameters: SqlValue[] = []) {
+      const statement = statementsBySql.get(sql) ?? connection.prepare(sql);
+      statementsBySql.set(sql, statement);
+      return statement.all(...parameters) as Row[];
+    },
+  };
+}
+
+/** A new catalog with empty caches. */
 export function openFoodCatalog(): FoodCatalog {
-  return createFoodCatalog(async () => openTestSqlDriver(FOOD_TABLE_PATH));
+  return createFoodCatalog(openFoodDatabase);
 }

@@ -19,11 +19,12 @@ const rowSchema = z.object({
 
 /** Additives, and calculated rows for frozen foods after cooking, which repeat the fresh ones. */
 const DROPPED_NAME =
-  /\(E ?\d{3}|^(?!Potato|French|Fish fing|Pizza).*deep-frozen, (boiled|stewed|steamed|fried|braised|grilled|baked|poached)|infant|baby food/i;
+  /\(E ?\d{3}|^(?!Potato|French|Fish fing|Pizza).*deep-frozen, (boiled|stewed|steamed|fried|braised|grilled|baked|poached)|fatty tissue|infant|baby food/i;
 
 const ENGLISH_REWRITES: Rewrite[] = [
   [/"/g, ""],
   [/Potatoe\b/, "Potato"],
+  [/ \(with fat and salt\)/, ", with fat"],
   [/containig/, "containing"],
   [/deep-frozen/, "frozen"],
   [/fried without fat \(oven\)/, "roasted"],
@@ -31,10 +32,13 @@ const ENGLISH_REWRITES: Rewrite[] = [
   [/ min\. (\d+) % fat in dry matter/, ", $1% fat in dry matter"],
   [/(\d) %/g, "$1%"],
   [
-    / \((yeast dough|cake batter|shortcrust pastry|quark oil dough|sponge[^)]*|with fat and salt|infusion|ready-made[^)]*)\)/,
+    / \((yeast dough|cake batter|shortcrust pastry|quark oil dough|sponge[^)]*|infusion|ready-made[^)]*)\)/,
     "",
   ],
   [/^Chicken egg/, "Egg"],
+  [/ mature$/, ", dry"],
+  [/^Yogurt (?=low-fat|mild)/, "Yogurt, "],
+  [/min\. ([\d.]+%) to max\. [\d.]+%/, "$1"],
   [/ (egg-free|mature)\b/, ""],
   [
     /(?<=[\w)])(?<!\b(with|and|or|of|in|from|not|hard|soft|hot|cold)) (raw|boiled|stewed|steamed|(pan-|deep-)?fried|braised|grilled|baked|roasted|poached|dried|frozen|canned|smoked|breaded|(un)?sweetened)(?=,|$| without| \()/,
@@ -44,12 +48,13 @@ const ENGLISH_REWRITES: Rewrite[] = [
 
 const GERMAN_REWRITES: Rewrite[] = [
   [/"/g, ""],
-  [
-    / \((Hefeteig|Rührmasse|Mürbeteig|Quark-Öl-Teig|Biskuitmasse|mit Fett und Salz|Getränk|Fertigprodukt)\)/,
-    "",
-  ],
+  [/ \((Hefeteig|Rührmasse|Mürbeteig|Quark-Öl-Teig|Biskuitmasse|Getränk|Fertigprodukt)\)/, ""],
+  [/ bis max\. [\d,]+ %/, ""],
   [/ mind\. (?=\d)/, ", "],
+  [/ reif$/, ", trocken"],
   [/ (eifrei|reif)\b/, ""],
+  [/ \(mit Fett und Salz\)/, ", mit Fett"],
+  [/ \((Plunderteig|Schokobiskuit|Biskuit|Brandmasse|Blätterteig)\)/, ""],
   [/teigwaren/g, "nudeln"],
   [/Teigwaren/g, "Nudeln"],
   [
@@ -82,7 +87,7 @@ export function readBlsFoods(directory: string): SourceFood[] {
       priorOffset:
         category !== "fruit" && category !== "vegetable" && name.includes(", raw") ? -3 : 0,
       nutrients: { kcal, proteinG, carbG, fatG, fibreG },
-      portion: findRulePortion(category, row.name_en.includes("mature, raw") ? "dry" : name),
+      portion: findRulePortion(category, /\bmature$/.test(row.name_en) ? "dry" : name, kcal),
     };
   });
 }

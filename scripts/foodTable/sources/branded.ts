@@ -1,5 +1,6 @@
 import path from "node:path";
 import { z } from "zod";
+import type { Measure } from "@/domain/food";
 import type { FoodCategory } from "@/domain/foodCategory";
 import { roundHalfUp } from "@/domain/numbers";
 import { getBrandKey } from "../brands";
@@ -33,7 +34,7 @@ type Group = [
 
 const GROUPS: Record<string, Group> = {
   "bread, tortilla": ["bread", "bread", 15, 130, 35],
-  "cereal, oats": ["grain", "cereal", 18, 100, 55],
+  "cereal, oats": ["grain", "cereal", 26, 100, 55],
   "chicken, lean mince": ["poultry", "", 50, 230, 35],
   "cottage cheese": ["cheese", "cottage cheese", 100, 170, 18],
   "deli meat": ["sausage", "deli lunch meat", 14, 115, 40],
@@ -49,6 +50,14 @@ const GROUPS: Record<string, Group> = {
   "string cheese": ["cheese", "string cheese stick", 18, 60, 36],
   "tofu, meat substitute": ["legume", "meatless", 14, 300, 60],
   "tuna, tinned fish": ["fish", "canned fish", 14, 200, 35],
+};
+
+const MILLILITRE = { name: "ml", grams: 1 };
+/** Measures that hardly differ between the products of a group. */
+const GROUP_MEASURES: Record<string, Measure[]> = {
+  "cottage cheese": [{ name: "cup", grams: 226 }],
+  "greek yogurt, skyr": [{ name: "cup", grams: 227 }],
+  milk: [MILLILITRE],
 };
 
 /** Records from mid-2024 on, whose recipes are the likeliest to be current. */
@@ -80,6 +89,15 @@ function findServingGrams(row: Row): number | undefined {
   ]
     .filter((grams) => grams >= minServingG && grams <= maxServingG)
     .map((grams) => roundHalfUp(grams, grams < 50 ? 1 : 0))[0];
+}
+
+/** What most of `rows` call a serving of `grams`. */
+function findServingSize(rows: Row[], grams: number) {
+  const servingSizes = rows
+    .filter(({ serving_size }) => Math.abs((serving_size ?? 0) / grams - 1) < 0.04)
+    .flatMap(({ household_serving }) => parseServingText(household_serving) ?? []);
+  const groups = [...groupBy(servingSizes, ({ quantity, unit }) => `${quantity} ${unit}`).values()];
+  return groups.sort((left, right) => right.length - left.length)[0]?.[0];
 }
 
 /** Reads USDA's branded products, one food for all the barcodes of a product. */
@@ -116,9 +134,13 @@ export function readBrandedFoods(directory: string): SourceFood[] {
       const [category, impliedText, , , , unit] = getGroup(row);
       const line = productsByLine.get(`${brand} ${row.group}`) ?? [];
       const grams = servingG ?? getMedian(line.flatMap((other) => other.servingG ?? [])) ?? 100;
-      const isStatedServing =
-        servingG !== undefined && Math.abs(servingG - (row.serving_size ?? 0)) < 1;
-      const labelServing = isStatedServing ? parseServingText(row.household_serving) : undefined;
+      // Where the label's words for a serving are missing, other flavours of that weight have them.
+      const labelServing =
+        findServingSize([row], grams) ??
+        findServingSize(
+          line.map((other) => other.row),
+          grams,
+        );
 
       // With no flavour typed, the best answer is a typical product of the brand's main line.
       const lineShare = line.length / (productsByBrand.get(`${brand}`)?.length ?? 1);
@@ -137,13 +159,12 @@ export function readBrandedFoods(directory: string): SourceFood[] {
         nutrients,
         portion: {
           grams,
-          measures:
-            row.serving_unit === "ml" || category === "milk" ? [{ name: "ml", grams: 1 }] : [],
+          measures: row.serving_unit === "ml" ? [MILLILITRE] : (GROUP_MEASURES[row.group] ?? []),
           servingSize: labelServing ?? (unit ? { quantity: 1, unit } : undefined),
         },
         priorOffset: Math.round(
           16 * lineShare -
-            40 * Math.min(0.5, deviation) +
+            60 * Math.min(0.5, deviation) +
             (isRecent ? 2 : 0) -
             (servingG ? 0 : 15) -
             10,

@@ -5,11 +5,19 @@ import { applyRewrites, convertCapitals, type Rewrite } from "../names";
 /** The source cuts descriptions at this length, often within a word. */
 const MAX_DESCRIPTION_LENGTH = 90;
 
+const MIN_PARENT_BRAND_LENGTH = 4;
+const COMPANY_WORDS = /\b(Foods?|Inc|Co|Company|Brands?|Farms?|Nutrition|Bars?|Llc)\b/;
 const INNER_BRAND = /\b(Cheerios|Chex)\b/;
 
 const PACK_REWRITES: Rewrite[] = [
   [/[*®™]/g, ""],
   [/\([^)]*(\)|$)/g, ""],
+  [
+    /\b((Protein|Sugars?|Fiber|Bcaas|Leucine|Carbs) [\d.]+ G|Calories \d+)(,| (?=.*Protein)| (?=Nutrition))/gi,
+    "",
+  ],
+  [/\b(Cr)(me)\b|\b(Caf)\b/g, "$1$3e$2"],
+  [/Jalapeo/, "Jalapeño"],
   [/\b\d+ ?(g|grams?)( of)? protein( per \w+)?/gi, "Protein"],
   [
     /[\d./-]*\d[ -]?(fl\.? ?oz|fluid ounces?|oz|ounces?|lbs?|pounds?|g|grams?|ml|l|liters?|quarts?|qt|pints?|gal(lons?)?|count|ct|pack|pk)\b\.?( (box|bag|cup|tub|jar|bottle|carton|loaf|can|pouch)e?s?\b)?/gi,
@@ -45,10 +53,12 @@ function cleanName(text: string): string {
   );
 }
 
-/** "Quest Hero" is Quest. A brand of one short word, such as "On", starts too many others. */
-function findParentBrand(text: string): string | undefined {
-  const { brand, rest } = splitLeadingBrand(text);
-  return rest === "" || text.length - rest.length > 5 ? brand : undefined;
+/** "Quest Hero" is Quest's line. A brand of one short word, such as "On", starts too many others. */
+function splitProductLine(brandText: string): { brand: string; line: string } {
+  const { brand, rest } = splitLeadingBrand(brandText.replace(/^Plant-Based /, ""));
+  if (!brand || (rest !== "" && brand.length < MIN_PARENT_BRAND_LENGTH) || /^On /.test(brandText))
+    return { brand: brandText, line: "" };
+  return { brand, line: COMPANY_WORDS.test(rest) ? "" : rest };
 }
 
 /**
@@ -63,18 +73,29 @@ export function convertProductName(
   const description = convertCapitals(
     isCut ? row.description.replace(/(, [^,]{0,40}| \S*)$/, "") : row.description,
   );
-  const statedBrand = findParentBrand(row.brand) ?? brandNames.get(getBrandKey(row.brand));
-  const leading = splitLeadingBrand(description, brandNames);
   // A flavour can precede the brand, and then the two are the name: "Honey Nut Cheerios".
   const innerBrand = INNER_BRAND.exec(description)?.[0];
   if (innerBrand) return { name: cleanName(description), brand: innerBrand };
-  const maker = statedBrand ?? leading.brand;
-  const text = leading.brand === maker ? leading.rest : description;
-  // A maker's line can be the brand that people know: "Dannon, Oikos".
-  const line = splitLeadingBrand(text);
-  const isLine = line.brand && maker && findListedBrand(line.brand)?.implied.includes(maker);
-  const brand = isLine ? line.brand : maker;
-  const name = cleanName(isLine ? line.rest : text);
+
+  const leading = splitLeadingBrand(description, brandNames);
+  const brandText = brandNames.get(getBrandKey(row.brand)) ?? leading.brand;
+  if (!brandText) return { name: cleanName(description) };
+  const { brand: maker, line } = splitProductLine(brandText);
+  const leadingLine = leading.brand ? splitProductLine(leading.brand) : undefined;
+  const productText =
+    leadingLine?.brand === maker ? `${leadingLine.line} ${leading.rest}`.trim() : description;
+  const text = getBrandKey(productText).includes(getBrandKey(line))
+    ? productText
+    : `${line} ${productText}`;
+
+  // The brand that people know can follow its maker ("Dannon, Oikos") or be stated in its place.
+  const { brand: secondBrand, rest } = splitLeadingBrand(text);
+  const isMadeBy = (brand = "", other = "?") => findListedBrand(brand)?.implied.includes(other);
+  if (isMadeBy(secondBrand, maker)) return { name: cleanName(rest), brand: secondBrand };
+  const name = cleanName(isMadeBy(maker, secondBrand) ? rest : text);
   // The source omits the name of Clif's protein line.
-  return { name: brand === "Clif" ? name.replace(/Protein Bar/, "Builders $&") : name, brand };
+  return {
+    name: maker === "Clif" ? name.replace("Protein Bar", "Builders $&") : name,
+    brand: maker,
+  };
 }

@@ -57,7 +57,7 @@ export function readCiqualFoods(directory: string): SourceFood[] {
       name,
       category: findCategory("ciqual", group, name),
       nutrients: { kcal, proteinG, carbG, fatG, fibreG: row.fibre_g },
-      portion: findRulePortion(group, row.alim_nom_eng),
+      portion: findRulePortion(group, row.alim_nom_eng, kcal),
       isHidden: HIDDEN_GROUP.test(group),
     };
   });

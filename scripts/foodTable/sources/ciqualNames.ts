@@ -44,6 +44,8 @@ const SPELLING_FIXES: Rewrite[] = [
 
 const EVERYDAY_WORDING: Rewrite[] = [
   [/,? pre-?packed/, ""],
+  [/, (pure juice|stalk|pulp|flesh(?=,))/, ""],
+  [/^(Black|Red) currant/, "$1currant"],
   [/, to be reheated| \(average\)/, ""],
   [/, flesh without skin/g, ", peeled"],
   [/, flesh and skin/, ", with skin"],

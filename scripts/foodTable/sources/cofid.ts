@@ -33,6 +33,7 @@ const NAME_REWRITES: Rewrite[] = [
     "",
   ],
   [/ and (own brand equivalents|similar products|restaurant|retail)/, ""],
+  [/juice, unsweetened/, "juice"],
   [/purchased cooked/, "cooked"],
   [/(, whole)?, dried, boiled/, ", boiled"],
   [/(, whole)?, dried, raw/, ", dry"],
@@ -44,10 +45,15 @@ const NAME_REWRITES: Rewrite[] = [
   [/^Peppers?, capsicum, (red|green|yellow)/, "$1 pepper"],
   [/^Sandwich, white bread, (.*)/, "$1 sandwich"],
   [/^Bacon rashers, (\w+)/, "$1 bacon rashers"],
+  [/^Quiche, Lorraine/, "Quiche Lorraine"],
+  [/^Curry, (?=.*(biryani|rogan|vindaloo|korma|bhuna|madras|balti))/, ""],
+  [/^Pastries, (Greek, )?(?=chocolate|baklava)/, ""],
+  [/^Pudding, (?=spotted)/, ""],
+  [/^Cream, fresh, (\w+)/, "$1 cream"],
   [/^Potato chips/, "Chips (fries)"],
   [/^Pakora\/bhajia, ([^,]*)/, "$1 pakora or bhaji"],
   [
-    /^(Beef|Pork|Lamb|Veal|Chicken|Turkey), (?!lean|raw|meat|whole|stir|fat|sweet|corn|diced|stewing|rack)/,
+    /^(Beef|Pork|Lamb|Veal|Chicken|Turkey), (?!lean|raw|meat|whole|stir|fat|sweet|corn|New|diced|stewing|rack)/,
     "$1 ",
   ],
   [/meat and skin/, "with skin"],
@@ -75,7 +81,7 @@ export function readCofidFoods(directory: string): SourceFood[] {
         fatG,
         fibreG: row.fibre_aoac_g,
       },
-      portion: findRulePortion(category, name),
+      portion: findRulePortion(category, name, kcal),
     };
   });
 }

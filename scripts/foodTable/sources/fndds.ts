@@ -122,8 +122,12 @@ export function readFnddsFoods(directory: string): SourceFood[] {
     const identity = splitBrand(applyRewrites(description, NAME_REWRITES));
     const name = invertIndexName(identity.name);
     const category = findCategory("usda", row.category, name);
-    const grams = Math.max(1, row.typical_portion_g || findRulePortion(category, name).grams);
     const measures = convertMeasures(portionRowsByCode.get(row.food_code) ?? []);
+    const canG = identity.brand && measures.find((measure) => measure.name === "can")?.grams;
+    const grams = Math.max(
+      1,
+      canG || row.typical_portion_g || findRulePortion(category, name, nutrients.kcal).grams,
+    );
     const isUsualForm = /NFS|NS as to/.test(row.description);
     return {
       source: "usda",

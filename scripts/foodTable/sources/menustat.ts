@@ -43,10 +43,12 @@ const FLAG_PRIORS: Record<string, number> = {
   regional: -5,
   limited: -5,
   share: -10,
-  combo: -6,
+  combo: -20,
 };
 const TOPPING_PRIOR = -14;
 const INCOMPLETE_PRIOR = -14;
+const MIN_BREAD_CARB_G = 13;
+const FOOTLONG_PRIOR = -9;
 const MAX_KCAL = 2000;
 /** A drink's fluid ounces include its ice, so they give no weight. */
 const GRAMS_PER_UNIT: Record<string, number> = { g: 1, oz: GRAMS_PER_OUNCE };
@@ -79,6 +81,12 @@ function getName({ name, without, household_serving: serving }: Row): string {
   );
 }
 
+/** McNuggets are nuggets, but a burrito in the sandwich section is no sandwich. */
+function getImpliedText(name: string, sectionText: string): string {
+  const hasOwnNoun = /\b(Biscuit|Burrito|Taco|Quesadilla|Wrap)\b/.test(name);
+  return `${hasOwnNoun ? "" : sectionText} ${/\bMc(\w+)/.exec(name)?.[1] ?? ""}`.trim();
+}
+
 function getServingSize(row: Row, name: string) {
   if (/^1\/\d+ (of )?Pizza|^Per Slice/i.test(row.household_serving))
     return { quantity: 1, unit: "slice" };
@@ -96,6 +104,8 @@ function deriveFootlong(food: SourceFood): SourceFood[] {
       ...food,
       code: `${food.code}-footlong`,
       name: food.name.replace("6 inch", "footlong"),
+      priorOffset: (food.priorOffset ?? 0) + FOOTLONG_PRIOR,
+      searchName: food.searchName?.replace("6 inch", "footlong"),
       impliedText: `${food.impliedText} 12 inch`,
       nutrients: mapNutrients((key) => doubleValue(food.nutrients[key])) as FoodNutrients,
       portion: { grams: doubleValue(food.portion.grams), measures: [] },
@@ -105,13 +115,18 @@ function deriveFootlong(food: SourceFood): SourceFood[] {
 
 /** Reads MenuStat's chain restaurant items, whose figures are per serving. */
 export function readMenuStatFoods(directory: string): SourceFood[] {
-  return readCsv(path.join(directory, "menustat-2018.csv"), rowSchema).flatMap((row) => {
+  return readCsv(path.join(directory, "menustat-2018.csv"), rowSchema).flatMap((sourceRow) => {
+    // Some chains publish a sandwich's filling apart from its bread.
+    const lacksBread =
+      /(Hoagie|Sandwich|Panini|Sub),/.test(`${sourceRow.name},`) &&
+      (sourceRow.carbohydrate_g ?? Infinity) < MIN_BREAD_CARB_G;
+    const row = lacksBread ? { ...sourceRow, without: sourceRow.without || "bread" } : sourceRow;
     const nutrients = convertUsNutrients(row);
     const isDropped = row.flags.some((flag) => DROPPED_FLAGS.includes(flag));
     if (isDropped || !nutrients || nutrients.kcal > MAX_KCAL || !hasPlausibleEnergy(nutrients))
       return [];
     const name = getName(row);
-    const [sectionCategory, impliedText] = SECTIONS[row.category] ?? ["restaurant", ""];
+    const [sectionCategory, sectionText] = SECTIONS[row.category] ?? ["restaurant", ""];
     const isWeighed =
       !row.flags.includes("weight") && (row.category !== "Beverages" || row.serving_unit === "g");
     const grams = isWeighed ? (row.serving_size ?? 0) * (GRAMS_PER_UNIT[row.serving_unit] ?? 0) : 0;
@@ -119,8 +134,10 @@ export function readMenuStatFoods(directory: string): SourceFood[] {
       source: "menustat",
       code: row.menu_item_id,
       name,
+      // In "Bacon, Egg & Cheese Biscuit", the comma does not end the head of the name.
+      searchName: name.replace(/^([^,]{1,20}), (?=[^,]* & )/, "$1 & "),
       brand: getBrandName(row.restaurant),
-      impliedText,
+      impliedText: getImpliedText(name, sectionText),
       category: refineCategory(sectionCategory, name),
       nutrients,
       portion: {

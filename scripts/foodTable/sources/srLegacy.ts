@@ -18,7 +18,7 @@ const portionRowSchema = z.object({ fdc_id: z.string(), portion: z.string(), gra
 
 /** Baby food, trade and laboratory rows, and chains whose later menus MenuStat has. */
 const DROPPED_DESCRIPTION =
-  /^(Babyfood|Infant|Child formula|Toddler|McDONALD|BURGER KING|WENDY|KFC|POPEYES|SUBWAY|TACO BELL|APPLEBEE|DENNY|OLIVE GARDEN|T\.G\.I|CARRABBA|ON THE BORDER|CHICK-FIL|ARBY|School)|imported|industrial|separable fat|(external|seam) fat|mechanically|Milk, human|with added solution|manufacturing|USDA Commodity/;
+  /^(Babyfood|Infant|Child formula|Toddler|McDONALD|BURGER KING|WENDY|KFC|POPEYES|SUBWAY|TACO BELL|APPLEBEE|DENNY|OLIVE GARDEN|T\.G\.I|CARRABBA|ON THE BORDER|CHICK-FIL|ARBY|School)|imported|industrial|separable fat|(external|seam) fat|mechanically|Milk, human|with added solution|manufacturing|USDA Commodity|ultraviolet/;
 
 const NAME_REWRITES: Rewrite[] = [
   [/ ?\((Includes foods for|includes|may (contain|have))[^)]*\)+/gi, ""],
@@ -52,6 +52,7 @@ const NAME_REWRITES: Rewrite[] = [
     /cooked, (?=roasted|braised|broiled|grilled|boiled|baked|fried|stewed|simmered|pan-|steamed)/,
     "",
   ],
+  [/(soy)milk/i, "$1 milk"],
   [/meat only/, "without skin"],
   [/meat and skin/, "with skin"],
   [/drained solids/, "drained"],
@@ -60,13 +61,14 @@ const NAME_REWRITES: Rewrite[] = [
   [/ \(([^)]*)\)(?=.*\()/, ""],
 ];
 
-const CAPITALS = /\b(M&M's|[A-Z][A-Z'&.-]{2,}s?( [A-Z][A-Z'&.-]+)?)(?=[ ,!]|$)/;
+const CAPITALS = /\b(M&M's|V8|[A-Z][A-Z'&.-]{2,}s?( [A-Z][A-Z'&.-]+){0,2})(?=[ ,!]|$)/;
 const PIZZA_CHAIN = /^(DOMINO'S|PIZZA HUT|PAPA JOHN'S|LITTLE CAESARS|DIGIORNO),? (?:(1\d)")? ?(.*)/;
 
 function splitBrand(name: string): Pick<SourceFood, "name" | "brand"> {
   const [, chain, diameter, pizza] = PIZZA_CHAIN.exec(name) ?? [];
   const brand =
-    chain ?? CAPITALS.exec(name.replace(/\b(BBQ|USDA|NFS|DHA|UHT|RTD|NFSMI)\b/g, ""))?.[0];
+    chain ??
+    CAPITALS.exec(name.replace(/\b(BBQ|KAMUT|USA|USDA|NFS|DHA|UHT|RTD|NFSMI)\b/g, ""))?.[0];
   return {
     name: applyRewrites(
       convertCapitals(pizza ? `${pizza}, ${diameter ? `${diameter} inch` : ""}` : name),
@@ -95,6 +97,7 @@ export function readSrFoods(directory: string): SourceFood[] {
     const rulePortion = findRulePortion(
       category,
       row.description.includes("mature seeds, raw") ? "dry" : name,
+      nutrients.kcal,
     );
     const ownMeasures = convertMeasures(portionRowsById.get(row.fdc_id) ?? []);
     const measures = leadWithCountUnit(ownMeasures, name, rulePortion.grams);
@@ -102,7 +105,7 @@ export function readSrFoods(directory: string): SourceFood[] {
       (measure) =>
         measure &&
         measure.grams >= rulePortion.grams / 3 &&
-        measure.grams <= rulePortion.grams * 2.5,
+        measure.grams <= rulePortion.grams * (identity.brand ? 2.5 : 1.5),
     );
     return {
       source: "sr",
@@ -113,7 +116,7 @@ export function readSrFoods(directory: string): SourceFood[] {
       category,
       nutrients,
       portion: {
-        grams: serving?.grams ?? rulePortion.grams,
+        grams: Math.max(1, serving?.grams ?? rulePortion.grams),
         measures: mergeMeasures(
           measures.filter(({ name }) => !name.startsWith("serving")),
           measures.length > 0 ? [] : rulePortion.measures,

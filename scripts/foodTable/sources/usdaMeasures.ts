@@ -47,7 +47,13 @@ export function convertMeasures(rows: { portion: string; grams: number | null }[
     const [, numerator, denominator = 1, label = ""] =
       /^([\d.]+)(?:\/(\d+))? (.+)/.exec(portion) ?? [];
     const quantity = Number(numerator) / Number(denominator);
-    if (!grams || !quantity || UNUSABLE_LABEL.test(label.replace(/\(.*/, ""))) return [];
+    if (
+      !grams ||
+      !quantity ||
+      label.includes("yield from 1 lb") ||
+      UNUSABLE_LABEL.test(label.replace(/\(.*/, ""))
+    )
+      return [];
     return splitAlternatives(applyRewrites(label.toLowerCase(), LABEL_REWRITES).toLowerCase())
       .filter((name) => /^[a-z\d][a-z\d .-]{1,29}$/.test(name))
       .map((name) => ({
@@ -57,8 +63,9 @@ export function convertMeasures(rows: { portion: string; grams: number | null }[
       .filter((measure) => measure.grams > 0 && measure.grams <= GRAMS_RANGE.max);
   });
   const plainMeasures = ["cup", "tbsp", "slice", "bag", "can", "bottle"].flatMap((unit) => {
-    const pattern = new RegExp(`^((medium|regular|standard) ${unit}$|${unit} )`);
-    const measure = measures.find(({ name }) => pattern.test(name));
+    const measure =
+      measures.find(({ name }) => new RegExp(`^(medium|regular|standard) ${unit}$`).test(name)) ??
+      measures.find(({ name }) => name.startsWith(`${unit} `));
     return measure ? { name: unit, grams: measure.grams } : [];
   });
   return mergeMeasures(measures, plainMeasures);
@@ -93,7 +100,10 @@ export function leadWithCountUnit(
     return mergeMeasures([{ name: noun, grams: wholeItem.grams }], measures);
   }
   const countUnits = measures.filter(
-    (measure) => !NON_COUNT_NAME.test(measure.name) && isPortionSized(measure),
+    (measure) =>
+      !NON_COUNT_NAME.test(measure.name) &&
+      measure.name.split(" ").length <= (isLiquid ? 1 : 2) &&
+      isPortionSized(measure),
   );
   const leader =
     countUnits.find(({ grams }) => grams === portionG) ??

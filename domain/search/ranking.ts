@@ -1,0 +1,121 @@
+import type { FoodIndex } from "./foodTable";
+import { DISH_TERMS, FLAVOURED_TERMS, FORM_TERMS } from "./lexicon";
+import { findOwnMatches, type OwnIndex, type OwnMatch } from "./ownIndex";
+import type { QueryWord } from "./queryWords";
+import {
+  findTableMatches,
+  listRequiredWords,
+  type TableMatch,
+  type TableQuery,
+} from "./tableMatches";
+import type { Token } from "./terms";
+
+const MAX_LEADING_OWN_COUNT = 8;
+/** How many own foods follow the table's answer when they only contain the typed words. */
+const MAX_FOLLOWING_OWN_COUNT = 3;
+const LOG_COUNT_WEIGHT = 6;
+
+export function isExact({ unmatchedWords }: { unmatchedWords: string[] }): boolean {
+  return unmatchedWords.length === 0;
+}
+
+/** The exact matches if one of them is the food that was named, or else all of them as similar. */
+function selectTableMatches(words: QueryWord[], matches: TableMatch[]): TableMatch[] {
+  const answer = matches.find((match) => isExact(match) && !match.isIncidental);
+  if (answer && matches[0]?.label.kind !== "similar") {
+    // Every chain has its "Banana", which adds nothing to the generic one.
+    const isRepeat = ({ label, namesBrand, untypedTerms }: TableMatch) =>
+      answer.label.brandNames.length === 0 &&
+      label.brandNames.length > 0 &&
+      !namesBrand &&
+      untypedTerms.length === 0;
+    return [
+      answer,
+      ...matches.filter((match) => match !== answer && isExact(match) && !isRepeat(match)),
+    ];
+  }
+  const requiredWords = listRequiredWords(words);
+  // A near spelling of one word among several is no likeness: "fondant mass" for "eton mess".
+  const isAlike = ({ label, unmatchedWords }: TableMatch) =>
+    label.kind === "similar" || unmatchedWords.length < Math.max(2, requiredWords.length);
+  return matches
+    .filter(isAlike)
+    .map((match) => (isExact(match) ? { ...match, unmatchedWords: requiredWords } : match));
+}
+
+/** Own items that match by their own name, or by an alias of the table food that they are. */
+function collectOwnMatches(words: QueryWord[], tableMatches: TableMatch[], ownIndex: OwnIndex) {
+  const matchesByItem = new Map(
+    findOwnMatches(words, ownIndex).map((match) => [match.item, match]),
+  );
+  for (const { label, ...match } of tableMatches.filter(isExact)) {
+    const item = ownIndex.itemsByEntryId.get(label.entryId);
+    if (item && (match.namesHead || !matchesByItem.has(item))) {
+      const score = match.score - label.prior;
+      matchesByItem.set(item, { ...match, score, item, entryId: label.entryId, label: label.text });
+    }
+  }
+  const getRank = ({ score, item }: OwnMatch) =>
+    score + LOG_COUNT_WEIGHT * Math.log2(1 + item.logCount);
+  return [...matchesByItem.values()].sort((left, right) => getRank(right) - getRank(left));
+}
+
+/**
+ * Those of `matches` that are the named food, and not another that contains its name. "Impact
+ * whey" is whey, since no common food has the word "impact", but "Peanut butter" is not butter.
+ */
+async function selectNamedMatches(words: QueryWord[], matches: OwnMatch[], index: FoodIndex) {
+  const listUntypedTerms = ({ untypedTerms }: OwnMatch) =>
+    untypedTerms.map(({ term }) => term).filter((term) => !FORM_TERMS.has(term));
+  const indexedWords = await index.findWords(matches.flatMap(listUntypedTerms));
+  const foodTerms = new Set(
+    indexedWords
+      .filter(({ kind, isCommon }) => kind === "food" && isCommon)
+      .map(({ term }) => term),
+  );
+  const hasFlavours = words.some(({ term }) => FLAVOURED_TERMS.has(term));
+  return matches.filter((match) => {
+    const terms = listUntypedTerms(match);
+    return hasFlavours
+      ? match.untypedTerms.every(
+          ({ term, role }) =>
+            role !== "subject" || FLAVOURED_TERMS.has(term) || !DISH_TERMS.has(term),
+        )
+      : match.namesSubject && !terms.some((term) => foodTerms.has(term));
+  });
+}
+
+/** The user's own items and the table's entries for `tokens`, in the order that they are listed. */
+export async function rankMatches(
+  tokens: Token[],
+  query: TableQuery,
+  ownIndex: OwnIndex,
+): Promise<(OwnMatch | TableMatch)[]> {
+  const { words, matches } = await findTableMatches(tokens, query);
+  const tableMatches = selectTableMatches(words, matches);
+  const ownMatches = collectOwnMatches(words, tableMatches, ownIndex);
+  if (ownMatches.length === 0) return tableMatches;
+
+  const exactMatches = tableMatches.filter(isExact);
+  const [answer] = exactMatches;
+  const namedMatches =
+    answer?.namesHead && !answer.namesBrand
+      ? await selectNamedMatches(words, ownMatches, query.index)
+      : ownMatches;
+  const isLeading = (match: OwnMatch) =>
+    namedMatches.includes(match) || match.entryId === answer?.label.entryId;
+  const leadingMatches = ownMatches.filter(isLeading).slice(0, MAX_LEADING_OWN_COUNT);
+  const followingMatches = ownMatches
+    .filter((match) => !isLeading(match))
+    .slice(0, MAX_FOLLOWING_OWN_COUNT);
+
+  const ownEntryIds = [...leadingMatches, ...followingMatches].map(({ entryId }) => entryId);
+  const otherMatches = exactMatches.filter(({ label }) => !ownEntryIds.includes(label.entryId));
+  const answerCount = leadingMatches.length > 0 ? 0 : 1;
+  return [
+    ...leadingMatches,
+    ...otherMatches.slice(0, answerCount),
+    ...followingMatches,
+    ...otherMatches.slice(answerCount),
+  ];
+}
