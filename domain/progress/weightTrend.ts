@@ -13,8 +13,8 @@ export const MIN_RESTARTED_TREND_DAYS = 14;
 
 export const MAX_WEIGH_IN_AGE_DAYS = 7;
 
-/** Older history has a share of 0.9^400 in the trend, which is below double precision. */
-export const TREND_WARM_UP_DAYS = 400;
+/** Older history has a share of 0.9^200 in the trend, which moves it by under a milligram. */
+export const TREND_WARM_UP_DAYS = 200;
 
 export type WeightPoint = { epochDay: number; kg: number };
 
