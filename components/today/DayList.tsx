@@ -36,7 +36,6 @@ const TodayNotices = memo(function TodayNotices() {
       <FailedRowsNotice />
       <TimeZoneNotice />
       <CheckInNotice />
-      <ImportOffer />
     </>
   );
 });
@@ -142,6 +141,7 @@ export function DayList({ day }: DayListProps) {
           <StillYesterdayPrompt date={day.date} />
           {day.date === today && <WeighInPrompt />}
           <TodayNotices />
+          {isEmpty && <ImportOffer />}
           <RingsCard day={day}>
             <GapRow day={day} habits={habits} />
           </RingsCard>

@@ -13,6 +13,11 @@ import { Touchable } from "../ui/Touchable";
 
 const ROW_CLASSES = "min-h-[46px] flex-row items-center gap-2 py-1";
 
+/** Makes the last space a no-break one, so that a wrapped line never holds "it" alone. */
+function joinLastWords(text: string): string {
+  return text.replace(/ (?=\S+$)/, "\u00a0");
+}
+
 type GapRowProps = { day: DiaryDay; habits: FoodHabit[] | undefined };
 
 /** The protein left in `day`, and what would close it. */
@@ -38,7 +43,7 @@ export function GapRow({ day: { date, totals }, habits }: GapRowProps) {
     >
       <AppText variant="small" color="subtle" numberOfLines={2} className="flex-1">
         <AppText variant="strong">{Math.ceil(gap.proteinG)} g to go</AppText>
-        {suggestion && ` · ${summarizeSuggestion(suggestion)}`}
+        {suggestion && ` · ${joinLastWords(summarizeSuggestion(suggestion))}`}
       </AppText>
       <Icon name="chevron-right" color="subtle" />
     </Touchable>

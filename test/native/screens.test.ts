@@ -93,6 +93,7 @@ describe("routes", () => {
     ["/close-gap", "free", "Close the gap"],
     ["/pick-day", "free", "January 2027"],
     ["/copy-meal?meal=breakfast", "free", "Copy to"],
+    ["/copy-day", "free", "Copy to"],
     ["/weigh-in", "free", "Save"],
     ["/custom-food", "free", "Save food"],
     ["/saved-meal", "free", "Save meal"],
