@@ -19,7 +19,8 @@ type ImportScreenProps = {
 export function ImportScreen({ flow, headline, actions, children }: ImportScreenProps) {
   const { progress, errorMessage, cancelTask } = flow;
   const footer = progress ? (
-    <Button variant="neutral" title="Cancel" onPress={cancelTask} />
+    // Without its own key it would reuse the step's button, which ignores presses until the task ends.
+    <Button key="cancel" variant="neutral" title="Cancel" onPress={cancelTask} />
   ) : (
     <>
       {errorMessage && <Notice tone="error" message={errorMessage} />}

@@ -72,24 +72,24 @@ export function getFoodValues({
 function fitsItsWeight(row: FoodRow): boolean {
   const values = getFoodValues(row);
   const grams = row.grams ?? 0;
-  return (
-    values !== null && isInRange(grams, GRAMS_RANGE) && fitValuesToWeight(values, grams) !== null
-  );
+  if (!values || Object.values(values).some((value) => (value ?? 0) < 0)) return false;
+  return isInRange(grams, GRAMS_RANGE) && fitValuesToWeight(values, grams) !== null;
 }
 
-/** Only an entry with a weight may exceed the limits of a serving. */
-function checkNutrientRanges(row: FoodRow) {
+/**
+ * Throws for impossible energy or protein. Another impossible value, which crowd-sourced foods
+ * have, becomes unknown. Only an entry with a weight may exceed the limits of a serving.
+ */
+function enforceNutrientRanges(row: FoodRow) {
   for (const key of NUTRIENT_KEYS) {
     const value = row.nutrients[key] ?? 0;
     if (value >= 0 && (value <= PER_SERVING_RANGES[key].max || fitsItsWeight(row))) continue;
-    const { unit, label } = NUTRIENTS[key];
-    throw new RowError(`has ${formatNumber(value, 1)} ${unit} for ${label.toLowerCase()}`);
+    const { unit, label, presence } = NUTRIENTS[key];
+    if (presence === "required") {
+      throw new RowError(`has ${formatNumber(value, 1)} ${unit} for ${label.toLowerCase()}`);
+    }
+    row.nutrients[key] = null;
   }
-}
-
-/** Carbs that are calculated by difference can be slightly negative in a row that is sound. */
-function clampToZero(grams: number | null): number | null {
-  return grams && Math.max(0, grams);
 }
 
 function readGrams({ cells }: TableRow, amount: Amount | null, reader: CellReader): number | null {
@@ -117,7 +117,7 @@ function readFoodRow(
   const nutrients = {
     kcal: reader.readNumber(cells, "energy", "kcal"),
     proteinG: reader.readNumber(cells, "protein", "g"),
-    carbG: clampToZero(reader.readNumber(cells, "carbs", "g")),
+    carbG: reader.readNumber(cells, "carbs", "g"),
     fatG: reader.readNumber(cells, "fat", "g"),
     fibreG: reader.readNumber(cells, "fibre", "g"),
   };
@@ -134,7 +134,7 @@ function readFoodRow(
     .readText(detail === "food" ? cells.name : cells.meal)
     .replace(QUICK_ADD_NAME, "");
   const foodRow: FoodRow = { date, time, detail, meal, name, amount, grams, nutrients };
-  checkNutrientRanges(foodRow);
+  enforceNutrientRanges(foodRow);
   return foodRow;
 }
 

@@ -98,6 +98,23 @@ test("imported foods are offered by the chips, and by search after years", async
   await expectProtein(page, 73);
 });
 
+test("Cancel stops the running task", async ({ page, signInToNewAccount }) => {
+  await signInToNewAccount();
+  await openSettings(page, /Import/);
+  // Holds each file's bytes until the page receives a "release" event.
+  await page.evaluate(() => {
+    const release = new Promise((resolve) => addEventListener("release", resolve));
+    File.prototype.arrayBuffer = function () {
+      return release.then(() => Blob.prototype.arrayBuffer.call(this));
+    };
+  });
+  await chooseImportFiles(page, { "export.zip": createMyFitnessPalExport() });
+  await findButton(page, "Cancel").click();
+  await page.evaluate(() => dispatchEvent(new Event("release")));
+
+  await expect(findButton(page, "Choose files")).toBeVisible();
+});
+
 test("a new user is offered Import once", async ({ page, signInToNewAccount }) => {
   await signInToNewAccount({ profile: { createdAt: Date.now() } });
   const offer = findButton(page, /^Switching from another tracker/);

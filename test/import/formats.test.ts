@@ -72,6 +72,14 @@ describe("MyFitnessPal", () => {
     expect(preview).toMatchObject({ entryCount: 2, unreadableRows: [] });
   });
 
+  it("keeps a row's calories and protein when its carbs or fat are impossible", async () => {
+    const [row] = await readFoodRows(
+      MYFITNESSPAL_HEADER,
+      "2026-05-20,Lunch,,500,4200,0,-0.4,30,0,",
+    );
+    expect(row.nutrients).toMatchObject({ kcal: 500, proteinG: 30, carbG: null, fatG: null });
+  });
+
   it("converts kilojoules", async () => {
     const [row] = await readFoodRows(
       "Date,Meal,Kilojoules,Protein (g)",
