@@ -19,6 +19,9 @@ export type FoodRowActions = {
   onAdjust(portion: Portion): unknown;
 };
 
+/** A longer name may be truncated, so its brand gets a line of its own. */
+const MAX_SHORT_NAME_LENGTH = 24;
+
 type FoodNameProps = {
   food: Food;
   /** Stands where a brand would: "Saved meal". */
@@ -27,11 +30,19 @@ type FoodNameProps = {
 
 export function FoodName({ food, kind }: FoodNameProps) {
   const suffix = kind ?? describeFoodBrand(food);
+  const isInline = food.name.length <= MAX_SHORT_NAME_LENGTH;
   return (
-    <AppText numberOfLines={3}>
-      {food.name}
-      {suffix && <AppText variant="small" color="subtle">{` · ${suffix}`}</AppText>}
-    </AppText>
+    <>
+      <AppText numberOfLines={3}>
+        {food.name}
+        {suffix && isInline && <AppText variant="small" color="subtle">{` · ${suffix}`}</AppText>}
+      </AppText>
+      {suffix && !isInline && (
+        <AppText variant="small" color="subtle" numberOfLines={2}>
+          {suffix}
+        </AppText>
+      )}
+    </>
   );
 }
 

@@ -10,8 +10,8 @@ export function NutrientLine({ nutrients, suffix }: NutrientLineProps) {
       <AppText variant="smallStrong" color="brand">
         {formatGrams(nutrients.proteinG)} protein
       </AppText>
-      {` · ${formatKcal(nutrients.kcal)}`}
-      {/* A no-break space keeps "3 eggs" on one line. */}
+      {/* No-break spaces keep "240 kcal" and "3 eggs" each on one line. */}
+      {` · ${formatKcal(nutrients.kcal).replace(" ", "\u00a0")}`}
       {suffix ? ` · ${suffix.replace(" ", "\u00a0")}` : null}
     </AppText>
   );

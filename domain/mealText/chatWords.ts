@@ -103,6 +103,7 @@ const OPTIONAL_WORDS = parseSet(`
 export const OCCASION_WORDS = parseSet(`
   game, leg, legs, back, chest, shoulder, shoulders, date, bar, club, party, break, run, gym, work
   place, joint, spot, chain, shop, restaurant, cafe, diner, house, truck, stand, buffet, canteen
+  takeout, takeaway, delivery, chilly, commute, weather, meeting, meetings
   stay, stayed, hydrated, cooled, picnic, practice, training, session, shift, desk, couch, park
   home, school, office, movie, movies, car, bed, family, friend, friends, kids, wife, husband, mom
   dad, dog, heart, hand, food, fuel, light, full, hungry, fast, round, finish, wash, dip, spread

@@ -15,7 +15,7 @@ export const FIXED_NAMES = parseList(`
   in n out, in and out, jack in the box, chick fil a, a & w, a la, a1, on the cob, in the hole
   in blankets, in a blanket, over easy, over medium, over hard, sunny side up, bone in, skin on
   on the rocks, on the border, ready to drink, ready to eat, ready to heat, ready to feed, no bake
-  mac and cheese, mac & cheese, mac n cheese, half fat, wafer thin, jumbo oats, gram flour, chicken 65
+  mac and cheese, mac & cheese, mac n cheese, half fat, half caf, half caffeine, wafer thin, jumbo oats, gram flour, chicken 65
   glass noodle, glass noodles, drinking yogurt, drinking chocolate, plant based, high noon, rule one
   rice a roni, simply orange, so delicious, one bar, gold standard, ben and jerrys, ben & jerrys, in a hole, just egg, good culture, my protein, cool whip, cold brew, cold cut, cold cuts, golden syrup
   sweet potato, sweet potatoes, sweet tea, sweet corn, sweet and sour, sweet & sour, sweet chili

@@ -269,6 +269,10 @@ function isCovered(mention: Mention, next: TextPhrase, isInList: boolean): boole
     !next.amount &&
     isFilledDish(mention) &&
     listTerms(mention.text).includes(getLastNoun(next.text));
+  const isPackingLiquid =
+    next.linkText === "in" &&
+    /canned|tinned/i.test(mention.text) &&
+    /(juice|syrup|brine|water|oil)$/i.test(next.text);
   const isFilling =
     isWeighed &&
     isFilledDish(mention) &&
@@ -277,7 +281,7 @@ function isCovered(mention: Mention, next: TextPhrase, isInList: boolean): boole
   return (
     next.linkText === "from" ||
     next.linkText === "or" ||
-    (isInside && (isBread || isFilling || isRepeated))
+    (isInside && (isBread || isFilling || isRepeated || isPackingLiquid))
   );
 }
 

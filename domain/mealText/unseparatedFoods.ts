@@ -38,10 +38,14 @@ async function splitIntoNames(words: FoodWord[], lookup: FoodLookup): Promise<Fo
   return splitsByEnd.get(words.length) ?? null;
 }
 
-async function isMainAndSide(names: FoodWord[][], lookup: FoodLookup): Promise<boolean> {
-  const [main, side] = await Promise.all(
+function findEachMatch(names: FoodWord[][], lookup: FoodLookup) {
+  return Promise.all(
     names.map(async (name) => lookup.findBestMatch(await lookup.selectText(name))),
   );
+}
+
+async function isMainAndSide(names: FoodWord[][], lookup: FoodLookup): Promise<boolean> {
+  const [main, side] = await findEachMatch(names, lookup);
   return (
     Boolean(main?.isExact && side?.isExact) &&
     MAIN_CATEGORIES.has(main?.food.category ?? "") &&
@@ -69,7 +73,7 @@ async function isList(names: FoodWord[][], isFound: boolean, lookup: FoodLookup)
   return areSides || names.length > 2 || hasInnerPlural;
 }
 
-/** Splits the last food off a main dish that is no whole name: "big mac large fries". */
+/** Splits the last food off a main dish that is no whole name: "double whopper fries". */
 async function splitOffSide(words: FoodWord[], lookup: FoodLookup): Promise<FoodWord[][] | null> {
   const startIndexes = words
     .map((_, index) => index)
@@ -78,9 +82,8 @@ async function splitOffSide(words: FoodWord[], lookup: FoodLookup): Promise<Food
   const areNames = await lookup.isFoodName(
     startIndexes.map((index) => joinTokens(words.slice(index))),
   );
-  const nameIndex = startIndexes.find((_, position) => areNames[position]);
-  if (nameIndex === undefined) return null;
-  const sideIndex = words[nameIndex - 1]?.size ? nameIndex - 1 : nameIndex;
+  const sideIndex = startIndexes.find((_, position) => areNames[position]);
+  if (sideIndex === undefined) return null;
   const [main, side] = [words.slice(0, sideIndex), words.slice(sideIndex)];
   const noun = getLastNoun(joinTokens(side));
   const mayEndName =
@@ -90,6 +93,24 @@ async function splitOffSide(words: FoodWord[], lookup: FoodLookup): Promise<Food
   if (mayEndName || main.every(({ isOptional }) => isOptional)) return null;
   const mainNames = await splitUnseparatedFoods(main, lookup);
   return (await isMainAndSide([mainNames[0] ?? main, side], lookup)) ? [...mainNames, side] : null;
+}
+
+/** A size starts another food, if foods are found on both sides of it: "big mac large fries". */
+async function splitAtSize(
+  words: FoodWord[],
+  sizeIndex: number,
+  lookup: FoodLookup,
+): Promise<FoodWord[][] | null> {
+  const halves = [words.slice(0, sizeIndex), words.slice(sizeIndex)];
+  if (
+    halves.some((half) => half.every(({ word, isOptional }) => isOptional || FORM_WORDS.has(word)))
+  )
+    return null;
+  const names = (
+    await Promise.all(halves.map((half) => splitUnseparatedFoods(half, lookup)))
+  ).flat();
+  const matches = await findEachMatch(names, lookup);
+  return matches.every((match) => match?.isExact) ? names : null;
 }
 
 /** The words of each food in `words`, which have nothing between them. */
@@ -113,5 +134,10 @@ export async function splitUnseparatedFoods(
   if (names && (await isList(names, isFound, lookup))) {
     return names.map((name, index) => (index === 0 ? [...leadingWords, ...name] : name));
   }
-  return (isFound ? null : await splitOffSide(words, lookup)) ?? [words];
+  if (isFound) return [words];
+  const sizeIndex = words.findIndex(({ size }, index) => size && index > leadingWords.length);
+  return (
+    (sizeIndex > 0 ? await splitAtSize(words, sizeIndex, lookup) : null) ??
+    (await splitOffSide(words, lookup)) ?? [words]
+  );
 }

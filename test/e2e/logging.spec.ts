@@ -75,7 +75,7 @@ test.describe("search", () => {
 
   test("a long list of results is collapsed above the product search", async ({ page }) => {
     await findField(page, "Search foods").fill("chicken");
-    await expect(findButton(page, /^Search products/)).toBeInViewport();
+    await expect(findButton(page, "Search packaged products")).toBeInViewport();
     await findButton(page, "Show 15 more").click();
 
     await expect(findButton(page, /^Log /)).toHaveCount(20);

@@ -248,7 +248,7 @@ test.describe("product search", () => {
 
   test("shows cached results for a repeated query", async ({ page }) => {
     await findField(page, "Search foods").fill("ironleaf");
-    await findButton(page, /^Search products/).click();
+    await findButton(page, "Search packaged products").click();
     await expect(findButton(page, /^Log .*Ironleaf/)).toHaveCount(2);
     await findField(page, "Search foods").fill("fjordvik");
     await expect(findButton(page, "Search packaged products")).toBeVisible();

@@ -47,7 +47,7 @@ test("scans without a product", async ({ page, context }) => {
   await findField(page, "Search foods").fill("ironleaf");
   await captureScreen(page, "products-offline");
   await context.setOffline(false);
-  await findButton(page, /^Search products/).click();
+  await findButton(page, "Search packaged products").click();
   await captureScreen(page, "products-unavailable");
 });
 
@@ -71,10 +71,10 @@ test("product search", async ({ page }) => {
   await findField(page, "Search foods").fill("skyr");
   await captureScreen(page, "products-on-request");
   await findField(page, "Search foods").fill("zzzzqx");
-  await findButton(page, /^Search products/).click();
+  await findButton(page, "Search packaged products").click();
   await captureScreen(page, "products-no-match");
   await findField(page, "Search foods").fill("protein");
-  await findButton(page, /^Search products/).click();
+  await findButton(page, "Search packaged products").click();
   await page.getByRole("link", { name: /Open Food Facts/ }).waitFor();
   await scrollDown(page);
   await captureScreen(page, "products-results");

@@ -37,6 +37,7 @@ describe("a typed meal", () => {
     ["chicken qwxzy, then I had a cookie", ["chicken qwxzy", "cookie"]],
     ["big mac large fries and a diet coke", ["big mac", "large fries", "diet coke"]],
     ["2 large eggs toast", ["large eggs", "toast"]],
+    ["cheeseburger medium fries sprite", ["cheeseburger", "medium fries", "sprite"]],
     ["3 pancakes with syrup", ["pancakes", "syrup"]],
     ["1 cup egg whites with spinach", ["egg whites", "spinach"]],
     ["tofu, firm, 200g, rice", ["tofu, firm", "rice"]],
