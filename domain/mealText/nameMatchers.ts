@@ -7,6 +7,7 @@ import { tokenizeText, type Token } from "./tokens";
 import { createSequenceMatcher, type SequenceMatcher } from "./wordLists";
 
 const MAX_BRAND_WORD_COUNT = 3;
+const PREFIX_LENGTH = 3;
 const ENDS_IN_AMOUNT = /(\d|two|three|four)[a-wyz]{0,8}$/;
 
 function createNameMatcher(names: string[]): SequenceMatcher<true> {
@@ -15,11 +16,29 @@ function createNameMatcher(names: string[]): SequenceMatcher<true> {
 
 const matchFixedName = createNameMatcher(FIXED_NAMES);
 
+const namesByOwnItems = new WeakMap<OwnItem[], Map<string, OwnItem[]>>();
+
+/** The items whose name could be in `compactedText`, found without a scan of all of them. */
+function listCandidateItems(compactedText: string, ownItems: OwnItem[]): OwnItem[] {
+  const itemsByPrefix = namesByOwnItems.get(ownItems) ?? new Map<string, OwnItem[]>();
+  if (!namesByOwnItems.has(ownItems)) {
+    namesByOwnItems.set(ownItems, itemsByPrefix);
+    for (const item of ownItems) {
+      const prefix = item.compactName.slice(0, PREFIX_LENGTH);
+      const items = itemsByPrefix.get(prefix) ?? [];
+      items.push(item);
+      itemsByPrefix.set(prefix, items);
+    }
+  }
+  const prefixes = Array.from(compactedText, (_, index) => compactedText.slice(index, index + PREFIX_LENGTH));
+  return [...new Set(prefixes)].flatMap((prefix) => itemsByPrefix.get(prefix) ?? []);
+}
+
 /** The own names that `text` spells in full, such as "Impact Whey 1kg". */
 function listOwnNames(text: string, ownItems: OwnItem[]): string[] {
   const compactedText = compactText(text);
   return (
-    ownItems
+    listCandidateItems(compactedText, ownItems)
       .filter(({ compactName }) => compactedText.includes(compactName))
       // In "2 eggs and toast", the number counts eggs and not a saved "Eggs and toast".
       .filter(

@@ -244,8 +244,7 @@ async function mergeAddition(mention: Mention, next: TextPhrase, lookup: FoodLoo
   const match = await lookup.findBestMatch(text);
   const knownGaps = mention.match?.unmatchedWords ?? [];
   if (
-    !match?.unmatchedWords.every((word) => knownGaps.includes(word)) ||
-    isUnaskedBrand(match, text)
+    !match?.unmatchedWords.every((word) => knownGaps.includes(word)) || (isUnaskedBrand(match, text) && match.food.brand !== mention.match?.food.brand)
   )
     return null;
   if (isQualifier)

@@ -38,6 +38,7 @@ describe("a typed meal", () => {
     ["big mac large fries and a diet coke", ["big mac", "large fries", "diet coke"]],
     ["2 large eggs toast", ["large eggs", "toast"]],
     ["cheeseburger medium fries sprite", ["cheeseburger", "medium fries", "sprite"]],
+    ["quarter pounder with cheese and a cola", ["quarter pounder with cheese", "cola"]],
     ["3 pancakes with syrup", ["pancakes", "syrup"]],
     ["1 cup egg whites with spinach", ["egg whites", "spinach"]],
     ["tofu, firm, 200g, rice", ["tofu, firm", "rice"]],
