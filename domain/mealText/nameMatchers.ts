@@ -30,7 +30,9 @@ function listCandidateItems(compactedText: string, ownItems: OwnItem[]): OwnItem
       itemsByPrefix.set(prefix, items);
     }
   }
-  const prefixes = Array.from(compactedText, (_, index) => compactedText.slice(index, index + PREFIX_LENGTH));
+  const prefixes = Array.from(compactedText, (_, index) =>
+    compactedText.slice(index, index + PREFIX_LENGTH),
+  );
   return [...new Set(prefixes)].flatMap((prefix) => itemsByPrefix.get(prefix) ?? []);
 }
 

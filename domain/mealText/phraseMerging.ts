@@ -244,7 +244,8 @@ async function mergeAddition(mention: Mention, next: TextPhrase, lookup: FoodLoo
   const match = await lookup.findBestMatch(text);
   const knownGaps = mention.match?.unmatchedWords ?? [];
   if (
-    !match?.unmatchedWords.every((word) => knownGaps.includes(word)) || (isUnaskedBrand(match, text) && match.food.brand !== mention.match?.food.brand)
+    !match?.unmatchedWords.every((word) => knownGaps.includes(word)) ||
+    (isUnaskedBrand(match, text) && match.food.brand !== mention.match?.food.brand)
   )
     return null;
   if (isQualifier)
