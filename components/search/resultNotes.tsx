@@ -18,7 +18,7 @@ export function SkippedTexts({ texts }: SkippedTextsProps) {
   if (texts.length === 0) return null;
   return (
     <AppText variant="small" color="subtle">
-      {`Not counted as food: ${quoteTexts(texts)}`}
+      {`Not counted separately: ${quoteTexts(texts)}`}
     </AppText>
   );
 }

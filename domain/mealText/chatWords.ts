@@ -138,7 +138,9 @@ export const NON_FOOD_UNITS = parseSet(`
 `);
 
 /** What a number describes when it is part of a name: "6 inch sub", "12 grain bread". */
-export const NAME_UNITS = parseSet("inch, inches, calorie, grain, layer, spice, topping, alarm");
+export const NAME_UNITS = parseSet(
+  "inch, inches, cal, cals, calorie, calories, kcal, grain, layer, spice, topping, alarm",
+);
 
 const MEALS_BY_WORD = invertLists<Meal>({
   breakfast: "breakfast, brekkie, brunch, fruhstuck",

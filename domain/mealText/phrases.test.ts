@@ -49,6 +49,7 @@ describe("an amount", () => {
     ["half a 400g tin of tomatoes", "200 g|tomatoes"],
     ["a small single-serving bag of pretzels", "1 small bag|pretzels"],
     ["a cup (240 ml) of milk", "240 ml|milk"],
+    ["eggs 2 (120 g)", "120 g|eggs"],
     ["2 eggs (120 g)", "120 g|eggs"],
     ["2 steaks, 200g each", "400 g|steaks"],
     ["a hearty 250 g serving of lasagna", "250 g|lasagna"],

@@ -2,7 +2,7 @@ import type { QuickAddValues } from "../forms/quickAddForm";
 import type { Meal } from "../meal";
 import { formatNumber } from "../numbers";
 import type { FoodFinder } from "../search/foodFinder";
-import { createFoodLookup, type FoodLookup, type LookupOptions, type Match } from "./foodLookup";
+import { createFoodLookup, type LookupOptions, type Match } from "./foodLookup";
 import { findMentions } from "./foodMentions";
 import { createNameMatchers } from "./nameMatchers";
 import { findItemError } from "./ownItems";
@@ -84,10 +84,11 @@ function createChoice(
 /** Reads the text of the search field as one food, a meal, a quick add, or too much. */
 export async function readSearchText(
   finder: FoodFinder,
-  text: string,
+  typedText: string,
   options: ReadOptions,
 ): Promise<TextReading> {
-  if (text.length > MAX_TEXT_LENGTH) return LENGTH_LIMIT;
+  if (typedText.length > MAX_TEXT_LENGTH) return LENGTH_LIMIT;
+  const text = typedText.replace(/[^\S\r\n]+/g, " ");
   const tokens = tokenizeText(text);
   const lastWord = tokens.at(-1)?.text ?? "";
   const partialWord = text.endsWith(lastWord) ? lastWord : "";

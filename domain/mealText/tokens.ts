@@ -34,32 +34,39 @@ function normalizeNumbers(text: string): string {
     .replace(/(\d) ?(?:%|percent\b|prozent\b)/gi, "$1% ")
     .replace(/(\d)["”″]/g, "$1 inch ")
     .replace(/\b\d{1,2}:\d\d(?!\d)/g, " ")
-    .replace(/(\d ?)\((\d[\d.,]*[ -]?[a-z. ]{1,12})\)/gi, "$1 $2 ");
+    .replace(
+      /(\d ?)\((\d[\d.,]*[ -]?[a-z. ]{1,12})\)(?= ?(?:can|tin|jar|bag|bottle|box|pack|pkg|cont|block|carton|tub))/gi,
+      "$1 $2 ",
+    );
 }
 
+/** Each pattern with the wording that the later steps, or the food table, know it by. */
+const REWORDINGS: [RegExp, string][] = [
+  // Abbreviations and contractions.
+  [/(^|[\s\d-])fl(?:uid|\.)?[ -]?(?:oz|ounces?)\b/gi, "$1floz"],
+  [/(^|[\s\d-])(oz|floz|lbs?|tbsp|tsp|approx|ca|dr|mr|mrs|st|stk|pcs?|jr)\./gi, "$1$2 "],
+  [/\bw\/o(?:ut)?\b/gi, " without "],
+  [/\bw\//gi, " with "],
+  [/\b(?:was|were|is)n['’]t\b/gi, "not"],
+  [/\b(today|tonight|morning|evening|yesterday)['’]s/gi, "$1"],
+  // Amounts.
+  [/\b100[ -]calorie (?=pack|bag)/gi, "calorie size "],
+  [/\b(?:the )?whole (?=(?!wheat|grain)(?:[a-z]+ )?pizza)/gi, "one "],
+  [/(\d|\ba) stick (?=(?:(?:un)?salted )?butter)/gi, "$1 stick of "],
+  // Words whose food depends on their neighbours.
+  [/\b(low|high|reduced)(?:er)? in (?=fat|sodium|salt|sugar|protein|fib|cal|carb)/gi, "$1 "],
+  [/\b(?:made|prepared) from (?:a )?(powder|concentrate)\b/gi, "$1 reconstituted"],
+  [/\bhot ?dogs?(?= (?:served )?[oi]n an? (?:[a-z]+ ){0,3}bun\b)/gi, "$& sandwich"],
+  [/\bsalt (and|&) (?=pepper)/gi, "$&black "],
+  [/, (?:finely )?minced(?= *(?:$|[,\r\n]))/gi, ""],
+  [
+    /\b(half|quarter|1\/[24])(?: of)?(?: an?)? (?=chicken *(?:$|[.,+&]| (?:and|with) ))/gi,
+    "$1 roast ",
+  ],
+];
+
 function normalizeWording(text: string): string {
-  return text
-    .replace(/(^|[\s\d-])fl(?:uid|\.)?[ -]?(?:oz|ounces?)\b/gi, "$1floz")
-    .replace(/(^|[\s\d-])(oz|floz|lbs?|tbsp|tsp|approx|ca|dr|mr|mrs|st|stk|pcs?|jr)\./gi, "$1$2 ")
-    .replace(/\b100[ -]calorie (?=pack|bag)/gi, "calorie size ")
-    .replace(/\b(?:was|were|is)n['’]t\b/gi, "not")
-    .replace(/\b(today|tonight|morning|evening|yesterday)['’]s/gi, "$1")
-    .replace(/\b(?:made|prepared) from (?:a )?(powder|concentrate)\b/gi, "$1 reconstituted")
-    .replace(/\bhot ?dogs?(?= (?:served )?[oi]n an? (?:[a-z]+ ){0,3}bun\b)/gi, "$& sandwich")
-    .replace(/\bsalt (and|&) (?=pepper)/gi, "$&black ")
-    .replace(/\b(?:the )?whole (?=(?!wheat|grain)(?:[a-z]+ )?pizza)/gi, "one ")
-    .replace(/, (?:finely )?minced(?= *(?:$|[,\r\n]))/gi, "")
-    .replace(/(\d|\ba) stick (?=(?:(?:un)?salted )?butter)/gi, "$1 stick of ")
-    .replace(
-      /\b(half|quarter|1\/[24])(?: of)?(?: an?)? (?=chicken *(?:$|[,+&]| (?:and|with) ))/gi,
-      "$1 roast ",
-    )
-    .replace(/\bw\/o(?:ut)?\b/gi, " without ")
-    .replace(/\bw\//gi, " with ")
-    .replace(
-      /\b(low|high|reduced)(?:er)? in (?=fat|sodium|salt|sugar|protein|fib|cal|carb)/gi,
-      "$1 ",
-    );
+  return REWORDINGS.reduce((result, [pattern, wording]) => result.replace(pattern, wording), text);
 }
 
 function separatePunctuation(text: string): string {

@@ -224,6 +224,13 @@ describe("an edited row", () => {
   });
 });
 
+it.each(["40p 500 kcal", "1 (15 oz) can black beans, 12 fl oz milk"])(
+  "reads %j alike with other spaces",
+  async (text) => {
+    expect(await readText(` ${text.replaceAll(" ", " \u00a0")}`)).toEqual(await readText(text));
+  },
+);
+
 it("reads any text, and only into portions that an entry can hold", async () => {
   const fragment = fc.oneof(
     fc.constantFrom(
