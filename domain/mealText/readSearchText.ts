@@ -113,7 +113,11 @@ export async function readSearchText(
     const typedFoods = mentions.map(({ text: terms, amount, match, unmetExclusions }) => ({
       terms,
       amount,
-      choice: match && createChoice(match, { terms, amount }, options, unmetExclusions),
+      // Figures among foods, such as "40p", are no food's name.
+      choice:
+        match && readQuickAddText(terms)?.values.name !== ""
+          ? createChoice(match, { terms, amount }, options, unmetExclusions)
+          : null,
     }));
     return { kind: "meal", meal, skippedTexts, typedFoods };
   }

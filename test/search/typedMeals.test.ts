@@ -115,11 +115,8 @@ describe("a typed meal", () => {
     });
   });
 
-  it("keeps a part that is not found", async () => {
-    expect(await readTypedFoods("rice and qwxzy")).toMatchObject([
-      {},
-      { terms: "qwxzy", choice: null },
-    ]);
+  it.each(["qwxzy", "40p", "300 cal"])("keeps %j as a part that is not found", async (terms) => {
+    expect(await readTypedFoods(`rice and ${terms}`)).toMatchObject([{}, { terms, choice: null }]);
   });
 
   it("marks a part that is only similar to a food", async () => {
