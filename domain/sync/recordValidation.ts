@@ -56,11 +56,13 @@ const envelopeSchema = z.object({
 });
 
 type JsonMember = [name: string, value: unknown];
-type ParseResult<Value> =
-  { value: Value; error?: undefined } | { value?: undefined; error: string };
+type ParseFailure = { value?: undefined; error: string; issueCount?: number };
+type ParseResult<Value> = { value: Value; error?: undefined; issueCount?: undefined } | ParseFailure;
 
-function describeFirstIssue({ issues: [issue] }: z.ZodError): string {
-  return [issue?.path.join("."), issue?.message].filter(Boolean).join(": ");
+function describeFailure({ issues }: z.ZodError): ParseFailure {
+  const [issue] = issues;
+  const error = [issue?.path.join("."), issue?.message].filter(Boolean).join(": ");
+  return { error, issueCount: issues.length };
 }
 
 function findFirstError<Item>(
@@ -119,7 +121,7 @@ export function parseRecordData(
   input: unknown,
 ): ParseResult<JsonObject | null> {
   const result = input === null ? null : RECORD_KINDS[kind].schema.safeParse(input);
-  if (result?.error) return { error: describeFirstIssue(result.error) };
+  if (result?.error) return describeFailure(result.error);
   const value = result?.data ?? null;
   const requiredId = getRequiredId(kind, id, value);
   return id === requiredId ? { value } : { error: `id: Expected ${requiredId} for this ${kind}` };
@@ -141,11 +143,11 @@ function restoreUnknownMembers(parsed: unknown, input: unknown, found: JsonMembe
 /** Validates one pushed record. Fields of a later release are kept as they are, at any depth. */
 export function parseSyncRecord(input: unknown): ParseResult<SyncRecord> {
   const envelope = envelopeSchema.safeParse(input);
-  if (!envelope.success) return { error: describeFirstIssue(envelope.error) };
+  if (!envelope.success) return describeFailure(envelope.error);
 
   const { kind, id, data: inputData } = envelope.data;
-  const { value: data, error } = parseRecordData(kind, id, inputData);
-  if (error !== undefined) return { error };
+  const { value: data, error, issueCount } = parseRecordData(kind, id, inputData);
+  if (error !== undefined) return { error, issueCount };
 
   const unknownMembers: JsonMember[] = [];
   restoreUnknownMembers(data, inputData, unknownMembers);

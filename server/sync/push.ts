@@ -17,6 +17,9 @@ const SEND_AGAIN: PushResult = {
   reason: "That was too much to send at once. Sync again.",
 };
 
+/** Reporting an invalid value costs zod far more than passing a valid one. */
+const MAX_VALIDATION_ISSUES = 5000;
+
 /** A valid record, and its index in the request. */
 type PushedRecord = { record: SyncRecord; index: number };
 
@@ -93,8 +96,14 @@ export async function pushRecords(
 ): Promise<PushResult[]> {
   const { results, addResults, addStorageFull } = createResultList();
   const unresolved = new Map<string, PushedRecord[]>();
+  let totalIssueCount = 0;
   for (const [index, input] of inputs.entries()) {
-    const { value: record, error } = parseSyncRecord(input);
+    if (totalIssueCount > MAX_VALIDATION_ISSUES) {
+      results[index] = SEND_AGAIN;
+      continue;
+    }
+    const { value: record, error, issueCount = 0 } = parseSyncRecord(input);
+    totalIssueCount += issueCount;
     if (record) {
       const key = formatRecordKey(record);
       unresolved.set(key, [...(unresolved.get(key) ?? []), { record, index }]);

@@ -47,6 +47,12 @@ it("counts no punctuation inside a string as a value", async () => {
   expect((await sendPush(payload)).statusCode).toBe(200);
 });
 
+it("stops validating a push after thousands of invalid values", async () => {
+  const data = { name: "Meal", items: Array.from({ length: 50 }, () => ({ food: {} })) };
+  const results = await user.push(Array.from({ length: 100 }, () => ({ ...createLargeMeal(), data })));
+  expect(results.at(-1)).toMatchObject({ status: "rejected", code: "send_again" });
+});
+
 describe("500 stale deletions of one large meal", () => {
   async function pushStaleDeletions() {
     const meal = createLargeMeal();
