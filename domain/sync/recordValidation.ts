@@ -57,7 +57,8 @@ const envelopeSchema = z.object({
 
 type JsonMember = [name: string, value: unknown];
 type ParseFailure = { value?: undefined; error: string; issueCount?: number };
-type ParseResult<Value> = { value: Value; error?: undefined; issueCount?: undefined } | ParseFailure;
+type ParseResult<Value> =
+  { value: Value; error?: undefined; issueCount?: undefined } | ParseFailure;
 
 function describeFailure({ issues }: z.ZodError): ParseFailure {
   const [issue] = issues;

@@ -49,7 +49,9 @@ it("counts no punctuation inside a string as a value", async () => {
 
 it("stops validating a push after thousands of invalid values", async () => {
   const data = { name: "Meal", items: Array.from({ length: 50 }, () => ({ food: {} })) };
-  const results = await user.push(Array.from({ length: 100 }, () => ({ ...createLargeMeal(), data })));
+  const results = await user.push(
+    Array.from({ length: 100 }, () => ({ ...createLargeMeal(), data })),
+  );
   expect(results.at(-1)).toMatchObject({ status: "rejected", code: "send_again" });
 });
 

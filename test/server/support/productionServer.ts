@@ -4,6 +4,7 @@ import { rename } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
+import packageJson from "@/package.json";
 import { openDatabase } from "@/server/database/connection";
 import { createPostgresStores } from "@/server/database/postgresStores";
 import type { Stores } from "@/server/dependencies";
@@ -13,6 +14,7 @@ import { generateEmail } from "./testApi";
 
 const SERVER_DIRECTORY = path.join(__dirname, "../../../server");
 const BUNDLE_PATH = path.join(SERVER_DIRECTORY, "dist/main.mjs");
+const NODE_FLAGS = packageJson.scripts["server:start"].match(/--\S+/g) ?? [];
 
 /** Every required setting except `DATABASE_URL`. Override `SMTP_URL` before sending mail. */
 export const REQUIRED_SETTINGS = {
@@ -38,7 +40,7 @@ async function buildBundle(): Promise<void> {
 export async function startProductionServer(
   databaseUrl: string,
   settings: Record<string, string> = {},
-  { command, args } = { command: process.execPath, args: [BUNDLE_PATH] },
+  { command, args } = { command: process.execPath, args: [...NODE_FLAGS, BUNDLE_PATH] },
 ): Promise<NodeProcess> {
   await (bundleBuild ??= buildBundle());
   const allSettings = {
