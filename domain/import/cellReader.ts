@@ -43,8 +43,6 @@ const NUMBER_COLUMNS = Object.keys(NUMBER_LABELS) as NumberColumn[];
 /** Enough rows to meet a decimal in any column that has them. */
 const SEPARATOR_SAMPLE_SIZE = 1000;
 const MAX_QUOTED_LENGTH = 30;
-/** No date, time or number is longer. The limit keeps pattern matching linear in the file's size. */
-const MAX_VALUE_LENGTH = 100;
 
 /** The apostrophe with which an export keeps a spreadsheet from running a name as a formula. */
 const FORMULA_ESCAPE = /(^|;)'(?="*[=+@-])/g;
@@ -106,12 +104,10 @@ export function createCellReader(
 ) {
   const separators = findDecimalSeparators(rows);
   const dateOptions = { ...options, uses1904Dates };
-  const readKeyword = memoizeByText((text) => normalizeCell(text.slice(0, MAX_VALUE_LENGTH)));
+  const readKeyword = memoizeByText(normalizeCell);
   const parseDate = memoizeByText((text) => parseDateCell(readKeyword(text), dateOptions));
   const parseTime = memoizeByText((text) => parseTimeCell(readKeyword(text)));
-  const readAmount = memoizeByText((text) =>
-    parseAmount(text.slice(0, MAX_VALUE_LENGTH), separators.get("amount") ?? null),
-  );
+  const readAmount = memoizeByText((text) => parseAmount(text, separators.get("amount") ?? null));
 
   function readDateTime(cells: Cells, latestDate: CalendarDate): DateTime {
     if (!cells.date) throw new RowError("has no date");
@@ -130,10 +126,7 @@ export function createCellReader(
   function readNumberWithSuffix(cells: Cells, column: NumberColumn) {
     const text = cells[column];
     if (text === undefined) return null;
-    const number = parseLeadingNumber(
-      text.slice(0, MAX_VALUE_LENGTH),
-      separators.get(column) ?? null,
-    );
+    const number = parseLeadingNumber(text, separators.get(column) ?? null);
     if (number || isMissingValue(text)) return number;
     throw new RowError(`has ${quoteCell(text)} for ${NUMBER_LABELS[column]}`);
   }

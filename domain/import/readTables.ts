@@ -33,6 +33,9 @@ export type Table = Pick<Sheet, "label" | "uses1904Dates"> & {
 
 export type KnownTable = Table & { layout: TableLayout };
 
+/** Longer than any name that can be stored. It bounds the cost of matching patterns in a cell. */
+const MAX_CELL_LENGTH = 400;
+
 const ARCHIVE_PATH = /\.(zip|xlsx)$/i;
 const CSV_PATH = /\.(csv|tsv)$/i;
 /** macOS adds a hidden "._name" twin of each file to an archive. */
@@ -124,7 +127,7 @@ function selectColumns(rows: SheetRow[], layout: TableLayout, isCsv: boolean): T
   return rows.map((row) => {
     const cells: TableRow["cells"] = {};
     for (const { column, index } of positions) {
-      const text = row.cells[index]?.trim();
+      const text = row.cells[index]?.trim().slice(0, MAX_CELL_LENGTH);
       if (text) cells[column] = text;
     }
     const hasExtraCells = canShift && row.cells.slice(layout.headerCount).some(hasText);

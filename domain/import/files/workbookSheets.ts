@@ -24,7 +24,7 @@ function removePrefix(qualifiedName: string): string {
 }
 
 /** Parses one chunk of `part` for each step of the returned iterator. */
-function* streamXml(part: ByteSource, fileName: string, handlers: XmlHandlers): Iterable<void> {
+function* streamXml(part: ByteSource, fileName: string, handlers: XmlHandlers): Iterator<void> {
   const parser = new Parser();
   let openTagName = "";
   parser.on("openTag", (name, getAttributes, _decodeEntities, isSelfClosing) => {
@@ -84,7 +84,7 @@ function* readRowBatches(part: ByteSource, fileName: string, sharedStrings: stri
       if (name === "row") finishedRows.push(row);
     },
   });
-  for (const _step of chunkSteps) yield finishedRows.splice(0);
+  while (!chunkSteps.next().done) yield finishedRows.splice(0);
 }
 
 export function isWorkbook(entries: ByteSource[]): boolean {
@@ -104,7 +104,8 @@ export async function openWorkbookSheets(
     return part;
   }
   async function parsePart(path: string, handlers: XmlHandlers) {
-    for (const _step of streamXml(getPart(path), fileName, handlers)) await pause();
+    const chunkSteps = streamXml(getPart(path), fileName, handlers);
+    while (!chunkSteps.next().done) await pause();
   }
 
   const pathsByRelationshipId = new Map<string | undefined, string>();
