@@ -3,7 +3,7 @@ import { describe, expect, it, vi } from "vitest";
 import { FOOD_TABLE_PATH } from "@/dev/tableFoods";
 import { hasWeight } from "@/domain/food";
 import { deriveFoodId } from "@/domain/ids";
-import { calculatePortionNutrients, getDefaultPortion } from "@/domain/portion";
+import { getDefaultPortion } from "@/domain/portion";
 import { RECORD_KINDS } from "@/domain/sync/recordKinds";
 import releasedCodes from "@/test/search/releasedCodes.json";
 import { openFoodCatalog, openFoodDatabase } from "@/test/support/foodCatalog";

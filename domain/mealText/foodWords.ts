@@ -23,6 +23,11 @@ export const FIXED_NAMES = parseList(`
   cheez it, cheez its, halo top, day old, extra virgin, extra lean, extra firm, pre workout drink
   flavored drink, flavoured drink, soft drink, sports drink, fruit drink, juice drink, protein drink
   fat added, sugar added, salt added, calcium added, butter added, added fat, vitamin c, hi c, deep dish, chocolate chunk, chunk light, juice pack, water pack
+  iso 100, syntha 6, six star, on whey, big 100, 647 bread, core power 26, core power 42
+  fairlife 26, fairlife 30, fairlife 42, killer bread 21, 21 whole grains
+  jumbo jack, double double, little hamburger, little cheeseburger, cheesy gordita crunch
+  ghost energy, bang energy, c4 energy, nu energy, little gem, mini cheddars, fish supper
+  fage total, im eigenen saft
 `);
 
 /** Words that choose among a food's forms, so they can follow it: "milk, skimmed". */

@@ -43,10 +43,10 @@ export const DESCRIPTIVE_TERMS = new Set([
   ...createTermSet(`
     aged bio blended bone boneless cage caught chilled chopped chunk chunky cold count creamy
     crispy crumbled crunchy ct cubed cut diced drained extra farm farmed fat fed fillet free fresh
-    freshly frisch frische grass grated half halved homestyle hot inch leaf leftover link mature
+    freshly frisch frische grass grated half halved hand homestyle hot inch leaf leftover link mature
     melted mild organic oven pack packet pan pouch pasture pc peeled percent premium pure raised range ready
     real ripe seasoned seedless sharp shaved shelled shredded size slice smooth soft store strip
-    thinly tiefgefroren tk trimmed unflavored unflavoured virgin warm
+    thinly tiefgefroren tk tossed trimmed unflavored unflavoured virgin warm
   `),
 ]);
 
@@ -89,6 +89,7 @@ const EQUIVALENT_TERM_GROUPS = [
     "raw dry",
     "dry dried",
     "fried sauteed",
+    "breaded battered",
     "lowfat reducedfat light",
     "diet zero",
     "meatless vegetarian vegan",

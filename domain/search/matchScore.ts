@@ -165,6 +165,7 @@ export function scoreLabel(words: QueryWord[], parsedLabel: ParsedLabel): MatchS
   const { terms: label, brandTerms, isCommon } = parsedLabel;
   const brandBonus = getBrandBonus(words, brandTerms);
   const namesBrand = brandBonus > 0;
+  const allBrandTerms = brandTerms.flat();
   const typedTerms = new Set<LabelTerm>();
   const unmatchedWords: string[] = [];
   let score = 0;
@@ -173,7 +174,7 @@ export function scoreLabel(words: QueryWord[], parsedLabel: ParsedLabel): MatchS
 
   for (const word of words) {
     const match = findBestTerm(word, label);
-    const brandKind = namesBrand ? findBrandMatchKind(word, brandTerms.flat()) : undefined;
+    const brandKind = namesBrand ? findBrandMatchKind(word, allBrandTerms) : undefined;
     const kind = brandKind === "exact" ? brandKind : (match?.kind ?? brandKind);
     if (!kind) {
       const isConflict = word.isOptional && hasConflict(word, label);
@@ -223,7 +224,10 @@ export function scoreLabel(words: QueryWord[], parsedLabel: ParsedLabel): MatchS
     (!namesSubject && isOtherSubject(words, untypedSubject, namesPartOfHead)) ||
     (!namesHead && brandTerms.length === 0 && untypedTerms.length > MAX_UNTYPED_TERM_COUNT);
   const isUnaskedItem = brandTerms.length > 0 && !isItemNamed(words, parsedLabel, namesHead);
-  const isIncidental = !namesBrand && (isOtherFood || isUnaskedItem);
+  // A chain's name alone stands for its best-known items, and not for any on its menu.
+  const isArbitraryItem =
+    !parsedLabel.isProduct && words.every((word) => findBrandMatchKind(word, allBrandTerms));
+  const isIncidental = namesBrand ? isArbitraryItem : isOtherFood || isUnaskedItem;
 
   score -= untypedCost;
   if (unmatchedWords.length === 0) score += brandBonus;

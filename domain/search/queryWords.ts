@@ -110,7 +110,10 @@ async function findNearWords(word: string, { index, ownTerms, includesGerman }: 
   if (nearWords.some(({ isCommon }) => isCommon) || word.length < MIN_SOUND_KEY_LENGTH) {
     return nearWords;
   }
-  return [...nearWords, ...(await index.findWordsBySound(getSoundKey(word))).filter(isInLanguage)];
+  const homophones = (await index.findWordsBySound(getSoundKey(word))).filter(
+    (homophone) => isInLanguage(homophone) && homophone.word[0] === word[0],
+  );
+  return [...nearWords, ...homophones];
 }
 
 type Completeness = { isPartial: boolean; isInitial: boolean };
@@ -186,11 +189,23 @@ function getWeight({ term, role, kind, isOptional }: Omit<QueryWord, "weight">):
   return role === "subject" && DISH_TERMS.has(term) ? DISH_WEIGHT : ROLE_WEIGHTS[role];
 }
 
+function isUnknown({ kind, isOptional, matchKinds }: QueryWord): boolean {
+  const isResolved = (matchKind: MatchKind) =>
+    matchKind !== "exact" && MATCH_KINDS[matchKind].isFound;
+  return kind === null && !isOptional && ![...matchKinds.values()].some(isResolved);
+}
+
+/** After an unknown word, a whole word is meant as typed: "misfits bar" is not like barbacoa. */
+function dropCommonPrefixes(word: QueryWord): QueryWord {
+  const matchKinds = [...word.matchKinds].filter(([, kind]) => kind !== "commonPrefix");
+  return { ...word, matchKinds: new Map(matchKinds) };
+}
+
 /** Looks up what each of `tokens` can stand for, and weighs it by its role in the query. */
 export async function readQueryWords(tokens: Token[], context: QueryContext): Promise<QueryWord[]> {
   const roles = listTermRoles(tokens);
   const requiredTokens = tokens.filter(({ term }) => !isOptionalTerm(term));
-  return Promise.all(
+  const words = await Promise.all(
     tokens.map(async (token, index) => {
       const role = roles[index] ?? "tail";
       const isOptional = requiredTokens.length > 0 && isOptionalTerm(token.term);
@@ -201,6 +216,10 @@ export async function readQueryWords(tokens: Token[], context: QueryContext): Pr
       return { ...word, weight: getWeight(word) };
     }),
   );
+  const hasUnknownWord = words.some(
+    (word) => isUnknown(word) && !context.ownTerms.includes(word.term),
+  );
+  return hasUnknownWord ? words.map(dropCommonPrefixes) : words;
 }
 
 /** Other spacings of `tokens` that the table knows: "water melon" joined, "oatmilk" split. */

@@ -119,9 +119,7 @@ export async function findTableMatches(
   );
   const getTopScore = (ranking: TableMatch[]) => ranking[0]?.score ?? -Infinity;
   const bestMatches = rankings
-    .map((ranking) =>
-      ranking.matches.filter(({ unmatchedWords }) => unmatchedWords.length === 0 || !topMatch),
-    )
+    .map((ranking) => ranking.matches.filter(({ unmatchedWords }) => unmatchedWords.length === 0))
     .reduce(
       (best, next) => (getTopScore(next) - RESPACING_PENALTY > getTopScore(best) ? next : best),
       matches,

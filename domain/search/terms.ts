@@ -22,7 +22,7 @@ const CONNECTORS = new Map<string, Connector | null>([
   ...listEntries("with w/ w in on from for mit aus vom im", "with"),
   ...listEntries("without w/o no not excluding ohne", "without"),
   ...listEntries(", ; : ( -", "comma"),
-  ...listEntries("a an the of to as added von", null),
+  ...listEntries("a an the of to as added von g", null),
 ]);
 
 function listEntries<const Value>(words: string, value: Value): [string, Value][] {

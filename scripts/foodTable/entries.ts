@@ -51,8 +51,13 @@ const ALIAS_PENALTY = 1;
 /** With the bonus for its region this beats every tier, and without it none. */
 const REGIONAL_ALIAS_PRIOR = TIER_PRIORS.protein + 1;
 const SIMILAR_LABEL_PENALTY = 3;
+const UNCOOKED_PENALTY = 4;
+const RAW_CATEGORIES: FoodCategory[] = ["fruit", "nuts", "vegetable"];
 const MENU_CATEGORIES: FoodCategory[] = ["pizza", "sandwich"];
 const PACK_UNITS = ["bag", "bar", "bottle", "can", "scoop"];
+const US_UNIT_NAMES = new Map(
+  Object.entries({ omelette: "omelet", pot: "container", sachet: "packet" }),
+);
 const VOLUME_UNITS = ["cup", "tbsp", "tsp"];
 
 function listHomeRegions(members: SourceFood[]): Region[] {
@@ -61,8 +66,9 @@ function listHomeRegions(members: SourceFood[]): Region[] {
   );
 }
 
-function getSourcePrior({ source, brand, name, priorOffset = 0 }: SourceFood): number {
-  if (!brand) return SOURCES[source].prior + priorOffset;
+function getSourcePrior({ source, brand, name, category, priorOffset = 0 }: SourceFood): number {
+  const isUncooked = name.includes(", raw") && !RAW_CATEGORIES.includes(category);
+  if (!brand) return SOURCES[source].prior + priorOffset - (isUncooked ? UNCOOKED_PENALTY : 0);
   const flagshipPrior = getFlagshipPrior(brand, name);
   // Among a brand's best-known items, their listed order counts for more than the source's hints.
   return (
@@ -70,6 +76,13 @@ function getSourcePrior({ source, brand, name, priorOffset = 0 }: SourceFood): n
     flagshipPrior +
     Math.round(flagshipPrior > 0 ? priorOffset / 3 : priorOffset)
   );
+}
+
+/** "Goldbutt/Scholle, roh" is "Goldbutt, roh" and "Scholle, roh". */
+function listGermanNames(name: string | undefined): string[] {
+  if (!name) return [];
+  const [, heads, rest] = /^(\p{L}+(?:\/\p{Lu}\p{L}+)+)([, ].*|)$/u.exec(name) ?? [];
+  return heads ? heads.split("/").map((head) => head + rest) : [name];
 }
 
 /** A record's own names. A description that only reorders the name's words adds nothing. */
@@ -86,7 +99,9 @@ function listSourceLabels(food: SourceFood, regions: Region[]): EntryLabel[] {
     { kind: isPackName ? "product" : "name", text: food.searchName ?? name, prior, regions },
   ];
   if (addsWords) labels.push({ kind: "alias", text: description, prior, regions });
-  if (germanName) labels.push({ kind: "german", text: germanName, prior, regions: ["DE"] });
+  for (const text of listGermanNames(germanName)) {
+    labels.push({ kind: "german", text, prior, regions: ["DE"] });
+  }
   return labels;
 }
 
@@ -142,11 +157,15 @@ function dropRepeatedLabels(labels: EntryLabel[]): EntryLabel[] {
 
 /** A US record keeps the survey's weights of a slice, a bagel or a cup. Others take the curated. */
 function getCuratedPortion(commonFood: CommonFood, food: SourceFood): RecordPortion {
+  const isUsFood = SOURCES[food.source].region === "US";
   const surveyMeasures = food.source === "usda" ? food.portion.measures : [];
   const measures = commonFood.measures.map(({ name, grams }) => {
     const surveyG = surveyMeasures.find((measure) => measure.name === name)?.grams ?? grams;
     const isSameUnit = surveyG < grams * 2 && surveyG > grams / 2 && !PACK_UNITS.includes(name);
-    return { name, grams: isSameUnit ? surveyG : grams };
+    return {
+      name: (isUsFood && US_UNIT_NAMES.get(name)) || name,
+      grams: isSameUnit ? surveyG : grams,
+    };
   });
   const [curatedUnit] = commonFood.measures;
   const unitCount = commonFood.portion_g / (curatedUnit?.grams ?? NaN);

@@ -95,6 +95,20 @@ describe("a brand or chain", () => {
     expect(await findFirst(text, { region: "US" })).toMatchObject({ brand, isExact: true });
   });
 
+  it("finds a shake by its grams of protein", async () => {
+    expect(await findFirst("core power 42g", { region: "US" })).toMatchObject({
+      name: "Protein Chocolate Elite",
+      isExact: true,
+    });
+  });
+
+  it("is not exact for a chain's name alone when it has no best-known item", async () => {
+    expect(await findFirst("sheetz", { region: "US" })).toMatchObject({
+      brand: "Sheetz",
+      isExact: false,
+    });
+  });
+
   it.each(["protein bar", "chicken sandwich", "milk", "taco", "chili", "greek yogurt"])(
     "does not lead for the plain query %j",
     async (text) => {
@@ -112,6 +126,10 @@ describe("a food that the table lacks", () => {
     ["a dish that only a chain has", "loaded potato skins", ["loaded", "potato", "skins"]],
   ])("is not exact for %s: %j", async (_case, text, unmatchedWords) => {
     expect(await findFirst(text)).toMatchObject({ isExact: false, unmatchedWords });
+  });
+
+  it("does not complete a whole word that follows an unknown one", async () => {
+    expect(await findFirst("zorblax bar")).toMatchObject({ name: "Protein bar" });
   });
 
   it("leads with the most similar food", async () => {

@@ -55,6 +55,10 @@ const GERMAN_REWRITES: Rewrite[] = [
   [/ (eifrei|reif)\b/, ""],
   [/ \(mit Fett und Salz\)/, ", mit Fett"],
   [/ \((Plunderteig|Schokobiskuit|Biskuit|Brandmasse|Blätterteig)\)/, ""],
+  [/ von (heller\/weißer|dunkler\/brauner) Grundsauce/, ""],
+  [/mit Grundsauce dunkel\/braun/, "mit dunkler Sauce"],
+  [/mit Grundsauce hell\/weiß/, "mit heller Sauce"],
+  [/^(\S+) Fleisch(?=,| [a-z])/, "$1"],
   [/teigwaren/g, "nudeln"],
   [/Teigwaren/g, "Nudeln"],
   [
@@ -71,6 +75,10 @@ const GERMAN_REWRITES: Rewrite[] = [
   ],
 ];
 
+/** A bare name means the plain food, and not the frozen one or a dish with a sauce. */
+const VARIANT_NAME = /, frozen$| (with|in) .*(sauce|gravy)/;
+const VARIANT_PRIOR = -7;
+
 /** Reads the Bundeslebensmittelschlüssel. */
 export function readBlsFoods(directory: string): SourceFood[] {
   return readCsv(path.join(directory, "bls.csv"), rowSchema).flatMap((row) => {
@@ -84,8 +92,7 @@ export function readBlsFoods(directory: string): SourceFood[] {
       name,
       germanName: applyRewrites(row.name_de, GERMAN_REWRITES),
       category,
-      priorOffset:
-        category !== "fruit" && category !== "vegetable" && name.includes(", raw") ? -3 : 0,
+      priorOffset: VARIANT_NAME.test(name) ? VARIANT_PRIOR : 0,
       nutrients: { kcal, proteinG, carbG, fatG, fibreG },
       portion: findRulePortion(category, /\bmature$/.test(row.name_en) ? "dry" : name, kcal),
     };

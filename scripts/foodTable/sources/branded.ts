@@ -62,12 +62,31 @@ const GROUP_MEASURES: Record<string, Measure[]> = {
 
 /** Records from mid-2024 on, whose recipes are the likeliest to be current. */
 const FIRST_RECENT_ID = 2_700_000;
+const BASE_PRIOR_OFFSET = -10;
+const LINE_SHARE_WEIGHT = 16;
+const DEVIATION_WEIGHT = 60;
+const MAX_DEVIATION = 0.5;
+const RECENT_BONUS = 2;
+const UNKNOWN_SERVING_PENALTY = 15;
+
 const SINGLE_PACK_GROUPS = ["greek yogurt, skyr", "protein bar", "cottage cheese", "protein drink"];
 
-function getGroup(row: Row): Group {
+/** Units that name a food, and so fit only the products that have them in their names. */
+const FOOD_UNITS =
+  "bagel bun burger link muffin nugget patty pita sausage strip tortilla wrap".split(" ");
+
+function getGroup(row: Row) {
   const group = GROUPS[row.group];
   if (!group) throw new Error(`Unknown product group "${row.group}"`);
-  return group;
+  const [category, impliedText, minServingG, maxServingG, maxProtein100, unit] = group;
+  return { category, impliedText, minServingG, maxServingG, maxProtein100, unit };
+}
+
+/** A shake is known by its grams of protein ("core power 42"), and a flapjack as a pancake. */
+function getImpliedText(row: Row, servingProteinG: number): string {
+  const { impliedText } = getGroup(row);
+  if (row.group === "protein drink") return `${impliedText} ${Math.round(servingProteinG)}`;
+  return /flapjack/i.test(row.description) ? `${impliedText} pancakes` : impliedText;
 }
 
 function getMedian(values: number[]): number | undefined {
@@ -76,7 +95,7 @@ function getMedian(values: number[]): number | undefined {
 
 /** The stated serving may be another pack's, so a weight in the label's words or the name wins. */
 function findServingGrams(row: Row): number | undefined {
-  const [, , minServingG, maxServingG] = getGroup(row);
+  const { minServingG, maxServingG } = getGroup(row);
   const labelOunces = /^([\d.]+) ?(onz|oz)\b/.exec(row.household_serving)?.[1];
   const packOunces = /([\d.]+) ?(oz|ounce)/i.exec(row.description)?.[1];
   const labelG = row.serving_unit === "g" ? Number(labelOunces) * GRAMS_PER_OUNCE : NaN;
@@ -100,6 +119,14 @@ function findServingSize(rows: Row[], grams: number) {
   return groups.sort((left, right) => right.length - left.length)[0]?.[0];
 }
 
+/** Where a label's words for a serving are missing, other flavours of that weight have them. */
+function inferServingSize(row: Row, lineRows: Row[], grams: number) {
+  const servingSize = findServingSize(lineRows, grams);
+  const unit = servingSize?.unit ?? "";
+  const isOtherFood = FOOD_UNITS.includes(unit) && !row.description.toLowerCase().includes(unit);
+  return isOtherFood ? undefined : servingSize;
+}
+
 /** Reads USDA's branded products, one food for all the barcodes of a product. */
 export function readBrandedFoods(directory: string): SourceFood[] {
   const rows = readCsv(path.join(directory, "usda-branded.csv"), rowSchema);
@@ -113,7 +140,7 @@ export function readBrandedFoods(directory: string): SourceFood[] {
       !nutrients?.kcal ||
       !row ||
       !hasPlausibleEnergy(nutrients) ||
-      nutrients.proteinG > getGroup(row)[4]
+      nutrients.proteinG > getGroup(row).maxProtein100
     )
       return [];
     const barcodes = packs.map(({ gtin13 }) => gtin13);
@@ -131,16 +158,11 @@ export function readBrandedFoods(directory: string): SourceFood[] {
   return products
     .sort((left, right) => Number(right.row.fdc_id) - Number(left.row.fdc_id))
     .map(({ row, nutrients, barcodes, servingG, name, brand }): SourceFood => {
-      const [category, impliedText, , , , unit] = getGroup(row);
+      const { category, unit } = getGroup(row);
       const line = productsByLine.get(`${brand} ${row.group}`) ?? [];
       const grams = servingG ?? getMedian(line.flatMap((other) => other.servingG ?? [])) ?? 100;
-      // Where the label's words for a serving are missing, other flavours of that weight have them.
-      const labelServing =
-        findServingSize([row], grams) ??
-        findServingSize(
-          line.map((other) => other.row),
-          grams,
-        );
+      const lineRows = line.map((other) => other.row);
+      const labelServing = findServingSize([row], grams) ?? inferServingSize(row, lineRows, grams);
 
       // With no flavour typed, the best answer is a typical product of the brand's main line.
       const lineShare = line.length / (productsByBrand.get(`${brand}`)?.length ?? 1);
@@ -154,7 +176,7 @@ export function readBrandedFoods(directory: string): SourceFood[] {
         code: row.fdc_id,
         name: name || (brand ?? row.description),
         brand,
-        impliedText: name.includes("Flapjack") ? `${impliedText} pancakes` : impliedText,
+        impliedText: getImpliedText(row, (nutrients.proteinG * grams) / 100),
         category: category === "poultry" && !/chicken|turkey/i.test(name) ? "meat" : category,
         nutrients,
         portion: {
@@ -163,11 +185,11 @@ export function readBrandedFoods(directory: string): SourceFood[] {
           servingSize: labelServing ?? (unit ? { quantity: 1, unit } : undefined),
         },
         priorOffset: Math.round(
-          16 * lineShare -
-            60 * Math.min(0.5, deviation) +
-            (isRecent ? 2 : 0) -
-            (servingG ? 0 : 15) -
-            10,
+          BASE_PRIOR_OFFSET +
+            LINE_SHARE_WEIGHT * lineShare -
+            DEVIATION_WEIGHT * Math.min(MAX_DEVIATION, deviation) +
+            (isRecent ? RECENT_BONUS : 0) -
+            (servingG ? 0 : UNKNOWN_SERVING_PENALTY),
         ),
         barcodes,
       };

@@ -10,6 +10,7 @@ const COMPANY_WORDS = /\b(Foods?|Inc|Co|Company|Brands?|Farms?|Nutrition|Bars?|L
 const INNER_BRAND = /\b(Cheerios|Chex)\b/;
 
 const PACK_REWRITES: Rewrite[] = [
+  [/\bBbq\b/g, "BBQ"],
   [/[*®™]/g, ""],
   [/\([^)]*(\)|$)/g, ""],
   [

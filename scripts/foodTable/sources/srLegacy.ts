@@ -27,7 +27,7 @@ const NAME_REWRITES: Rewrite[] = [
     /^(Fish|Nuts|Seeds|Spices|Snacks?|Beverages?|Alcoholic [Bb]everages?|Candies|Game meat|Mollusks|Crustaceans|Cereals|Frozen novelties|Leavening agents|Melons|Desserts|Toppings), /,
     "",
   ],
-  [/^Cereals ready-to-eat, (.*)/, "$1, cereal"],
+  [/^Cereals ready-to-eat, (.*?)( Cereal)?$/, "$1, cereal"],
   [/^Fast [Ff]oods?, (.*)/, "$1, fast food"],
   [/^Restaurant, [^,]+, (.*)/, "$1, restaurant"],
   [/^Salad dressing, ([^,]*dressing)/, "$1"],
@@ -37,6 +37,7 @@ const NAME_REWRITES: Rewrite[] = [
   ],
   [/,? separable lean and fat/, ""],
   [/separable lean only/, "lean"],
+  [/Classic Hand-Tossed/, "Hand-Tossed"],
   [/^(Pork|Lamb), (fresh|cured)/, "$1"],
   [
     /^(Beef|Pork|Lamb), (round|chuck|short loin|loin|rib|plate|bottom sirloin), (?=[^,]*(steak|roast|round|loin|ribs))/,
@@ -61,7 +62,8 @@ const NAME_REWRITES: Rewrite[] = [
   [/ \(([^)]*)\)(?=.*\()/, ""],
 ];
 
-const CAPITALS = /\b(M&M's|V8|[A-Z][A-Z'&.-]{2,}s?( [A-Z][A-Z'&.-]+){0,2})(?=[ ,!]|$)/;
+const CAPITALS =
+  /\b(M&M's|V8|3 MUSKETEERS|100 GRAND|[A-Z][A-Z'&.-]{2,}s?( [A-Z][A-Z'&.-]+){0,2})(?=[ ,!]|$)/;
 const PIZZA_CHAIN = /^(DOMINO'S|PIZZA HUT|PAPA JOHN'S|LITTLE CAESARS|DIGIORNO),? (?:(1\d)")? ?(.*)/;
 
 function splitBrand(name: string): Pick<SourceFood, "name" | "brand"> {
@@ -71,7 +73,11 @@ function splitBrand(name: string): Pick<SourceFood, "name" | "brand"> {
     CAPITALS.exec(name.replace(/\b(BBQ|KAMUT|USA|USDA|NFS|DHA|UHT|RTD|NFSMI)\b/g, ""))?.[0];
   return {
     name: applyRewrites(
-      convertCapitals(pizza ? `${pizza}, ${diameter ? `${diameter} inch` : ""}` : name),
+      convertCapitals(
+        pizza
+          ? `${pizza}, ${diameter ? `${diameter} inch` : ""}`
+          : name.replace(/^(POST|NATURE'S PATH|QUAKER|RALSTON|MALT-O-MEAL), /, ""),
+      ),
       [],
     ),
     brand: brand && getBrandName(convertCapitals(brand)),
