@@ -1,6 +1,6 @@
 import { buildRecord, getVersion, readFieldStates, type FieldStates } from "./fieldStates";
 import { completeGroupValues } from "./incompleteWrites";
-import { containsJson, isSameJson } from "./json";
+import { containsJson, isSameJson, type JsonObject } from "./json";
 import type { RecordVersion, SyncRecord } from "./record";
 import { listFieldGroups } from "./recordKinds";
 
@@ -49,14 +49,25 @@ export function clampTimestamps(record: SyncRecord, maxUpdatedAt: number): SyncR
   };
 }
 
-/** The values of the fields `names` and their newest version, or `undefined` if none is mentioned. */
-function readGroup(states: FieldStates, names: string[]) {
+/** `values` has a member for each mentioned field, which is `undefined` if it was cleared. */
+type GroupState = { version: RecordVersion; values: JsonObject };
+
+/** The fields `names` under their newest version, or `undefined` if none is mentioned. */
+function readGroup(states: FieldStates, names: string[]): GroupState | undefined {
   const versions = names.flatMap((name) => states.get(name)?.version ?? []);
   if (versions.length === 0) return undefined;
+  const mentionedNames = names.filter((name) => states.has(name));
   return {
     version: versions.reduce((newest, next) => (isNewerVersion(next, newest) ? next : newest)),
-    values: Object.fromEntries(names.map((name) => [name, states.get(name)?.value])),
+    values: Object.fromEntries(mentionedNames.map((name) => [name, states.get(name)?.value])),
   };
+}
+
+/** Whether `other` has a value for a field that `group` neither sets nor clears. */
+function omitsField(group: GroupState, other: GroupState): boolean {
+  return Object.keys(other.values).some(
+    (name) => other.values[name] !== undefined && !(name in group.values),
+  );
 }
 
 /**
@@ -64,7 +75,7 @@ function readGroup(states: FieldStates, names: string[]) {
  * a deletion, and a write among `acceptedWrites` outranks nothing.
  *
  * Release 1.0.0 lists no `fieldVersions`, and its app and server drop the fields that they do not
- * know. So where one side of a group is the other with parts missing, the complete one stays.
+ * know. So a group that was written from such an incomplete copy is completed from the other side.
  */
 export function mergeFields(
   current: SyncRecord,
@@ -75,19 +86,25 @@ export function mergeFields(
   const incomingStates = readFieldStates(incoming);
   const outranks = (candidate: RecordVersion, other: RecordVersion) =>
     isNewerVersion(candidate, other) && !isRetry(candidate, acceptedWrites);
+  const completeGroup = (winner: GroupState, loser: GroupState): GroupState => ({
+    version: winner.version,
+    values: completeGroupValues(incoming.kind, winner.values, loser.values),
+  });
 
-  function mergeGroup(names: string[]) {
+  function mergeGroup(names: string[]): GroupState | undefined {
     const [ours, theirs] = [readGroup(states, names), readGroup(incomingStates, names)];
     if (!theirs) return ours;
     // A restored record's fields are no older than its deletion, which outranked all before it.
     if (!current.data && !outranks(theirs.version, current)) return { ...theirs, version: current };
     if (!ours) return theirs;
-    if (isSameWrite(ours.version, theirs.version)) {
-      return containsJson(theirs.values, ours.values) ? { ...ours, values: theirs.values } : ours;
+    if (isSameWrite(ours.version, theirs.version) && containsJson(theirs.values, ours.values)) {
+      return { ...ours, values: theirs.values };
     }
-    if (!outranks(theirs.version, ours.version)) return ours;
-    if (incoming.fieldVersions) return theirs;
-    return { ...theirs, values: completeGroupValues(incoming.kind, theirs.values, ours.values) };
+    if (isSameWrite(ours.version, theirs.version) || !outranks(theirs.version, ours.version)) {
+      return omitsField(ours, theirs) ? completeGroup(ours, theirs) : ours;
+    }
+    const isIncomplete = !incoming.fieldVersions || omitsField(theirs, ours);
+    return isIncomplete ? completeGroup(theirs, ours) : theirs;
   }
 
   for (const names of listFieldGroups(incoming.kind, [...incomingStates.keys()])) {

@@ -13,7 +13,7 @@ import { foodSnapshotSchema } from "../storedFood";
 import { containsJson, isJsonContainer, type JsonObject } from "./json";
 import type { RecordKind } from "./record";
 
-/** Neither argument has been validated. `values` has no member that is `undefined`. */
+/** Neither argument has been validated. */
 type GroupCompleter = (values: JsonObject, storedValues: JsonObject) => JsonObject;
 
 const PER_100G_KEYS = NUTRIENT_KEYS.map((key) => NUTRIENTS[key].per100gKey);
@@ -61,17 +61,17 @@ const completeFood: GroupCompleter = (values, storedValues) => {
     food?.serving?.name === storedFood?.serving?.name;
   if (!food || !hasSamePortion) return completed;
 
-  const portionValues = pickDefinedMembers(storedValues, [
-    "serving",
-    "servingSize",
-    "isLabelPerServing",
-  ]);
-  if (!storedValues.perServing) return { ...completed, ...portionValues };
+  const withPortion = {
+    ...pickDefinedMembers(storedValues, ["servingSize", "isLabelPerServing"]),
+    ...completed,
+  };
+  if (!values.servingSize && storedValues.servingSize) withPortion.serving = storedValues.serving;
+  if (!storedValues.perServing) return withPortion;
   const perServing = mapNutrients((key) => {
     const valuePer100g = getNutrientsPer100g(food)[key];
     return valuePer100g && roundHalfUp((valuePer100g * food.defaultPortionG) / 100, 4);
   });
-  return { ...completed, ...portionValues, perServing };
+  return { ...withPortion, perServing };
 };
 
 function listMealItems({ items }: JsonObject): JsonObject[] {
@@ -96,15 +96,18 @@ const GROUP_COMPLETERS = new Map<RecordKind, GroupCompleter>([
 ]);
 
 /**
- * The new `values` of a field, or of a group of `kind`, with what release 1.0.0 left out of them
- * because it does not know it. What the change could have made wrong stays out.
+ * The newer `values` of a field, or of a group of `kind`, with the parts of `storedValues` that
+ * their writer did not have. What the change could have made wrong stays out, and so does a member
+ * of `values` that is `undefined`, which the writer cleared.
  */
 export function completeGroupValues(
   kind: RecordKind,
   values: JsonObject,
   storedValues: JsonObject,
 ): JsonObject {
-  if (containsJson(storedValues, values)) return storedValues;
-  const definedValues = pickDefinedMembers(values, Object.keys(values));
-  return GROUP_COMPLETERS.get(kind)?.(definedValues, storedValues) ?? values;
+  const isCleared = (name: string) => name in values && values[name] === undefined;
+  const keptNames = Object.keys(storedValues).filter((name) => !isCleared(name));
+  const keptValues = pickDefinedMembers(storedValues, keptNames);
+  if (containsJson(keptValues, values)) return keptValues;
+  return GROUP_COMPLETERS.get(kind)?.(values, keptValues) ?? values;
 }

@@ -96,7 +96,8 @@ function editRecord(
   const fieldVersion = isAutomatic ? { ...version, updatedAt: replacedUpdatedAt + 1 } : version;
   for (const name of names) {
     const value = keepUnknownMembers(newData[name], oldData[name], states.get(name)?.value);
-    states.set(name, { value, version: fieldVersion });
+    // Clearing a field that this copy never had would erase one that a 1.0.0 server withheld.
+    if (value !== undefined || states.has(name)) states.set(name, { value, version: fieldVersion });
   }
   return buildRecord(write, version, states);
 }

@@ -1,4 +1,5 @@
 import { findAcceptedTimestamp, resolveWrite, type ServerRecord } from "@/domain/sync/conflict";
+import { isSameJson } from "@/domain/sync/json";
 import { MAX_PUSH_BYTES, STORAGE_FULL_MESSAGE, type PushResult } from "@/domain/sync/protocol";
 import { formatRecordKey, type SyncRecord } from "@/domain/sync/record";
 import { parseSyncRecord } from "@/domain/sync/recordValidation";
@@ -61,10 +62,12 @@ function createResultList() {
   const results: PushResult[] = [];
   let replyByteCount = 0;
 
-  function getResult({ merged, byteCount, error }: MergePlan, record: SyncRecord): PushResult {
+  function getResult({ merged, byteCount, update, error }: MergePlan, record: SyncRecord): PushResult {
     if (error) return { status: "rejected", reason: error };
     const updatedAt = findAcceptedTimestamp(merged, record);
-    if (updatedAt !== null) return { status: "accepted", updatedAt };
+    // Without an update no pull follows, so only this reply can correct the device's copy.
+    const isCopyStale = !update && !isSameJson(merged.data, record.data);
+    if (updatedAt !== null && !isCopyStale) return { status: "accepted", updatedAt };
     if (replyByteCount >= MAX_PUSH_BYTES) return SEND_AGAIN;
     replyByteCount += byteCount;
     return { status: "superseded", record: merged };

@@ -7,6 +7,7 @@ import { writeRecords } from "@/db/recordWrites";
 import { createEntryContent, entrySchema } from "@/domain/entry";
 import { deriveDatedId, PROFILE_ID } from "@/domain/ids";
 import { createGramsPortion } from "@/domain/portion";
+import { createMealItem } from "@/domain/savedMeal";
 import type { RecordKey } from "@/domain/sync/record";
 import { createRestoration } from "@/domain/sync/recordChanges";
 import type { RecordWrite } from "@/domain/sync/recordEdits";
@@ -80,6 +81,17 @@ describe("concurrent edits", () => {
     await write(phone, { ...PROFILE, fields: { foodUnit: undefined } });
     await write(tablet, { ...PROFILE, fields: { reminderOn: true } });
     expect(await readConverged(PROFILE)).not.toHaveProperty("foodUnit");
+  });
+
+  it("keep a cleared field of a group cleared, beside one that the other device added", async () => {
+    const key = { kind: "savedMeal", id: randomUUID() } as const;
+    const items = [createMealItem(createGramsPortion(FOOD, 500))];
+    await write(phone, { ...key, data: { name: "Chili", items, servingCount: 4 } });
+    await syncInOrder(phone, tablet);
+    await write(tablet, { ...key, fields: { cookedGrams: 900 } });
+    await write(phone, { ...key, fields: { servingCount: undefined } });
+    const { cookedGrams, servingCount } = await readConverged(key);
+    expect([cookedGrams, servingCount]).toEqual([900, undefined]);
   });
 
   it("keep a new amount on a new date", async () => {

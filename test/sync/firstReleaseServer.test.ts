@@ -5,7 +5,9 @@ import { countUnsentRows, findSyncHoldReason, listUnsentRows, retryFailedRows } 
 import { applyDatabaseEpoch } from "@/db/pulledRecords";
 import { findRecord, listRecords } from "@/db/recordReads";
 import { writeRecords } from "@/db/recordWrites";
+import { createEntryContent, getEntryPortion } from "@/domain/entry";
 import { PROFILE_ID } from "@/domain/ids";
+import { scalePortion } from "@/domain/portion";
 import { createWeighInChange } from "@/domain/sync/recordChanges";
 import { buildFood, buildProfile, buildWeighedEntry } from "../support/records";
 import { DIARY_DATE } from "./support/diaryStore";
@@ -100,6 +102,17 @@ describe("fields that the server drops", () => {
     await upgradeAndSync();
     expect(await readEntry(tablet)).toMatchObject({ ...ENTRY_WITH_FIBRE, meal: "dinner" });
   });
+
+  it.each(["phone", "tablet"])(
+    "outlast a new amount from the tablet's incomplete copy, if the %s syncs first",
+    async (deviceName) => {
+      const portion = scalePortion(getEntryPortion((await readEntry(tablet))!)!, 2);
+      await writeRecords(tablet.store, [{ ...ENTRY, fields: createEntryContent(portion) }]);
+      server.upgradeServer();
+      await syncInOrder(deviceName === "phone" ? phone : tablet, phone, tablet, phone);
+      expect(await readEntry(phone)).toMatchObject({ grams: 100, fibreG: 8 });
+    },
+  );
 
   it("do not keep a deleted entry on the phone", async () => {
     await writeRecords(tablet.store, [{ ...ENTRY, data: null }]);

@@ -63,6 +63,14 @@ describeOnBothStores("mixed releases", (api) => {
       expect([result, record?.updatedAt]).toEqual([{ status: "accepted", updatedAt: 2000 }, 2001]);
     });
 
+    it("is answered with the complete record when it is sent again", async () => {
+      const record = createEntryRecord();
+      await user.push([{ ...record, data: { ...QUICK_ENTRY, fibreG: 3 } }]);
+      expect(await user.push([record])).toMatchObject([
+        { status: "superseded", record: { data: { fibreG: 3 } } },
+      ]);
+    });
+
     it("scales the fibre and drops the logged unit when it changes the grams", async () => {
       const { data } = await overwriteRecord(
         "entry",
@@ -149,6 +157,15 @@ describeOnBothStores("mixed releases", (api) => {
           name: "Oat",
         });
         expect(data).toEqual({ ...storedFood, name: "Oat" });
+      });
+
+      it("takes a count that the write states", async () => {
+        const edited = {
+          ...storedFood,
+          serving: { name: "cookie", grams: 15 },
+          servingSize: { quantity: 2, unit: "cookie" },
+        };
+        expect((await overwriteRecord("food", storedFood, edited)).data).toEqual(edited);
       });
 
       it("drops the count when it changes the portion", async () => {
