@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
 import { useForm, type FieldValues, type UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
 import { isSameJson } from "@/domain/sync/json";
@@ -19,6 +20,13 @@ export function useEditForm<Values extends FieldValues, Output>(
   // `keepDirtyValues` needs `dirtyFields`, which react-hook-form tracks only once it has been read.
   void form.formState.dirtyFields;
   return form;
+}
+
+/** `record`, or its last value once it is deleted, so that its open editor keeps the user's text. */
+export function useLastKnownRecord<Value>(record: Value): Value {
+  const [lastRecord, setLastRecord] = useState(record);
+  if (record && record !== lastRecord) setLastRecord(record);
+  return record ?? lastRecord;
 }
 
 export function isFieldEdited<Values extends FieldValues, Output>(

@@ -1,5 +1,5 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm, useWatch } from "react-hook-form";
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import type { Food } from "@/domain/food";
 import {
   customFoodFormSchema,
@@ -12,11 +12,11 @@ import {
   findFoodByBarcode,
   hasValidCheckDigit,
 } from "@/domain/products/barcode";
-import { getLabelValues } from "@/domain/products/foodDraft";
+import { getLabelValues, type FoodDraft } from "@/domain/products/foodDraft";
 import { useUnits } from "@/hooks/contexts";
 import type { CustomFoodSource } from "@/hooks/myFoods/useCustomFoodSource";
 import { useRecordEditor } from "@/hooks/myFoods/useRecordEditor";
-import { isFieldEdited } from "@/hooks/useEditForm";
+import { isFieldEdited, useEditForm } from "@/hooks/useEditForm";
 import { useEnergyCheck } from "@/hooks/useEnergyCheck";
 import { useRecords } from "@/hooks/useRecords";
 import { useSubmit } from "@/hooks/useSubmit";
@@ -30,15 +30,23 @@ function getBarcodeHint(text: string): string | undefined {
   return barcode && !hasValidCheckDigit(barcode) ? CHECK_DIGIT_MESSAGE : undefined;
 }
 
+/** The label's fields depend on each other, so all stop following a sync once one is edited. */
+function useCustomFoodForm(storedDraft: FoodDraft) {
+  const [foodUnit] = useState(useUnits().foodUnit);
+  const [labelDraft, setLabelDraft] = useState(storedDraft);
+  const { name, brand, barcode } = storedDraft;
+  const draft = { ...labelDraft, name, brand, barcode };
+  const form = useEditForm(customFoodFormSchema, getCustomFoodValues(draft, foodUnit));
+  const isLabelEdited = () => LABEL_FIELDS.some((field) => isFieldEdited(form, field));
+  if (labelDraft !== storedDraft && !isLabelEdited()) setLabelDraft(storedDraft);
+  return { form, draft, isLabelEdited };
+}
+
 type CustomFoodEditorProps = { source: CustomFoodSource; onSaved?(food: Food): void };
 
 export function CustomFoodEditor({ source, onSaved }: CustomFoodEditorProps) {
-  const { record, draft, notice, doubtfulNutrients } = source;
-  const { foodUnit } = useUnits();
-  const form = useForm({
-    resolver: zodResolver(customFoodFormSchema),
-    defaultValues: getCustomFoodValues(draft, foodUnit),
-  });
+  const { record, notice, doubtfulNutrients } = source;
+  const { form, draft, isLabelEdited } = useCustomFoodForm(source.draft);
   const { control } = form;
   const barcodeText = useWatch({ control, name: "barcode" });
   const { saveRecord, deleteRecord } = useRecordEditor("food", record, form.formState.isDirty);
@@ -55,7 +63,7 @@ export function CustomFoodEditor({ source, onSaved }: CustomFoodEditorProps) {
     }
     // An untouched label shows rounded values, which must not replace the stored ones.
     const { name, brand, barcode } = food;
-    const keepsLabel = record && !LABEL_FIELDS.some((field) => isFieldEdited(form, field));
+    const keepsLabel = record && !isLabelEdited();
     if (!keepsLabel && !(await confirmEnergy(getLabelValues(food)))) return;
     const data = keepsLabel ? { ...record, name, brand, barcode } : food;
     const id = await saveRecord(data);

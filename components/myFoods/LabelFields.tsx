@@ -96,7 +96,8 @@ export function LabelFields({ form, draft, doubtfulNutrients }: LabelFieldsProps
   }
 
   function changePortionUnit(nextUnit: FoodUnit) {
-    form.setValue("portionSize", convertPortionSize(form.getValues(), draft, nextUnit));
+    const portionSize = convertPortionSize(form.getValues(), draft, nextUnit);
+    form.setValue("portionSize", portionSize, { shouldDirty: true });
     form.setValue("portionUnit", nextUnit, { shouldDirty: true });
     void revalidate();
   }

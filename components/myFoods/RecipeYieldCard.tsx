@@ -7,7 +7,6 @@ import { formatGrams } from "@/domain/nutrients";
 import { calculatePortionNutrients, getDefaultPortion, type Portion } from "@/domain/portion";
 import { createRecipeFood, type RecipeYield } from "@/domain/recipe";
 import { formatFoodWeight, type FoodUnit } from "@/domain/units";
-import { useUnits } from "@/hooks/contexts";
 import { AppText } from "../ui/AppText";
 import { Card, CardHeader } from "../ui/Card";
 import { FigureRow, type Figure } from "../ui/FigureRow";
@@ -38,13 +37,13 @@ type RecipeYieldCardProps<Output> = {
   control: Control<MealFormValues, unknown, Output>;
   yieldSchema: z.ZodType<RecipeYield, YieldFormValues>;
   items: Portion[];
+  foodUnit: FoodUnit;
   onChange(): unknown;
   onSubmit(): unknown;
 };
 
 export function RecipeYieldCard<Output>(props: RecipeYieldCardProps<Output>) {
-  const { control, yieldSchema, items, onChange, onSubmit } = props;
-  const { foodUnit } = useUnits();
+  const { control, yieldSchema, items, foodUnit, onChange, onSubmit } = props;
   const recipeYield = yieldSchema.safeParse(useWatch({ control, name: "recipeYield" })).data;
   const fieldProps = {
     control,

@@ -1,15 +1,13 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useIsFocused } from "expo-router";
 import pluralize from "pluralize";
 import { useEffect, useState } from "react";
-import { useForm } from "react-hook-form";
 import { z } from "zod";
 import {
   createYieldFormSchema,
   getYieldFormValues,
   type YieldFormValues,
 } from "@/domain/forms/recipeForm";
-import { sumPortions } from "@/domain/portion";
+import { sumPortions, type Portion } from "@/domain/portion";
 import type { RecipeYield } from "@/domain/recipe";
 import { createMealItem } from "@/domain/savedMeal";
 import { nameSchema } from "@/domain/text";
@@ -17,6 +15,7 @@ import { useUnits } from "@/hooks/contexts";
 import { getMealItemsError } from "@/hooks/myFoods/mealItemActions";
 import type { MealEditorSource } from "@/hooks/myFoods/useMealEditorSource";
 import { useRecordEditor } from "@/hooks/myFoods/useRecordEditor";
+import { useEditForm } from "@/hooks/useEditForm";
 import { useSubmit } from "@/hooks/useSubmit";
 import { resetMealDraft, useMealDraftStore } from "@/stores/mealDraftStore";
 import { NutrientFigures } from "../logging/PortionFigures";
@@ -31,25 +30,42 @@ import { RecipeYieldCard } from "./RecipeYieldCard";
 
 const NO_YIELD_SCHEMA = z.custom<YieldFormValues>().transform((): RecipeYield => ({}));
 
+/** The items of the meal draft, which follow `storedItems` until the user edits them. */
+function useDraftItems(storedItems: Portion[]) {
+  const [initialItems, setInitialItems] = useState(storedItems);
+  const items = useMealDraftStore((state) => state.items) ?? initialItems;
+  const hasEditedItems = items !== initialItems;
+  // A sheet above the editor refers to an item by its index.
+  const isFocused = useIsFocused();
+  if (initialItems !== storedItems && !hasEditedItems && isFocused) setInitialItems(storedItems);
+
+  useEffect(() => {
+    resetMealDraft(initialItems);
+    return () => resetMealDraft(null);
+  }, [initialItems]);
+  return { items, hasEditedItems };
+}
+
 type SavedMealEditorProps = { source: MealEditorSource };
 
 /** Edits a saved meal, or a recipe: a saved meal that says what it makes. */
 export function SavedMealEditor({ source }: SavedMealEditorProps) {
-  const { record, items: initialItems, omittedQuickAddCount = 0 } = source;
-  const { foodUnit } = useUnits();
-  const [kind, setKind] = useState(source.kind);
-  const items = useMealDraftStore((state) => state.items) ?? initialItems;
+  const { record, omittedQuickAddCount = 0 } = source;
+  // The cooked weight keeps its unit when another device changes the setting.
+  const [foodUnit] = useState(useUnits().foodUnit);
+  const [hasChosenRecipe, setHasChosenRecipe] = useState(false);
+  const kind = hasChosenRecipe ? "recipe" : source.kind;
+  const { items, hasEditedItems } = useDraftItems(source.items);
   const itemsError = getMealItemsError(items);
   const totals = sumPortions(items);
 
   const yieldSchema =
     kind === "recipe" ? createYieldFormSchema(totals, foodUnit, record ?? {}) : NO_YIELD_SCHEMA;
-  const form = useForm({
-    resolver: zodResolver(z.object({ name: nameSchema, recipeYield: yieldSchema })),
-    defaultValues: { name: source.name, recipeYield: getYieldFormValues(record ?? {}, foodUnit) },
+  const form = useEditForm(z.object({ name: nameSchema, recipeYield: yieldSchema }), {
+    name: source.name,
+    recipeYield: getYieldFormValues(record ?? {}, foodUnit),
   });
   const { isDirty, isSubmitted } = form.formState;
-  const hasEditedItems = items !== initialItems;
   const { saveRecord, deleteRecord } = useRecordEditor(
     "savedMeal",
     record,
@@ -59,11 +75,6 @@ export function SavedMealEditor({ source }: SavedMealEditorProps) {
     const storedItems = record && !hasEditedItems ? record.items : items.map(createMealItem);
     return !itemsError && saveRecord({ name, items: storedItems, ...recipeYield });
   });
-
-  useEffect(() => {
-    resetMealDraft(initialItems);
-    return () => resetMealDraft(null);
-  }, [initialItems]);
 
   // Once a new recipe has its list of ingredients, what it makes is the next thing to enter.
   const isAwaitingYield = useIsFocused() && source.kind === "recipe" && !record && items.length > 1;
@@ -93,6 +104,7 @@ export function SavedMealEditor({ source }: SavedMealEditorProps) {
           control={form.control}
           yieldSchema={yieldSchema}
           items={items}
+          foodUnit={foodUnit}
           // Either field can resolve the other's error.
           onChange={() => isSubmitted && form.trigger("recipeYield")}
           onSubmit={submitMeal}
@@ -105,7 +117,7 @@ export function SavedMealEditor({ source }: SavedMealEditorProps) {
             variant="neutral"
             icon="pot-steam-outline"
             title="Make it a recipe"
-            onPress={() => setKind("recipe")}
+            onPress={() => setHasChosenRecipe(true)}
           />
         </Card>
       )}

@@ -1,11 +1,11 @@
-import { useState } from "react";
 import { View } from "react-native";
 import type { CalendarDate } from "@/domain/calendarDate";
 import { describeLatestWeighIn } from "@/domain/progress/weightText";
 import { formatBodyWeight } from "@/domain/units";
-import { useDiary, useUnits } from "@/hooks/contexts";
+import { useDiary } from "@/hooks/contexts";
 import { useWeighInEditor } from "@/hooks/progress/useWeighInEditor";
 import { useLatestWeighIns, type StoredWeighIn } from "@/hooks/progress/useWeighIns";
+import { useLastKnownRecord } from "@/hooks/useEditForm";
 import { DateField } from "../diary/DateField";
 import { BodyWeightField } from "../profile/BodyWeightField";
 import { SyncErrorNotice } from "../sync/SyncErrorNotice";
@@ -22,10 +22,9 @@ type WeighInEditorProps = {
 
 export function WeighInEditor({ weighIn, initialDate }: WeighInEditorProps) {
   const { today } = useDiary();
-  const { bodyUnit } = useUnits();
-  // Moving or deleting the record makes `weighIn` null while the sheet is still closing.
-  const [original] = useState(weighIn);
+  const original = useLastKnownRecord(weighIn);
   const editor = useWeighInEditor(original, initialDate);
+  const { bodyUnit } = editor;
   const latestWeighIn = useLatestWeighIns(1).data?.[0];
   const latestText = latestWeighIn && describeLatestWeighIn(latestWeighIn, bodyUnit, today);
   const title = original ? "Edit weight" : "Add weight";

@@ -13,8 +13,7 @@ export function useCustomFoodSource(request: CustomFoodRequest | undefined) {
 
   return useStoreQuery({
     key: ["customFoodSource", id, request?.draft],
-    // Read once: a change from another device must not replace a draft.
-    topics: [],
+    topics: id ? ["food"] : [],
     isUncached: true,
     read: async (store): Promise<CustomFoodSource | null> => {
       if (!id) return request ?? { draft: EMPTY_FOOD_DRAFT };

@@ -61,8 +61,7 @@ export function useMealEditorSource() {
   const slot = useSlotParams();
   return useStoreQuery({
     key: ["mealEditorSource", id, meal, kind, name],
-    // Read once: a change from another device must not replace a draft.
-    topics: [],
+    topics: id ? ["savedMeal"] : [],
     isUncached: true,
     read: async (store): Promise<MealEditorSource | null> => {
       if (id) return readSavedMeal(store, id);

@@ -1,6 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { listRecords } from "@/db/recordReads";
 import { formatCalendarDate, type CalendarDate } from "@/domain/calendarDate";
@@ -11,16 +9,17 @@ import { createBodyWeightField, type WeighIn } from "@/domain/weighIn";
 import { useSession, useUnits } from "../contexts";
 import { useConfirmation } from "../useConfirmation";
 import { useDiscardGuard } from "../useDiscardGuard";
+import { useEditForm } from "../useEditForm";
 import { useSubmit } from "../useSubmit";
 import { useChangeWeighIns, useDeleteWeighIn, useWeighInOnDate } from "./useWeighIns";
 
 /** Edits `original`, or adds a weigh-in when that is `null`. */
 export function useWeighInEditor(original: WeighIn | null, initialDate: CalendarDate) {
-  const { bodyUnit } = useUnits();
+  // The field keeps its unit when another device changes the setting.
+  const [bodyUnit] = useState(useUnits().bodyUnit);
   const [date, setDate] = useState(initialDate);
-  const form = useForm({
-    resolver: zodResolver(z.object({ weight: createBodyWeightField(bodyUnit) })),
-    defaultValues: { weight: original ? formatBodyWeightValue(original.kg, bodyUnit) : "" },
+  const form = useEditForm(z.object({ weight: createBodyWeightField(bodyUnit) }), {
+    weight: original ? formatBodyWeightValue(original.kg, bodyUnit) : "",
   });
   const { isDirty } = form.formState;
   const hasUnsavedChanges = isDirty || (original !== null && date !== original.date);
@@ -57,5 +56,5 @@ export function useWeighInEditor(original: WeighIn | null, initialDate: Calendar
     if (original && (await deleteWeighIn(original))) leaveAfterSave();
   }
 
-  return { form, date, setDate, replacedWeighIn, hasUnsavedChanges, submitWeighIn, deleteOriginal };
+  return { form, bodyUnit, date, setDate, replacedWeighIn, hasUnsavedChanges, submitWeighIn, deleteOriginal };
 }

@@ -5,6 +5,7 @@ import { createEntryContent } from "@/domain/entry";
 import { deriveDatedId, PROFILE_ID } from "@/domain/ids";
 import { createGramsPortion } from "@/domain/portion";
 import type { RecordKey } from "@/domain/sync/record";
+import { createWeighInChange } from "@/domain/sync/recordChanges";
 import type { RecordWrite } from "@/domain/sync/recordEdits";
 import type { Stores } from "@/server/dependencies";
 import { startSession } from "@/server/sessions/sessions";
@@ -15,7 +16,8 @@ import {
   openSettings,
   waitForSheet,
 } from "../support/appActions";
-import { buildFood, buildWeighedEntry, createEntryChange } from "../support/records";
+import { createSavedMealChange } from "../support/myFoodsRecords";
+import { buildFood, buildWeighedEntry, createEntryChange, createFoodChange } from "../support/records";
 import { getDateDaysAgo, type SeededAccount } from "../support/seededAccount";
 import { reconnectDevice } from "../sync/support/browserNetwork";
 import { createHttpSyncApi } from "../sync/support/httpSyncApi";
@@ -88,6 +90,80 @@ test("Daily goals follow a synced goal, and keep the typed one", async ({
   await expect
     .poll(() => tablet.fetchRecord(goal))
     .toMatchObject({ proteinGoalG: 180, kcalGoal: 2000 });
+});
+
+test("Edit weight follows a synced weight in its own unit, and saves only the date", async ({
+  page,
+  stores,
+  signInToNewAccount,
+}) => {
+  const [date, previousDate] = [getDateDaysAgo(0), getDateDaysAgo(1)];
+  const records = [createWeighInChange({ date, kg: 80 })];
+  const tablet = await openSecondDevice(stores, await signInToNewAccount({ records }));
+  await page.goto(`/weigh-in?date=${date}`);
+  await expect(findField(page, "Weight (kg)")).toHaveValue("80");
+
+  await tablet.sendEdit({ ...PROFILE, fields: { bodyUnit: "lb" } }, page);
+  await tablet.sendEdit(createWeighInChange({ date, kg: 81 }), page);
+  await expect(findField(page, "Weight (kg)")).toHaveValue("81");
+  await findButton(page.getByRole("dialog"), "Previous day").click();
+  await findButton(page, "Save").click();
+
+  await expect
+    .poll(() => tablet.fetchRecord({ kind: "weight", id: deriveDatedId("weight", previousDate) }))
+    .toMatchObject({ kg: 81 });
+});
+
+test.describe("Custom Food, with a typed name", () => {
+  const food = createFoodChange(buildFood());
+  const key = { kind: "food", id: food.id } as const;
+  let tablet: Awaited<ReturnType<typeof openSecondDevice>>;
+
+  test.beforeEach(async ({ page, stores, signInToNewAccount }) => {
+    tablet = await openSecondDevice(stores, await signInToNewAccount({ records: [food] }));
+    await page.goto(`/custom-food?id=${food.id}`);
+    await findField(page, "Name").fill("Quark");
+  });
+
+  test("follows a synced label, and keeps it when another nutrient is edited", async ({ page }) => {
+    await tablet.sendEdit({ ...key, fields: { protein100: 21 } }, page);
+    await expect(findField(page, "Protein (g)")).toHaveValue("21");
+    await findField(page, "Fat (g)").fill("4");
+    await findButton(page, "Save food").click();
+
+    await expect
+      .poll(() => tablet.fetchRecord(key))
+      .toMatchObject({ name: "Quark", protein100: 21, fat100: 4 });
+  });
+
+  test("keeps the basis of a typed nutrient", async ({ page }) => {
+    await findField(page, "Fat (g)").fill("4");
+    const fields = { brand: "Moor", isLabelPerServing: true, defaultPortionG: 50 };
+    await tablet.sendEdit({ ...key, fields }, page);
+    await expect(findField(page, "Brand")).toHaveValue("Moor");
+    await findButton(page, "Save food").click();
+
+    await expect.poll(() => tablet.fetchRecord(key)).toMatchObject({ brand: "Moor", fat100: 4 });
+  });
+});
+
+test("a recipe follows a synced ingredient, and keeps the typed servings", async ({
+  page,
+  stores,
+  signInToNewAccount,
+}) => {
+  const items = ["Beef", "Beans"].map((name) => ({ food: buildFood({ name }), grams: 500 }));
+  const recipe = createSavedMealChange("Chili", items.slice(0, 1), { servingCount: 4 });
+  const tablet = await openSecondDevice(stores, await signInToNewAccount({ records: [recipe] }));
+  await page.goto(`/saved-meal?id=${recipe.id}`);
+  await findField(page, "Servings").fill("6");
+
+  const edit = createSavedMealChange("Chili", items, { servingCount: 4, cookedGrams: 900 });
+  await tablet.sendEdit({ ...edit, id: recipe.id }, page);
+  await expect(page.getByText("Beans")).toBeVisible();
+  await findButton(page, "Save recipe").click();
+
+  await expect.poll(() => tablet.fetchRecord(recipe)).toMatchObject({ ...edit.data, servingCount: 6 });
 });
 
 test.describe("Profile in pounds, while another device switches to metric", () => {
