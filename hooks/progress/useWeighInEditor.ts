@@ -56,5 +56,14 @@ export function useWeighInEditor(original: WeighIn | null, initialDate: Calendar
     if (original && (await deleteWeighIn(original))) leaveAfterSave();
   }
 
-  return { form, bodyUnit, date, setDate, replacedWeighIn, hasUnsavedChanges, submitWeighIn, deleteOriginal };
+  return {
+    form,
+    bodyUnit,
+    date,
+    setDate,
+    replacedWeighIn,
+    hasUnsavedChanges,
+    submitWeighIn,
+    deleteOriginal,
+  };
 }

@@ -62,7 +62,10 @@ function createResultList() {
   const results: PushResult[] = [];
   let replyByteCount = 0;
 
-  function getResult({ merged, byteCount, update, error }: MergePlan, record: SyncRecord): PushResult {
+  function getResult(
+    { merged, byteCount, update, error }: MergePlan,
+    record: SyncRecord,
+  ): PushResult {
     if (error) return { status: "rejected", reason: error };
     const updatedAt = findAcceptedTimestamp(merged, record);
     // Without an update no pull follows, so only this reply can correct the device's copy.

@@ -91,7 +91,7 @@ test("a weigh-in in pounds is backdated, edited, deleted and restored", async ({
   await expect(page.getByText("Saving replaces this day’s 220.9 lb.")).toBeVisible();
   await findButton(page, "Save").click();
   await expect(rows).toHaveText([/231\.5 lb/]);
-  await findButton(page, "Undo").click();
+  await findButton(page, "Undo").last().click();
   await expect(rows).toHaveText([/220\.9 lb/, /233 lb/]);
 
   await swipeRow(rows.first(), "left");
