@@ -1,6 +1,5 @@
-import { Switch, TextInput, type SwitchProps } from "react-native";
 import type { CSSProperties } from "react";
-import { View } from "react-native";
+import { Switch, TextInput, View, type SwitchProps } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import type { DateTimePickerProps, PlatformUi } from "@/hooks/usePlatformUi";

@@ -107,6 +107,15 @@ describe("in Add Food", () => {
     expect(await countTodaysEntries()).toBe(1);
   });
 
+  test("a double tap logs a typed meal once", async () => {
+    fillFields({ "Search foods": "200g chicken, 150g rice" });
+    await advanceTime();
+    const button = screen.getByRole("button", { name: "Add 2 foods" });
+    fireEvent.press(button);
+    fireEvent.press(button);
+    expect(await countTodaysEntries()).toBe(2);
+  });
+
   test("Done works straight after logging", async () => {
     await tapButton(FOOD_ROW);
     await tapButton("Done");
