@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { router } from "expo-router";
-import { memo, useRef } from "react";
+import { memo, useCallback, useRef } from "react";
 import { View } from "react-native";
 import { formatWeekday } from "@/domain/calendarDate";
 import type { DiarySlot } from "@/domain/entry";
@@ -86,9 +86,12 @@ function buildDayItems(day: DiaryDay, habits: FoodHabit[], currentMeal: Meal | n
   });
 }
 
-/** Scrolls just enough that the item at `index` stays clear of the toasts once a row is added above it. */
-function scrollClearOfToasts(list: FlashListRef<DayItem> | null, index: number): void {
-  const layout = list?.getLayout(index);
+/** Scrolls just enough that the chips of `meal` stay clear of the toasts once it gains a row. */
+function scrollClearOfToasts(list: FlashListRef<DayItem> | null, meal: Meal): void {
+  const index = list?.props.data?.findIndex(
+    (item) => item.type === "mealFooter" && item.slot.meal === meal,
+  );
+  const layout = index === undefined ? undefined : list?.getLayout(index);
   if (!list || !layout) return;
   const toastCount = useToastStore.getState().toasts.length;
   const itemBottom = list.getFirstItemOffset() + layout.y + layout.height + ROW_HEIGHT;
@@ -105,8 +108,9 @@ export function DayList({ day }: DayListProps) {
   const isEmpty = day.entries.length === 0;
   const isPlanned = day.date > latestStartedDate;
   const list = useRef<FlashListRef<DayItem>>(null);
+  const revealChips = useCallback((meal: Meal) => scrollClearOfToasts(list.current, meal), []);
 
-  function renderDayItem({ item, index }: { item: DayItem; index: number }) {
+  function renderDayItem({ item }: { item: DayItem }) {
     switch (item.type) {
       case "mealHeader":
         return <MealHeader {...item.props} />;
@@ -118,7 +122,7 @@ export function DayList({ day }: DayListProps) {
             slot={item.slot}
             isEmpty={item.isEmpty}
             usualPortions={item.usualPortions}
-            onUsualFoodLogged={() => scrollClearOfToasts(list.current, index)}
+            onUsualFoodLogged={revealChips}
           />
         );
     }

@@ -1,11 +1,14 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { addCalendarDays, isDateInRange } from "@/domain/calendarDate";
 import { formatWholeProtein } from "@/domain/daySummary";
 import type { DiarySlot } from "@/domain/entry";
+import { isSameSlot } from "@/domain/loggingSlot";
 import { MEAL_LABELS, type Meal } from "@/domain/meal";
 import { describeEntries } from "@/domain/planning";
 import { calculatePortionNutrients, type Portion } from "@/domain/portion";
 import { formatPortionQuantity } from "@/domain/portionLabel";
+import { isSameJson } from "@/domain/sync/json";
 import { useDiary, useUnits } from "@/hooks/contexts";
 import { useMealEntries } from "@/hooks/diary/useDayEntries";
 import { useLogFood } from "@/hooks/diary/useLogFood";
@@ -47,9 +50,7 @@ function LogChip({ icon, title, detail, meal, onPress }: LogChipProps) {
   );
 }
 
-type SameAsYesterdayChipProps = { slot: DiarySlot };
-
-function SameAsYesterdayChip({ slot }: SameAsYesterdayChipProps) {
+const SameAsYesterdayChip = memo(function SameAsYesterdayChip(slot: DiarySlot) {
   const { today, loggableDates } = useDiary();
   const { logContents } = useLogFood();
   const previousDate = addCalendarDays(slot.date, -1);
@@ -67,11 +68,24 @@ function SameAsYesterdayChip({ slot }: SameAsYesterdayChipProps) {
       onPress={() => logContents(entries, slot, `Logged ${MEAL_LABELS[slot.meal]} from ${dayName}`)}
     />
   );
+});
+
+type UsualFoodChipProps = DiarySlot & { portion: Portion; onLogged(meal: Meal): void };
+
+/** Habits are rebuilt after each log, so an unchanged portion is a new object. */
+function areChipPropsEqual(previous: UsualFoodChipProps, next: UsualFoodChipProps): boolean {
+  return (
+    isSameSlot(previous, next) &&
+    previous.onLogged === next.onLogged &&
+    isSameJson(previous.portion, next.portion)
+  );
 }
 
-type UsualFoodChipProps = { slot: DiarySlot; portion: Portion; onLogged(): void };
-
-function UsualFoodChip({ slot, portion, onLogged }: UsualFoodChipProps) {
+const UsualFoodChip = memo(function UsualFoodChip({
+  portion,
+  onLogged,
+  ...slot
+}: UsualFoodChipProps) {
   const amountText = formatPortionQuantity(portion, useUnits().foodUnit);
   const proteinText = formatWholeProtein(calculatePortionNutrients(portion).proteinG);
   const { logPortion } = useLogFood();
@@ -81,16 +95,16 @@ function UsualFoodChip({ slot, portion, onLogged }: UsualFoodChipProps) {
       title={portion.food.name}
       detail={`${amountText} · ${proteinText} protein`}
       meal={slot.meal}
-      onPress={async () => (await logPortion(portion, slot)) && onLogged()}
+      onPress={async () => (await logPortion(portion, slot)) && onLogged(slot.meal)}
     />
   );
-}
+}, areChipPropsEqual);
 
 type MealFooterProps = {
   slot: DiarySlot;
   isEmpty: boolean;
   usualPortions: Portion[];
-  onUsualFoodLogged(): void;
+  onUsualFoodLogged(meal: Meal): void;
 };
 
 /** The bottom of a meal's card, with its one-tap offers. */
@@ -102,11 +116,11 @@ export function MealFooter({ slot, isEmpty, usualPortions, onUsualFoodLogged }: 
         className="absolute inset-x-0 -top-4 bottom-0 rounded-b-card bg-card"
         style={CONTINUOUS_CORNERS}
       />
-      {isEmpty && <SameAsYesterdayChip slot={slot} />}
+      {isEmpty && <SameAsYesterdayChip {...slot} />}
       {usualPortions.map((portion) => (
         <UsualFoodChip
           key={portion.food.id}
-          slot={slot}
+          {...slot}
           portion={portion}
           onLogged={onUsualFoodLogged}
         />

@@ -1,5 +1,5 @@
 import pluralize from "pluralize";
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { formatNumber } from "@/domain/numbers";
 import { formatGrams, getProteinProgress, NUTRIENT_KEYS, NUTRIENTS } from "@/domain/nutrients";
@@ -44,7 +44,13 @@ function getMacroFigures(grams: number, goalG: number) {
   };
 }
 
-function SmallRing({ label, progress, color, valueText, goalText }: SmallRingFigures) {
+const SmallRing = memo(function SmallRing({
+  label,
+  progress,
+  color,
+  valueText,
+  goalText,
+}: SmallRingFigures) {
   const isNarrow = useIsNarrowScreen();
   return (
     <View className="flex-row items-center gap-2.5">
@@ -69,11 +75,11 @@ function SmallRing({ label, progress, color, valueText, goalText }: SmallRingFig
       </View>
     </View>
   );
-}
+});
 
 type ProteinRingProps = { proteinG: number; goalG: number };
 
-function ProteinRing({ proteinG, goalG }: ProteinRingProps) {
+const ProteinRing = memo(function ProteinRing({ proteinG, goalG }: ProteinRingProps) {
   const isNarrow = useIsNarrowScreen();
   const { loggedG, isGoalMet } = getProteinProgress(proteinG, goalG);
   return (
@@ -97,7 +103,7 @@ function ProteinRing({ proteinG, goalG }: ProteinRingProps) {
       </Ring>
     </View>
   );
-}
+});
 
 type DayTotalsRowProps = { day: DiaryDay };
 

@@ -4,28 +4,33 @@ import { TodayActions } from "@/components/today/TodayActions";
 import { CardList } from "@/components/ui/CardList";
 import { QueryPlaceholder } from "@/components/ui/QueryPlaceholder";
 import { TabScreen } from "@/components/ui/TabScreen";
-import { formatDayTitle } from "@/domain/calendarDate";
+import { formatDayTitle, type CalendarDate } from "@/domain/calendarDate";
 import { useDiary } from "@/hooks/contexts";
 import { useDayEntries } from "@/hooks/diary/useDayEntries";
 import { useSelectedDate } from "@/hooks/diary/useSelectedDate";
 
+type DayContentProps = { date: CalendarDate };
+
+function DayContent({ date }: DayContentProps) {
+  const dayQuery = useDayEntries(date);
+  if (dayQuery.data) return <DayList day={dayQuery.data} />;
+  return (
+    <CardList>
+      <QueryPlaceholder query={dayQuery} />
+    </CardList>
+  );
+}
+
 export default function TodayScreen() {
   const { today } = useDiary();
   const date = useSelectedDate();
-  const dayQuery = useDayEntries(date);
   return (
     <TabScreen
       title={formatDayTitle(date, today)}
       actions={<TodayActions />}
       footer={<LogBar date={date} />}
     >
-      {dayQuery.data ? (
-        <DayList day={dayQuery.data} />
-      ) : (
-        <CardList>
-          <QueryPlaceholder query={dayQuery} />
-        </CardList>
-      )}
+      <DayContent date={date} />
     </TabScreen>
   );
 }
