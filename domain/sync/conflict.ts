@@ -136,6 +136,8 @@ export function findAcceptedTimestamp(stored: SyncRecord, pushed: SyncRecord): n
 }
 
 function mergeWrite({ record, acceptedWrites }: ServerRecord, incoming: SyncRecord, nowMs: number) {
+  // The usual case after a restore from backup, when devices push everything again.
+  if (isSameJson(record, incoming)) return null;
   const maxUpdatedAt = getEditTimestamp(record.updatedAt, nowMs);
   const isNewest = isNewerVersion(incoming, record) && !isRetry(incoming, acceptedWrites);
   // A deletion is compared with the record as a whole.
