@@ -116,7 +116,10 @@ describe("a typed meal", () => {
   });
 
   it.each(["qwxzy", "40p", "300 cal"])("keeps %j as a part that is not found", async (terms) => {
-    expect(await readTypedFoods(`rice and ${terms}`)).toMatchObject([{}, { terms, choice: null }]);
+    expect(await readTypedFoods(`2 eggs and ${terms}`)).toMatchObject([
+      {},
+      { terms, choice: null },
+    ]);
   });
 
   it("marks a part that is only similar to a food", async () => {
