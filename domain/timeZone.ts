@@ -12,17 +12,28 @@ export const timeZoneSchema = z
 /** A wall-clock time as `HH:mm`. */
 export const clockTimeSchema = z.iso.time({ precision: -1, error: "Enter a time as HH:mm" });
 
+/** In minutes. `offsets` has one more item than `transitions`: the offset after the last one. */
+export type ZoneRules = { transitions: number[]; offsets: number[] };
+
 // Not `Intl.DateTimeFormat`: Hermes rejects valid zones, such as Asia/Kolkata on iOS.
-const RULE_INDEXES = new Map(Object.entries(offsetTable.ruleIndexes));
+const RULE_INDEXES: Record<string, number> = offsetTable.ruleIndexes;
+const rulesByZone = new Map<string, ZoneRules>();
 
 function isKnownTimeZone(timeZone: string): boolean {
-  return RULE_INDEXES.has(timeZone.toLowerCase());
+  return Object.hasOwn(RULE_INDEXES, timeZone.toLowerCase());
+}
+
+/** The table holds each zone's rules as JSON text, so that a launch parses only one. */
+function parseZoneRules(timeZone: string): ZoneRules {
+  const rulesJson = offsetTable.rules[RULE_INDEXES[timeZone.toLowerCase()] ?? -1];
+  if (!rulesJson) throw new RangeError(`Unknown timeZone "${timeZone}"`);
+  return JSON.parse(rulesJson);
 }
 
 /** The table covers 2000 to 2059. Outside those years the nearest known offset applies. */
 function getOffsetMs(instantMs: number, timeZone: string): number {
-  const rules = offsetTable.rules[RULE_INDEXES.get(timeZone.toLowerCase()) ?? -1];
-  if (!rules) throw new RangeError(`Unknown timeZone "${timeZone}"`);
+  const rules = rulesByZone.get(timeZone) ?? parseZoneRules(timeZone);
+  rulesByZone.set(timeZone, rules);
   const epochMinute = instantMs / MS_PER_MINUTE;
   const nextIndex = rules.transitions.findIndex((transition) => transition > epochMinute);
   // After the last transition `nextIndex` is -1, which selects the last offset.

@@ -1,13 +1,13 @@
 import { writeFileSync } from "node:fs";
 import { tz } from "moment-timezone";
 import { MS_PER_MINUTE } from "@/domain/calendarDate";
+import type { ZoneRules } from "@/domain/timeZone";
 
 const OUTPUT_PATH = "domain/timeZoneOffsets.json";
 const START_MS = Date.parse("2000-01-01");
 const END_MS = Date.parse("2060-01-01");
 
-/** In minutes. `offsets` has one more item than `transitions`: the offset after the last one. */
-function readZoneRules(name: string): { transitions: number[]; offsets: number[] } {
+function readZoneRules(name: string): ZoneRules {
   const zone = tz.zone(name);
   if (!zone) throw new Error(`moment-timezone has no zone ${name}`);
   const transitionsMs = zone.untils.filter((untilMs) => untilMs > START_MS && untilMs < END_MS);
@@ -30,7 +30,7 @@ function writeOffsetTable(): void {
   const table = {
     version: tz.dataVersion,
     ruleIndexes,
-    rules: rules.map((json) => JSON.parse(json)),
+    rules,
   };
   writeFileSync(OUTPUT_PATH, JSON.stringify(table));
 }
