@@ -174,7 +174,10 @@ export function scoreLabel(words: QueryWord[], parsedLabel: ParsedLabel): MatchS
 
   for (const word of words) {
     const match = findBestTerm(word, label);
-    const brandKind = namesBrand ? findBrandMatchKind(word, allBrandTerms) : undefined;
+    // The second "taco" of "taco bell chicken taco" is the item's.
+    const isRepeated = words.find(({ term }) => term === word.term) !== word;
+    const brandKind =
+      namesBrand && !isRepeated ? findBrandMatchKind(word, allBrandTerms) : undefined;
     const kind = brandKind === "exact" ? brandKind : (match?.kind ?? brandKind);
     if (!kind) {
       const isConflict = word.isOptional && hasConflict(word, label);

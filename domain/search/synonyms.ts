@@ -20,6 +20,7 @@ const WORDS_BY_TERM = {
   dal: "daal dahl dhal",
   decaf: "decaffeinated",
   doughnut: "donut",
+  egg: "eg",
   eggplant: "aubergine brinjal",
   espresso: "expresso",
   fibre: "fiber",

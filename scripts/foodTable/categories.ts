@@ -57,18 +57,20 @@ const MIXED_CATEGORIES: FoodCategory[] = [
   "snack",
 ];
 
+const FILLED_ROLL_NAME = /\b(cabbage|california|egg|sausage|spring|summer|sushi|tuna) roll/i;
+
 const POULTRY_TERMS = createTermSet("chicken turkey duck goose hen poultry quail pheasant capon");
 const MEAT_TERMS = new Set([
   ...POULTRY_TERMS,
   ...createTermSet(`
     bacon beef bison bolognese brisket burger cheeseburger chorizo frankfurter gelatin gelatine ham
     hamburger jerky lamb lard liver meat meatball meatloaf mutton pastrami pepperoni pork prosciutto
-    rabbit salami sausage steak suet tallow veal venison collagen
+    rabbit salami sausage steak suet tallow veal venison collagen benedict charro
   `),
 ]);
 const FISH_TERMS = createTermSet(`
   anchovy calamari clam cod crab fish haddock herring lobster mackerel mussel salmon sardine
-  scallop seafood shrimp squid tilapia trout tuna
+  scallop seafood shrimp squid tilapia trout tuna kimchi
 `);
 const DAIRY_OR_EGG_TERMS = createTermSet(
   "butter casein cheese chocolate cream creamed egg ghee honey mashed mayonnaise milk paneer whey yogurt",
@@ -91,6 +93,7 @@ export function refineCategory(groupCategory: FoodCategory, name: string): FoodC
     return label.some(({ term }) => POULTRY_TERMS.has(term)) ? "poultry" : "meat";
   }
   if (!MIXED_CATEGORIES.includes(groupCategory)) return groupCategory;
+  if (FILLED_ROLL_NAME.test(name)) return groupCategory;
   const rule = SUBJECT_RULES.find(({ subjects }) =>
     label.some(({ term, role }) => role === "subject" && subjects.has(term)),
   );

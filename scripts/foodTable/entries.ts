@@ -7,7 +7,7 @@ import { COMMON_PRIOR } from "@/domain/search/matchScore";
 import { REGIONS, type Region } from "@/domain/search/region";
 import { getHead, getPhraseKey, tokenize } from "@/domain/search/terms";
 import { findListedBrand, getFlagshipPrior } from "./brands";
-import { classifyDiet } from "./categories";
+import { classifyDiet, refineCategory } from "./categories";
 import type { CommonFood } from "./commonFoods";
 import type { FoodGroup } from "./mergeFoods";
 import { convertToAmerican, convertToBritish } from "./names";
@@ -196,10 +196,14 @@ function listRecords({ members, commonFood }: FoodGroup): TableEntry["records"] 
 
 function createEntry(group: FoodGroup): TableEntry {
   const { members, commonFood } = group;
-  const [{ category, source, isHidden, impliedText, ...firstFood }] = members;
+  const [{ source, isHidden, impliedText, ...firstFood }] = members;
   const brand = commonFood ? undefined : firstFood.brand;
   const isProduct = !commonFood && (brand !== undefined || source === "branded");
   const name = commonFood?.name ?? firstFood.name;
+  const category = commonFood ? refineCategory(firstFood.category, name) : firstFood.category;
+  const diet = classifyDiet(`${name}, ${impliedText ?? ""}`, category);
+  // A recipe's name can show that it has meat or fish, but not that it has none.
+  const isDietKnown = source !== "estimate" || diet === "meat" || diet === "pescatarian";
   const sourceLabels = members
     .filter((food) => !commonFood || food.source !== "branded")
     .flatMap((food) => listSourceLabels(food, listHomeRegions(members)));
@@ -211,7 +215,7 @@ function createEntry(group: FoodGroup): TableEntry {
     brand,
     impliedText: [impliedText, brand && findListedBrand(brand)?.implied].filter(Boolean).join(" "),
     category,
-    diet: classifyDiet(`${name}, ${impliedText ?? ""}`, category),
+    diet: isDietKnown ? diet : null,
     isProduct,
     isProteinStaple: commonFood?.tier === "protein",
     labels:

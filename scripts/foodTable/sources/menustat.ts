@@ -57,6 +57,8 @@ const NAME_REWRITES: Rewrite[] = [
   [/\bw\/o /g, "without "],
   [/\bw\/ ?/g, "with "],
   [/^1 (?!Topping)/, ""],
+  // The source omits this count; the figures are two thirds of those for 12 pieces.
+  [/^Chick Fil a Nuggets$/, "8 Nuggets"],
   [
     /^(\d+) (?:Pieces? |Pc )?(?!oz|in\b|lb|Cheese|Meat|Layer|Treasure|Grain|Topping|Up|Bean|Pepper|Alarm|Berry)([^,]*s)\b(,.*|$)/,
     "$2, $1 pieces$3",
@@ -64,10 +66,16 @@ const NAME_REWRITES: Rewrite[] = [
   [/(\d) ?in\b/, "$1 inch"],
   [/(\d)"/, "$1 inch"],
   [/Chick Fil a /, ""],
+  [/Pike Place Roast/, "$& Coffee"],
   [/^1\/2 (?!lb|Pound)(.*)/, "$1, half portion"],
   [/, 1 Slice$/, ""],
   [/(Whopper( Jr)?|King( Jr)?) Sandwich/, "$1"],
   [/Frappuccino Blended (Coffee|Beverage|Creme)/, "Frappuccino"],
+];
+
+const OTHER_NAMES: [RegExp, string][] = [
+  [/Pike Place|Blonde Roast|Dark Roast/, "black coffee"],
+  [/Green Tea (Latte|Frappuccino)/, "matcha"],
 ];
 
 function getName({ name, without, household_serving: serving }: Row): string {
@@ -84,7 +92,9 @@ function getName({ name, without, household_serving: serving }: Row): string {
 /** McNuggets are nuggets, but a burrito in the sandwich section is no sandwich. */
 function getImpliedText(name: string, sectionText: string): string {
   const hasOwnNoun = /\b(Biscuit|Burrito|Taco|Quesadilla|Wrap)\b/.test(name);
-  return `${hasOwnNoun ? "" : sectionText} ${/\bMc(\w+)/.exec(name)?.[1] ?? ""}`.trim();
+  const otherName =
+    OTHER_NAMES.find(([pattern]) => pattern.test(name))?.[1] ?? /\bMc(\w+)/.exec(name)?.[1];
+  return `${hasOwnNoun ? "" : sectionText} ${otherName ?? ""}`.trim();
 }
 
 function getServingSize(row: Row, name: string) {
