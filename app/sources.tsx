@@ -6,7 +6,7 @@ import { Notice } from "@/components/ui/Notice";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { ESTIMATE_DISCLAIMER } from "@/domain/disclaimer";
 import { SOURCE_TOPICS } from "@/domain/plan/sources";
-import { bindUnits } from "@/domain/progress/sentences";
+import { bindUnits } from "@/domain/text";
 
 export default function SourcesScreen() {
   return (

@@ -1,4 +1,4 @@
-import type { CalendarDate, DateRange } from "@/domain/calendarDate";
+import { getDateSpan, type DateRange } from "@/domain/calendarDate";
 import type { RecordKind } from "@/domain/sync/record";
 import type { LocalRecord } from "@/domain/sync/recordEdits";
 import type { Database } from "./database";
@@ -93,14 +93,6 @@ function combineChanges(changes: StoreChange[]): StoreChange {
   };
 }
 
-/** The shortest range that holds `dates`, or `undefined` if there are none. */
-export function getDateSpan(dates: CalendarDate[]): DateRange | undefined {
-  if (dates.length === 0) return undefined;
-  return {
-    from: dates.reduce((earliest, date) => (date < earliest ? date : earliest)),
-    to: dates.reduce((latest, date) => (date > latest ? date : latest)),
-  };
-}
 
 /**
  * Commits everything that `task` writes through `transactionStore`, or nothing if it throws, and

@@ -1,3 +1,4 @@
+import { getDateSpan } from "@/domain/calendarDate";
 import { isSameJson, type JsonObject } from "@/domain/sync/json";
 import {
   formatRecordKey,
@@ -8,7 +9,7 @@ import {
 } from "@/domain/sync/record";
 import type { LocalRecord } from "@/domain/sync/recordEdits";
 import { getReadableData } from "@/domain/sync/recordValidation";
-import { getDateSpan, type StoreChange, type StoreTopic } from "./accountStore";
+import type { StoreChange, StoreTopic } from "./accountStore";
 import type { Queryable, SqlValue } from "./sqlDriver";
 
 export type SyncState = "pending" | "synced" | "failed";

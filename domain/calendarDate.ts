@@ -43,6 +43,15 @@ export function listDates({ from, to }: DateRange): CalendarDate[] {
   return Array.from({ length: dayCount }, (_, index) => addCalendarDays(from, index));
 }
 
+/** The shortest range that holds `dates`, or `undefined` if there are none. */
+export function getDateSpan(dates: CalendarDate[]): DateRange | undefined {
+  if (dates.length === 0) return undefined;
+  return {
+    from: dates.reduce((earliest, date) => (date < earliest ? date : earliest)),
+    to: dates.reduce((latest, date) => (date > latest ? date : latest)),
+  };
+}
+
 export function getYear(date: CalendarDate): number {
   return Number(date.slice(0, 4));
 }
@@ -78,4 +87,13 @@ export function formatRelativeDay(date: CalendarDate, today: CalendarDate): stri
 /** As `formatRelativeDay`, but short enough for a screen's title: "5 Jan". */
 export function formatDayTitle(date: CalendarDate, today: CalendarDate): string {
   return DAY_NAMES_BY_OFFSET[countDaysBetween(today, date)] ?? formatCalendarDate(date, "d MMM");
+}
+
+/** `date` in the date-fns `pattern`, followed by its year when that is not the year of `today`. */
+export function formatWithOptionalYear(
+  date: CalendarDate,
+  pattern: string,
+  today: CalendarDate,
+): string {
+  return formatCalendarDate(date, getYear(date) === getYear(today) ? pattern : `${pattern} yyyy`);
 }

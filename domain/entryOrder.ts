@@ -1,11 +1,9 @@
 import type { DiarySlot } from "./entry";
 import { MEALS } from "./meal";
+import { compareStrings } from "./text";
 
 type OrderedEntry = DiarySlot & { createdAt: number; id?: string };
 
-function compareStrings(left = "", right = ""): number {
-  return Number(left > right) - Number(left < right);
-}
 
 /** By date, then by time of logging. `id` breaks ties, so that every device shows the same order. */
 export function compareEntriesByLogOrder(left: OrderedEntry, right: OrderedEntry): number {

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { addCalendarDays, calendarDateSchema, type CalendarDate } from "./calendarDate";
 import { createRangeSchema, type NumberRange } from "./numbers";
 import { isSameJson } from "./sync/json";
+import { compareStrings } from "./text";
 import { getWeekStart } from "./week";
 
 export const GOAL_RANGES = {
@@ -47,7 +48,7 @@ export function getGoalWeek(goal: Goal): CalendarDate {
  * have not seen each other's writes can produce one; the week's earlier goal stands.
  */
 export function buildGoalHistory(goals: Goal[]): GoalHistory | null {
-  const sortedGoals = [...goals].sort((left, right) => (left.date < right.date ? -1 : 1));
+  const sortedGoals = [...goals].sort((left, right) => compareStrings(left.date, right.date));
   const [firstGoal, ...laterGoals] = sortedGoals.filter((goal, index) => {
     const previousGoal = sortedGoals[index - 1];
     return (

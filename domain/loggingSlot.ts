@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from "./calendarDate";
 import type { DiarySlot } from "./entry";
 import { getMealAtTime, MORNING_START_TIME } from "./meal";
 import { getDateInZone, getTimeInZone } from "./timeZone";
@@ -6,7 +7,7 @@ import { getDateInZone, getTimeInZone } from "./timeZone";
 export type SlotChoice = { slot: DiarySlot; chosenAtMs: number };
 
 /** Long enough to finish logging one meal. */
-const GRACE_PERIOD_MS = 30 * 60_000;
+const GRACE_PERIOD_MS = 30 * MS_PER_MINUTE;
 
 export function isSameSlot(left: DiarySlot, right: DiarySlot): boolean {
   return left.date === right.date && left.meal === right.meal;

@@ -1,4 +1,6 @@
+import pluralize from "pluralize";
 import { z } from "zod";
+import { formatNumber } from "./numbers";
 
 export const MAX_NAME_LENGTH = 200;
 
@@ -16,4 +18,23 @@ export const nameSchema = textLineSchema.min(1, "Enter a name");
 
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Orders by code unit, so the result is the same in every locale and engine. */
+export function compareStrings(left = "", right = ""): number {
+  return Number(left > right) - Number(left < right);
+}
+
+/** "1 day", "1,204 days". */
+export function formatCount(count: number, noun: string): string {
+  return `${formatNumber(count)} ${pluralize(noun, count)}`;
+}
+
+/** Joins each number to its unit with a no-break space, so that a line cannot end between them. */
+export function bindUnits(text: string): string {
+  return text.replace(/(\d) (g|kcal|kg|lb|st)\b/g, "$1\u00a0$2");
+}
+
+export function joinSentences(sentences: (string | null)[]): string {
+  return sentences.filter((sentence) => sentence !== null).join(" ");
 }

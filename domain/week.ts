@@ -1,4 +1,4 @@
-import { addCalendarDays, type CalendarDate } from "./calendarDate";
+import { addCalendarDays, type CalendarDate, type DateRange } from "./calendarDate";
 
 export const DAYS_PER_WEEK = 7;
 
@@ -10,4 +10,10 @@ export function getWeekdayIndex(date: CalendarDate): number {
 /** The Monday on or before `date`. */
 export function getWeekStart(date: CalendarDate): CalendarDate {
   return addCalendarDays(date, -getWeekdayIndex(date));
+}
+
+/** The week from Monday to Sunday that contains `date`. */
+export function getWeekRange(date: CalendarDate): DateRange {
+  const from = getWeekStart(date);
+  return { from, to: addCalendarDays(from, DAYS_PER_WEEK - 1) };
 }

@@ -9,10 +9,12 @@ import {
   guessWeightUnit,
 } from "@/domain/import/importPreview";
 import { ImportError } from "@/domain/import/importTask";
-import { describeUnreadableRow, explainEmptyImport, formatCount } from "@/domain/import/importText";
+import { describeUnreadableRow, explainEmptyImport } from "@/domain/import/importText";
 import { readHistory } from "@/domain/import/readHistory";
 import { readTables, type ChosenFile } from "@/domain/import/readTables";
 import { roundHalfUp } from "@/domain/numbers";
+import { sumBy } from "@/domain/statistics";
+import { formatCount } from "@/domain/text";
 import { getDateInZone } from "@/domain/timeZone";
 
 const USAGE = "Usage: npm run check:import -- FILE... [--unit kg|lb] [--dates dayFirst|monthFirst]";
@@ -65,7 +67,7 @@ async function summarizeFiles(files: ChosenFile[], options: z.infer<typeof optio
   ];
   const sumDays = (key: "kcal" | "proteinG") =>
     roundHalfUp(
-      dayTotals.reduce((total, day) => total + day[key], 0),
+      sumBy(dayTotals, (day) => day[key]),
       2,
     );
   const lastWeighIn = weightWithoutUnit ? undefined : weighIns.at(-1);

@@ -1,5 +1,5 @@
 import { describeAdjustment, HOLD_EXPLANATIONS } from "@/domain/adaptiveGoals/adaptiveGoalsText";
-import { bindUnits } from "@/domain/progress/sentences";
+import { bindUnits } from "@/domain/text";
 import { useCheckInNotice } from "@/hooks/checkIn/useCheckInNotice";
 import { useDiary } from "@/hooks/contexts";
 import { useGoalActions } from "@/hooks/goals/useGoalActions";

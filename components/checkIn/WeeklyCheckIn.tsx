@@ -1,7 +1,7 @@
 import { describeDelay, explainAdjustment } from "@/domain/adaptiveGoals/adaptiveGoalsText";
 import { compareRateWithPlan, describeArrival, describeLimit } from "@/domain/plan/planText";
 import { describeMissingData, listDataRequirements } from "@/domain/progress/expenditureText";
-import { bindUnits, joinSentences } from "@/domain/progress/sentences";
+import { bindUnits, joinSentences } from "@/domain/text";
 import { useCheckIn, type CheckIn } from "@/hooks/checkIn/useCheckIn";
 import { useDiary, useUnits } from "@/hooks/contexts";
 import { openWeighIn } from "@/hooks/progress/navigation";

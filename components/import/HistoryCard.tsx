@@ -5,6 +5,7 @@ import { addCalendarDays, listDates, type DateRange } from "@/domain/calendarDat
 import type { ImportPreview } from "@/domain/import/importPreview";
 import { describeAverages, formatSpan } from "@/domain/import/importText";
 import { formatNumber } from "@/domain/numbers";
+import { DAYS_PER_WEEK } from "@/domain/week";
 import { useDiary } from "@/hooks/contexts";
 import { useGoalOnDate } from "@/hooks/diary/useGoalOnDate";
 import { AppText } from "../ui/AppText";
@@ -12,7 +13,6 @@ import { Card, CardHeader } from "../ui/Card";
 import { FigureRow } from "../ui/FigureRow";
 
 const WEEK_COUNT = 26;
-const DAYS_PER_WEEK = 7;
 /** In the units of the drawing, which scales to the card's width. */
 const CELL = { size: 10, pitch: 12.5, radius: 3 };
 

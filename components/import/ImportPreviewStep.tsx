@@ -1,12 +1,7 @@
 import { useState } from "react";
-import {
-  describeImportCounts,
-  describeUnreadableRow,
-  describeUnusedTable,
-  formatCount,
-  getPreviewHeadline,
-} from "@/domain/import/importText";
+import { describeImportCounts, describeUnreadableRow, describeUnusedTable, getPreviewHeadline } from "@/domain/import/importText";
 import type { History } from "@/domain/import/readHistory";
+import { formatCount } from "@/domain/text";
 import type { ImportFlow } from "@/hooks/import/useImportFlow";
 import { useImportPreview } from "@/hooks/import/useImportPreview";
 import { Button } from "../ui/Button";

@@ -5,7 +5,7 @@ import { goalFormSchema } from "@/domain/forms/goalForm";
 import type { GoalValues } from "@/domain/goal";
 import type { Plan } from "@/domain/goalSuggestion";
 import { describeArrival } from "@/domain/plan/planText";
-import { bindUnits } from "@/domain/progress/sentences";
+import { bindUnits } from "@/domain/text";
 import type { BodyUnit } from "@/domain/units";
 import type { OnboardingPlan } from "@/hooks/account/useOnboardingPlan";
 import { useBackButton } from "@/hooks/useBackButton";

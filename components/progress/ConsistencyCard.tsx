@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { CONSISTENCY_WEEKS, type InsightKind } from "@/domain/progress/consistency";
-import { bindUnits } from "@/domain/progress/sentences";
+import { bindUnits } from "@/domain/text";
 import { useConsistency } from "@/hooks/progress/useConsistency";
 import { AppText } from "../ui/AppText";
 import { Card, CardHeader } from "../ui/Card";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { formatWithOptionalYear } from "@/domain/calendarDate";
 import { getMonthRange } from "@/domain/month";
-import { formatWithOptionalYear } from "@/domain/progress/dateText";
 import { useDiary } from "@/hooks/contexts";
 import { openDiaryDay } from "@/hooks/progress/navigation";
 import { CalendarLegend, MonthCalendar } from "../diary/MonthCalendar";

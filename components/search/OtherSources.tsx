@@ -3,6 +3,7 @@ import { Keyboard, View } from "react-native";
 import type { Food } from "@/domain/food";
 import { resolveTypedPortion, type FoodQuery } from "@/domain/mealText/typedPortion";
 import { EMPTY_FOOD_DRAFT } from "@/domain/products/foodDraft";
+import { capitalize } from "@/domain/text";
 import { openNewRecipe, openPrefilledFood } from "@/hooks/myFoods/navigation";
 import { useCurrentFoodLookup } from "@/hooks/myFoods/useCurrentFoodLookup";
 import { useProductSearch } from "@/hooks/products/useProductSearch";
@@ -53,7 +54,7 @@ export function OtherSources({ title, ...sourceProps }: SourceProps & { title: s
   const { search, query, actions } = sourceProps;
   const { data: products, error, isFetching, refetch } = useProductSearch(query.terms);
   const isOnline = useIsOnline();
-  const name = query.terms.charAt(0).toUpperCase() + query.terms.slice(1);
+  const name = capitalize(query.terms);
 
   function searchProducts() {
     Keyboard.dismiss();

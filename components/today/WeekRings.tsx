@@ -1,14 +1,9 @@
 import { memo } from "react";
 import { View } from "react-native";
 import type { ColorName } from "@/constants/theme";
-import {
-  addCalendarDays,
-  formatWeekday,
-  listDates,
-  type CalendarDate,
-} from "@/domain/calendarDate";
+import { formatWeekday, listDates, type CalendarDate } from "@/domain/calendarDate";
 import { describeDayProgress, type DayProgress } from "@/domain/daySummary";
-import { getWeekStart } from "@/domain/week";
+import { getWeekRange } from "@/domain/week";
 import { useDiary } from "@/hooks/contexts";
 import { useDayProgress } from "@/hooks/diary/useDaySummaries";
 import { openPaywall } from "@/hooks/navigation";
@@ -63,8 +58,7 @@ type WeekRingsProps = { selectedDate: CalendarDate };
 
 /** The protein of each day in the week of `selectedDate`. */
 export function WeekRings({ selectedDate }: WeekRingsProps) {
-  const from = getWeekStart(selectedDate);
-  const week = { from, to: addCalendarDays(from, 6) };
+  const week = getWeekRange(selectedDate);
   const getProgress = useDayProgress(week);
   return (
     <View

@@ -14,6 +14,7 @@ import {
   type ImportRecord,
 } from "@/domain/import/importRecord";
 import type { ReportProgress } from "@/domain/import/importTask";
+import { sumBy } from "@/domain/statistics";
 import type { RecordChange } from "@/domain/sync/record";
 import type { WeighIn } from "@/domain/weighIn";
 import { runStoreTransaction, type AccountStore } from "../accountStore";
@@ -120,7 +121,7 @@ export function saveImport(
     if (!span) return null;
     const existing = await readExistingDates(store, span);
     const { days, weighIns } = selectImportedData(preview, existing, replacesExisting);
-    const itemCount = days.reduce((total, { rows }) => total + rows.length, weighIns.length);
+    const itemCount = sumBy(days, ({ rows }) => rows.length) + weighIns.length;
     if (itemCount === 0) return null;
 
     const id = store.createId();

@@ -4,8 +4,8 @@ import type { Plan } from "../goalSuggestion";
 import { formatGrams, formatKcal } from "../nutrients";
 import { MIN_CONFIDENT_DAYS, MIN_WEIGH_INS } from "../progress/expenditure";
 import { WINDOW_DAYS } from "../progress/progressWindow";
-import { joinSentences } from "../progress/sentences";
 import { MAX_WEIGH_IN_AGE_DAYS } from "../progress/weightTrend";
+import { joinSentences } from "../text";
 import type { AdaptiveDecision, GoalAdjustment, HoldReason } from "./adaptiveGoals";
 
 /** Each completes "On hold: …". */

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { getYear, type CalendarDate } from "../calendarDate";
 import { createNumberField, createOptionalNumberField, formatFieldValue } from "../numberInput";
+import { isInRange } from "../numbers";
 import { HEIGHT_RANGE, MIN_AGE_YEARS, MIN_BIRTH_YEAR, sexSchema, type Profile } from "../profile";
 import {
   BODY_WEIGHT_UNITS,
@@ -40,7 +41,7 @@ const imperialHeightField = z
     inches: createOptionalNumberField({ min: 0, max: 11.9, unit: "in" }),
   })
   .transform(({ feet, inches }) => convertHeightToCm(feet, inches ?? 0))
-  .refine((heightCm) => heightCm >= HEIGHT_RANGE.min && heightCm <= HEIGHT_RANGE.max, {
+  .refine((heightCm) => isInRange(heightCm, HEIGHT_RANGE), {
     path: ["feet"],
     error: "Enter 3 ft 4 in to 8 ft 2 in",
   });

@@ -1,8 +1,8 @@
 import { countDaysBetween, type CalendarDate } from "../calendarDate";
 import { MORNING_START_TIME } from "../meal";
+import { DAYS_PER_WEEK } from "../week";
 
 const MORNING_END_TIME = "12:00";
-const DAYS_PER_WEEK = 7;
 
 export const WEIGH_IN_HABIT_DAYS = 2 * DAYS_PER_WEEK;
 

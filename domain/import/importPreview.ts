@@ -1,5 +1,6 @@
-import type { CalendarDate, DateRange } from "../calendarDate";
+import { getDateSpan, type CalendarDate, type DateRange } from "../calendarDate";
 import { formatNumber, roundHalfUp } from "../numbers";
+import { sumBy } from "../statistics";
 import { findConversionFactor, type BodyUnit } from "../units";
 import { bodyWeightSchema, type WeighIn } from "../weighIn";
 import type { History } from "./readHistory";
@@ -52,20 +53,16 @@ export function createImportPreview(history: History, weightUnit: BodyUnit): Imp
   const { days } = history;
   const dayTotals = days.map(({ date, rows }) => ({
     date,
-    kcal: rows.reduce((total, { nutrients }) => total + (nutrients.kcal ?? 0), 0),
-    proteinG: rows.reduce((total, { nutrients }) => total + (nutrients.proteinG ?? 0), 0),
+    kcal: sumBy(rows, ({ nutrients }) => nutrients.kcal ?? 0),
+    proteinG: sumBy(rows, ({ nutrients }) => nutrients.proteinG ?? 0),
   }));
-  const endDates = [days[0], days.at(-1), weighIns[0], weighIns.at(-1)]
-    .flatMap((item) => item?.date ?? [])
-    .sort();
-  const [from, to] = [endDates[0], endDates.at(-1)];
   return {
     ...history,
     unreadableRows: history.unreadableRows.concat(impossibleWeights),
     dayTotals,
-    entryCount: days.reduce((total, { rows }) => total + rows.length, 0),
+    entryCount: sumBy(days, ({ rows }) => rows.length),
     weighIns,
-    span: from && to ? { from, to } : null,
+    span: getDateSpan([...days, ...weighIns].map(({ date }) => date)) ?? null,
   };
 }
 

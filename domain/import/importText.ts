@@ -1,15 +1,12 @@
-import pluralize from "pluralize";
 import { formatCalendarDate, type DateRange } from "../calendarDate";
 import { formatNumber } from "../numbers";
+import { calculateMean } from "../statistics";
+import { formatCount } from "../text";
 import type { ImportPreview } from "./importPreview";
 import type { History } from "./readHistory";
 import type { UnreadableRow } from "./readTableRows";
 import type { Table } from "./readTables";
 
-/** "1 day", "1,204 days". */
-export function formatCount(count: number, noun: string): string {
-  return `${formatNumber(count)} ${pluralize(noun, count)}`;
-}
 
 /** "421 days and 141 weigh-ins", without a part that is 0. */
 export function describeImportCounts(counts: { dayCount: number; weighInCount: number }): string {
@@ -41,7 +38,7 @@ export function getPreviewHeadline({ apps, days }: ImportPreview): string {
 
 export function describeAverages(dayTotals: ImportPreview["dayTotals"]): string {
   const formatAverage = (key: "kcal" | "proteinG") =>
-    formatNumber(dayTotals.reduce((total, day) => total + day[key], 0) / dayTotals.length);
+    formatNumber(calculateMean(dayTotals.map((day) => day[key])));
   return `You averaged ${formatAverage("proteinG")} g protein and ${formatAverage("kcal")} kcal a day.`;
 }
 

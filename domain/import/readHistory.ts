@@ -1,4 +1,6 @@
-import { countDaysBetween, type CalendarDate } from "../calendarDate";
+import { countDaysBetween, getDateSpan, type CalendarDate } from "../calendarDate";
+import { sumBy } from "../statistics";
+import { compareStrings } from "../text";
 import type { BodyUnit } from "../units";
 import { detectDateOrder, parseDateCell, type DateOrder } from "./dateCell";
 import type { ReportProgress } from "./importTask";
@@ -43,9 +45,6 @@ export type History = {
   unusedTables: Table[];
 };
 
-function compareText(left: string, right: string): number {
-  return left < right ? -1 : Number(left > right);
-}
 
 /** The order of a table's dates, with the question to ask if it is only a guess or an answer. */
 function resolveDateOrder({ layout, rows, uses1904Dates }: KnownTable, options: HistoryOptions) {
@@ -65,8 +64,8 @@ function resolveDateOrder({ layout, rows, uses1904Dates }: KnownTable, options: 
     return dayFirst && monthFirst ? [{ example, readings: { dayFirst, monthFirst } }] : [];
   });
   function countSpannedDays(order: DateOrder): number {
-    const dates = datedTexts.map(({ readings }) => readings[order]).sort();
-    return countDaysBetween(dates[0] ?? options.today, dates.at(-1) ?? options.today);
+    const span = getDateSpan(datedTexts.map(({ readings }) => readings[order]));
+return span ? countDaysBetween(span.from, span.to) : 0;
   }
   // A diary is more likely twelve days in a row than one day of each month.
   const closerOrder =
@@ -79,7 +78,7 @@ function resolveDateOrder({ layout, rows, uses1904Dates }: KnownTable, options: 
 }
 
 function sumKcal(rows: FoodRow[]): number {
-  return rows.reduce((total, row) => total + (row.nutrients.kcal ?? 0), 0);
+  return sumBy(rows, (row) => row.nutrients.kcal ?? 0);
 }
 
 /** More detail wins. Between equals more food does, as the other was exported during the day. */
@@ -133,7 +132,7 @@ export async function readHistory(
   reportProgress: ReportProgress,
 ): Promise<History> {
   const knownTables = tables.filter(isKnownTable);
-  const rowCount = knownTables.reduce((total, table) => total + table.rows.length, 0);
+  const rowCount = sumBy(knownTables, (table) => table.rows.length);
   let readRowCount = 0;
   function reportBatch(batchSize: number) {
     readRowCount += batchSize;
@@ -159,12 +158,12 @@ export async function readHistory(
     apps: [...new Set(usedTables.flatMap((table) => table.layout?.format.app ?? []))],
     days: [...rowsByDate]
       .map(([date, rows]) => ({ date, rows: dropEmptyTotals(rows) }))
-      .sort((left, right) => compareText(left.date, right.date)),
+      .sort((left, right) => compareStrings(left.date, right.date)),
     weightRows: allContents
       .flatMap((contents) => orderOldestFirst(contents.weightRows))
       .sort(
         (left, right) =>
-          compareText(left.date, right.date) || compareText(left.time ?? "", right.time ?? ""),
+          compareStrings(left.date, right.date) || compareStrings(left.time ?? "", right.time ?? ""),
       ),
     mentionedWeightUnit:
       knownTables.map(({ layout }) => layout.mentionedWeightUnit).find(Boolean) ?? null,

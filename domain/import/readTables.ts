@@ -1,4 +1,5 @@
 import { formatNumber } from "../numbers";
+import { sumBy } from "../statistics";
 import { readAllBytes, splitBytes, type ByteSource } from "./files/byteSource";
 import { openCsvSheet } from "./files/csvSheet";
 import { MAX_HEADER_ROW_COUNT, type Sheet, type SheetRow } from "./files/sheet";
@@ -186,7 +187,7 @@ export async function readTables(
   files: ChosenFile[],
   reportProgress: ReportProgress,
 ): Promise<Table[]> {
-  const byteCount = files.reduce((total, file) => total + file.byteCount, 0);
+  const byteCount = sumBy(files, (file) => file.byteCount);
   if (byteCount > IMPORT_LIMITS.unpackedBytes) throw createSizeLimitError();
 
   const budget = createReadBudget(reportProgress);

@@ -1,4 +1,4 @@
-import { addCalendarDays, type CalendarDate } from "../calendarDate";
+import { addCalendarDays, formatWithOptionalYear, type CalendarDate } from "../calendarDate";
 import {
   calculateMinDeficitKg,
   calculateRestingKcal,
@@ -10,7 +10,6 @@ import {
 } from "../goalSuggestion";
 import { formatNumber, formatSignedNumber } from "../numbers";
 import { formatGrams, formatKcal } from "../nutrients";
-import { formatWithOptionalYear } from "../progress/dateText";
 import { countDaysToTarget, MIN_SLOPE_KG_PER_DAY } from "../progress/projection";
 import { formatWeeklyDifference, formatWeightDifference } from "../progress/weightText";
 import { BODY_WEIGHT_UNITS, formatBodyWeight, type BodyUnit } from "../units";

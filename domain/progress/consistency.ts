@@ -1,11 +1,7 @@
-import {
-  addCalendarDays,
-  formatCalendarDate,
-  type CalendarDate,
-  type DateRange,
-} from "../calendarDate";
+import { addCalendarDays, formatWeekday, type CalendarDate, type DateRange } from "../calendarDate";
 import { formatNumber } from "../numbers";
 import { getProteinProgress } from "../nutrients";
+import { calculateMean, calculateMedian } from "../statistics";
 import { DAYS_PER_WEEK, getWeekdayIndex } from "../week";
 import {
   calculateHitPercent,
@@ -13,7 +9,6 @@ import {
   type CountedDays,
   type DiaryDays,
 } from "./countedDays";
-import { calculateMean, calculateMedian } from "./statistics";
 
 export const CONSISTENCY_WEEKS = 12;
 
@@ -62,7 +57,7 @@ function describeWeakestWeekday({ dates, hitDates }: CountedDays): Insight | nul
   const gapPercent = calculateHitPercent(hitDates.size, dates.length) - weakest.percent;
   if (gapPercent < MIN_WEEKDAY_GAP_PERCENT) return null;
 
-  const weekday = formatCalendarDate(weakest.firstDate, "EEEE");
+  const weekday = formatWeekday(weakest.firstDate);
   const text = `${weekday} is your weakest day: you hit the goal on ${weakest.hitCount} of ${weakest.dayCount}.`;
   return { kind: "weakestWeekday", text };
 }

@@ -3,9 +3,9 @@ import type { DayTotals } from "../daySummary";
 import { calculateRestingKcal, KCAL_PER_KG } from "../goalSuggestion";
 import { roundHalfUp } from "../numbers";
 import type { Profile } from "../profile";
+import { calculateMean, calculateMedian } from "../statistics";
 import type { WeighIn } from "../weighIn";
 import { getProgressWindow } from "./progressWindow";
-import { calculateMean, calculateMedian } from "./statistics";
 import { calculateWeightTrend, MAX_WEIGH_IN_AGE_DAYS, selectPoints } from "./weightTrend";
 
 const SETTLING_DAYS = 42;

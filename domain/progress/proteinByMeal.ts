@@ -1,6 +1,6 @@
 import type { CalendarDate } from "../calendarDate";
 import { MEALS, type Meal } from "../meal";
-import { calculateMean } from "./statistics";
+import { calculateMean, sumBy } from "../statistics";
 
 /** A logged day's protein in grams. A meal without entries has no key. */
 export type DayMealProtein = { date: CalendarDate; proteinByMeal: Partial<Record<Meal, number>> };
@@ -19,7 +19,7 @@ export function calculateMealAverages(days: DayMealProtein[]): MealAverage[] {
     meal,
     proteinG: calculateMean(days.map((day) => day.proteinByMeal[meal] ?? 0)),
   }));
-  const totalG = averages.reduce((total, { proteinG }) => total + proteinG, 0);
+  const totalG = sumBy(averages, ({ proteinG }) => proteinG);
   return averages.map((average) => ({
     ...average,
     share: totalG > 0 ? average.proteinG / totalG : 0,

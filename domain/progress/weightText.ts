@@ -1,10 +1,9 @@
-import pluralize from "pluralize";
-import { formatRelativeDay, fromEpochDay, type CalendarDate } from "../calendarDate";
+import { formatRelativeDay, formatWithOptionalYear, fromEpochDay, type CalendarDate } from "../calendarDate";
 import { formatNumber, formatSignedNumber } from "../numbers";
+import { formatCount } from "../text";
 import { BODY_WEIGHT_UNITS, convertFromMetric, formatBodyWeight, type BodyUnit } from "../units";
 import type { WeighIn } from "../weighIn";
 import { DAYS_PER_WEEK } from "../week";
-import { formatWithOptionalYear } from "./dateText";
 import type { Projection } from "./projection";
 import type { WeightSeries } from "./weightSeries";
 import type { WeightPoint } from "./weightTrend";
@@ -74,7 +73,7 @@ export function describeWeightSeries(series: WeightSeries, bodyUnit: BodyUnit): 
     "d MMMM",
     fromEpochDay(lastTrendPoint.epochDay),
   );
-  const countText = `${formatNumber(weighIns.length)} ${pluralize("weigh-in", weighIns.length)}`;
+  const countText = formatCount(weighIns.length, "weigh-in");
   const [from, to, target] = [firstTrendPoint.kg, lastTrendPoint.kg, targetKg].map((kg) =>
     formatBodyWeight(kg, bodyUnit),
   );

@@ -1,7 +1,7 @@
 import { countDaysBetween, toEpochDay, type CalendarDate, type DateRange } from "../calendarDate";
+import { calculateMean } from "../statistics";
 import type { WeighIn } from "../weighIn";
 import { getProgressWindow } from "./progressWindow";
-import { calculateMean } from "./statistics";
 
 const SMOOTHING_FACTOR = 0.1;
 

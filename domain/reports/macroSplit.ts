@@ -2,6 +2,7 @@ import type { CalendarDate } from "../calendarDate";
 import type { DayTotals } from "../daySummary";
 import { formatNumber } from "../numbers";
 import { KCAL_PER_GRAM, sumGrams } from "../nutrients";
+import { sumBy } from "../statistics";
 
 const MACROS = [
   { key: "proteinG", kcalPerGram: KCAL_PER_GRAM.protein },
@@ -23,7 +24,7 @@ export function calculateMacroSplit(days: DayTotals[]): MacroShare[] {
     return { key, totalG, kcal: totalG * kcalPerGram };
   });
   const sumKcal = (macroCount: number) =>
-    macros.slice(0, macroCount).reduce((total, { kcal }) => total + kcal, 0);
+    sumBy(macros.slice(0, macroCount), ({ kcal }) => kcal);
   const totalKcal = sumKcal(macros.length);
   if (totalKcal === 0) return [];
 

@@ -1,12 +1,6 @@
-import {
-  addCalendarDays,
-  formatCalendarDate,
-  type CalendarDate,
-  type DateRange,
-} from "../calendarDate";
+import { addCalendarDays, formatCalendarDate, formatWithOptionalYear, type CalendarDate, type DateRange } from "../calendarDate";
 import { getMonthRange } from "../month";
-import { formatWithOptionalYear } from "../progress/dateText";
-import { getWeekStart } from "../week";
+import { getWeekRange } from "../week";
 
 export type PeriodKind = "week" | "month" | "quarter";
 export type Period = DateRange & { kind: PeriodKind };
@@ -14,10 +8,8 @@ export type Period = DateRange & { kind: PeriodKind };
 /** The week from Monday, calendar month or calendar quarter that contains `date`. */
 export function getPeriod(kind: PeriodKind, date: CalendarDate): Period {
   switch (kind) {
-    case "week": {
-      const from = getWeekStart(date);
-      return { kind, from, to: addCalendarDays(from, 6) };
-    }
+    case "week":
+return { kind, ...getWeekRange(date) };
     case "month":
       return { kind, ...getMonthRange(date) };
     case "quarter": {

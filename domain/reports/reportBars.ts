@@ -1,10 +1,10 @@
-import { formatCalendarDate, isDateInRange, listDates, type CalendarDate } from "../calendarDate";
+import { formatCalendarDate, formatWeekday, isDateInRange, listDates, type CalendarDate } from "../calendarDate";
 import type { DayTotals } from "../daySummary";
 import { getGoalOnDate, type GoalHistory } from "../goal";
 import { formatNumber, roundHalfUp } from "../numbers";
 import { sumGrams } from "../nutrients";
 import { selectCountedDays, type DiaryDays } from "../progress/countedDays";
-import { calculateMean } from "../progress/statistics";
+import { calculateMean } from "../statistics";
 import { getWeekdayIndex } from "../week";
 import { getPeriod, type Period } from "./period";
 
@@ -87,7 +87,7 @@ export function listReportBars(
     const barDays = days.filter((day) => day.date === date);
     const bar = measureBar(date, barDays);
     if (period.kind === "week") {
-      const name = formatCalendarDate(date, "EEEE");
+      const name = formatWeekday(date);
       return { ...bar, name, axisLabel: name.charAt(0) };
     }
     const axisLabel = getWeekdayIndex(date) === 0 ? formatCalendarDate(date, "d") : null;

@@ -1,3 +1,4 @@
+import { compareStrings } from "../text";
 import type { JsonObject } from "./json";
 import type { FieldVersion, RecordKey, RecordVersion, SyncRecord } from "./record";
 
@@ -30,7 +31,7 @@ export function buildRecord(
   recordVersion: RecordVersion,
   states: FieldStates,
 ): SyncRecord {
-  const entries = [...states].sort(([left], [right]) => (left < right ? -1 : 1));
+  const entries = [...states].sort(([left], [right]) => compareStrings(left, right));
   const data: JsonObject = {};
   const fieldVersions = new Map<string, FieldVersion>();
   for (const [name, { value, version }] of entries) {

@@ -2,7 +2,7 @@ import { acceptGoals, saveGoalEdits } from "@/db/goals";
 import { describeDelay } from "@/domain/adaptiveGoals/adaptiveGoalsText";
 import type { GoalValues } from "@/domain/goal";
 import { formatGrams, formatKcal } from "@/domain/nutrients";
-import { joinSentences } from "@/domain/progress/sentences";
+import { joinSentences } from "@/domain/text";
 import { showToast } from "@/stores/toastStore";
 import { useDiary, useSession } from "../contexts";
 import { reportWriteFailure } from "../useSaveChanges";

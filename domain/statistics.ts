@@ -1,3 +1,7 @@
+export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
 /** `NaN` when `values` is empty. */
 export function calculateMean(values: number[]): number {
   return values.reduce((total, value) => total + value, 0) / values.length;
