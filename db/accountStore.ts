@@ -93,7 +93,6 @@ function combineChanges(changes: StoreChange[]): StoreChange {
   };
 }
 
-
 /**
  * Commits everything that `task` writes through `transactionStore`, or nothing if it throws, and
  * then publishes one change. `task` must not await `store` itself, which waits for the commit.

@@ -4,7 +4,6 @@ import { compareStrings } from "./text";
 
 type OrderedEntry = DiarySlot & { createdAt: number; id?: string };
 
-
 /** By date, then by time of logging. `id` breaks ties, so that every device shows the same order. */
 export function compareEntriesByLogOrder(left: OrderedEntry, right: OrderedEntry): number {
   return (

@@ -1,5 +1,10 @@
 import { useState } from "react";
-import { describeImportCounts, describeUnreadableRow, describeUnusedTable, getPreviewHeadline } from "@/domain/import/importText";
+import {
+  describeImportCounts,
+  describeUnreadableRow,
+  describeUnusedTable,
+  getPreviewHeadline,
+} from "@/domain/import/importText";
 import type { History } from "@/domain/import/readHistory";
 import { formatCount } from "@/domain/text";
 import type { ImportFlow } from "@/hooks/import/useImportFlow";

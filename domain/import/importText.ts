@@ -7,7 +7,6 @@ import type { History } from "./readHistory";
 import type { UnreadableRow } from "./readTableRows";
 import type { Table } from "./readTables";
 
-
 /** "421 days and 141 weigh-ins", without a part that is 0. */
 export function describeImportCounts(counts: { dayCount: number; weighInCount: number }): string {
   const { dayCount, weighInCount } = counts;

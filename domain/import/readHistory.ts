@@ -45,7 +45,6 @@ export type History = {
   unusedTables: Table[];
 };
 
-
 /** The order of a table's dates, with the question to ask if it is only a guess or an answer. */
 function resolveDateOrder({ layout, rows, uses1904Dates }: KnownTable, options: HistoryOptions) {
   const texts = [...new Set(rows.map(({ cells }) => cells.date ?? ""))].map((text) =>
@@ -65,7 +64,7 @@ function resolveDateOrder({ layout, rows, uses1904Dates }: KnownTable, options: 
   });
   function countSpannedDays(order: DateOrder): number {
     const span = getDateSpan(datedTexts.map(({ readings }) => readings[order]));
-return span ? countDaysBetween(span.from, span.to) : 0;
+    return span ? countDaysBetween(span.from, span.to) : 0;
   }
   // A diary is more likely twelve days in a row than one day of each month.
   const closerOrder =
@@ -163,7 +162,8 @@ export async function readHistory(
       .flatMap((contents) => orderOldestFirst(contents.weightRows))
       .sort(
         (left, right) =>
-          compareStrings(left.date, right.date) || compareStrings(left.time ?? "", right.time ?? ""),
+          compareStrings(left.date, right.date) ||
+          compareStrings(left.time ?? "", right.time ?? ""),
       ),
     mentionedWeightUnit:
       knownTables.map(({ layout }) => layout.mentionedWeightUnit).find(Boolean) ?? null,

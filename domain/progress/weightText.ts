@@ -1,4 +1,9 @@
-import { formatRelativeDay, formatWithOptionalYear, fromEpochDay, type CalendarDate } from "../calendarDate";
+import {
+  formatRelativeDay,
+  formatWithOptionalYear,
+  fromEpochDay,
+  type CalendarDate,
+} from "../calendarDate";
 import { formatNumber, formatSignedNumber } from "../numbers";
 import { formatCount } from "../text";
 import { BODY_WEIGHT_UNITS, convertFromMetric, formatBodyWeight, type BodyUnit } from "../units";

@@ -23,8 +23,7 @@ export function calculateMacroSplit(days: DayTotals[]): MacroShare[] {
     const totalG = sumGrams(days.map((day) => day[key]));
     return { key, totalG, kcal: totalG * kcalPerGram };
   });
-  const sumKcal = (macroCount: number) =>
-    sumBy(macros.slice(0, macroCount), ({ kcal }) => kcal);
+  const sumKcal = (macroCount: number) => sumBy(macros.slice(0, macroCount), ({ kcal }) => kcal);
   const totalKcal = sumKcal(macros.length);
   if (totalKcal === 0) return [];
 

@@ -1,4 +1,10 @@
-import { addCalendarDays, formatCalendarDate, formatWithOptionalYear, type CalendarDate, type DateRange } from "../calendarDate";
+import {
+  addCalendarDays,
+  formatCalendarDate,
+  formatWithOptionalYear,
+  type CalendarDate,
+  type DateRange,
+} from "../calendarDate";
 import { getMonthRange } from "../month";
 import { getWeekRange } from "../week";
 
@@ -9,7 +15,7 @@ export type Period = DateRange & { kind: PeriodKind };
 export function getPeriod(kind: PeriodKind, date: CalendarDate): Period {
   switch (kind) {
     case "week":
-return { kind, ...getWeekRange(date) };
+      return { kind, ...getWeekRange(date) };
     case "month":
       return { kind, ...getMonthRange(date) };
     case "quarter": {

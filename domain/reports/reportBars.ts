@@ -1,4 +1,10 @@
-import { formatCalendarDate, formatWeekday, isDateInRange, listDates, type CalendarDate } from "../calendarDate";
+import {
+  formatCalendarDate,
+  formatWeekday,
+  isDateInRange,
+  listDates,
+  type CalendarDate,
+} from "../calendarDate";
 import type { DayTotals } from "../daySummary";
 import { getGoalOnDate, type GoalHistory } from "../goal";
 import { formatNumber, roundHalfUp } from "../numbers";
