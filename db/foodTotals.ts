@@ -1,5 +1,5 @@
 import type { DateRange } from "@/domain/calendarDate";
-import { DEFAULT_QUICK_ADD_NAME } from "@/domain/forms/quickAddForm";
+import { DEFAULT_QUICK_ADD_NAME } from "@/domain/entry";
 import type { DayFibre } from "@/domain/reports/macroSplit";
 import type { AccountStore } from "./accountStore";
 

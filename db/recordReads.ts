@@ -1,5 +1,5 @@
 import type { DateRange } from "@/domain/calendarDate";
-import { DEFAULT_QUICK_ADD_NAME } from "@/domain/forms/quickAddForm";
+import { DEFAULT_QUICK_ADD_NAME } from "@/domain/entry";
 import type { RecordData, RecordKind } from "@/domain/sync/record";
 import type { AccountStore } from "./accountStore";
 import type { SyncState } from "./recordRows";

@@ -14,7 +14,10 @@ export type WriteOptions = {
 };
 
 /** Never below the clock, so that a database restored from a phone backup repeats no value. */
-async function takeDeviceSequence(transaction: Queryable, store: AccountStore): Promise<number> {
+async function incrementDeviceSequence(
+  transaction: Queryable,
+  store: AccountStore,
+): Promise<number> {
   const [account] = await transaction.runQuery<{ device_sequence: number }>(
     `UPDATE accounts SET device_sequence = max(device_sequence + 1, ?)
      WHERE account_key = ? RETURNING device_sequence`,
@@ -24,10 +27,24 @@ async function takeDeviceSequence(transaction: Queryable, store: AccountStore): 
   return account.device_sequence;
 }
 
-function rememberDeletedRecord({ deletedRecords }: AccountStore, deleted: LocalRecord): void {
+function cacheDeletedRecord({ deletedRecords }: AccountStore, deleted: LocalRecord): void {
   deletedRecords.set(formatRecordKey(deleted.record), deleted);
   const [oldestKey] = deletedRecords.keys();
   if (oldestKey && deletedRecords.size > MAX_DELETED_RECORDS) deletedRecords.delete(oldestKey);
+}
+
+function createPendingRow(
+  { record, readableData }: LocalRecord,
+  serverRecord: RecordRow["serverRecord"] = null,
+): RecordRow {
+  return {
+    record,
+    readableData,
+    syncState: "pending",
+    syncError: null,
+    holdReason: null,
+    serverRecord,
+  };
 }
 
 async function storeWrites(
@@ -37,7 +54,7 @@ async function storeWrites(
   { isAutomatic = false }: WriteOptions,
 ): Promise<StoreChange> {
   const { accountKey, deviceId, deletedRecords } = store;
-  const deviceSequence = await takeDeviceSequence(transaction, store);
+  const deviceSequence = await incrementDeviceSequence(transaction, store);
   const nowMs = store.getNowMs();
 
   return updateRecordRows(transaction, accountKey, writes, (previous, write) => {
@@ -53,17 +70,10 @@ async function storeWrites(
     const next = written ?? (previous?.syncState === "failed" ? previous : undefined);
     if (!next) return undefined;
 
-    if (previous?.readableData && !next.record.data) rememberDeletedRecord(store, previous);
+    if (previous?.readableData && !next.record.data) cacheDeletedRecord(store, previous);
     const serverRecord =
       previous?.syncState === "synced" ? previous.record : previous?.serverRecord;
-    return {
-      record: next.record,
-      readableData: next.readableData,
-      syncState: "pending",
-      syncError: null,
-      holdReason: null,
-      serverRecord: serverRecord ?? null,
-    };
+    return createPendingRow(next, serverRecord);
   });
 }
 
@@ -89,16 +99,14 @@ export async function insertValidEntries(
 ): Promise<void> {
   const change = await store.database.runTransaction(async (transaction) => {
     const { accountKey, deviceId } = store;
-    const deviceSequence = await takeDeviceSequence(transaction, store);
+    const deviceSequence = await incrementDeviceSequence(transaction, store);
     const updatedAt = getEditTimestamp(undefined, store.getNowMs());
-    const rows = entries.map(({ id, data }): RecordRow => ({
-      record: { kind: "entry", id, data, updatedAt, deviceId, deviceSequence },
-      readableData: data,
-      syncState: "pending",
-      syncError: null,
-      holdReason: null,
-      serverRecord: null,
-    }));
+    const rows = entries.map(({ id, data }) =>
+      createPendingRow({
+        record: { kind: "entry", id, data, updatedAt, deviceId, deviceSequence },
+        readableData: data,
+      }),
+    );
     await saveRecordRows(transaction, accountKey, rows);
     return describeRowChanges(rows.map((after) => ({ before: undefined, after })));
   });

@@ -1,6 +1,7 @@
 import { resolveSavedMeals, type MealResolution } from "@/domain/resolvedMeals";
 import { createMealItem, getMealItemPortion, savedMealSchema } from "@/domain/savedMeal";
 import type { Portion } from "@/domain/portion";
+import { isSameJson } from "@/domain/sync/json";
 import type { RecordEdit } from "@/domain/sync/recordEdits";
 import { runStoreTransaction, type AccountStore } from "./accountStore";
 import { listRecords, type LiveRecord } from "./recordReads";
@@ -23,7 +24,7 @@ export function updateMealSnapshots(accountStore: AccountStore): Promise<void> {
     const edits = (await listResolvedMeals(store)).flatMap((meal): RecordEdit[] => {
       const items = createValidItems(meal.portions);
       const storedItems = createValidItems(meal.items.map(getMealItemPortion));
-      if (!items || JSON.stringify(items) === JSON.stringify(storedItems)) return [];
+      if (!items || isSameJson(items, storedItems)) return [];
       return [{ kind: "savedMeal", id: meal.id, fields: { items } }];
     });
     if (edits.length > 0) await writeRecords(store, edits, { isAutomatic: true });

@@ -16,6 +16,8 @@ import {
 } from "./storedFood";
 import { nameSchema } from "./text";
 
+export const DEFAULT_QUICK_ADD_NAME = "Quick add";
+
 const commonFields = {
   date: calendarDateSchema,
   meal: mealSchema,

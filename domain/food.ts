@@ -9,7 +9,7 @@ import {
   type NutrientsPer100g,
   type PartialNutrients,
 } from "./nutrients";
-import { PER_100G_RANGES, sumMacros } from "./nutrientSchemas";
+import { getMaxNutrientValue, sumMacros } from "./nutrientSchemas";
 
 export const GRAMS_RANGE: NumberRange = { min: 1, max: 5000, unit: "g" };
 export const gramsSchema = createRangeSchema(GRAMS_RANGE);
@@ -100,7 +100,7 @@ export function fitValuesToWeight<Values extends PartialNutrients>(
   values: Values,
   grams: number,
 ): Values | null {
-  const maxima = mapNutrients((key) => (PER_100G_RANGES[key].max * grams) / 100);
+  const maxima = mapNutrients((key) => getMaxNutrientValue(key, grams));
   const macroSum = sumMacros(values);
   const isImpossible =
     macroSum > grams + LABEL_ROUNDING.g ||

@@ -25,6 +25,11 @@ export const PER_100G_RANGES = createRanges({ g: 100, kcal: 900 });
 /** For what has no weight to bound it: a serving, an entry of servings or a quick add. */
 export const PER_SERVING_RANGES = createRanges({ g: 1000, kcal: 10_000 });
 
+/** The upper bound of the nutrient `key` in `grams` of any food. */
+export function getMaxNutrientValue(key: NutrientKey, grams: number): number {
+  return (PER_100G_RANGES[key].max * grams) / 100;
+}
+
 export const MACRO_SUM_MESSAGE = "Protein, carbs and fat add up to more than 100 g per 100 g";
 
 /** For calories that were calculated from the macros and exceed `PER_SERVING_RANGES`. */

@@ -15,10 +15,10 @@ export type MealResolution = {
  * A meal follows its custom foods and its recipes. A recipe follows its custom foods only, so two
  * recipes that hold each other do not form a cycle.
  */
-export function resolveSavedMeals<Meal extends SavedMeal & { id: string }>(
-  savedMeals: Meal[],
+export function resolveSavedMeals<Item extends SavedMeal & { id: string }>(
+  savedMeals: Item[],
   customFoods: Food[],
-): (Meal & MealResolution)[] {
+): (Item & MealResolution)[] {
   const findCustomFood = createCurrentFoodLookup(customFoods, []);
   const recipes = savedMeals.filter(isRecipe).map((recipe) => {
     const portions = resolveMealPortions(recipe, findCustomFood);

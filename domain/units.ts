@@ -124,7 +124,7 @@ function formatInUnit(metricValue: number, unit: DisplayUnit): string {
   return `${formatNumber(value, value > 0 && value < 0.1 ? 2 : 1)} ${unit.label}`;
 }
 
-export function convertToStone(kg: number): { stone: number; pounds: number } {
+function convertToStone(kg: number): { stone: number; pounds: number } {
   const totalPounds = roundHalfUp(convertFromMetric(kg, POUND), 1);
   const stone = Math.floor(totalPounds / POUNDS_PER_STONE);
   return { stone, pounds: roundHalfUp(totalPounds - stone * POUNDS_PER_STONE, 1) };

@@ -17,7 +17,7 @@ import { listRecords, listRecordsById, type LiveRecord } from "../recordReads";
 import { writeRecords } from "../recordWrites";
 import { createBatchWriter } from "./batchWriter";
 
-/** Other queries, and the screen, get a turn between pages. */
+/** The page size. Other queries and rendering can run between pages. */
 const FOODS_PER_QUERY = 250;
 
 /** The live rows of `kind` whose ids derive from `importId`. */

@@ -25,6 +25,7 @@ import {
 } from "../nutrients";
 import {
   describeKcalLimit,
+  getMaxNutrientValue,
   MACRO_SUM_MESSAGE,
   PER_100G_RANGES,
   PER_SERVING_RANGES,
@@ -73,8 +74,9 @@ function createBasisSchema(basis: LabelBasis) {
 
 /** The value that exceeds what `grams` of food can hold, and what to tell the user. */
 function describeExcess(values: FoodNutrients, grams: number): [NutrientKey, string] {
-  const getMaxValue = (key: NutrientKey) => (PER_100G_RANGES[key].max * grams) / 100;
-  const key = NUTRIENT_KEYS.find((candidate) => (values[candidate] ?? 0) > getMaxValue(candidate));
+  const key = NUTRIENT_KEYS.find(
+    (candidate) => (values[candidate] ?? 0) > getMaxNutrientValue(candidate, grams),
+  );
   if (!key || sumMacros(values) > grams) {
     return [
       "proteinG",
@@ -82,7 +84,8 @@ function describeExcess(values: FoodNutrients, grams: number): [NutrientKey, str
     ];
   }
   const formatValue = NUTRIENTS[key].unit === "kcal" ? formatKcal : formatGrams;
-  return [key, `${formatGrams(grams)} of food has at most ${formatValue(getMaxValue(key))}`];
+  const maxText = formatValue(getMaxNutrientValue(key, grams));
+  return [key, `${formatGrams(grams)} of food has at most ${maxText}`];
 }
 
 function createNutrition(

@@ -1,11 +1,9 @@
 import { z } from "zod";
-import type { EntryContent, QuickContent } from "../entry";
+import { DEFAULT_QUICK_ADD_NAME, type EntryContent, type QuickContent } from "../entry";
 import { createOptionalNumberField, formatFieldValue } from "../numberInput";
 import { calculateKcalFromMacros, mapNutrients, scaleNutrients } from "../nutrients";
 import { describeKcalLimit, PER_SERVING_RANGES } from "../nutrientSchemas";
 import { textLineSchema } from "../text";
-
-export const DEFAULT_QUICK_ADD_NAME = "Quick add";
 
 export const quickAddFormSchema = z
   .object({

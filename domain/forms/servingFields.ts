@@ -80,7 +80,7 @@ export function parseServingName(text: string): ParseResult<Serving> {
   return parseServingText(text, SERVING_UNIT);
 }
 
-/** Where both fields state the same thing, each wins on what it is for. */
+/** `size` takes precedence for `grams`, and `name` for `servingSize`. */
 export function combineServingFields(size: Serving, name: Serving): Serving {
   return { grams: size.grams ?? name.grams, servingSize: name.servingSize ?? size.servingSize };
 }

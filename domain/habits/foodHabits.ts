@@ -67,7 +67,7 @@ export function buildFoodHabits({
   }
 
   // The newest entry gives the last portion, so older ones of the same food and meal only count.
-  const knownHabits = new Map<string, { habit: FoodHabit; mealHabit: MealHabit }>();
+  const habitsByMealAndFood = new Map<string, { habit: FoodHabit; mealHabit: MealHabit }>();
   function startMealHabit(entry: Entry) {
     const loggedPortion = getEntryPortion(entry);
     const habit = loggedPortion && findOrCreateHabit(loggedPortion.food);
@@ -81,14 +81,14 @@ export function buildFoodHabits({
   const todayEpochDay = toEpochDay(today);
   for (const entry of [...entries].sort(compareEntriesByLogOrder).reverse()) {
     const key = `${entry.meal}:${entry.foodId}`;
-    const known = knownHabits.get(key) ?? startMealHabit(entry);
-    if (!known) continue;
-    knownHabits.set(key, known);
+    const habitPair = habitsByMealAndFood.get(key) ?? startMealHabit(entry);
+    if (!habitPair) continue;
+    habitsByMealAndFood.set(key, habitPair);
     const weight = 0.5 ** ((todayEpochDay - toEpochDay(entry.date)) / SCORE_HALF_LIFE_DAYS);
-    known.habit.logCount += 1;
-    known.habit.score += weight;
-    known.mealHabit.score += weight;
-    known.mealHabit.dates.add(entry.date);
+    habitPair.habit.logCount += 1;
+    habitPair.habit.score += weight;
+    habitPair.mealHabit.score += weight;
+    habitPair.mealHabit.dates.add(entry.date);
   }
   for (const food of [...customFoods, ...products]) findOrCreateHabit(food);
 

@@ -98,10 +98,10 @@ function createSuggestion(options: CostedOption[], gap: Gap, extraCost = 0): Ran
 }
 
 /** The smallest portion that closes `gap` within its calories, or else the nearest. */
-function fitSingle({ options }: GapCandidate, gap: Gap): RankedSuggestion | undefined {
-  const affordableOptions = options.filter(({ kcal }) => kcal <= gap.kcal);
+function findSingleSuggestion({ options }: GapCandidate, gap: Gap): RankedSuggestion | undefined {
+  const optionsWithinKcal = options.filter(({ kcal }) => kcal <= gap.kcal);
   const option =
-    affordableOptions.find(({ proteinG }) => proteinG >= gap.proteinG) ?? affordableOptions.at(-1);
+    optionsWithinKcal.find(({ proteinG }) => proteinG >= gap.proteinG) ?? optionsWithinKcal.at(-1);
   return option && createSuggestion([option], gap);
 }
 
@@ -111,7 +111,7 @@ function isSimilarPair(first: GapCandidate, second: GapCandidate): boolean {
 }
 
 /** The cheapest amounts of both foods that close `gap` within its calories, if under `maxCost`. */
-function fitPair(first: GapCandidate, second: GapCandidate, gap: Gap, maxCost: number) {
+function findPairSuggestion(first: GapCandidate, second: GapCandidate, gap: Gap, maxCost: number) {
   const pairCost = isSimilarPair(first, second) ? COSTS.similarPair : 0;
   let best: CostedOption[] | undefined;
   let bestCost = maxCost - pairCost;
@@ -119,29 +119,32 @@ function fitPair(first: GapCandidate, second: GapCandidate, gap: Gap, maxCost: n
   let secondIndex = 0;
   for (const option of [...first.options].reverse()) {
     const missingG = gap.proteinG - option.proteinG - FLOAT_TOLERANCE_G;
-    let partner = second.options[secondIndex];
-    while (partner && partner.proteinG < missingG) partner = second.options[++secondIndex];
-    if (!partner) break;
-    if (option.kcal + partner.kcal > gap.kcal || option.cost + partner.cost >= bestCost) continue;
-    best = [option, partner];
-    bestCost = option.cost + partner.cost;
+    let secondOption = second.options[secondIndex];
+    while (secondOption && secondOption.proteinG < missingG)
+      secondOption = second.options[++secondIndex];
+    if (!secondOption) break;
+    if (option.kcal + secondOption.kcal > gap.kcal || option.cost + secondOption.cost >= bestCost)
+      continue;
+    best = [option, secondOption];
+    bestCost = option.cost + secondOption.cost;
   }
   best?.sort((left, right) => right.proteinG - left.proteinG);
   return best && createSuggestion(best, gap, pairCost);
 }
 
 function findBestSuggestion(gap: Gap, candidates: GapCandidate[]): GapSuggestion | undefined {
-  const singles = candidates.map((candidate) => fitSingle(candidate, gap));
+  const singles = candidates.map((candidate) => findSingleSuggestion(candidate, gap));
   let [best] = singles
     .filter((suggestion) => suggestion !== undefined)
     .sort((left, right) => left.shortfallG - right.shortfallG || left.cost - right.cost);
 
-  // A food that closes the gap alone needs no partner.
-  const partners = candidates.filter((_, index) => singles[index]?.shortfallG);
-  for (const [index, first] of partners.entries()) {
-    for (const second of partners.slice(index + 1)) {
+  // Only foods with a shortfall of their own are paired.
+  const pairCandidates = candidates.filter((_, index) => singles[index]?.shortfallG);
+  for (const [index, first] of pairCandidates.entries()) {
+    for (const second of pairCandidates.slice(index + 1)) {
       const maxCost = best?.shortfallG === 0 ? best.cost : Infinity;
-      if (first.cost + second.cost < maxCost) best = fitPair(first, second, gap, maxCost) ?? best;
+      if (first.cost + second.cost < maxCost)
+        best = findPairSuggestion(first, second, gap, maxCost) ?? best;
     }
   }
   return best;

@@ -16,7 +16,7 @@ const TREAT_CATEGORIES: FoodCategory[] = ["alcohol", "drink", "sweet", "dessert"
 /** More than a pint of beer has, for foods without a category. */
 const MIN_FIRST_DAY_PROTEIN_G = 3.5;
 
-export function getHabitPortion({ food, lastPortion }: FoodHabit): Portion {
+function getHabitPortion({ food, lastPortion }: FoodHabit): Portion {
   return lastPortion ?? getDefaultPortion(food);
 }
 

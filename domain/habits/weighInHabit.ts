@@ -16,11 +16,12 @@ export function isMorning(time: string): boolean {
  */
 export function isWeighInDue(weighInDates: CalendarDate[], today: CalendarDate): boolean {
   const agesInDays = weighInDates.map((date) => countDaysBetween(date, today));
-  const countWithin = (dayCount: number) => agesInDays.filter((age) => age <= dayCount).length;
-  if (countWithin(0) > 0) return false;
+  const countWeighInsWithin = (dayCount: number) =>
+    agesInDays.filter((age) => age <= dayCount).length;
+  if (countWeighInsWithin(0) > 0) return false;
   return (
-    countWithin(DAYS_PER_WEEK) >= 3 ||
-    countWithin(WEIGH_IN_HABIT_DAYS) >= 4 ||
+    countWeighInsWithin(DAYS_PER_WEEK) >= 3 ||
+    countWeighInsWithin(WEIGH_IN_HABIT_DAYS) >= 4 ||
     (agesInDays.includes(DAYS_PER_WEEK) && agesInDays.includes(WEIGH_IN_HABIT_DAYS))
   );
 }

@@ -40,7 +40,7 @@ export type NumberColumn = keyof typeof NUMBER_LABELS;
 
 const NUMBER_COLUMNS = Object.keys(NUMBER_LABELS) as NumberColumn[];
 
-/** Enough rows to meet a decimal in any column that has them. */
+/** The number of leading rows that are searched for a decimal separator. */
 const SEPARATOR_SAMPLE_SIZE = 1000;
 const MAX_QUOTED_LENGTH = 30;
 

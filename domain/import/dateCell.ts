@@ -119,16 +119,16 @@ export function parseDateCell(text: string, options: DateCellOptions): DateTime 
  * 14/03/2025. `"either"` if the order changes no date, and `"ambiguous"` if both orders fit.
  */
 export function detectDateOrder(texts: Iterable<string>): DateOrder | "either" | "ambiguous" {
-  let dayFirstLead = 0;
+  let dayFirstScore = 0;
   let hasAmbiguousDate = false;
   for (const text of texts) {
     const match = YEAR_LAST.exec(text.replace(LEADING_WEEKDAY, ""));
     if (!match) continue;
     const [first, second] = [Number(match[1]), Number(match[2])];
-    if (first > 12) dayFirstLead += 1;
-    if (second > 12) dayFirstLead -= 1;
+    if (first > 12) dayFirstScore += 1;
+    if (second > 12) dayFirstScore -= 1;
     hasAmbiguousDate ||= first !== second;
   }
-  if (dayFirstLead !== 0) return dayFirstLead > 0 ? "dayFirst" : "monthFirst";
+  if (dayFirstScore !== 0) return dayFirstScore > 0 ? "dayFirst" : "monthFirst";
   return hasAmbiguousDate ? "ambiguous" : "either";
 }

@@ -53,10 +53,10 @@ export type TableFormat = {
   hasUnquotedNotes?: boolean;
 };
 
-const NUTRIENTS: Column[] = ["energy", "protein", "carbs", "fat", "fibre"];
-const TOTALS: Column[] = ["date", "time", "meal", "deleted", ...NUTRIENTS];
-const FOODS: Column[] = [...TOTALS, "name", "amount", "unit", "unitGrams", "grams"];
-const WEIGHTS: Column[] = ["date", "time", "weight", "unit", "deleted"];
+const NUTRIENT_COLUMNS: Column[] = ["energy", "protein", "carbs", "fat", "fibre"];
+const TOTAL_COLUMNS: Column[] = ["date", "time", "meal", "deleted", ...NUTRIENT_COLUMNS];
+const FOOD_COLUMNS: Column[] = [...TOTAL_COLUMNS, "name", "amount", "unit", "unitGrams", "grams"];
+const WEIGHT_COLUMNS: Column[] = ["date", "time", "weight", "unit", "deleted"];
 
 const UNITS_LINE_PATTERN = /^#?units?:[\s,]*(\w+)/;
 const EXERCISE_LOG = { columns: [], description: "an exercise log" };
@@ -80,73 +80,81 @@ export const TABLE_FORMATS: TableFormat[] = [
   { headers: ["name", "value"], columns: [], weightUnitPattern: /^plan,.*?(lbs?|pounds?|kg)/ },
   { headers: ["foodcals", "budgetcals"], columns: [], description: "a summary of food-logs.csv" },
 
-  { app: "Wheypoint", headers: ["meal", "name", "grams", "kcal", "protein"], columns: FOODS },
+  {
+    app: "Wheypoint",
+    headers: ["meal", "name", "grams", "kcal", "protein"],
+    columns: FOOD_COLUMNS,
+  },
 
   {
     app: "Lose It!",
     headers: ["name", "quantity", "units", "calories", "protein"],
-    columns: FOODS,
+    columns: FOOD_COLUMNS,
     slashDateOrder: "monthFirst",
   },
   { ...EXERCISE_LOG, headers: ["name", "icon", "type", "quantity", "calories"] },
   {
     app: "Lose It!",
     headers: ["weight", "lastupdated"],
-    columns: WEIGHTS,
+    columns: WEIGHT_COLUMNS,
     slashDateOrder: "monthFirst",
   },
 
-  { app: "Cronometer", headers: ["day", "foodname", "amount"], columns: FOODS },
-  { app: "Cronometer", headers: ["energy", "completed"], columns: TOTALS },
+  { app: "Cronometer", headers: ["day", "foodname", "amount"], columns: FOOD_COLUMNS },
+  { app: "Cronometer", headers: ["energy", "completed"], columns: TOTAL_COLUMNS },
   {
     app: "Cronometer",
     headers: ["metric", "unit", "amount"],
     columns: ["date", "time", "metric", "unit", "amount"],
   },
 
-  { app: "MacroFactor", headers: ["foodname", "servingqty"], columns: FOODS },
-  { app: "MacroFactor", headers: ["expenditure", "trendweight"], columns: [...TOTALS, "weight"] },
+  { app: "MacroFactor", headers: ["foodname", "servingqty"], columns: FOOD_COLUMNS },
+  {
+    app: "MacroFactor",
+    headers: ["expenditure", "trendweight"],
+    columns: [...TOTAL_COLUMNS, "weight"],
+  },
   {
     app: "MacroFactor",
     tabName: /^(calories & macros|scale weight)$/i,
-    columns: [...TOTALS, "weight"],
+    columns: [...TOTAL_COLUMNS, "weight"],
   },
 
-  { app: "Withings", headers: ["fatmass", "hydration"], columns: WEIGHTS },
-  { app: "Withings", headers: ["fettmasse", "wasseranteil"], columns: WEIGHTS },
+  { app: "Withings", headers: ["fatmass", "hydration"], columns: WEIGHT_COLUMNS },
+  { app: "Withings", headers: ["fettmasse", "wasseranteil"], columns: WEIGHT_COLUMNS },
   {
     app: "Renpho",
     headers: ["bmi", "metabolicage"],
-    columns: WEIGHTS,
+    columns: WEIGHT_COLUMNS,
     likelyDateOrder: "dayFirst",
   },
   {
     app: "Libra",
     headers: ["weighttrend", "bodyfattrend"],
-    columns: WEIGHTS,
+    columns: WEIGHT_COLUMNS,
     weightUnitPattern: UNITS_LINE_PATTERN,
   },
 
   {
     app: "MyFitnessPal",
     headers: ["meal", "polyunsaturatedfat", "vitamina"],
-    columns: FOODS,
+    columns: FOOD_COLUMNS,
     hasUnquotedNotes: true,
   },
   {
     app: "MyFitnessPal",
     headers: ["mahlzeit", "vitamina"],
-    columns: FOODS,
+    columns: FOOD_COLUMNS,
     hasUnquotedNotes: true,
   },
 
   // A scale's "Protein" and "Calories" describe the body, and a food's "Weight" is no weigh-in.
-  { anyHeader: ["bmi", "bonemass", "musclemass"], columns: WEIGHTS },
+  { anyHeader: ["bmi", "bonemass", "musclemass"], columns: WEIGHT_COLUMNS },
   {
     ...EXERCISE_LOG,
     anyHeader: ["exercise", "workout", "activity", "duration"],
     noHeader: COLUMN_HEADERS.protein,
   },
-  { anyHeader: COLUMN_HEADERS.name, columns: FOODS },
-  { columns: [...TOTALS, ...WEIGHTS], weightUnitPattern: UNITS_LINE_PATTERN },
+  { anyHeader: COLUMN_HEADERS.name, columns: FOOD_COLUMNS },
+  { columns: [...TOTAL_COLUMNS, ...WEIGHT_COLUMNS], weightUnitPattern: UNITS_LINE_PATTERN },
 ];

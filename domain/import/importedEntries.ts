@@ -1,4 +1,10 @@
-import { createEntryContent, type Entry, type EntryContent, type QuickContent } from "../entry";
+import {
+  createEntryContent,
+  DEFAULT_QUICK_ADD_NAME,
+  type Entry,
+  type EntryContent,
+  type QuickContent,
+} from "../entry";
 import { createServingNutrition, type Food } from "../food";
 import { deriveFoodId } from "../ids";
 import { MEAL_LABELS } from "../meal";
@@ -13,7 +19,7 @@ const TOTAL_SUFFIX = " (imported total)";
 const DAY_TOTAL_NAME = `Whole day${TOTAL_SUFFIX}`;
 
 function getQuickEntryName({ detail, name, meal }: FoodRow): string {
-  if (detail === "food") return name || "Quick add";
+  if (detail === "food") return name || DEFAULT_QUICK_ADD_NAME;
   if (detail === "day") return DAY_TOTAL_NAME;
   const ownName = capitalize(name) + TOTAL_SUFFIX;
   return name && ownName.length <= MAX_NAME_LENGTH ? ownName : MEAL_LABELS[meal] + TOTAL_SUFFIX;

@@ -67,9 +67,9 @@ function resolveDateOrder({ layout, rows, uses1904Dates }: KnownTable, options: 
     return span ? countDaysBetween(span.from, span.to) : 0;
   }
   // A diary is more likely twelve days in a row than one day of each month.
-  const closerOrder =
+  const shortestSpanOrder =
     countSpannedDays("monthFirst") < countSpannedDays("dayFirst") ? "monthFirst" : "dayFirst";
-  const order = options.dateOrder ?? likelyDateOrder ?? closerOrder;
+  const order = options.dateOrder ?? likelyDateOrder ?? shortestSpanOrder;
   const ambiguousDate = datedTexts.find(
     ({ readings }) => readings.dayFirst !== readings.monthFirst,
   );
@@ -80,7 +80,7 @@ function sumKcal(rows: FoodRow[]): number {
   return sumBy(rows, (row) => row.nutrients.kcal ?? 0);
 }
 
-/** More detail wins. Between equals more food does, as the other was exported during the day. */
+/** Compares by level of detail, then by energy: the smaller version was exported during the day. */
 function isBetterVersion(rows: FoodRow[], otherRows: FoodRow[]): boolean {
   const getLevel = ([row]: FoodRow[]) => (row ? DETAIL_LEVELS.indexOf(row.detail) : -1);
   const levelDifference = getLevel(rows) - getLevel(otherRows);

@@ -48,7 +48,7 @@ export type TableContents = {
 
 const ROWS_PER_BATCH = 500;
 
-const LIVE_ROW = /^(0([.,]0*)?|false|falsch|faux|no)?$/;
+const NOT_DELETED_VALUE = /^(0([.,]0*)?|false|falsch|faux|no)?$/;
 /** What other apps call their quick adds, whose amounts mean nothing. */
 const QUICK_ADD_NAME = /^(calories|quick[ -]?add.*)$/i;
 const TOTAL_LABEL = /^(totals?|sum|average)\b/;
@@ -69,7 +69,7 @@ export function getFoodValues({
   return { ...nutrients, kcal, proteinG };
 }
 
-function fitsItsWeight(row: FoodRow): boolean {
+function areValuesValidForWeight(row: FoodRow): boolean {
   const values = getFoodValues(row);
   const grams = row.grams ?? 0;
   if (!values || Object.values(values).some((value) => (value ?? 0) < 0)) return false;
@@ -83,7 +83,8 @@ function fitsItsWeight(row: FoodRow): boolean {
 function enforceNutrientRanges(row: FoodRow) {
   for (const key of NUTRIENT_KEYS) {
     const value = row.nutrients[key] ?? 0;
-    if (value >= 0 && (value <= PER_SERVING_RANGES[key].max || fitsItsWeight(row))) continue;
+    if (value >= 0 && (value <= PER_SERVING_RANGES[key].max || areValuesValidForWeight(row)))
+      continue;
     const { unit, label, presence } = NUTRIENTS[key];
     if (presence === "required") {
       throw new RowError(`has ${formatNumber(value, 1)} ${unit} for ${label.toLowerCase()}`);
@@ -179,7 +180,7 @@ export async function readTableRows(
   function readRow(row: TableRow) {
     if (isAnnotation(row, layout, reader)) return;
     if (row.hasExtraCells) throw new RowError("has more values than there are columns");
-    if (!LIVE_ROW.test(reader.readKeyword(row.cells.deleted))) return;
+    if (!NOT_DELETED_VALUE.test(reader.readKeyword(row.cells.deleted))) return;
     const foodRow = readFoodRow(row, layout, reader, lastPlannedDate);
     const weight = readWeight(row, layout, reader, options.today);
     if (foodRow) contents.foodRows.push(foodRow);

@@ -39,11 +39,11 @@ const MAX_CELL_LENGTH = 400;
 
 const ARCHIVE_PATH = /\.(zip|xlsx)$/i;
 const CSV_PATH = /\.(csv|tsv)$/i;
-/** macOS adds a hidden "._name" twin of each file to an archive. */
+/** macOS adds a hidden "._name" metadata file for each file to an archive. */
 const HIDDEN_PATH = /(^|\/)\.[^/]*$/;
 
 /** Counts what one import has read, for its limits and its progress. */
-function createReadBudget(reportProgress: ReportProgress) {
+function createReadTracker(reportProgress: ReportProgress) {
   let sourceCount = 0;
   let declaredByteCount = 0;
   let readByteCount = 0;
@@ -77,39 +77,39 @@ function createReadBudget(reportProgress: ReportProgress) {
     );
   }
 
-  const pause = () => reportProgress(readByteCount / Math.max(1, declaredByteCount));
-  return { trackSource, countRows, pause };
+  const yieldControl = () => reportProgress(readByteCount / Math.max(1, declaredByteCount));
+  return { trackSource, countRows, yieldControl };
 }
 
-type ReadBudget = ReturnType<typeof createReadBudget>;
+type ReadTracker = ReturnType<typeof createReadTracker>;
 
 /** The contents decide what a file is, as its name is often not the original. */
 async function openSheets(
   name: string,
   bytes: Uint8Array,
-  budget: ReadBudget,
+  tracker: ReadTracker,
   depth = 1,
 ): Promise<Sheet[]> {
   if (!hasZipSignature(bytes)) {
     const source = { name, byteCount: bytes.length, readChunks: () => splitBytes(bytes) };
-    return [openCsvSheet(budget.trackSource(source), countKnownHeaders)];
+    return [openCsvSheet(tracker.trackSource(source), countKnownHeaders)];
   }
   if (depth > IMPORT_LIMITS.archiveDepth) {
     throw new ImportError(`${name} is inside too many ZIP files. Unpack them first.`);
   }
   const entries = listZipEntries(bytes, name);
   if (isWorkbook(entries)) {
-    return openWorkbookSheets(entries.map(budget.trackSource), name, budget.pause);
+    return openWorkbookSheets(entries.map(tracker.trackSource), name, tracker.yieldControl);
   }
 
   const sheets: Sheet[] = [];
   for (const entry of entries.filter((candidate) => !HIDDEN_PATH.test(candidate.name))) {
     const source = { ...entry, name: entry.name.slice(entry.name.lastIndexOf("/") + 1) };
     if (CSV_PATH.test(source.name)) {
-      sheets.push(openCsvSheet(budget.trackSource(source), countKnownHeaders));
+      sheets.push(openCsvSheet(tracker.trackSource(source), countKnownHeaders));
     } else if (ARCHIVE_PATH.test(source.name)) {
-      const innerBytes = await readAllBytes(budget.trackSource(source), budget.pause);
-      sheets.push(...(await openSheets(source.name, innerBytes, budget, depth + 1)));
+      const innerBytes = await readAllBytes(tracker.trackSource(source), tracker.yieldControl);
+      sheets.push(...(await openSheets(source.name, innerBytes, tracker, depth + 1)));
     }
   }
   return sheets;
@@ -124,14 +124,14 @@ function selectColumns(rows: SheetRow[], layout: TableLayout, isCsv: boolean): T
     column: column as Column,
     index,
   }));
-  const canShift = isCsv && !layout.endsWithFreeText;
+  const checksExtraCells = isCsv && !layout.endsWithFreeText;
   return rows.map((row) => {
     const cells: TableRow["cells"] = {};
     for (const { column, index } of positions) {
       const text = row.cells[index]?.trim().slice(0, MAX_CELL_LENGTH);
       if (text) cells[column] = text;
     }
-    const hasExtraCells = canShift && row.cells.slice(layout.headerCount).some(hasText);
+    const hasExtraCells = checksExtraCells && row.cells.slice(layout.headerCount).some(hasText);
     return { line: row.line, cells, cellCount: row.cells.length, hasExtraCells };
   });
 }
@@ -147,11 +147,11 @@ function isCutOff(lastRow: SheetRow, earlierRows: TableRow[], layout: TableLayou
   );
 }
 
-async function readTable(sheet: Sheet, budget: ReadBudget): Promise<Table> {
+async function readTable(sheet: Sheet, tracker: ReadTracker): Promise<Table> {
   const { label, tabName, uses1904Dates } = sheet;
   const batches = sheet.rowBatches[Symbol.iterator]();
   async function readNextBatch(): Promise<SheetRow[] | null> {
-    await budget.pause();
+    await tracker.yieldControl();
     const batch = batches.next();
     return batch.done ? null : batch.value.filter((row) => row.cells.some(hasText));
   }
@@ -170,7 +170,7 @@ async function readTable(sheet: Sheet, budget: ReadBudget): Promise<Table> {
   let lastRow: SheetRow | undefined;
   let batch: SheetRow[] | null = firstRows.slice(layout.headerRowIndex + 1);
   for (; batch; batch = await readNextBatch()) {
-    budget.countRows(batch.length);
+    tracker.countRows(batch.length);
     for (const row of selectColumns(batch, layout, tabName === null)) rows.push(row);
     lastRow = batch.at(-1) ?? lastRow;
   }
@@ -190,12 +190,12 @@ export async function readTables(
   const byteCount = sumBy(files, (file) => file.byteCount);
   if (byteCount > IMPORT_LIMITS.unpackedBytes) throw createSizeLimitError();
 
-  const budget = createReadBudget(reportProgress);
+  const tracker = createReadTracker(reportProgress);
   const sheets: Sheet[] = [];
   for (const file of files) {
-    sheets.push(...(await openSheets(file.name, await file.readBytes(), budget)));
+    sheets.push(...(await openSheets(file.name, await file.readBytes(), tracker)));
   }
   const tables: Table[] = [];
-  for (const sheet of sheets) tables.push(await readTable(sheet, budget));
+  for (const sheet of sheets) tables.push(await readTable(sheet, tracker));
   return tables;
 }

@@ -80,16 +80,16 @@ export function calculateExpenditure(
   profile: Profile,
   today: CalendarDate,
 ): Expenditure {
-  const window = getProgressWindow(today);
-  const windowDays = days.filter(({ date }) => isDateInRange(date, window));
+  const windowDates = getProgressWindow(today);
+  const windowDays = days.filter(({ date }) => isDateInRange(date, windowDates));
   const dailyKcal = windowDays
     .filter(({ date }) => !excludedDates.includes(date))
     .map((day) => day.kcal);
   const trend = calculateWeightTrend(weighIns, today);
-  const trendPoints = selectPoints(trend?.currentSegment ?? [], window);
+  const trendPoints = selectPoints(trend?.currentSegment ?? [], windowDates);
   const firstTrendDay = trendPoints[0]?.epochDay ?? Infinity;
   const weighInCount = weighIns.filter(
-    ({ date }) => isDateInRange(date, window) && toEpochDay(date) >= firstTrendDay,
+    ({ date }) => isDateInRange(date, windowDates) && toEpochDay(date) >= firstTrendDay,
   ).length;
 
   function estimateExpenditure(): ExpenditureEstimate | null {

@@ -39,10 +39,12 @@ export function findContradictingWeighIn(
   replacedWeighIns: WeighIn[],
 ): WeighIn | null {
   const comparisonDates = getComparisonDates(weighIn.date);
-  const nearby = storedWeighIns.filter(({ date }) => isDateInRange(date, comparisonDates));
-  const remaining = nearby.filter(({ date }) => !replacedWeighIns.some((old) => old.date === date));
+  const nearbyWeighIns = storedWeighIns.filter(({ date }) => isDateInRange(date, comparisonDates));
+  const keptWeighIns = nearbyWeighIns.filter(
+    ({ date }) => !replacedWeighIns.some((old) => old.date === date),
+  );
   const countDaysApart = ({ date }: WeighIn) => Math.abs(countDaysBetween(date, weighIn.date));
-  const [nearest = null] = (remaining.length > 0 ? remaining : nearby)
+  const [nearest = null] = (keptWeighIns.length > 0 ? keptWeighIns : nearbyWeighIns)
     .filter(({ kg }) => roundHalfUp(Math.abs(weighIn.kg - kg) / kg, 6) > MAX_PLAUSIBLE_CHANGE_SHARE)
     .sort((left, right) => countDaysApart(left) - countDaysApart(right));
   return nearest;

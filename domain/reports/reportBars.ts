@@ -67,7 +67,7 @@ export function listReportBars(
 ): ReportBar[] {
   const { days, goalHistory } = diaryDays;
 
-  function measureBar(date: CalendarDate, barDays: DayTotals[]) {
+  function calculateBarValues(date: CalendarDate, barDays: DayTotals[]) {
     const goal = getGoalOnDate(goalHistory, date)[BAR_METRICS[metric].goalKey];
     const average = calculateDailyAverage(metric, barDays, goalHistory);
     return { date, ...(average ?? { value: null, goal, isGoalMet: false }) };
@@ -82,7 +82,7 @@ export function listReportBars(
       const week = getPeriod("week", date);
       const weekDays = loggedDays.filter((day) => isDateInRange(day.date, week));
       return {
-        ...measureBar(date, weekDays),
+        ...calculateBarValues(date, weekDays),
         name: `Week of ${formatCalendarDate(date, "d MMMM")}`,
         axisLabel: LABELED_WEEK_INDEXES.includes(index) ? formatCalendarDate(date, "d MMM") : null,
       };
@@ -91,7 +91,7 @@ export function listReportBars(
 
   return listDates(period).map((date) => {
     const barDays = days.filter((day) => day.date === date);
-    const bar = measureBar(date, barDays);
+    const bar = calculateBarValues(date, barDays);
     if (period.kind === "week") {
       const name = formatWeekday(date);
       return { ...bar, name, axisLabel: name.charAt(0) };

@@ -147,9 +147,9 @@ function mergeWrite({ record, acceptedWrites }: ServerRecord, incoming: SyncReco
   const merged = clampTimestamps(mergeFields(record, incoming, acceptedWrites), maxUpdatedAt);
   if (isSameJson(merged, buildRecord(record, record, readFieldStates(record)))) return null;
 
-  // A blend is a version of its own: release 1.0.0 skips a pulled version that it already has.
-  const isBlend = !isSameJson(merged.data, isNewest ? incoming.data : record.data);
-  if (isBlend) return { ...merged, updatedAt: merged.updatedAt + 1 };
+  // A merge needs a new version: release 1.0.0 skips a pulled version that it already has.
+  const combinesBothSides = !isSameJson(merged.data, isNewest ? incoming.data : record.data);
+  if (combinesBothSides) return { ...merged, updatedAt: merged.updatedAt + 1 };
   const isWholeRecord = isNewest && !incoming.fieldVersions && merged.fieldVersions?.length === 1;
   return isWholeRecord ? { ...incoming, ...getVersion(merged) } : merged;
 }

@@ -41,7 +41,7 @@ export function buildRecord(
     fieldVersion.fields.push(name);
     fieldVersions.set(versionKey, fieldVersion);
   }
-  // The caller answers for `states` being the fields of a valid `kind`.
+  // The caller guarantees that `states` holds valid fields for `kind`.
   return {
     kind,
     id,

@@ -9,8 +9,8 @@ import { useLocalValue } from "../useLocalValue";
 const DISMISSED_NOTICE_ID = { name: "dismissedAdaptiveNoticeId", schema: z.string() };
 
 /**
- * What Today says about this week's check-in. The offer ends once it is done on any device; news
- * from adaptive goals shows until it is dismissed on this one.
+ * The state of Today's check-in notice. The offer is hidden after a check-in on any device. An
+ * `adjustment` or `holdReason` is visible until it is dismissed on this device.
  */
 export function useCheckInNotice() {
   const { profile, goalHistory, tier, today } = useDiary();
@@ -20,16 +20,18 @@ export function useCheckInNotice() {
   const adjustment = findCurrentAdjustment(goalHistory, today);
   const weekStart = getWeekStart(today);
   const noticeId = `${weekStart}:${holdReason ?? "adjusted"}`;
-  const hasNews = adjustment !== null || holdReason !== null;
+  const hasAdaptiveOutcome = adjustment !== null || holdReason !== null;
   // The week of Onboarding has nothing to look back on.
   const lastReviewDate = profile.lastCheckInDate ?? goalHistory[0].date;
   const isCheckInDue = tier === "paid" && getWeekStart(lastReviewDate) !== weekStart;
 
   async function dismissNotice() {
-    if (hasNews) await saveDismissedId(noticeId);
+    if (hasAdaptiveOutcome) await saveDismissedId(noticeId);
     await updateProfile({ lastCheckInDate: today });
   }
 
-  const isVisible = hasNews ? dismissedId !== undefined && dismissedId !== noticeId : isCheckInDue;
+  const isVisible = hasAdaptiveOutcome
+    ? dismissedId !== undefined && dismissedId !== noticeId
+    : isCheckInDue;
   return { isVisible, isCheckInDue, adjustment, holdReason, dismissNotice };
 }

@@ -27,7 +27,7 @@ export type FoodSearch = ReturnType<typeof useFoodSearch>;
 type Outcome = { text: string; reading: TextReading | null };
 
 /** One text is read at a time, so that the keystrokes made meanwhile cost only one more read. */
-const runInTurn = pLimit(1);
+const enqueueRead = pLimit(1);
 
 function useTextReading(text: string, options: ReadOptions | undefined) {
   const catalog = useFoodCatalog();
@@ -39,7 +39,7 @@ function useTextReading(text: string, options: ReadOptions | undefined) {
   useEffect(() => {
     if (isBlank || !options) return;
     let isCurrent = true;
-    void runInTurn(async () => {
+    void enqueueRead(async () => {
       if (!isCurrent) return;
       const reading = await readSearchText(catalog, text, options).catch((error: unknown) => {
         console.error("Food search failed", error);
@@ -52,7 +52,7 @@ function useTextReading(text: string, options: ReadOptions | undefined) {
     };
   }, [catalog, text, isBlank, options, attemptCount]);
 
-  return { outcome, retry: () => setAttemptCount(attemptCount + 1) };
+  return { outcome, retryRead: () => setAttemptCount(attemptCount + 1) };
 }
 
 /** The state of a search field: its text, what that reads as, and the edits to a typed meal. */
@@ -69,7 +69,7 @@ export function useFoodSearch(searchOptions: FoodSearchOptions = {}) {
     const pinnedTerms = Object.values(edits).map(({ terms }) => terms);
     return ownItems && { ownItems, region, foodUnit, prefersRaw, defaultAmount, pinnedTerms };
   }, [ownItems, region, foodUnit, prefersRaw, defaultAmount, edits]);
-  const { outcome, retry } = useTextReading(text, options);
+  const { outcome, retryRead } = useTextReading(text, options);
   const reading = outcome?.reading ?? null;
   const settings = { region, foodUnit };
 
@@ -88,7 +88,7 @@ export function useFoodSearch(searchOptions: FoodSearchOptions = {}) {
     /** Whether `reading` is still missing, or that of an earlier text. */
     isStale: text.trim() !== "" && outcome?.text !== text,
     isError: ownItemsQuery.isError || outcome?.reading === null,
-    refetch: ownItemsQuery.isError ? ownItemsQuery.refetch : retry,
+    refetch: ownItemsQuery.isError ? ownItemsQuery.refetch : retryRead,
     habits: ownItemsQuery.habits,
     ownItems: ownItems ?? [],
     ...applyRowEdits(reading?.kind === "meal" ? reading.typedFoods : [], edits, settings),

@@ -16,14 +16,14 @@ export function* splitBytes(bytes: Uint8Array, chunkBytes = CHUNK_BYTES): Iterab
   }
 }
 
-/** `pause` is awaited between chunks. */
-export async function readAllBytes(source: ByteSource, pause: () => Promise<void>) {
+/** `yieldControl` is awaited between chunks. */
+export async function readAllBytes(source: ByteSource, yieldControl: () => Promise<void>) {
   const bytes = new Uint8Array(source.byteCount);
   let offset = 0;
   for (const chunk of source.readChunks()) {
     bytes.set(chunk, offset);
     offset += chunk.length;
-    await pause();
+    await yieldControl();
   }
   return bytes;
 }

@@ -91,11 +91,11 @@ export function isWorkbook(entries: ByteSource[]): boolean {
   return entries.some((entry) => entry.name === WORKBOOK_PATH);
 }
 
-/** The sheets of an XLSX file, given the entries of its archive. `pause` is awaited between chunks. */
+/** The sheets of an XLSX file, given the entries of its archive. `yieldControl` is awaited between chunks. */
 export async function openWorkbookSheets(
   entries: ByteSource[],
   fileName: string,
-  pause: () => Promise<void>,
+  yieldControl: () => Promise<void>,
 ): Promise<Sheet[]> {
   const partsByPath = new Map(entries.map((entry) => [entry.name, entry]));
   function getPart(path: string | undefined): ByteSource {
@@ -105,7 +105,7 @@ export async function openWorkbookSheets(
   }
   async function parsePart(path: string, handlers: XmlHandlers) {
     const chunkSteps = streamXml(getPart(path), fileName, handlers);
-    while (!chunkSteps.next().done) await pause();
+    while (!chunkSteps.next().done) await yieldControl();
   }
 
   const pathsByRelationshipId = new Map<string | undefined, string>();
