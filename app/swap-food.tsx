@@ -1,9 +1,9 @@
 import { Redirect } from "expo-router";
 import { SwapFoodSheet } from "@/components/search/SwapFoodSheet";
-import { swapFoodRoute } from "@/hooks/search/swapFoodRoute";
+import { useFoodSwapRequest } from "@/hooks/navigation";
 
 export default function SwapFoodRoute() {
-  const request = swapFoodRoute.useRequest();
+  const request = useFoodSwapRequest();
   return request ? (
     <SwapFoodSheet {...request.input} onResolve={request.resolve} />
   ) : (

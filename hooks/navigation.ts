@@ -3,6 +3,7 @@ import type { DiarySlot } from "@/domain/entry";
 import type { PaywallReason } from "@/domain/freeLimits";
 import type { Portion } from "@/domain/portion";
 import { createResultRoute } from "./resultRoute";
+import type { FoodSearchOptions } from "./search/useFoodSearch";
 
 export const ADD_FOOD_TABS = ["search", "scan", "quick", "meals"] as const;
 export type AddFoodTab = (typeof ADD_FOOD_TABS)[number];
@@ -38,6 +39,12 @@ export const { open: openAmountEditor, useRequest: useAmountRequest } = createRe
   AmountRequest,
   Portion | "removed"
 >("/meal-amount");
+
+/** The swap sheet returns the portions that replace a row of a typed meal. An empty list removes it. */
+export const { open: openFoodSwap, useRequest: useFoodSwapRequest } = createResultRoute<
+  FoodSearchOptions & { title: string },
+  Portion[]
+>("/swap-food");
 
 export function openEntry(id: string): void {
   router.navigate({ pathname: "/entry/[id]", params: { id } });

@@ -30,17 +30,17 @@ export function useSaveChanges() {
   );
 }
 
-/** Returns a function that deletes `record` at once and offers to write it back. */
+/** Returns a function that deletes `records` in one transaction and shows `message` with an Undo. */
 export function useDeleteWithUndo() {
   const saveChanges = useSaveChanges();
   return useCallback(
-    async (record: RecordChange, displayName: string) => {
-      const isDeleted = await saveChanges([{ ...record, data: null }]);
+    async (records: RecordChange[], message: string) => {
+      const isDeleted = await saveChanges(records.map((record) => ({ ...record, data: null })));
       if (isDeleted) {
         showToast({
           tone: "deletion",
-          message: `Deleted ${displayName}`,
-          onUndo: () => saveChanges([createRestoration(record)]),
+          message,
+          onUndo: () => saveChanges(records.map(createRestoration)),
         });
       }
       return isDeleted;

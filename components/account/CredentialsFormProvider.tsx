@@ -23,9 +23,9 @@ type CredentialsFormProviderProps = { children: ReactNode };
 export function CredentialsFormProvider({ children }: CredentialsFormProviderProps) {
   const { endReason, signedOutAccount } = useStore(useSessionManager().stateStore);
   const wasSignedIn = endReason !== null || signedOutAccount !== null;
-  const isAccountGone = endReason === "accountDeleted" || endReason === "accountLost";
+  const isAccountMissing = endReason === "accountDeleted" || endReason === "accountLost";
   const form = useEditForm(credentialsFormSchema, {
-    mode: wasSignedIn && !isAccountGone ? "signIn" : "signUp",
+    mode: wasSignedIn && !isAccountMissing ? "signIn" : "signUp",
     email: signedOutAccount?.email ?? "",
     password: "",
   });

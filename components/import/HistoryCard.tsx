@@ -20,10 +20,10 @@ function getGridLength(cellCount: number): number {
   return (cellCount - 1) * CELL.pitch + CELL.size;
 }
 
-type DayTotals = ImportPreview["dayTotals"];
+type ImportedDayTotals = ImportPreview["dayTotals"];
 
 /** The diary's last half year, a column a week. A day that meets today's protein goal is solid. */
-function DayGrid({ dayTotals }: { dayTotals: DayTotals }) {
+function DayGrid({ dayTotals }: { dayTotals: ImportedDayTotals }) {
   const { today } = useDiary();
   const { proteinGoalG } = useGoalOnDate(today);
   const to = dayTotals.at(-1)?.date ?? today;
@@ -57,7 +57,7 @@ function DayGrid({ dayTotals }: { dayTotals: DayTotals }) {
 type HistoryCardProps = {
   span: DateRange;
   counts: { dayCount: number; entryCount: number; weighInCount: number };
-  dayTotals?: DayTotals;
+  dayTotals?: ImportedDayTotals;
 };
 
 export function HistoryCard({ span, counts, dayTotals = [] }: HistoryCardProps) {

@@ -27,8 +27,8 @@ import { ImportScreen } from "./ImportScreen";
 
 type PreviewState = ReturnType<typeof useImportPreview>;
 
-/** What is not simply imported. Each is a row of the preview that opens a page. */
-function listExceptions({
+/** The preview rows for existing dates, unreadable rows and unused tables. Each opens its `page`. */
+function listDetailRows({
   preview,
   existingCounts,
   replacesExisting,
@@ -61,7 +61,7 @@ function listExceptions({
       detail: `${unusedTable.label} ${describeUnusedTable(unusedTable)}`,
       page: <UnusedTableList tables={unusedTables} />,
     },
-  ].flatMap((exception) => exception || []);
+  ].flatMap((row) => row || []);
 }
 
 function getImportTitle({ dayCount, weighInCount }: PreviewState["importedCounts"]): string {
@@ -84,12 +84,12 @@ export function ImportPreviewStep({ flow, history }: ImportPreviewStepProps) {
     );
   }
 
-  const exceptions = listExceptions(state);
-  const openException = exceptions.find(({ key }) => key === openKey);
-  if (openException) {
+  const detailRows = listDetailRows(state);
+  const openRow = detailRows.find(({ key }) => key === openKey);
+  if (openRow) {
     return (
-      <DetailPage headline={`${openException.title}.`} onBack={() => setOpenKey(null)}>
-        {openException.page}
+      <DetailPage headline={`${openRow.title}.`} onBack={() => setOpenKey(null)}>
+        {openRow.page}
       </DetailPage>
     );
   }
@@ -122,9 +122,9 @@ export function ImportPreviewStep({ flow, history }: ImportPreviewStepProps) {
       )}
       {dateQuestion && <DateOrderCard question={dateQuestion} onChange={flow.chooseDateOrder} />}
       {unitQuestion && <WeightUnitCard {...unitQuestion} />}
-      {exceptions.length > 0 && (
+      {detailRows.length > 0 && (
         <RowGroup>
-          {exceptions.map(({ key, title, detail }) => (
+          {detailRows.map(({ key, title, detail }) => (
             <ListRow key={key} title={title} detail={detail} onPress={() => setOpenKey(key)} />
           ))}
         </RowGroup>

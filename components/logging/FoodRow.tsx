@@ -24,7 +24,7 @@ const MAX_SHORT_NAME_LENGTH = 24;
 
 type FoodNameProps = {
   food: Food;
-  /** Stands where a brand would: "Saved meal". */
+  /** Rendered instead of the brand: "Saved meal". */
   kind?: string | null;
 };
 
@@ -58,17 +58,17 @@ type FoodRowProps = FoodRowActions &
 export function FoodRow(props: FoodRowProps) {
   const { portion, kind, note, isQuickAdd, needsReview, actionVerb, onPick, onAdjust } = props;
   const { food } = portion;
-  const weight = formatPortionSize(portion, useUnits().foodUnit);
+  const sizeText = formatPortionSize(portion, useUnits().foodUnit);
   const nutrients = calculatePortionNutrients(portion);
-  const servings = formatPortionCount(portion);
+  const countText = formatPortionCount(portion);
   const labelParts = [
     `${needsReview ? "Open" : actionVerb} ${food.name}`,
     kind ?? describeFoodBrand(food),
     `${formatGrams(nutrients.proteinG)} protein`,
     formatKcal(nutrients.kcal),
-    servings,
+    countText,
     note,
-    weight,
+    sizeText,
   ];
 
   return (
@@ -85,7 +85,7 @@ export function FoodRow(props: FoodRowProps) {
           <FoodName food={food} kind={kind} />
           <NutrientLine
             nutrients={nutrients}
-            suffix={needsReview ? (servings ?? weight) : servings}
+            suffix={needsReview ? (countText ?? sizeText) : countText}
           />
           {note && (
             <AppText variant="small" color="subtle">
@@ -97,8 +97,8 @@ export function FoodRow(props: FoodRowProps) {
       </Touchable>
       {!needsReview && (
         <ValueButton
-          value={weight}
-          label={`Change amount of ${food.name}, ${weight}`}
+          value={sizeText}
+          label={`Change amount of ${food.name}, ${sizeText}`}
           onPress={() => onAdjust(portion)}
         />
       )}

@@ -33,7 +33,7 @@ export function QuickAddFields({ form, autoFocus, onSubmit }: QuickAddFieldsProp
   const { isSubmitted } = form.formState;
   const calculatedKcal = quickAddFormSchema.safeParse(useWatch({ control })).data?.kcal;
   // One field's message can be answered in another, so an edit revalidates them all.
-  const revalidate = () => isSubmitted && form.trigger();
+  const revalidateForm = () => isSubmitted && form.trigger();
 
   return (
     <>
@@ -41,7 +41,7 @@ export function QuickAddFields({ form, autoFocus, onSubmit }: QuickAddFieldsProp
         form={form}
         calculatedKcal={calculatedKcal}
         autoFocus={autoFocus}
-        onChange={revalidate}
+        onChange={revalidateForm}
         onSubmit={onSubmit}
       />
       <TextField

@@ -82,8 +82,8 @@ export function LabelFields({ form, draft, doubtfulNutrients }: LabelFieldsProps
   const food = data && { ...data, id: "preview" };
 
   // One field's message can be answered in another, so an edit revalidates them all.
-  const revalidate = () => (isSubmitted ? form.trigger() : form.clearErrors());
-  const sharedProps = { control, className: "flex-1", onChangeText: revalidate };
+  const revalidateForm = () => (isSubmitted ? form.trigger() : form.clearErrors());
+  const sharedProps = { control, className: "flex-1", onChangeText: revalidateForm };
 
   function changeBasis(basis: LabelBasis) {
     const nextValues = changeLabelBasis(form.getValues(), draft, basis);
@@ -92,14 +92,14 @@ export function LabelFields({ form, draft, doubtfulNutrients }: LabelFieldsProps
       return;
     }
     for (const name of LABEL_FIELDS) form.setValue(name, nextValues[name], { shouldDirty: true });
-    void revalidate();
+    void revalidateForm();
   }
 
   function changePortionUnit(nextUnit: FoodUnit) {
     const portionSize = convertPortionSize(form.getValues(), draft, nextUnit);
     form.setValue("portionSize", portionSize, { shouldDirty: true });
     form.setValue("portionUnit", nextUnit, { shouldDirty: true });
-    void revalidate();
+    void revalidateForm();
   }
 
   return (
@@ -115,7 +115,7 @@ export function LabelFields({ form, draft, doubtfulNutrients }: LabelFieldsProps
         form={form}
         calculatedKcal={(food && getLabelValues(food).kcal) ?? undefined}
         doubtfulNutrients={doubtfulNutrients?.filter((key) => !dirtyFields[key])}
-        onChange={revalidate}
+        onChange={revalidateForm}
       />
       <View className="flex-row gap-3">
         <NumberField

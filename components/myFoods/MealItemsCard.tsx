@@ -1,4 +1,3 @@
-import { Fragment } from "react";
 import { View } from "react-native";
 import { formatNumber } from "@/domain/numbers";
 import { formatKcal } from "@/domain/nutrients";
@@ -12,7 +11,7 @@ import { FoodName } from "../logging/FoodRow";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Card, CardHeader } from "../ui/Card";
-import { Divider } from "../ui/Divider";
+import { DividedRows } from "../ui/Divider";
 import { FieldError } from "../ui/FieldError";
 import { Pill } from "../ui/Pill";
 import { SwipeableRow } from "../ui/SwipeableRow";
@@ -71,12 +70,11 @@ export function MealItemsCard({ kind, items, error }: MealItemsCardProps) {
       </CardHeader>
       {items.length > 0 ? (
         <View className="-mx-4 -my-2">
-          {items.map((portion, itemIndex) => (
-            <Fragment key={itemIndex}>
-              {itemIndex > 0 && <Divider className="mx-4" />}
-              <MealItemRow portion={portion} itemIndex={itemIndex} />
-            </Fragment>
-          ))}
+          <DividedRows dividerClassName="mx-4">
+            {items.map((portion, itemIndex) => (
+              <MealItemRow key={itemIndex} portion={portion} itemIndex={itemIndex} />
+            ))}
+          </DividedRows>
         </View>
       ) : (
         <AppText variant="small" color="subtle">

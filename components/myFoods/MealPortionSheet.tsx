@@ -34,7 +34,7 @@ function findRangeError(portions: Portion[]): string | undefined {
 
 type MealPortionSheetProps = MealPortionRequest & { onLogged(portions: Portion[]): void };
 
-/** Logs a saved meal at a half or a double, and without the items that are unticked. */
+/** Logs the checked `portions` of a saved meal, scaled by the selected factor. */
 export function MealPortionSheet(props: MealPortionSheetProps) {
   const { name, portions, onLogged } = props;
   const [slot] = useLoggingSlot(props.slot);
@@ -42,17 +42,17 @@ export function MealPortionSheet(props: MealPortionSheetProps) {
   const { logContents } = useLogFood();
   const closeScreen = useCloseScreen();
   const [factor, setFactor] = useState("1");
-  const [isUntickedByIndex, setIsUntickedByIndex] = useState<Record<number, boolean>>({});
+  const [isUncheckedByIndex, setIsUncheckedByIndex] = useState<Record<number, boolean>>({});
 
   const scaledPortions = portions.map((portion) => scalePortion(portion, Number(factor)));
-  const tickedPortions = scaledPortions.filter((_, index) => !isUntickedByIndex[index]);
-  const error = findRangeError(tickedPortions);
+  const checkedPortions = scaledPortions.filter((_, index) => !isUncheckedByIndex[index]);
+  const error = findRangeError(checkedPortions);
 
   async function logMeal() {
-    if (!(await logContents(tickedPortions.map(createEntryContent), slot, `Logged ${name}`)))
+    if (!(await logContents(checkedPortions.map(createEntryContent), slot, `Logged ${name}`)))
       return;
     closeScreen();
-    onLogged(tickedPortions);
+    onLogged(checkedPortions);
   }
 
   return (
@@ -70,14 +70,14 @@ export function MealPortionSheet(props: MealPortionSheetProps) {
             <Checkbox
               key={index}
               label={portion.food.name}
-              isChecked={!isUntickedByIndex[index]}
+              isChecked={!isUncheckedByIndex[index]}
               onChange={(isChecked) =>
-                setIsUntickedByIndex({ ...isUntickedByIndex, [index]: !isChecked })
+                setIsUncheckedByIndex({ ...isUncheckedByIndex, [index]: !isChecked })
               }
             >
               <AppText
                 variant="smallStrong"
-                color={isUntickedByIndex[index] ? "subtle" : "foreground"}
+                color={isUncheckedByIndex[index] ? "subtle" : "foreground"}
                 isNumeric
               >
                 {formatPortionQuantity(portion, foodUnit)}
@@ -85,11 +85,11 @@ export function MealPortionSheet(props: MealPortionSheetProps) {
             </Checkbox>
           ))}
         </View>
-        <NutrientFigures nutrients={sumPortions(tickedPortions)} />
+        <NutrientFigures nutrients={sumPortions(checkedPortions)} />
         <FieldError message={error} />
         <Button
           title={`Add to ${MEAL_LABELS[slot.meal]}`}
-          isDisabled={tickedPortions.length === 0 || error !== undefined}
+          isDisabled={checkedPortions.length === 0 || error !== undefined}
           onPress={logMeal}
         />
       </SheetScrollView>

@@ -14,12 +14,9 @@ import { EmptyState } from "../ui/EmptyState";
 import { Pill } from "../ui/Pill";
 import { QueryPlaceholder } from "../ui/QueryPlaceholder";
 import { SearchField } from "../ui/SearchField";
+import { TAB_LIST_PROPS } from "../ui/TabScreen";
 import { NoRecordsState } from "./NoRecordsState";
 import { RECORD_KIND_LABELS } from "./recordKinds";
-
-// The bottom padding lets the last row scroll clear of a toast.
-const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 56 };
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 function RowSeparator() {
   return (
@@ -61,14 +58,12 @@ export function RecordList<Item extends NamedItem & { id: string }>(props: Recor
   const usageText = `${formatNumber(usedCount ?? records.length)} of ${freeLimit} used`;
   return (
     <FlashList
+      {...TAB_LIST_PROPS}
       data={matches}
       renderItem={({ item }) => renderRecord(item)}
       keyExtractor={(item) => item.id}
-      contentContainerStyle={CONTENT_STYLE}
-      contentInsetAdjustmentBehavior="automatic"
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={
         <View className="gap-3 pt-2">

@@ -1,9 +1,9 @@
 import { View } from "react-native";
+import type { ResolvedMeal } from "@/db/savedMeals";
 import { formatGrams, formatKcal, type Nutrients } from "@/domain/nutrients";
 import { calculatePortionNutrients, sumPortions, type Portion } from "@/domain/portion";
 import { describeFoodBrand, formatPortionSize } from "@/domain/portionLabel";
 import type { FoodUnit } from "@/domain/units";
-import type { ResolvedMeal } from "@/hooks/myFoods/useSavedMeals";
 import { NutrientLine } from "../logging/NutrientLine";
 import { AppText } from "../ui/AppText";
 

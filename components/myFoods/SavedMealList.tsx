@@ -1,10 +1,11 @@
 import { useMemo, type ReactNode } from "react";
+import type { ResolvedMeal } from "@/db/savedMeals";
 import { getDefaultPortion } from "@/domain/portion";
 import { isRecipe } from "@/domain/recipe";
 import { useUnits } from "@/hooks/contexts";
 import { openRecordEditor, type MealEditorKind } from "@/hooks/myFoods/navigation";
 import { useDeleteOwnRecord } from "@/hooks/myFoods/useRecordEditor";
-import { useSavedMeals, type ResolvedMeal } from "@/hooks/myFoods/useSavedMeals";
+import { useSavedMeals } from "@/hooks/myFoods/useSavedMeals";
 import { RecordList } from "./RecordList";
 import { RecordRow } from "./RecordRow";
 import { summarizeMeal, summarizePortion } from "./RowSummary";
@@ -20,7 +21,7 @@ export function SavedMealList({ kind, header }: SavedMealListProps) {
     [query.data, kind],
   );
 
-  /** A recipe shows the figures of one portion, not of the pot. */
+  /** A recipe shows the figures of its default portion, not its totals. */
   function summarizeRow(meal: ResolvedMeal) {
     const summary = summarizeMeal(meal);
     if (!meal.recipeFood) return summary;

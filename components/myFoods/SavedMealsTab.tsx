@@ -1,16 +1,16 @@
-import { Fragment } from "react";
 import { View } from "react-native";
+import type { ResolvedMeal } from "@/db/savedMeals";
 import { createEntryContent, type DiarySlot } from "@/domain/entry";
 import type { Food } from "@/domain/food";
 import { getDefaultPortion } from "@/domain/portion";
 import { useLogFood } from "@/hooks/diary/useLogFood";
 import { openMealPortion, openRecordEditor } from "@/hooks/myFoods/navigation";
-import { useSavedMeals, type ResolvedMeal } from "@/hooks/myFoods/useSavedMeals";
+import { useSavedMeals } from "@/hooks/myFoods/useSavedMeals";
 import { openPortion } from "@/hooks/navigation";
 import { FoodIcon } from "../logging/FoodIcon";
 import { FoodRow } from "../logging/FoodRow";
 import { Button } from "../ui/Button";
-import { Divider } from "../ui/Divider";
+import { DividedRows } from "../ui/Divider";
 import { QueryPlaceholder } from "../ui/QueryPlaceholder";
 import { SheetScrollView } from "../ui/Sheet";
 import { Touchable } from "../ui/Touchable";
@@ -77,16 +77,20 @@ export function SavedMealsTab({ slot }: SavedMealsTabProps) {
   const newButtonProps = { variant: "neutral", className: "flex-1", isCompact: true } as const;
   return (
     <SheetScrollView className="pb-20">
-      {query.data.map((savedMeal, index) => (
-        <Fragment key={savedMeal.id}>
-          {index > 0 && <Divider />}
-          {savedMeal.recipeFood ? (
-            <RecipeRow savedMeal={savedMeal} slot={slot} food={savedMeal.recipeFood} />
+      <DividedRows>
+        {query.data.map((savedMeal) =>
+          savedMeal.recipeFood ? (
+            <RecipeRow
+              key={savedMeal.id}
+              savedMeal={savedMeal}
+              slot={slot}
+              food={savedMeal.recipeFood}
+            />
           ) : (
-            <SavedMealRow savedMeal={savedMeal} slot={slot} />
-          )}
-        </Fragment>
-      ))}
+            <SavedMealRow key={savedMeal.id} savedMeal={savedMeal} slot={slot} />
+          ),
+        )}
+      </DividedRows>
       <View className="mt-3 flex-row gap-2">
         <Button
           {...newButtonProps}

@@ -17,7 +17,6 @@ import { HeatmapCard } from "./HeatmapCard";
 import { ProteinByMealCard } from "./ProteinByMealCard";
 import { WeightCard } from "./WeightCard";
 
-/** The way to the check-in from Progress. */
 function CheckInRow() {
   const isLocked = useDiary().tier === "free";
   const { isCheckInDue } = useCheckInNotice();

@@ -24,7 +24,7 @@ function useCameraAccess(): "pending" | "granted" | "denied" {
 
 type CameraProblemProps = { title: string; message: string; children: ReactNode };
 
-/** Stands where the viewfinder would. */
+/** Rendered instead of the viewfinder. */
 function CameraProblem(props: CameraProblemProps) {
   return (
     <View role="alert" className="rounded-card bg-screen" style={CONTINUOUS_CORNERS}>

@@ -1,4 +1,3 @@
-import { Fragment } from "react";
 import { Keyboard, View } from "react-native";
 import type { Food } from "@/domain/food";
 import { resolveTypedPortion, type FoodQuery } from "@/domain/mealText/typedPortion";
@@ -15,7 +14,7 @@ import { ProductCredit } from "../products/ProductCredit";
 import { StatusMessage } from "../products/StatusMessage";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
-import { Divider } from "../ui/Divider";
+import { DividedRows } from "../ui/Divider";
 import { SectionLabel } from "../ui/SectionLabel";
 
 type SourceProps = { search: FoodSearch; query: FoodQuery; actions: FoodRowActions };
@@ -24,26 +23,26 @@ function ProductRows({ products, search, query, actions }: SourceProps & { produ
   const findCurrentFood = useCurrentFoodLookup();
   return (
     <View>
-      {products.map((product, index) => {
-        const food = findCurrentFood?.(product) ?? product;
-        const { portion, amountError, isEstimated } = resolveTypedPortion(
-          food,
-          query,
-          search.settings,
-        );
-        const needsReview = amountError !== null || isEstimated;
-        return (
-          <Fragment key={index}>
-            {index > 0 && <Divider />}
+      <DividedRows>
+        {products.map((product, index) => {
+          const food = findCurrentFood?.(product) ?? product;
+          const { portion, amountError, isEstimated } = resolveTypedPortion(
+            food,
+            query,
+            search.settings,
+          );
+          const needsReview = amountError !== null || isEstimated;
+          return (
             <FoodRow
+              key={index}
               {...actions}
               portion={portion}
               note={needsReview ? "Tap to set the amount" : undefined}
               needsReview={needsReview}
             />
-          </Fragment>
-        );
-      })}
+          );
+        })}
+      </DividedRows>
       <ProductCredit />
     </View>
   );

@@ -1,11 +1,11 @@
-import { Fragment, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import type { FoodChoice, FoodReading } from "@/domain/mealText/readSearchText";
 import type { FoodSearch } from "@/hooks/search/useFoodSearch";
 import { FoodRow, type FoodRowActions } from "../logging/FoodRow";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
-import { Divider } from "../ui/Divider";
+import { DividedRows } from "../ui/Divider";
 import { Notice } from "../ui/Notice";
 import { SectionLabel } from "../ui/SectionLabel";
 import { OtherSources } from "./OtherSources";
@@ -22,10 +22,10 @@ function ResultSection({ title, choices, actions }: ResultSectionProps) {
     <View>
       <SectionLabel className="pt-2">{title}</SectionLabel>
       {/* Rows hold no state, and index keys let each keystroke update them instead of remounting. */}
-      {choices.map((choice, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Divider />}
+      <DividedRows>
+        {choices.map((choice, index) => (
           <FoodRow
+            key={index}
             {...actions}
             portion={choice.portion}
             kind={describeResultKind(choice)}
@@ -34,8 +34,8 @@ function ResultSection({ title, choices, actions }: ResultSectionProps) {
             // A tap must not log another food or amount than the one typed.
             needsReview={!choice.isExact || choice.amountError !== null}
           />
-        </Fragment>
-      ))}
+        ))}
+      </DividedRows>
     </View>
   );
 }

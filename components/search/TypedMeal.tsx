@@ -1,6 +1,5 @@
 import { useNavigation } from "expo-router";
 import pluralize from "pluralize";
-import { Fragment } from "react";
 import { View } from "react-native";
 import {
   listReadyPortions,
@@ -9,13 +8,12 @@ import {
   type MealRow,
 } from "@/domain/mealText/mealRows";
 import { sumPortions, type Portion } from "@/domain/portion";
-import { openAmountEditor } from "@/hooks/navigation";
-import { swapFoodRoute } from "@/hooks/search/swapFoodRoute";
+import { openAmountEditor, openFoodSwap } from "@/hooks/navigation";
 import type { FoodSearch } from "@/hooks/search/useFoodSearch";
 import { NutrientFigures } from "../logging/PortionFigures";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
-import { Divider } from "../ui/Divider";
+import { DividedRows, Divider } from "../ui/Divider";
 import { SectionLabel } from "../ui/SectionLabel";
 import { quoteTexts, SkippedTexts } from "./resultNotes";
 import { TypedMealRow } from "./TypedMealRow";
@@ -32,14 +30,14 @@ export function TypedMeal({ search, skippedTexts, onPick, onPickAndSave }: Typed
   const { rows, removedRows, setEdits } = search;
   const navigation = useNavigation();
   const portions = listReadyPortions(rows);
-  const rowCount = pluralize("food", rows.length, true);
+  const foodCountText = pluralize("food", rows.length, true);
   const isEmpty = portions.length === 0;
 
   // The sheet stays on screen while it closes, when a second tap must not add the meal again.
-  const pickAll = (pick: typeof onPick) => navigation.isFocused() && pick(portions);
+  const submitPortions = (onSubmit: typeof onPick) => navigation.isFocused() && onSubmit(portions);
 
   async function swapRow(row: MealRow) {
-    const result = await swapFoodRoute.open({
+    const result = await openFoodSwap({
       ...search.searchOptions,
       title: row.choice?.portion.food.name ?? row.terms,
       initialText: row.terms,
@@ -60,18 +58,18 @@ export function TypedMeal({ search, skippedTexts, onPick, onPickAndSave }: Typed
   return (
     <>
       <View>
-        <SectionLabel className="pt-2">{rowCount}</SectionLabel>
+        <SectionLabel className="pt-2">{foodCountText}</SectionLabel>
         {/* Rows hold no state, and index keys let each keystroke update them instead of remounting. */}
-        {rows.map((row, index) => (
-          <Fragment key={index}>
-            {index > 0 && <Divider />}
+        <DividedRows>
+          {rows.map((row, index) => (
             <TypedMealRow
+              key={index}
               row={row}
               onSwap={() => void swapRow(row)}
               onAdjust={(portion) => void adjustRow(row, portion)}
             />
-          </Fragment>
-        ))}
+          ))}
+        </DividedRows>
       </View>
       <SkippedTexts texts={skippedTexts} />
       {removedRows.length > 0 ? (
@@ -96,18 +94,18 @@ export function TypedMeal({ search, skippedTexts, onPick, onPickAndSave }: Typed
       <Button
         title={
           portions.length === rows.length
-            ? `Add ${rowCount}`
-            : `Add ${portions.length} of ${rowCount}`
+            ? `Add ${foodCountText}`
+            : `Add ${portions.length} of ${foodCountText}`
         }
         isDisabled={isEmpty}
-        onPress={() => pickAll(onPick)}
+        onPress={() => submitPortions(onPick)}
       />
       {onPickAndSave && (
         <Button
           variant="tinted"
           title="Add and save as a meal"
           isDisabled={isEmpty}
-          onPress={() => pickAll(onPickAndSave)}
+          onPress={() => submitPortions(onPickAndSave)}
         />
       )}
     </>

@@ -13,7 +13,7 @@ import { Touchable } from "../ui/Touchable";
 import { ValueButton } from "../ui/ValueButton";
 import { describeResultKind } from "./resultNotes";
 
-function describeDoubt({ terms, choice }: MealRow, foodUnit: FoodUnit): string | null {
+function getRowWarning({ terms, choice }: MealRow, foodUnit: FoodUnit): string | null {
   if (!choice) return "Not found. Tap to search for it";
   if (choice.amountError) return choice.amountError;
   if (!choice.isExact)
@@ -27,7 +27,7 @@ export function TypedMealRow({ row, onSwap, onAdjust }: TypedMealRowProps) {
   const { foodUnit } = useUnits();
   const { choice } = row;
   const name = choice?.portion.food.name ?? row.terms;
-  const doubt = describeDoubt(row, foodUnit);
+  const warning = getRowWarning(row, foodUnit);
   const isReady = choice !== null && !choice.amountError;
   const quantity = isReady ? formatPortionQuantity(choice.portion, foodUnit) : "Amount";
 
@@ -52,9 +52,9 @@ export function TypedMealRow({ row, onSwap, onAdjust }: TypedMealRowProps) {
             <AppText numberOfLines={3}>{name}</AppText>
           )}
           {isReady && <NutrientLine nutrients={calculatePortionNutrients(choice.portion)} />}
-          {doubt && (
+          {warning && (
             <AppText variant="small" color={isReady && choice.isExact ? "subtle" : "dangerText"}>
-              {doubt}
+              {warning}
             </AppText>
           )}
         </View>

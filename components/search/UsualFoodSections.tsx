@@ -1,4 +1,4 @@
-import { Fragment, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import type { Food } from "@/domain/food";
 import type { FoodHabit } from "@/domain/habits/foodHabits";
@@ -8,7 +8,7 @@ import { getDefaultPortion, repeatPortion, type Portion } from "@/domain/portion
 import { useProteinStaples } from "@/hooks/diary/useFoodCatalog";
 import { useCurrentFoodLookup } from "@/hooks/myFoods/useCurrentFoodLookup";
 import { FoodRow, type FoodRowActions } from "../logging/FoodRow";
-import { Divider } from "../ui/Divider";
+import { DividedRows } from "../ui/Divider";
 import { SectionLabel } from "../ui/SectionLabel";
 
 type FoodSectionProps = { title: string; portions: Portion[]; actions: FoodRowActions };
@@ -19,12 +19,11 @@ function FoodSection({ title, portions, actions }: FoodSectionProps) {
     <View>
       <SectionLabel className="pt-2">{title}</SectionLabel>
       {/* Rows hold no state, and index keys let each keystroke update them instead of remounting. */}
-      {portions.map((portion, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Divider />}
-          <FoodRow portion={portion} {...actions} />
-        </Fragment>
-      ))}
+      <DividedRows>
+        {portions.map((portion, index) => (
+          <FoodRow key={index} portion={portion} {...actions} />
+        ))}
+      </DividedRows>
     </View>
   );
 }

@@ -20,6 +20,7 @@ import { ImportOffer } from "../import/ImportOffer";
 import { FailedRowsNotice, PullProgressNotice } from "../sync/SyncNotices";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
+import { TAB_LIST_PROPS } from "../ui/TabScreen";
 import { DaySwitcher } from "./DaySwitcher";
 import { EntryRow } from "./EntryRow";
 import { GapRow } from "./GapRow";
@@ -45,10 +46,6 @@ const MAX_EMPTY_MEAL_CHIPS = 2;
 
 /** About the height of an entry or a toast. */
 const ROW_HEIGHT = 60;
-
-// The bottom padding lets the last meal scroll clear of a toast.
-const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 56 };
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 type DayItem =
   | { type: "mealHeader"; key: string; props: MealHeaderProps }
@@ -108,7 +105,7 @@ export function DayList({ day }: DayListProps) {
   const isEmpty = day.entries.length === 0;
   const isPlanned = day.date > latestStartedDate;
   const list = useRef<FlashListRef<DayItem>>(null);
-  const revealChips = useCallback((meal: Meal) => scrollClearOfToasts(list.current, meal), []);
+  const scrollToChips = useCallback((meal: Meal) => scrollClearOfToasts(list.current, meal), []);
 
   function renderDayItem({ item }: { item: DayItem }) {
     switch (item.type) {
@@ -122,7 +119,7 @@ export function DayList({ day }: DayListProps) {
             slot={item.slot}
             isEmpty={item.isEmpty}
             usualPortions={item.usualPortions}
-            onUsualFoodLogged={revealChips}
+            onUsualFoodLogged={scrollToChips}
           />
         );
     }
@@ -130,15 +127,13 @@ export function DayList({ day }: DayListProps) {
 
   return (
     <FlashList
+      {...TAB_LIST_PROPS}
       ref={list}
       data={buildDayItems(day, habits ?? [], day.date === today ? currentMeal : null)}
       renderItem={renderDayItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      contentInsetAdjustmentBehavior="automatic"
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={CONTENT_STYLE}
       ListHeaderComponent={
         <View className="gap-3">
           <DaySwitcher />

@@ -38,7 +38,10 @@ export const EntryRow = memo(function EntryRow({ entry, isFirst }: EntryRowProps
         label={labelParts.filter(Boolean).join(", ")}
         onEdit={() => openEntry(entry.id)}
         onDelete={() =>
-          deleteWithUndo({ kind: "entry", id: entry.id, data: entry }, entry.nameSnapshot)
+          deleteWithUndo(
+            [{ kind: "entry", id: entry.id, data: entry }],
+            `Deleted ${entry.nameSnapshot}`,
+          )
         }
       >
         <FoodIcon food={portion && { source: portion.food.source, category }} />

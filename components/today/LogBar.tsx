@@ -16,7 +16,7 @@ const SHORTCUTS: { tab: AddFoodTab; label: string; icon: IconName }[] = [
 
 type LogBarProps = { date: CalendarDate };
 
-/** The buttons by the thumb, which open Add Food for the meal of this time of day. */
+/** Today's footer. Each button opens Add Food for `date` and the current meal. */
 export function LogBar({ date }: LogBarProps) {
   const slot = { date, meal: useCurrentMeal() };
   const isNarrow = useIsNarrowScreen();

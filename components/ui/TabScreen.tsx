@@ -7,6 +7,14 @@ import { IconButton } from "./IconButton";
 import { HAS_NATIVE_HEADER } from "./nativeHeader";
 import { BottomToasts } from "./ToastList";
 
+/** The props of a `FlashList` that is the content of a `TabScreen`. */
+export const TAB_LIST_PROPS = {
+  // The bottom padding lets the last row scroll clear of a toast.
+  contentContainerStyle: { paddingHorizontal: 16, paddingBottom: 56 },
+  contentInsetAdjustmentBehavior: "automatic",
+  maintainVisibleContentPosition: { disabled: true },
+} as const;
+
 type HeaderProps = {
   title: string;
   /** Shown at the right of the header. */

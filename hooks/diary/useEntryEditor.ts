@@ -39,7 +39,8 @@ export function useEntryEditor(entry: DiaryEntry, isContentEdited: boolean) {
   }
 
   async function deleteEntry() {
-    if (await deleteWithUndo({ ...key, data: entry }, entry.nameSnapshot)) leaveAfterSave();
+    if (await deleteWithUndo([{ ...key, data: entry }], `Deleted ${entry.nameSnapshot}`))
+      leaveAfterSave();
   }
 
   return { entry, slot, setSlot, hasUnsavedChanges, saveEntry, deleteEntry };

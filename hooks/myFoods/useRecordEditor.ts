@@ -16,7 +16,10 @@ export function useDeleteOwnRecord() {
   return async <Kind extends LimitedRecordKind>(kind: Kind, record: LiveRecord<Kind>) =>
     (await reportWriteFailure(updateMealSnapshots(store))) &&
     // TypeScript cannot relate a generic `kind` to one member of the union.
-    deleteWithUndo({ kind, id: record.id, data: record } as RecordChange, record.name);
+    deleteWithUndo(
+      [{ kind, id: record.id, data: record } as RecordChange],
+      `Deleted ${record.name}`,
+    );
 }
 
 /** Saving, deleting and leaving for the food and meal editors. `record` is absent for a new one. */

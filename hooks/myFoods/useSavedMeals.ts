@@ -2,8 +2,6 @@ import { listResolvedMeals } from "@/db/savedMeals";
 import { sortByName } from "@/domain/nameFilter";
 import { useStoreQuery } from "../useStoreQuery";
 
-export type { ResolvedMeal } from "@/db/savedMeals";
-
 /** The saved meals and recipes by name, with each item's food at its current values. */
 export function useSavedMeals() {
   return useStoreQuery({

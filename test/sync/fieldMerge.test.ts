@@ -27,13 +27,16 @@ let phone: TestDevice;
 let tablet: TestDevice;
 
 /** Each write is a second later than the one before. */
-function write({ store }: TestDevice, recordWrite: RecordWrite) {
+function writeRecord({ store }: TestDevice, recordWrite: RecordWrite) {
   clock.nowMs += 1000;
   return writeRecords(store, [recordWrite]);
 }
 
 function setGrams(device: TestDevice, grams: number) {
-  return write(device, { ...ENTRY, fields: createEntryContent(createGramsPortion(FOOD, grams)) });
+  return writeRecord(device, {
+    ...ENTRY,
+    fields: createEntryContent(createGramsPortion(FOOD, grams)),
+  });
 }
 
 /** The record as both devices have it once they have exchanged their writes. */
@@ -47,56 +50,59 @@ async function readConverged({ kind, id }: RecordKey) {
 beforeEach(async () => {
   [phone, tablet] = await openDevicePair();
   const entry = buildWeighedEntry({ date: DIARY_DATE, meal: "lunch" }, { food: FOOD, grams: 50 });
-  await write(phone, { ...PROFILE, data: buildProfile({ foodUnit: "oz" }) });
-  await write(phone, { ...ENTRY, data: entry });
+  await writeRecord(phone, { ...PROFILE, data: buildProfile({ foodUnit: "oz" }) });
+  await writeRecord(phone, { ...ENTRY, data: entry });
   await syncInOrder(phone, tablet);
 });
 
 describe("concurrent edits", () => {
   it("keep a new target weight and a reminder turned on", async () => {
-    await write(phone, { ...PROFILE, fields: { targetWeightKg: 70 } });
-    await write(tablet, { ...PROFILE, fields: { reminderOn: true } });
+    await writeRecord(phone, { ...PROFILE, fields: { targetWeightKg: 70 } });
+    await writeRecord(tablet, { ...PROFILE, fields: { reminderOn: true } });
     expect(await readConverged(PROFILE)).toMatchObject({ targetWeightKg: 70, reminderOn: true });
   });
 
   it("keep an earlier edit of another field that arrives last", async () => {
-    await write(tablet, { ...PROFILE, fields: { reminderOn: true } });
-    await write(phone, { ...PROFILE, fields: { targetWeightKg: 70 } });
+    await writeRecord(tablet, { ...PROFILE, fields: { reminderOn: true } });
+    await writeRecord(phone, { ...PROFILE, fields: { targetWeightKg: 70 } });
     expect(await readConverged(PROFILE)).toMatchObject({ targetWeightKg: 70, reminderOn: true });
   });
 
   it("keep the later value of one field", async () => {
-    await write(tablet, { ...PROFILE, fields: { targetWeightKg: 60 } });
-    await write(phone, { ...PROFILE, fields: { targetWeightKg: 70 } });
+    await writeRecord(tablet, { ...PROFILE, fields: { targetWeightKg: 60 } });
+    await writeRecord(phone, { ...PROFILE, fields: { targetWeightKg: 70 } });
     expect(await readConverged(PROFILE)).toMatchObject({ targetWeightKg: 70 });
   });
 
   it("count only the changed fields of a whole record", async () => {
-    await write(phone, { ...PROFILE, fields: { targetWeightKg: 70 } });
-    await write(tablet, { ...PROFILE, data: buildProfile({ foodUnit: "oz", reminderOn: true }) });
+    await writeRecord(phone, { ...PROFILE, fields: { targetWeightKg: 70 } });
+    await writeRecord(tablet, {
+      ...PROFILE,
+      data: buildProfile({ foodUnit: "oz", reminderOn: true }),
+    });
     expect(await readConverged(PROFILE)).toMatchObject({ targetWeightKg: 70, reminderOn: true });
   });
 
   it("keep a cleared field cleared", async () => {
-    await write(phone, { ...PROFILE, fields: { foodUnit: undefined } });
-    await write(tablet, { ...PROFILE, fields: { reminderOn: true } });
+    await writeRecord(phone, { ...PROFILE, fields: { foodUnit: undefined } });
+    await writeRecord(tablet, { ...PROFILE, fields: { reminderOn: true } });
     expect(await readConverged(PROFILE)).not.toHaveProperty("foodUnit");
   });
 
   it("keep a cleared field of a group cleared, beside one that the other device added", async () => {
     const key = { kind: "savedMeal", id: randomUUID() } as const;
     const items = [createMealItem(createGramsPortion(FOOD, 500))];
-    await write(phone, { ...key, data: { name: "Chili", items, servingCount: 4 } });
+    await writeRecord(phone, { ...key, data: { name: "Chili", items, servingCount: 4 } });
     await syncInOrder(phone, tablet);
-    await write(tablet, { ...key, fields: { cookedGrams: 900 } });
-    await write(phone, { ...key, fields: { servingCount: undefined } });
+    await writeRecord(tablet, { ...key, fields: { cookedGrams: 900 } });
+    await writeRecord(phone, { ...key, fields: { servingCount: undefined } });
     const { cookedGrams, servingCount } = await readConverged(key);
     expect([cookedGrams, servingCount]).toEqual([900, undefined]);
   });
 
   it("keep a new amount on a new date", async () => {
     await setGrams(tablet, 200);
-    await write(phone, { ...ENTRY, fields: { date: "2027-01-04" } });
+    await writeRecord(phone, { ...ENTRY, fields: { date: "2027-01-04" } });
     expect(await readConverged(ENTRY)).toMatchObject({
       date: "2027-01-04",
       grams: 200,
@@ -115,19 +121,19 @@ describe("concurrent edits", () => {
 
   it("keep both changes to a goal that each device created", async () => {
     const initial = buildGoal(DIARY_DATE);
-    await write(phone, { ...GOAL, initial, fields: { proteinGoalG: 180 } });
-    await write(tablet, { ...GOAL, initial, fields: { kcalGoal: 2000 } });
+    await writeRecord(phone, { ...GOAL, initial, fields: { proteinGoalG: 180 } });
+    await writeRecord(tablet, { ...GOAL, initial, fields: { kcalGoal: 2000 } });
     expect(await readConverged(GOAL)).toMatchObject({ proteinGoalG: 180, kcalGoal: 2000 });
   });
 
   it("lose to a later deletion", async () => {
     await setGrams(tablet, 200);
-    await write(phone, { ...ENTRY, data: null });
+    await writeRecord(phone, { ...ENTRY, data: null });
     expect(await readConverged(ENTRY)).toBeNull();
   });
 
   it("bring back an entry that was deleted earlier", async () => {
-    await write(phone, { ...ENTRY, data: null });
+    await writeRecord(phone, { ...ENTRY, data: null });
     await setGrams(tablet, 200);
     expect(await readConverged(ENTRY)).toMatchObject({ grams: 200, meal: "lunch" });
   });
@@ -137,8 +143,8 @@ describe("the Undo of a deletion", () => {
   /** Deletes the entry on the phone, and returns the function that undoes it. */
   async function deleteEntry() {
     const data = await findRecord(phone.store, "entry", ENTRY.id);
-    await write(phone, { ...ENTRY, data: null });
-    return () => write(phone, createRestoration({ ...ENTRY, data }));
+    await writeRecord(phone, { ...ENTRY, data: null });
+    return () => writeRecord(phone, createRestoration({ ...ENTRY, data }));
   }
 
   it("restores an entry whose deletion has reached another device", async () => {
@@ -174,8 +180,8 @@ describe("the Undo of a deletion", () => {
 });
 
 it("lets an edit outrank an automatic write that followed an edit of another field", async () => {
-  await write(tablet, { ...PROFILE, fields: { heightCm: 170 } });
-  await write(phone, { ...PROFILE, fields: { reminderOn: true } });
+  await writeRecord(tablet, { ...PROFILE, fields: { heightCm: 170 } });
+  await writeRecord(phone, { ...PROFILE, fields: { reminderOn: true } });
   await writeRecords(phone.store, [{ ...PROFILE, fields: { heightCm: 190 } }], {
     isAutomatic: true,
   });
@@ -183,7 +189,7 @@ it("lets an edit outrank an automatic write that followed an edit of another fie
 });
 
 it("delivers an automatic write that meets no edit", async () => {
-  await write(phone, { ...PROFILE, fields: { reminderOn: true } });
+  await writeRecord(phone, { ...PROFILE, fields: { reminderOn: true } });
   await phone.runSync();
   await writeRecords(phone.store, [{ ...PROFILE, fields: { heightCm: 190 } }], {
     isAutomatic: true,
@@ -195,9 +201,9 @@ it("does not let a field from a fast clock win again after a lost reply", async 
   const fastStore = { ...phone.store, getNowMs: () => Date.parse("2099-01-01") };
   await writeRecords(fastStore, [{ ...PROFILE, fields: { targetWeightKg: 60 } }]);
   await expect(phone.runSyncInterruptedBy(dropConnection)).rejects.toThrow();
-  await write(tablet, { ...PROFILE, fields: { targetWeightKg: 70 } });
+  await writeRecord(tablet, { ...PROFILE, fields: { targetWeightKg: 70 } });
   await tablet.runSync();
-  await write(phone, { ...PROFILE, fields: { reminderOn: true } });
+  await writeRecord(phone, { ...PROFILE, fields: { reminderOn: true } });
   expect(await readConverged(PROFILE)).toMatchObject({ targetWeightKg: 70, reminderOn: true });
 });
 
@@ -207,7 +213,7 @@ it("stores nothing for a write that changes nothing", async () => {
 });
 
 it("skips an edit of a deleted record", async () => {
-  await write(phone, { ...ENTRY, data: null });
+  await writeRecord(phone, { ...ENTRY, data: null });
   await setGrams(phone, 200);
   expect(await findRecord(phone.store, "entry", ENTRY.id)).toBeNull();
 });

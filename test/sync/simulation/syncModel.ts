@@ -40,10 +40,10 @@ function mergeEntries(current: Entry, incoming: Entry, isNew: (write: Write) => 
 }
 
 function limitTimes({ write, fields }: Entry, maxTimeMs: number): Entry {
-  const limit = (late: Write) => ({ ...late, timeMs: Math.min(late.timeMs, maxTimeMs) });
+  const clampTime = (input: Write) => ({ ...input, timeMs: Math.min(input.timeMs, maxTimeMs) });
   return {
-    write: limit(write),
-    fields: fields && mapValues(fields, (field) => ({ ...field, write: limit(field.write) })),
+    write: clampTime(write),
+    fields: fields && mapValues(fields, (field) => ({ ...field, write: clampTime(field.write) })),
   };
 }
 
