@@ -17,7 +17,7 @@ export const matchConnective = createSequenceMatcher(
     stop: `
       ., +, plus, then, also, along with, together with, alongside, followed by, as well as
       accompanied by, accompanied with, paired with, complemented by, in addition to, side of
-      next to, beside, besides, to go with, down with, off with, out with, up with, it with, that with
+      not to mention, last but not least, in the form of, next to, beside, besides, to go with, down with, off with, out with, up with, it with, that with
       them with, this with, it in, them in, it on, it into, ended with, ending with, dazu, sowie, danach, dann
     `,
     comma: ")",
@@ -55,13 +55,13 @@ export const matchConnective = createSequenceMatcher(
       tasted, opened, cracked open, smashed, demolished, scarfed down, downed, chugged, took, used
       i grilled, i fried, i baked, i heated, i microwaved, i blended, i mixed, i spread, i sliced
       i peeled, i packed, i dipped, i sprinkled, i drizzled, i topped, i tossed, stirred, nibbled
-      munched, threw in, tossed together, hatte, habe, gegessen, getrunken, gab es, esse
+      munched, squeeze in, squeezed in, threw together, threw in, tossed together, hatte, habe, gegessen, getrunken, gab es, esse
     `,
     pronoun: "i, im, ive, id, we, he, she, ich",
     aside: `
       to, for, at, as, after, before, during, while, when, because
-      since, until, throughout, on my, in my, on the way, on the go, on the side, in the morning
-      in the afternoon, in the evening, with my, with our, zum, zur, nach, vor
+      since, until, throughout, source of, dose of, on my, in my, on the way, on the go, on the side, in the morning
+      off the grill, in the afternoon, in the evening, with my, with our, zum, zur, nach, vor
     `,
   }).set(",", "comma"),
 );
@@ -97,6 +97,40 @@ const OPTIONAL_WORDS = parseSet(`
   flavor, flavour, taste, sweetness, crunch, dipping, boost, energy, measure, made, prepared
   heaping, heaped, whopping, dishes, sides, part, enough, oddly, pick, feast, bunch, selection
   eaten, style, based, now, first, last, late, early, mid, post, pre, workout, lecker, leckere
+`);
+
+/** General words, which are optional in a sentence. In a search they may be a brand: "Balance". */
+export const PROSE_WORDS = parseSet(`
+  able, absolute, absolutely, accent, accompaniment, accompany, accompanying, actually, addition
+  additional, adds, alternative, although, altogether, always, anything, anyway, appetite
+  appetizer, appetizing, array, assortment, authentic, awesome, balanced, beautiful
+  began, begin, beginning, beloved, best, better, bliss, bold, brighten, brimming, bring, bringing
+  brought, burst, bursting, busy, by, call, cap, capped, capping, carry, casual, centerpiece
+  certainly, choice, choices, close, combination, combo, comfort, companion, complement
+  complemented, complementing, completed, completing, component, components, conclude, concluded
+  consist, content, contrast, couldnt, counter, coupled, crafted, craving, cravings, creaminess
+  create, created, creating, curb, daily, definitely, delectable, delicate, delight, delights
+  depth, easily, element, elements, elevate, elevated, else, end, ended, ending, energize
+  energized, energizing, enhance, enhanced, enhancing, enjoyable, enjoyment, ensure, ensuring
+  entree, especially, even, ever, every, excellent, exotic, experience, extras, fancy, fantastic
+  fare, feel, feeling, felt, filling, final, find, finish, fix, fixings, flavors, form, found, freshness
+  fuel, fueled, fueling, further, gave, get, getting, give, gives, giving, going, goodies
+  goodness, gorgeous, guilty, happy, heavenly, help, helped, highlight, highlighted, hit, hits
+  hitting, however, hunger, hydrate, hydrated, hydrating, hydration, ideal, if, include
+  incorporated, incredible, incredibly, indulge, indulgence, ingredient, ingredients, instead
+  invigorating, irresistible, item, items, keep, keeping, keeps, kept, kickstart, kickstarted
+  least, leisurely, let, lineup, liven, love, loved, luscious, main, make, makes, making, managed
+  mealtime, menu, might, moderate, moderation, moment, mood, mouthwatering, much, must, naturally
+  neatly, need, needed, note, nothing, nourishing, nourishment, nutrient, nutrients, nutrition
+  offer, offered, offering, once, option, options, other, others, overall, own, paired, pairing
+  particularly, per, plate, pleasant, pleasure, plenty, provide, provided, provides, providing, punch
+  quench, quenched, quenching, quickly, quiet, realized, refresh, refreshed, refreshment, relax
+  relaxing, relished, remaining, resist, rest, reward, richness, right, ritual, rounded, rounding
+  routine, same, satisfied, satisfy, seasonal, see, should, show, something, source, specific
+  spot, staple, star, straightforward, stuff, substantial, such, sumptuous, sure, sweeten, tasting
+  temptation, tempting, texture, textures, than, thing, things, think, thirst, though, thought
+  through, tide, tooth, topped, toppings, totally, truly, twist, typical, unwind, usually, via
+  want, wanted, warmth, way, welcome, where, whilst, wonderfully, yet, you
 `);
 
 /** Words of an aside that the food table also knows, as in "after the game" and "on leg day". */

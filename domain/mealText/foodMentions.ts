@@ -37,6 +37,13 @@ function isChat(mention: Mention, next: TextPhrase | undefined): boolean {
   return leadsAmount || words.every(({ word, isOptional }) => isOptional || isChatWord(word));
 }
 
+/** Drops a similar food that shares only incidental words with `mention`, so that it is not logged. */
+async function dropIncidentalMatch(mention: Mention, lookup: FoodLookup): Promise<Mention> {
+  if (!mention.match || mention.match.isExact || hasOwnAmount(mention)) return mention;
+  const areNames = await lookup.isFoodName(mention.words.map(({ text }) => text));
+  return areNames.includes(true) ? mention : { ...mention, match: null };
+}
+
 /** A dish is only similar to one without its bun or cheese, if the table has no such form. */
 function markUnmetExclusion(mention: Mention | undefined, excludedText: string): void {
   if (!mention?.match) return;
@@ -106,8 +113,9 @@ export async function findMentions(phrases: Phrase[], lookup: FoodLookup, option
       skippedTexts.push(...queue.splice(queue.indexOf(doubleCount), 1).map((base) => base.text));
 
     const mention = await readMention({ ...phrase, text });
-    if (options.isSentence && isChat(mention, queue[0])) skippedTexts.push(mention.text);
-    else mentions.push(mention);
+    if (!options.isSentence) mentions.push(mention);
+    else if (isChat(mention, queue[0])) skippedTexts.push(mention.text);
+    else mentions.push(await dropIncidentalMatch(mention, lookup));
   }
   if (mentions.length === 1) return { mentions, skippedTexts };
   return {

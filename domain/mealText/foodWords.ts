@@ -27,7 +27,7 @@ export const FIXED_NAMES = parseList(`
   fairlife 26, fairlife 30, fairlife 42, killer bread 21, 21 whole grains
   jumbo jack, double double, little hamburger, little cheeseburger, cheesy gordita crunch
   ghost energy, bang energy, c4 energy, nu energy, little gem, mini cheddars, fish supper
-  fage total, im eigenen saft
+  fage total, breakfast jack, im eigenen saft
 `);
 
 /** Words that choose among a food's forms, so they can follow it: "milk, skimmed". */

@@ -10,10 +10,12 @@ import { hasOwnAmount } from "./phrases";
 /** The word for the form of a food that a unit implies, and what a name of that form contains. */
 const FORMS_BY_UNIT = new Map([
   ["can", { word: "canned", pattern: /canned|tinned|dose|konserve/i }],
+  ["pint", { word: "beer", pattern: /beer|lager/i }],
   ["slice", { word: "slices", pattern: /deli|slices/i }],
 ]);
 
 const CHAIN_SAMPLE_SIZE = 8;
+const ASSEMBLED_BOWL = / (burrito )?bowl$/i;
 const SANDWICH_BREAD = /\b(bread|bun|roll|rye|sourdough|wheat|white|wholemeal)$/i;
 const PROTEIN_SHAKE = /^(protein|whey) (shake|smoothie)$/i;
 const SHAKE_LIQUID = /\b(milk|water|juice)\b/i;
@@ -134,8 +136,17 @@ function addPowder(phrase: TextPhrase, laterPhrases: TextPhrase[]): TextPhrase {
   return isMixed ? { ...phrase, text: "whey protein", amount: null } : phrase;
 }
 
+/** A chain's bowl with a list of contents is those contents: "Chipotle bowl with steak and rice". */
+async function dropChainBowl(phrases: TextPhrase[], lookup: FoodLookup): Promise<TextPhrase[]> {
+  const [bowl, ...contents] = phrases;
+  if (!bowl || !ASSEMBLED_BOWL.test(bowl.text) || contents.length < 2) return phrases;
+  const text = bowl.text.replace(ASSEMBLED_BOWL, "");
+  const isListed = contents[0]?.link !== "and" && (await isChain(text, lookup));
+  return isListed ? [{ ...bowl, text }, ...contents] : phrases;
+}
+
 export async function addImpliedWords(phrases: TextPhrase[], lookup: FoodLookup) {
-  const chainPhrases = await addChain(phrases, lookup);
+  const chainPhrases = await addChain(await dropChainBowl(phrases, lookup), lookup);
   const hasSandwich = phrases.some(({ text }) => /sandwich/i.test(text));
   return Promise.all(
     chainPhrases.map(async (typedPhrase, index) => {

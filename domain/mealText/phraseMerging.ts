@@ -30,6 +30,7 @@ type Merge = { mention: Mention; phraseCount: number; skippedText?: string };
 /** The longest list in a dish's name: "bacon, egg and cheese biscuit". */
 const MAX_LISTED_PHRASE_COUNT = 3;
 const NUTRIENT_WORD = /^(sugar|salt|protein|carbs?|fib(er|re))$/;
+const CANNED = /canned|tinned/i;
 const PARTICIPLE = /...[^e]ed$/;
 const LABEL_LINK = /\b(?:with|in|on|and|mit|und)\b|&/i;
 
@@ -138,8 +139,12 @@ function isOneFood(
     case "detail":
     case "or":
       return true;
-    case "madeOf":
-      return hasSameSubject(label, mention.text) || isNamedAfterNext;
+    case "madeOf": {
+      // Salmon that is made with oil is not salmon canned in oil.
+      const addsCanning =
+        CANNED.test(match.food.name) && !CANNED.test(mention.match?.food.name ?? "");
+      return !addsCanning && (hasSameSubject(label, mention.text) || isNamedAfterNext);
+    }
     case "with": {
       if (isFilledDish(mention)) return hasAdditions || (isNamedAfterNext && !isSide);
       // European tables list "pasta with pesto" as a dish, whose weight is not the pasta's.
@@ -271,7 +276,7 @@ function isCovered(mention: Mention, next: TextPhrase, isInList: boolean): boole
     listTerms(mention.text).includes(getLastNoun(next.text));
   const isPackingLiquid =
     next.linkText === "in" &&
-    /canned|tinned/i.test(mention.text) &&
+    CANNED.test(mention.text) &&
     /(juice|syrup|brine|water|oil)$/i.test(next.text);
   const isFilling =
     isWeighed &&

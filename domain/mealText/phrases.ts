@@ -1,6 +1,6 @@
 import { GRAMS_PER_UNIT } from "../units";
 import { isAbsoluteUnit } from "./amountUnits";
-import type { Link } from "./chatWords";
+import { PROSE_WORDS, type Link } from "./chatWords";
 import { readItems, type AmountItem, type FoodWord, type Item } from "./textItems";
 import type { Token } from "./tokens";
 import { multiplyAmounts, reconcileAmounts, type TypedAmount } from "./typedAmount";
@@ -55,6 +55,11 @@ function isTrailingAmount(items: Item[], index: number, item: AmountItem, phrase
   return laterItems.at(-1)?.type === "amount" || GRAMS_PER_UNIT.has(item.amount.unit ?? "");
 }
 
+/** Whether `phrase` is complete without a food: "without any extras", "a few other things". */
+function endsInProse({ words }: Phrase): boolean {
+  return PROSE_WORDS.has(words.at(-1)?.word ?? "");
+}
+
 function createPhrase(link: Link, isAside: boolean, linkText = ""): Phrase {
   return { link, linkText, words: [], amount: null, isAside };
 }
@@ -89,7 +94,8 @@ function assemblePhrases(items: Item[]): Phrase[] {
     phrase.isAside = isAside;
     if (
       LINKS_BY_STRENGTH.indexOf(link) > LINKS_BY_STRENGTH.indexOf(phrase.link) ||
-      (linkText === "verb" && phrase.link === "stop")
+      (linkText === "verb" && phrase.link === "stop") ||
+      ((phrase.link === "without" || phrase.link === "madeOf") && endsInProse(phrase))
     ) {
       Object.assign(phrase, { link, linkText });
     }
@@ -105,6 +111,7 @@ function assemblePhrases(items: Item[]): Phrase[] {
         item.amount.wording.length === 1;
       startPhrase("stop", isAside);
     }
+    if (!hasFoodWords(phrase) && endsInProse(phrase)) phrase.amount = null;
     const isPerPiece = item.nextWord === "each" || item.nextWord === "apiece";
     const isMultiplied =
       isPerPiece ||
@@ -184,6 +191,11 @@ function attachLoneAmounts(allPhrases: Phrase[]): Phrase[] {
   return foodPhrases;
 }
 
+function markProseWord(item: Item): Item {
+  const isProseWord = item.type === "word" && PROSE_WORDS.has(item.word.word);
+  return isProseWord ? { ...item, word: { ...item.word, isOptional: true } } : item;
+}
+
 /**
  * Splits `tokens` at links and amounts, and finds the meal that they name. Words that one of
  * `nameMatchers` accepts stay together as food words.
@@ -194,5 +206,6 @@ export function readPhrases(tokens: Token[], nameMatchers: SequenceMatcher<true>
   const isSentence = items.some((item) =>
     item.type === "link" ? item.link === "madeOf" : item.type !== "word" && item.type !== "amount",
   );
-  return { phrases: attachLoneAmounts(assemblePhrases(items)), meal: meals[0] ?? null, isSentence };
+  const phrases = assemblePhrases(isSentence ? items.map(markProseWord) : items);
+  return { phrases: attachLoneAmounts(phrases), meal: meals[0] ?? null, isSentence };
 }
