@@ -26,7 +26,7 @@ export const LEGAL_PAGES: LegalPage[] = [
       ],
       [
         "How long we keep it",
-        "Until you delete your account. Copies in backups are gone within 30 days after that.",
+        "Until you delete your account. Copies in backups are gone within 30 days after that. We then keep only a hash of the account's random identifier, so that it stays deleted on your other devices and after a restore from backup.",
       ],
       [
         "What your phone sends to Apple or Google",

@@ -2,7 +2,7 @@ import { generateKeyPairSync, type KeyObject } from "node:crypto";
 import { beforeAll, beforeEach, expect, it, vi } from "vitest";
 import { createDevReceipt } from "@/dev/standIns/storedFlagBilling";
 import { PRODUCT_IDS } from "@/domain/billing/plans";
-import { createProductionDependencies } from "@/server/productionDependencies";
+import { createProductionBillingClients } from "@/server/billing/productionBillingClients";
 import { parseSettings } from "@/server/settings";
 import { expectApiError } from "../support/assertions";
 import { REQUIRED_SETTINGS } from "../support/productionServer";
@@ -45,8 +45,7 @@ async function submitAppleReceipt(fields: object, { signPayload } = appleSigner)
 
 beforeAll(async () => {
   const api = await startTestApi("memory");
-  const production = createProductionDependencies(parseSettings(SETTINGS), api.dependencies.stores);
-  api.dependencies.billingClients = production.billingClients;
+  api.dependencies.billingClients = createProductionBillingClients(parseSettings(SETTINGS));
   user = await api.signUp();
   return api.close;
 });
