@@ -7,6 +7,7 @@ import { formatGrams, formatKcal } from "@/domain/nutrients";
 import { calculatePortionNutrients, sumPortions, type Portion } from "@/domain/portion";
 import { describeFoodBrand, formatPortionAmount } from "@/domain/portionLabel";
 import { useUnits } from "@/hooks/contexts";
+import { useFoodCategory } from "@/hooks/diary/useFoodCatalog";
 import { useHiddenFoods } from "@/hooks/diary/useGapSuggestions";
 import { useLogFood } from "@/hooks/diary/useLogFood";
 import { openPortion } from "@/hooks/navigation";
@@ -23,6 +24,7 @@ type SuggestedFoodRowProps = { portion: Portion; slot: DiarySlot; isOnlyFood: bo
 
 function SuggestedFoodRow({ portion, slot, isOnlyFood }: SuggestedFoodRowProps) {
   const { food } = portion;
+  const category = useFoodCategory(food);
   const { hideFood } = useHiddenFoods();
   const amountText = formatPortionAmount(portion, useUnits().foodUnit);
   const proteinText = `${formatGrams(calculatePortionNutrients(portion).proteinG)} protein`;
@@ -40,7 +42,7 @@ function SuggestedFoodRow({ portion, slot, isOnlyFood }: SuggestedFoodRowProps) 
         onPress={() => openPortion({ portion, slot, returnsToToday: isOnlyFood })}
         className="min-h-[52px] flex-1 flex-row items-center gap-3 py-1"
       >
-        <FoodIcon food={food} />
+        <FoodIcon food={{ source: food.source, category }} />
         <View className="flex-1">
           <FoodName food={food} />
           <View className="flex-row flex-wrap gap-x-1">
