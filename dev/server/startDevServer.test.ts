@@ -32,7 +32,7 @@ it("lists the code of a sign-up", async () => {
 it("issues an identity token that signs in", async () => {
   const request = {
     provider: "apple",
-    email: "apple@example.test",
+    email: "sample@privaterelay.appleid.com",
     ...(await postJson("/v1/auth/nonce")),
   };
   const tokens = await postJson("/dev/identity-token", request);
