@@ -3,7 +3,7 @@ import type { FoodCategory } from "@/domain/foodCategory";
 import { deriveFoodId } from "@/domain/ids";
 import { isInRange } from "@/domain/numbers";
 import { convertToPer100g } from "@/domain/nutrients";
-import type { Diet, TableFood } from "@/domain/search/foodTable";
+import type { DietClass, TableFood } from "@/domain/search/foodTable";
 import type { Region } from "@/domain/search/region";
 import {
   decodeNutrients,
@@ -32,7 +32,7 @@ export type RecordRow = {
   portion: string;
   brand: string | null;
   category: FoodCategory;
-  diet: Diet | null;
+  diet: DietClass | null;
 };
 
 const DRINK_CATEGORIES: FoodCategory[] = ["drink", "alcohol", "coffee", "milk"];

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { TableFood } from "./search/foodTable";
+import type { DietClass } from "./search/foodTable";
 
 export const DIETS = ["anything", "pescatarian", "vegetarian", "vegan"] as const;
 export const dietSchema = z.enum(DIETS);
@@ -15,7 +15,7 @@ export const DIET_LABELS: Record<Diet, string> = {
 };
 
 /** `dietClass` is the strictest diet that allows a food. An unknown one is treated as meat. */
-export function isAllowedByDiet(dietClass: TableFood["diet"], diet: Diet): boolean {
+export function isAllowedByDiet(dietClass: DietClass | null, diet: Diet): boolean {
   const strictestDiet = dietClass === null || dietClass === "meat" ? "anything" : dietClass;
   return DIETS.indexOf(diet) <= DIETS.indexOf(strictestDiet);
 }

@@ -3,11 +3,11 @@ import { isAllowedByDiet, type Diet } from "../diet";
 import type { Food } from "../food";
 import { sumGrams } from "../nutrients";
 import { getDefaultPortion, getPortionSize, type Portion } from "../portion";
-import type { TableFood } from "../search/foodTable";
+import type { DietClass, TableFood } from "../search/foodTable";
 import { listRealisticPortions, type PortionOption } from "./realisticPortions";
 
 /** A protein food that might be suggested: one of the user's own, or a staple from the table. */
-export type GapFood = { usualPortion: Portion; isOwn: boolean; dietClass: TableFood["diet"] };
+export type GapFood = { usualPortion: Portion; isOwn: boolean; dietClass: DietClass | null };
 
 export type GapPreferences = { diet: Diet; hiddenFoods: Pick<Food, "id" | "name">[] };
 

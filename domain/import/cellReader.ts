@@ -1,4 +1,5 @@
 import { SUPPORTED_DATES, type CalendarDate } from "../calendarDate";
+import { memoizeByText } from "../collections";
 import type { Amount } from "../food";
 import { roundHalfUp } from "../numbers";
 import { SERVING_UNIT } from "../portion";
@@ -7,7 +8,6 @@ import { normalizeUnitName } from "../unitNames";
 import { findConversionFactor } from "../units";
 import { parseDateCell, parseTimeCell, type DateOrder, type DateTime } from "./dateCell";
 import type { Column } from "./formats";
-import { memoizeByText } from "./memoize";
 import {
   detectDecimalSeparator,
   isMissingValue,

@@ -1,3 +1,4 @@
+import { memoizeByText } from "../collections";
 import {
   createEntryContent,
   DEFAULT_QUICK_ADD_NAME,
@@ -12,7 +13,6 @@ import { NUTRIENT_KEYS, scaleNutrients, type FoodNutrients } from "../nutrients"
 import { createPortion, findPortionError, getDefaultPortion, type Portion } from "../portion";
 import { capitalize, MAX_NAME_LENGTH } from "../text";
 import { GRAMS_PER_UNIT } from "../units";
-import { memoizeByText } from "./memoize";
 import { getFoodValues, type FoodRow } from "./readTableRows";
 
 const TOTAL_SUFFIX = " (imported total)";

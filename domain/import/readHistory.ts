@@ -1,4 +1,5 @@
 import { countDaysBetween, getDateSpan, type CalendarDate } from "../calendarDate";
+import { groupBy } from "../collections";
 import { sumBy } from "../statistics";
 import { compareStrings } from "../text";
 import type { BodyUnit } from "../units";
@@ -93,14 +94,8 @@ function isBetterVersion(rows: FoodRow[], otherRows: FoodRow[]): boolean {
  */
 function mergeFoodRows(rowsByDate: Map<CalendarDate, FoodRow[]>, foodRows: FoodRow[]) {
   for (const detail of DETAIL_LEVELS) {
-    const versions = new Map<CalendarDate, FoodRow[]>();
-    for (const row of foodRows) {
-      if (row.detail !== detail) continue;
-      const rows = versions.get(row.date);
-      if (rows) rows.push(row);
-      else versions.set(row.date, [row]);
-    }
-    for (const [date, rows] of versions) {
+    const detailRows = foodRows.filter((row) => row.detail === detail);
+    for (const [date, rows] of groupBy(detailRows, (row) => row.date)) {
       if (isBetterVersion(rows, rowsByDate.get(date) ?? [])) rowsByDate.set(date, rows);
     }
   }

@@ -1,4 +1,5 @@
 import { clampToRange } from "../numbers";
+import { sumBy } from "../statistics";
 import type { LabelTerm } from "./label";
 import { MATCH_KINDS, type QueryWord } from "./queryWords";
 
@@ -16,7 +17,7 @@ export function packPosting(labelId: number, gain: number): number {
 
 /** A label's score before any of its terms is typed. */
 export function getBaseScore(label: LabelTerm[], regionalPrior: number): number {
-  const totalCost = label.reduce((total, { cost }) => total + cost, 0);
+  const totalCost = sumBy(label, ({ cost }) => cost);
   return clampToRange(regionalPrior - totalCost, INT8_RANGE);
 }
 
@@ -24,10 +25,7 @@ function countPostings(
   { matchKinds }: QueryWord,
   postingsByTerm: Map<string, Uint32Array>,
 ): number {
-  return [...matchKinds.keys()].reduce(
-    (total, term) => total + (postingsByTerm.get(term)?.length ?? 0),
-    0,
-  );
+  return sumBy([...matchKinds.keys()], (term) => postingsByTerm.get(term)?.length ?? 0);
 }
 
 /** Sums, for each label that has a required word, the gain of each word's best term. */
@@ -54,7 +52,7 @@ function accumulateGains(
       const { penalty, isFound } = MATCH_KINDS[kind];
       const foundGain = isFound && !isOptional && kind !== "broader" ? FOUND_WORD_GAIN : 0;
       const wordGain = Math.max(0, weight - penalty) + foundGain;
-      // A label that is first met at the last word has no other, so only the best of those count.
+      // A label that first occurs at the last word matches no other, so only the top postings count.
       const isLastWord = wordNumber === (kind === "exact" ? words : requiredWords).length;
       const newLabelLimit = isOptional ? 0 : isLastWord ? BEST_POSTING_COUNT : postings.length;
       const endIndex =
@@ -84,15 +82,15 @@ export function selectCandidates(
   count: number,
 ): number[] {
   const { gains, labelIds } = accumulateGains(words, postingsByTerm, baseScores.length);
-  const leaders: { labelId: number; score: number }[] = [];
+  const topCandidates: { labelId: number; score: number }[] = [];
   let minScore = -Infinity;
   for (let index = 0; index < labelIds.length; index++) {
     const labelId = labelIds[index] ?? 0;
     const score = (gains[labelId] ?? 0) + (baseScores[labelId] ?? 0);
     if (score <= minScore) continue;
-    const rank = leaders.findLastIndex((leader) => leader.score >= score) + 1;
-    leaders.splice(rank, 0, { labelId, score });
-    if (leaders.length > count) minScore = leaders.pop()?.score ?? minScore;
+    const rank = topCandidates.findLastIndex((candidate) => candidate.score >= score) + 1;
+    topCandidates.splice(rank, 0, { labelId, score });
+    if (topCandidates.length > count) minScore = topCandidates.pop()?.score ?? minScore;
   }
-  return leaders.map(({ labelId }) => labelId).sort((left, right) => left - right);
+  return topCandidates.map(({ labelId }) => labelId).sort((left, right) => left - right);
 }

@@ -1,10 +1,11 @@
 import type { Food } from "../food";
 import type { Region } from "./region";
 
-export type Diet = "vegan" | "vegetarian" | "pescatarian" | "meat";
+/** The strictest diet that allows a food. */
+export type DietClass = "vegan" | "vegetarian" | "pescatarian" | "meat";
 
 /** An entry is one row of the search results. It merges the sources' records of the same food. */
-export type TableFood = { food: Food; diet: Diet | null; entryId: number };
+export type TableFood = { food: Food; diet: DietClass | null; entryId: number };
 
 export type FoodReference = Pick<Food, "source" | "externalId">;
 
@@ -53,7 +54,7 @@ export type IndexedLabel = {
   brandNames: string[];
   /** How likely the food is to be the one meant, among those that match equally well. */
   prior: number;
-  /** Where the label is at home. */
+  /** The regions in which the label gets the regional bonus. */
   regions: Region[];
 };
 

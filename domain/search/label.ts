@@ -66,8 +66,9 @@ function getTermCost(term: string, role: TermRole): number {
   if (isNegated(term) || term === "small") return MINOR_COST;
   if (role !== "subject" && (DESCRIPTIVE_TERMS.has(term) || /^\d/.test(term)))
     return DESCRIPTIVE_COST;
-  const isCheapSubject = role === "subject" && (CLASS_TERMS.has(term) || FORM_TERMS.has(term));
-  return isCheapSubject ? CLASS_OR_FORM_COST : ROLE_COSTS[role];
+  const isClassOrFormSubject =
+    role === "subject" && (CLASS_TERMS.has(term) || FORM_TERMS.has(term));
+  return isClassOrFormSubject ? CLASS_OR_FORM_COST : ROLE_COSTS[role];
 }
 
 /** The distinct terms of a name or alias, followed by those that only `impliedText` has. */

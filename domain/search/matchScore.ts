@@ -63,7 +63,7 @@ const IMPLIED_TERM_PENALTY = 4;
 const CONFLICT_PENALTY = 45;
 const INCIDENTAL_PENALTY = 12;
 /** A generic food that lacks one word is more alike than some menu item that has them all. */
-const UNASKED_ITEM_PENALTY = 35;
+const UNNAMED_ITEM_PENALTY = 35;
 /** On a menu, "large" and "grilled" name other items, which must beat the best-known one. */
 const MENU_WORD_PENALTY = 50;
 /** With this many other terms, a name has the typed words by chance. */
@@ -131,7 +131,7 @@ function findBestTerm(word: QueryWord, label: LabelTerm[]) {
 }
 
 /** In "butter almond" the last word need not be the subject, but in "hamburger bun" it is. */
-function hasEvidentSubject(words: QueryWord[]): boolean {
+function hasUnambiguousSubject(words: QueryWord[]): boolean {
   return words.some(
     ({ connector, role, term }) =>
       connector === "with" || (role === "subject" && DISH_TERMS.has(term)),
@@ -191,8 +191,8 @@ export function scoreLabel(words: QueryWord[], parsedLabel: ParsedLabel): MatchS
     }
     score -= Math.min(MATCH_KINDS[kind].penalty, word.weight);
     // "sweet pot" can only be a sweet potato, although "pot" is a word.
-    const isEvidentPrefix = kind === "wordPrefix" && isCommon && words.length > 1;
-    if (!MATCH_KINDS[kind].isFound && !word.isOptional && !isEvidentPrefix) {
+    const isUnambiguousPrefix = kind === "wordPrefix" && isCommon && words.length > 1;
+    if (!MATCH_KINDS[kind].isFound && !word.isOptional && !isUnambiguousPrefix) {
       unmatchedWords.push(word.text);
     }
     if (match?.kind !== kind) continue;
@@ -226,21 +226,21 @@ export function scoreLabel(words: QueryWord[], parsedLabel: ParsedLabel): MatchS
   const isOtherFood =
     (!namesSubject && isOtherSubject(words, untypedSubject, namesPartOfHead)) ||
     (!namesHead && brandTerms.length === 0 && untypedTerms.length > MAX_UNTYPED_TERM_COUNT);
-  const isUnaskedItem = brandTerms.length > 0 && !isItemNamed(words, parsedLabel, namesHead);
+  const isUnnamedItem = brandTerms.length > 0 && !isItemNamed(words, parsedLabel, namesHead);
   // A chain's name alone stands for its best-known items, and not for any on its menu.
   const isArbitraryItem =
     !parsedLabel.isProduct && words.every((word) => findBrandMatchKind(word, allBrandTerms));
-  const isIncidental = namesBrand ? isArbitraryItem : isOtherFood || isUnaskedItem;
+  const isIncidental = namesBrand ? isArbitraryItem : isOtherFood || isUnnamedItem;
 
   score -= untypedCost;
   if (unmatchedWords.length === 0) score += brandBonus;
   if (brandTerms.length > 0 && !namesBrand && isCommon) score -= UNNAMED_BRAND_PENALTY;
   if (namesHead) score += COMPLETE_HEAD_BONUS;
   if (hasSameSubject) score += SAME_SUBJECT_BONUS;
-  else if (hasEvidentSubject(words) && !namesBrand) score -= OTHER_SUBJECT_PENALTY;
+  else if (hasUnambiguousSubject(words) && !namesBrand) score -= OTHER_SUBJECT_PENALTY;
   const isWholeName = writtenWordCount === words.length && untypedCost === 0;
   if (isWholeName && words.length > 1 && !parsedLabel.isProduct) score += WHOLE_NAME_BONUS;
   if (isIncidental)
-    score -= isUnaskedItem && !namesHead ? UNASKED_ITEM_PENALTY : INCIDENTAL_PENALTY;
+    score -= isUnnamedItem && !namesHead ? UNNAMED_ITEM_PENALTY : INCIDENTAL_PENALTY;
   return { score, unmatchedWords, untypedTerms, namesSubject, namesHead, namesBrand, isIncidental };
 }

@@ -149,9 +149,9 @@ async function expandToken(
   const isInLanguage = includesGerman || !indexedWord?.isGerman;
   const isKnown = indexedWord !== undefined || isOwnWord || isOptionalTerm(term);
   // Labels and menus have misspellings and abbreviations of their own.
-  const isDoubtful = !isKnown || (kind === "product" && !isOwnWord && !isOptionalTerm(term));
+  const mayBeMisspelled = !isKnown || (kind === "product" && !isOwnWord && !isOptionalTerm(term));
   let hasCommonCompletion = false;
-  if (isPartial || isDoubtful) {
+  if (isPartial || mayBeMisspelled) {
     const isWholeWord =
       word.length >= MIN_WHOLE_WORD_LENGTH && (isOwnWord || (isName && isInLanguage));
     const longerWords = isInitial ? [] : await index.findWordsByPrefix(word, includesGerman);
@@ -171,7 +171,7 @@ async function expandToken(
     addTerms(listTerms(await index.findCompounds(term)), "compound");
   }
   // Most keystrokes end within a common word, and need no search for misspellings.
-  if (isDoubtful && !hasCommonCompletion) {
+  if (mayBeMisspelled && !hasCommonCompletion) {
     const nearWords = (await findNearWords(word, context)).filter(
       ({ isCommon }) => isCommon || !isKnown,
     );

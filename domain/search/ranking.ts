@@ -11,7 +11,7 @@ import {
 import type { Token } from "./terms";
 
 const MAX_LEADING_OWN_COUNT = 8;
-/** How many own foods follow the table's answer when they only contain the typed words. */
+/** How many own foods follow the table's top match when they only contain the typed words. */
 const MAX_FOLLOWING_OWN_COUNT = 3;
 const LOG_COUNT_WEIGHT = 6;
 
@@ -21,25 +21,27 @@ export function isExact({ unmatchedWords }: { unmatchedWords: string[] }): boole
 
 /** The exact matches if one of them is the food that was named, or else all of them as similar. */
 function selectTableMatches(words: QueryWord[], matches: TableMatch[]): TableMatch[] {
-  const answer = matches.find((match) => isExact(match) && !match.isIncidental);
-  if (answer && matches[0]?.label.kind !== "similar") {
+  const topMatch = matches.find((match) => isExact(match) && !match.isIncidental);
+  if (topMatch && matches[0]?.label.kind !== "similar") {
     // Every chain has its "Banana", which adds nothing to the generic one.
-    const isRepeat = ({ label, namesBrand, untypedTerms }: TableMatch) =>
-      answer.label.brandNames.length === 0 &&
+    const isBrandedDuplicate = ({ label, namesBrand, untypedTerms }: TableMatch) =>
+      topMatch.label.brandNames.length === 0 &&
       label.brandNames.length > 0 &&
       !namesBrand &&
       untypedTerms.length === 0;
     return [
-      answer,
-      ...matches.filter((match) => match !== answer && isExact(match) && !isRepeat(match)),
+      topMatch,
+      ...matches.filter(
+        (match) => match !== topMatch && isExact(match) && !isBrandedDuplicate(match),
+      ),
     ];
   }
   const requiredWords = listRequiredWords(words);
-  // A near spelling of one word among several is no likeness: "fondant mass" for "eton mess".
-  const isAlike = ({ label, unmatchedWords }: TableMatch) =>
+  // A fuzzy match of one word among several is not similar: "fondant mass" for "eton mess".
+  const isSimilar = ({ label, unmatchedWords }: TableMatch) =>
     label.kind === "similar" || unmatchedWords.length < Math.max(2, requiredWords.length);
   return matches
-    .filter(isAlike)
+    .filter(isSimilar)
     .map((match) => (isExact(match) ? { ...match, unmatchedWords: requiredWords } : match));
 }
 
@@ -97,13 +99,13 @@ export async function rankMatches(
   if (ownMatches.length === 0) return tableMatches;
 
   const exactMatches = tableMatches.filter(isExact);
-  const [answer] = exactMatches;
+  const [topMatch] = exactMatches;
   const namedMatches =
-    answer?.namesHead && !answer.namesBrand
+    topMatch?.namesHead && !topMatch.namesBrand
       ? await selectNamedMatches(words, ownMatches, query.index)
       : ownMatches;
   const isLeading = (match: OwnMatch) =>
-    namedMatches.includes(match) || match.entryId === answer?.label.entryId;
+    namedMatches.includes(match) || match.entryId === topMatch?.label.entryId;
   const leadingMatches = ownMatches.filter(isLeading).slice(0, MAX_LEADING_OWN_COUNT);
   const followingMatches = ownMatches
     .filter((match) => !isLeading(match))
@@ -111,11 +113,11 @@ export async function rankMatches(
 
   const ownEntryIds = [...leadingMatches, ...followingMatches].map(({ entryId }) => entryId);
   const otherMatches = exactMatches.filter(({ label }) => !ownEntryIds.includes(label.entryId));
-  const answerCount = leadingMatches.length > 0 ? 0 : 1;
+  const topMatchCount = leadingMatches.length > 0 ? 0 : 1;
   return [
     ...leadingMatches,
-    ...otherMatches.slice(0, answerCount),
+    ...otherMatches.slice(0, topMatchCount),
     ...followingMatches,
-    ...otherMatches.slice(answerCount),
+    ...otherMatches.slice(topMatchCount),
   ];
 }

@@ -1,5 +1,6 @@
+import { memoizeByText } from "../collections";
 import { selectCandidates } from "./candidates";
-import type { FoodIndex, IndexedLabel } from "./foodTable";
+import type { IndexedLabel } from "./foodTable";
 import { parseLabel } from "./label";
 import { UNCOOKED_TERMS } from "./lexicon";
 import {
@@ -26,14 +27,9 @@ const RESPACING_PENALTY = 4;
 const PARTIAL_ALIAS_PENALTY = 10;
 const RAW_BONUS = 8;
 
-const termsByBrandName = new Map<string, string[]>();
 const parsedLabels = new WeakMap<IndexedLabel, ParsedLabel>();
 
-function listBrandTerms(name: string): string[] {
-  const terms = termsByBrandName.get(name) ?? tokenize(name).map(({ term }) => term);
-  termsByBrandName.set(name, terms);
-  return terms;
-}
+const listBrandTerms = memoizeByText((name) => tokenize(name).map(({ term }) => term));
 
 function getParsedLabel(label: IndexedLabel): ParsedLabel {
   const parsedLabel = parsedLabels.get(label) ?? {
@@ -69,15 +65,15 @@ function matchLabel(words: QueryWord[], label: IndexedLabel, query: TableQuery):
   return match;
 }
 
-async function readCandidates(words: QueryWord[], index: FoodIndex, query: TableQuery) {
+async function readCandidates(words: QueryWord[], { index, region }: TableQuery) {
   const [postingsByTerm, baseScores] = await Promise.all([
     index.readPostings(words.flatMap(({ matchKinds }) => [...matchKinds.keys()])),
-    index.readBaseScores(query.region),
+    index.readBaseScores(region),
   ]);
   return index.readLabels(selectCandidates(words, postingsByTerm, baseScores, CANDIDATE_COUNT));
 }
 
-/** One word of an alias is no likeness: "monster ultra" is not like "michelob ultra". */
+/** Rejects a partial match of an alias, such as "michelob ultra" for "monster ultra". */
 function isRelevant(
   words: QueryWord[],
   { label, namesHead, namesSubject, unmatchedWords }: TableMatch,
@@ -89,7 +85,7 @@ function isRelevant(
 
 async function rankEntries(tokens: Token[], query: TableQuery) {
   const words = await readQueryWords(tokens, query);
-  const labels = await readCandidates(words, query.index, query);
+  const labels = await readCandidates(words, query);
   const matchesByEntry = new Map<number, TableMatch>();
   labels
     .map((label) => matchLabel(words, label, query))
@@ -108,10 +104,10 @@ export async function findTableMatches(
 ): Promise<{ words: QueryWord[]; matches: TableMatch[] }> {
   const { words, matches } = await rankEntries(tokens, query);
   const [topMatch] = matches;
-  const isAnswered =
+  const hasConfidentMatch =
     topMatch?.unmatchedWords.length === 0 &&
     (topMatch.namesBrand || (topMatch.namesHead && topMatch.label.prior >= COMMON_PRIOR));
-  if (isAnswered) return { words, matches };
+  if (hasConfidentMatch) return { words, matches };
 
   const respacings = (await listRespacings(words, query.index)).slice(0, MAX_RESPACING_COUNT);
   const rankings = await Promise.all(

@@ -1,4 +1,5 @@
 import pluralize from "pluralize";
+import { memoizeByText } from "../collections";
 import { NEGATED_WORDS, PHRASES, SYNONYMS } from "./synonyms";
 
 const NEEDS_FOLDING = /[^a-z\d]/;
@@ -78,15 +79,11 @@ function stemWord(word: string): string {
   return SYNONYMS.get(stem) ?? stem.replace(/([^q]u|[ao])e(?=[^aeiou])/g, "$1");
 }
 
-// pluralize tries dozens of patterns on a word, which is slow without a JIT compiler.
-const termsByWord = new Map<string, string>();
-
-/** The form under which a folded `word` is indexed, shared by its plural and its synonyms. */
-export function convertToTerm(word: string): string {
-  let term = termsByWord.get(word);
-  if (term === undefined) termsByWord.set(word, (term = stemWord(word)));
-  return term;
-}
+/**
+ * The form under which a folded word is indexed, shared by its plural and its synonyms. It is
+ * memoized because pluralize tries dozens of patterns, which is slow without a JIT compiler.
+ */
+export const convertToTerm = memoizeByText(stemWord);
 
 function readPhrase(terms: string[], index: number) {
   if (!PHRASE_STARTS.has(terms[index])) return undefined;

@@ -1,7 +1,7 @@
 import path from "node:path";
 import { z } from "zod";
 import { FOOD_CATEGORIES, type FoodCategory } from "@/domain/foodCategory";
-import type { Diet } from "@/domain/search/foodTable";
+import type { DietClass } from "@/domain/search/foodTable";
 import { parseLabel } from "@/domain/search/label";
 import { createTermSet } from "@/domain/search/lexicon";
 import { readCsv } from "./readCsv";
@@ -79,7 +79,7 @@ const PLANT_NAME =
   /\b(vegan|plant[- ]based|non-?dairy|(soy|soya|almond|oat|rice|coconut|pea|hemp) ?(milk|drink|yogurt|protein)|(peanut|almond|cashew|nut|seed) butter|butter beans?)\b/i;
 const PLANT_PROTEIN_NAME = /^(seitan|tempeh|soy mince|textured soy)/i;
 const MEATLESS_NAME = /\b(vegetarian|veggie|meatless|meat-free|quorn)\b/i;
-const DIETS_BY_CATEGORY: [Diet, FoodCategory[]][] = [
+const DIETS_BY_CATEGORY: [DietClass, FoodCategory[]][] = [
   ["meat", ["meat", "poultry", "sausage"]],
   ["pescatarian", ["fish"]],
   ["vegetarian", ["egg", "milk", "yogurt", "cheese", "supplement", "bread"]],
@@ -112,7 +112,7 @@ export function findCategory(
 }
 
 /** The strictest diet that a food's name and category show it to fit; `null` if they don't tell. */
-export function classifyDiet(name: string, category: FoodCategory): Diet | null {
+export function classifyDiet(name: string, category: FoodCategory): DietClass | null {
   const terms = parseLabel(name).map(({ term }) => term);
   const hasAnyOf = (termSet: Set<string>) => terms.some((term) => termSet.has(term));
   const diet =

@@ -2,7 +2,7 @@ import type { RecordPortion, TableSource } from "@/data/foodTableFormat";
 import { MAX_MEASURES } from "@/domain/food";
 import type { FoodCategory } from "@/domain/foodCategory";
 import { roundHalfUp } from "@/domain/numbers";
-import type { Diet, IndexedLabel } from "@/domain/search/foodTable";
+import type { DietClass, IndexedLabel } from "@/domain/search/foodTable";
 import { COMMON_PRIOR } from "@/domain/search/matchScore";
 import { REGIONS, type Region } from "@/domain/search/region";
 import { getHead, getPhraseKey, tokenize } from "@/domain/search/terms";
@@ -24,7 +24,7 @@ export type TableEntry = {
   brand?: string;
   impliedText: string;
   category: FoodCategory;
-  diet: Diet | null;
+  diet: DietClass | null;
   isProduct: boolean;
   isProteinStaple: boolean;
   labels: EntryLabel[];
@@ -231,9 +231,9 @@ export function createEntries(groups: FoodGroup[]): TableEntry[] {
     const entry = createEntry(group);
     if (entry.isProduct || entry.labels.length === 0) return entry;
     const nameKeys = [entry.name, entry.usName].map(getPhraseKey);
-    const isTaken = !group.commonFood && nameKeys.some((key) => usedNames.has(key));
+    const isDuplicateName = !group.commonFood && nameKeys.some((key) => usedNames.has(key));
     nameKeys.forEach((key) => usedNames.add(key));
-    const suffix = isTaken ? ` (${SOURCES[group.members[0].source].origin})` : "";
+    const suffix = isDuplicateName ? ` (${SOURCES[group.members[0].source].origin})` : "";
     return { ...entry, name: entry.name + suffix, usName: entry.usName + suffix };
   });
 }

@@ -1,6 +1,7 @@
 import { isOptionalTerm } from "@/domain/search/label";
 import { createTermSet } from "@/domain/search/lexicon";
 import { tokenize } from "@/domain/search/terms";
+import { capitalize } from "@/domain/text";
 
 export type Rewrite = [pattern: RegExp, replacement: string];
 
@@ -12,7 +13,7 @@ export function applyRewrites(name: string, rewrites: Rewrite[]): string {
     .replace(/( ?,)+ /g, ", ")
     .replace(/ ?\( ?\)/g, "")
     .replace(/^[,\- ]+|[,\-& ]+$/g, "");
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return capitalize(text);
 }
 
 /** "KIT KAT Bar" becomes "Kit Kat Bar". Abbreviations such as BBQ stay. */

@@ -36,13 +36,3 @@ export function readCsv<Row>(filePath: string, rowSchema: z.ZodType<Row>, delimi
     throw new Error(`${filePath}, row ${rowIndex}: ${z.prettifyError(result.error)}`);
   });
 }
-
-export function groupBy<Item>(items: Item[], getKey: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const group = groups.get(getKey(item));
-    if (group) group.push(item);
-    else groups.set(getKey(item), [item]);
-  }
-  return groups;
-}

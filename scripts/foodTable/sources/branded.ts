@@ -1,10 +1,11 @@
 import path from "node:path";
 import { z } from "zod";
+import { groupBy } from "@/domain/collections";
 import type { Measure } from "@/domain/food";
 import type { FoodCategory } from "@/domain/foodCategory";
 import { roundHalfUp } from "@/domain/numbers";
 import { getBrandKey } from "../brands";
-import { groupBy, numberCell, readCsv, usNutrientColumns } from "../readCsv";
+import { numberCell, readCsv, usNutrientColumns } from "../readCsv";
 import { convertUsNutrients, hasPlausibleEnergy, type SourceFood } from "../sourceFood";
 import { convertProductName } from "./brandedNames";
 import { GRAMS_PER_OUNCE, parseServingText } from "./servingText";
@@ -89,7 +90,7 @@ function getImpliedText(row: Row, servingProteinG: number): string {
   return /flapjack/i.test(row.description) ? `${impliedText} pancakes` : impliedText;
 }
 
-function getMedian(values: number[]): number | undefined {
+function findUpperMedian(values: number[]): number | undefined {
   return [...values].sort((left, right) => left - right)[Math.floor(values.length / 2)];
 }
 
@@ -160,13 +161,14 @@ export function readBrandedFoods(directory: string): SourceFood[] {
     .map(({ row, nutrients, barcodes, servingG, name, brand }): SourceFood => {
       const { category, unit } = getGroup(row);
       const line = productsByLine.get(`${brand} ${row.group}`) ?? [];
-      const grams = servingG ?? getMedian(line.flatMap((other) => other.servingG ?? [])) ?? 100;
+      const grams =
+        servingG ?? findUpperMedian(line.flatMap((other) => other.servingG ?? [])) ?? 100;
       const lineRows = line.map((other) => other.row);
       const labelServing = findServingSize([row], grams) ?? inferServingSize(row, lineRows, grams);
 
       // With no flavour typed, the best answer is a typical product of the brand's main line.
       const lineShare = line.length / (productsByBrand.get(`${brand}`)?.length ?? 1);
-      const typicalProteinG = getMedian(
+      const typicalProteinG = findUpperMedian(
         line.map((other) => other.nutrients.proteinG * (other.servingG ?? grams)),
       );
       const deviation = Math.abs((nutrients.proteinG * grams) / (typicalProteinG || 1) - 1);

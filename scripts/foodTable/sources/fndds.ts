@@ -1,10 +1,11 @@
 import path from "node:path";
 import { z } from "zod";
+import { groupBy } from "@/domain/collections";
 import { splitLeadingBrand } from "../brands";
 import { findCategory } from "../categories";
 import { applyRewrites, invertIndexName, type Rewrite } from "../names";
 import { findRulePortion } from "../portionRules";
-import { groupBy, numberCell, readCsv, usNutrientColumns } from "../readCsv";
+import { numberCell, readCsv, usNutrientColumns } from "../readCsv";
 import { convertUsNutrients, type SourceFood } from "../sourceFood";
 import { convertMeasures, leadWithCountUnit } from "./usdaMeasures";
 

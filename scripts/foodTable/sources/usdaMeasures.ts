@@ -105,10 +105,10 @@ export function leadWithCountUnit(
       measure.name.split(" ").length <= (isLiquid ? 1 : 2) &&
       isPortionSized(measure),
   );
-  const leader =
+  const countUnit =
     countUnits.find(({ grams }) => grams === portionG) ??
     countUnits.find(({ name }) => ["piece", "slice", "link", "patty"].includes(name)) ??
     countUnits.find(({ grams }) => Number.isInteger(portionG / grams)) ??
     findMeasure(portionG < 40 ? ["tbsp", "cup"] : ["cup", "fl oz"]);
-  return mergeMeasures(leader ? [leader] : [], measures);
+  return mergeMeasures(countUnit ? [countUnit] : [], measures);
 }
