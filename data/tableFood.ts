@@ -1,10 +1,10 @@
 import { createPortionFields, createServingNutrition, GRAMS_RANGE, type Food } from "@/domain/food";
-import type { FoodCategory } from "@/domain/foodCategory";
+import { isDrinkCategory, type FoodCategory } from "@/domain/foodCategory";
 import { deriveFoodId } from "@/domain/ids";
 import { isInRange } from "@/domain/numbers";
 import { convertToPer100g } from "@/domain/nutrients";
 import type { DietClass, TableFood } from "@/domain/search/foodTable";
-import type { Region } from "@/domain/search/region";
+import { CONTAINER_MILLILITRES, type Region } from "@/domain/search/region";
 import {
   decodeNutrients,
   decodePortion,
@@ -35,26 +35,21 @@ export type RecordRow = {
   diet: DietClass | null;
 };
 
-const DRINK_CATEGORIES: FoodCategory[] = ["drink", "alcohol", "coffee", "milk"];
 /** Below this default portion, a food of those categories is a powder, a syrup or a cream. */
 const MIN_DRINK_PORTION_G = 100;
 
 /** A portion of more pieces than this is weighed rather than counted. */
 const MAX_UNIT_COUNT = 12;
 
-/** Millilitres of the containers whose size depends on the region. The table stores the EU sizes. */
-const CONTAINER_SIZES: Record<string, Record<Region, number>> = {
-  can: { US: 355, GB: 330, DE: 330, EU: 330 },
-  bottle: { US: 355, GB: 330, DE: 330, EU: 330 },
-  pint: { US: 473, GB: 568, DE: 568, EU: 568 },
-  shot: { US: 44, GB: 25, DE: 20, EU: 40 },
-  glass: { US: 244, GB: 250, DE: 250, EU: 250 },
-};
+/** The size under which the table stores each standard container. Any other size is the food's own. */
+const STORED_CONTAINER_MILLILITRES: Record<string, number> = { can: 330, bottle: 330, pint: 568, shot: 40, glass: 250 };
 
 function localizeDrinkPortion({ grams, measures }: RecordPortion, region: Region): RecordPortion {
   const localMeasures = measures.map((measure) => {
-    const sizes = CONTAINER_SIZES[measure.name];
-    return sizes?.EU === measure.grams ? { ...measure, grams: sizes[region] } : measure;
+    if (STORED_CONTAINER_MILLILITRES[measure.name] !== measure.grams) return measure;
+// A standard bottle has the volume of a can.
+const container = measure.name === "bottle" ? "can" : measure.name;
+return { ...measure, grams: CONTAINER_MILLILITRES[region][container] ?? measure.grams };
   });
   return {
     grams: grams === measures[0]?.grams ? (localMeasures[0]?.grams ?? grams) : grams,
@@ -65,7 +60,7 @@ function localizeDrinkPortion({ grams, measures }: RecordPortion, region: Region
 function createWeighedNutrition(row: RecordRow, region: Region) {
   const storedPortion = decodePortion(row.portion);
   const isDrink =
-    DRINK_CATEGORIES.includes(row.category) &&
+    isDrinkCategory(row.category) &&
     TABLE_SOURCES[row.source] !== "branded" &&
     (row.category === "alcohol" || (storedPortion.grams ?? 0) >= MIN_DRINK_PORTION_G);
   const { grams, measures, servingSize } = isDrink

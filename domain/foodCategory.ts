@@ -40,3 +40,9 @@ export type FoodCategory = (typeof FOOD_CATEGORIES)[number];
 export function isFoodCategory(value: string | undefined): value is FoodCategory {
   return FOOD_CATEGORIES.some((category) => category === value);
 }
+
+const DRINK_CATEGORIES: FoodCategory[] = ["milk", "coffee", "drink", "alcohol"];
+
+export function isDrinkCategory(value: string | undefined): boolean {
+  return DRINK_CATEGORIES.some((category) => category === value);
+}

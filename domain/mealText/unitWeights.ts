@@ -1,6 +1,7 @@
 import type { WeighedFood } from "../food";
+import { isDrinkCategory } from "../foodCategory";
 import { findUnitGrams, listMeasures, SERVING_UNIT } from "../portion";
-import type { Region } from "../search/region";
+import { CONTAINER_MILLILITRES, type Region } from "../search/region";
 import { convertToTerm } from "../search/terms";
 import { GRAMS_PER_UNIT, LIQUID_UNITS, MILLILITRES_PER_UNIT } from "../units";
 import {
@@ -16,14 +17,7 @@ import { parseList, parseSet } from "./wordLists";
 /** The weight of one `unit` of a food. It `isEstimated` unless the food or a standard gives it. */
 export type UnitWeight = { unit: string; grams: number; isEstimated: boolean };
 
-const DRINK_CATEGORIES = parseSet("milk, coffee, drink, alcohol");
 
-const VESSEL_MILLILITRES: Record<Region, Record<string, number>> = {
-  US: { glass: 240, mug: 300, can: 355, pint: 473, shot: 44 },
-  GB: { glass: 250, mug: 300, can: 330, pint: 568, shot: 25 },
-  DE: { glass: 250, mug: 300, can: 330, pint: 500, shot: 20 },
-  EU: { glass: 250, mug: 300, can: 330, pint: 500, shot: 30 },
-};
 
 const PACKAGE_UNITS = parseList("bag, packet, package, pouch");
 
@@ -90,7 +84,7 @@ function getWeightsByName(food: WeighedFood): Map<string, UnitWeight> {
 
 function isDrink(food: WeighedFood): boolean {
   const weights = getWeightsByName(food);
-  return DRINK_CATEGORIES.has(food.category ?? "") || weights.has("ml") || weights.has("fl oz");
+  return isDrinkCategory(food.category) || weights.has("ml") || weights.has("fl oz");
 }
 
 function findMeasure(food: WeighedFood, name: string): UnitWeight | undefined {
@@ -202,8 +196,8 @@ export function findUnitWeight(
   region: Region,
 ): UnitWeight {
   const measure = findSizedMeasure(food, unit, size);
-  const isVessel = unit === "cup" || unit === "glass" || unit === SERVING_UNIT;
-  const listedSize = isVessel ? findSizeWeight(food, size) : undefined;
+  const isContainer = unit === "cup" || unit === "glass" || unit === SERVING_UNIT;
+  const listedSize = isContainer ? findSizeWeight(food, size) : undefined;
   if (listedSize && (!measure || measure.isEstimated || size === "medium")) return listedSize;
   if (measure) return measure;
 
@@ -215,10 +209,10 @@ export function findUnitWeight(
   if (food.brand && /^(bag|packet|package|pouch|pot|carton|can|bottle|scoop)$/.test(unit)) {
     return findRelatedWeight(food, unit, size) ?? { ...getServingWeight(food), isEstimated: true };
   }
-  const vesselMillilitres =
-    unit === "can" && !isDrink(food) ? undefined : VESSEL_MILLILITRES[region][unit];
-  if (vesselMillilitres) {
-    const grams = Math.round(vesselMillilitres * (findUnitGrams(food, "ml") ?? 1));
+  const containerMillilitres =
+    unit === "can" && !isDrink(food) ? undefined : CONTAINER_MILLILITRES[region][unit];
+  if (containerMillilitres) {
+    const grams = Math.round(containerMillilitres * (findUnitGrams(food, "ml") ?? 1));
     return resizeWeight({ unit, grams, isEstimated: false }, size);
   }
   return (

@@ -21,3 +21,11 @@ export const REGION_LABELS: Record<Region, string> = {
   DE: "Germany",
   EU: "Elsewhere",
 };
+
+/** The standard volume of each drink container, by region. */
+export const CONTAINER_MILLILITRES: Record<Region, Record<string, number>> = {
+  US: { glass: 244, mug: 300, can: 355, pint: 473, shot: 44 },
+  GB: { glass: 250, mug: 300, can: 330, pint: 568, shot: 25 },
+  DE: { glass: 250, mug: 300, can: 330, pint: 500, shot: 20 },
+  EU: { glass: 250, mug: 300, can: 330, pint: 500, shot: 40 },
+};
