@@ -42,14 +42,20 @@ const MIN_DRINK_PORTION_G = 100;
 const MAX_UNIT_COUNT = 12;
 
 /** The size under which the table stores each standard container. Any other size is the food's own. */
-const STORED_CONTAINER_MILLILITRES: Record<string, number> = { can: 330, bottle: 330, pint: 568, shot: 40, glass: 250 };
+const STORED_CONTAINER_MILLILITRES: Record<string, number> = {
+  can: 330,
+  bottle: 330,
+  pint: 568,
+  shot: 40,
+  glass: 250,
+};
 
 function localizeDrinkPortion({ grams, measures }: RecordPortion, region: Region): RecordPortion {
   const localMeasures = measures.map((measure) => {
     if (STORED_CONTAINER_MILLILITRES[measure.name] !== measure.grams) return measure;
-// A standard bottle has the volume of a can.
-const container = measure.name === "bottle" ? "can" : measure.name;
-return { ...measure, grams: CONTAINER_MILLILITRES[region][container] ?? measure.grams };
+    // A standard bottle has the volume of a can.
+    const container = measure.name === "bottle" ? "can" : measure.name;
+    return { ...measure, grams: CONTAINER_MILLILITRES[region][container] ?? measure.grams };
   });
   return {
     grams: grams === measures[0]?.grams ? (localMeasures[0]?.grams ?? grams) : grams,

@@ -1,8 +1,8 @@
 import { isOptionalTerm } from "../search/label";
-import { createTermSet, DISH_TERMS, listBroaderTerms } from "../search/lexicon";
+import { createTermSet, DISH_TERMS } from "../search/lexicon";
 import { isAbsoluteUnit } from "./amountUnits";
-import { getLastNoun, listTerms, type FoodLookup } from "./foodLookup";
-import { BASES_BY_DISH, BREADS } from "./foodWords";
+import { getLastNoun, listExpandedTerms, listTerms, type FoodLookup } from "./foodLookup";
+import { BASES_BY_DISH, BREAD_TERMS } from "./foodWords";
 import type { TextPhrase } from "./phraseMerging";
 import { hasOwnAmount } from "./phrases";
 
@@ -32,9 +32,7 @@ function isFillingListed(dish: TextPhrase, parts: TextPhrase[]): boolean {
   const fillings = listTerms(text)
     .slice(0, -1)
     .filter((term) => !isOptionalTerm(term) && !STYLE_TERMS.has(term));
-  const listedTerms = parts
-    .flatMap((part) => listTerms(part.text))
-    .flatMap((term) => [term, ...listBroaderTerms(term)]);
+  const listedTerms = parts.flatMap((part) => listExpandedTerms(part.text));
   return fillings.length === 0 || fillings.some((term) => listedTerms.includes(term));
 }
 
@@ -82,7 +80,7 @@ export async function findDoubleCount(
   }
 
   const base = parts.find(({ text }) => listTerms(text).some((term) => bases.has(term)));
-  if (bases !== BREADS) {
+  if (bases !== BREAD_TERMS) {
     const isListed = base
       ? measuredParts.includes(firstPart) || isItemized || parts.length > 2
       : isItemized && firstPart.link === "madeOf";

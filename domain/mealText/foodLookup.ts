@@ -2,7 +2,8 @@ import { LRUCache } from "lru-cache";
 import type { Food } from "../food";
 import type { FindOptions, FoodFinder, FoodMatch } from "../search/foodFinder";
 import { isOptionalTerm } from "../search/label";
-import { tokenize } from "../search/terms";
+import { listBroaderTerms } from "../search/lexicon";
+import { extractTerms } from "../search/terms";
 import type { OwnItem } from "./ownItems";
 import type { FoodWord } from "./textItems";
 import { joinTokens } from "./tokens";
@@ -20,12 +21,17 @@ const MIN_CANDIDATE_COUNT = 12;
 const MAX_CACHED_TEXT_COUNT = 1000;
 const termsByText = new LRUCache<string, string[]>({
   max: MAX_CACHED_TEXT_COUNT,
-  memoMethod: (text) => tokenize(text).map(({ term }) => term),
+  memoMethod: extractTerms,
 });
 const nameChecksByOwnItems = new WeakMap<OwnItem[], LRUCache<string, boolean>>();
 
 export function listTerms(text: string): string[] {
   return termsByText.memo(text);
+}
+
+/** `listTerms`, with each term followed by its broader terms: "meat" for "ham". */
+export function listExpandedTerms(text: string): string[] {
+  return listTerms(text).flatMap((term) => [term, ...listBroaderTerms(term)]);
 }
 
 /** The last term of `text` that is more than a description. */
@@ -34,7 +40,7 @@ export function getLastNoun(text: string): string {
 }
 
 /** Whether `match` is a brand's or a chain's item although `text` names no brand. */
-export function isUnaskedBrand({ food, ownItem }: Match, text: string): boolean {
+export function hasUnrequestedBrand({ food, ownItem }: Match, text: string): boolean {
   if (!food.brand || ownItem) return false;
   const typedTerms = listTerms(text);
   return !listTerms(food.brand).some((term) => typedTerms.includes(term));
@@ -94,7 +100,7 @@ export function createFoodLookup(
     // A size picks among a chain's items, but must not lead to a chain that was not named.
     const sizedText = joinTokens(words.filter(({ isOptional, size }) => !isOptional || size));
     const sizedMatch = words.some(({ size }) => size) ? await findBestMatch(sizedText) : null;
-    const keepsSizes = !sizedMatch || !isUnaskedBrand(sizedMatch, sizedText);
+    const keepsSizes = !sizedMatch || !hasUnrequestedBrand(sizedMatch, sizedText);
     const isKept = ({ isOptional, size }: FoodWord) =>
       !isOptional || (keepsSizes && size !== undefined);
     const plainText = joinTokens(words.filter(isKept));
@@ -108,7 +114,7 @@ export function createFoodLookup(
     if (fullText === plainText) return plainText;
 
     const match = await findBestMatch(fullText);
-    if (!match?.isExact || isUnaskedBrand(match, fullText)) return plainText;
+    if (!match?.isExact || hasUnrequestedBrand(match, fullText)) return plainText;
     const label = listTerms(`${match.food.brand ?? ""} ${match.label}`).join(" ");
     const isInName = nearbyWords.every((word, index) => {
       const pair = nearbyWords.slice(index, index + 2);

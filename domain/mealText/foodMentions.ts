@@ -1,10 +1,10 @@
 import { getDefaultPortion } from "../portion";
-import { isChatWord } from "./chatWords";
 import { findDoubleCount } from "./dishHeadings";
-import { getLastNoun, isUnaskedBrand, listTerms, type FoodLookup } from "./foodLookup";
+import { getLastNoun, hasUnrequestedBrand, listTerms, type FoodLookup } from "./foodLookup";
 import { HOT_DRINK_TERMS, MILK_TERMS, SUBSTANTIAL_PART_TERMS } from "./foodWords";
+import { hasSameSubject } from "./labelComparison";
+import { isNonFoodWord } from "./nonFoodWords";
 import {
-  hasSameSubject,
   isDescription,
   isFilledDish,
   mergeNextPhrases,
@@ -25,16 +25,16 @@ type MentionOptions = {
 const MAX_PAIRED_PIECE_G = 110;
 
 /** Whether `mention` is a stray word that some name in the table happens to have: "cooled". */
-function isChat(mention: Mention, next: TextPhrase | undefined): boolean {
+function isNonFoodMention(mention: Mention, next: TextPhrase | undefined): boolean {
   const { match, text, words, amount } = mention;
   if (hasOwnAmount(mention)) return false;
   if (isDescription(mention)) return true;
-  if (match?.isExact && !isUnaskedBrand(match, text) && hasSameSubject(match.label, text))
+  if (match?.isExact && !hasUnrequestedBrand(match, text) && hasSameSubject(match.label, text))
     return false;
   // A word that leads straight into an amount is a verb: "and put 60 g of creamer in".
   const leadsAmount =
     !amount && words.length === 1 && next?.linkText === "" && next.amount !== null;
-  return leadsAmount || words.every(({ word, isOptional }) => isOptional || isChatWord(word));
+  return leadsAmount || words.every(({ word, isOptional }) => isOptional || isNonFoodWord(word));
 }
 
 /** Drops a similar food that shares only incidental words with `mention`, so that it is not logged. */
@@ -114,7 +114,7 @@ export async function findMentions(phrases: Phrase[], lookup: FoodLookup, option
 
     const mention = await readMention({ ...phrase, text });
     if (!options.isSentence) mentions.push(mention);
-    else if (isChat(mention, queue[0])) skippedTexts.push(mention.text);
+    else if (isNonFoodMention(mention, queue[0])) skippedTexts.push(mention.text);
     else mentions.push(await dropIncidentalMatch(mention, lookup));
   }
   if (mentions.length === 1) return { mentions, skippedTexts };

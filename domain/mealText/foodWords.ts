@@ -3,7 +3,7 @@ import { parseList, parseSet } from "./wordLists";
 
 // What the reader must know about food words to tell where one food ends and the next begins.
 
-/** Parts of names that would otherwise be read as an amount, a size, a connective or chat. */
+/** Parts of names that would otherwise be read as an amount, a size, a connective or a filler word. */
 export const FIXED_NAMES = parseList(`
   half and half, half & half, half n half, 7 up, seven up, five guys, 5 guys, 3 musketeers
   three musketeers, 5 hour, 7 eleven, 100 grand, fiber one, fibre one, quarter pounder, leg quarter
@@ -60,21 +60,23 @@ export const CONDIMENT_TERMS = createTermSet(`
   pickle salt sauce skin sugar syrup tomato
 `);
 
-export const BREADS = createTermSet(`
+export const BREAD_TERMS = createTermSet(`
   bagel baguette biscuit bread bun croissant muffin pita roll rye shell sourdough toast tortilla wrap
   wheat wholemeal
 `);
-const LEAVES = createTermSet("arugula cabbage cucumber greens kale lettuce rocket romaine spinach");
-const LIQUIDS = createTermSet("juice kefir milk powder water whey yogurt");
+const SALAD_LEAF_TERMS = createTermSet(
+  "arugula cabbage cucumber greens kale lettuce rocket romaine spinach",
+);
+const SHAKE_BASE_TERMS = createTermSet("juice kefir milk powder water whey yogurt");
 
 /** A dish whose base is listed after it is only a heading: "a sandwich with 2 slices of bread". */
 export const BASES_BY_DISH = new Map(
   Object.entries({
     "burger burrito cheeseburger dog hamburger hotdog quesadilla sandwich sub taco toastie wrap":
-      BREADS,
+      BREAD_TERMS,
     bowl: createTermSet("oats quinoa rice"),
-    salad: LEAVES,
-    "shake smoothie": LIQUIDS,
+    salad: SALAD_LEAF_TERMS,
+    "shake smoothie": SHAKE_BASE_TERMS,
     "omelette scramble": createTermSet("egg"),
   }).flatMap(([dishes, bases]) => [...createTermSet(dishes)].map((dish) => [dish, bases] as const)),
 );

@@ -1,8 +1,9 @@
 import { calculatePortionNutrients, getDefaultPortion } from "../portion";
 import { COOKING_TERMS, DISH_TERMS } from "../search/lexicon";
 import { findUnit } from "./amountUnits";
-import { getLastNoun, isUnaskedBrand, listTerms, type FoodLookup } from "./foodLookup";
-import { hasSameSubject, isDescription, type TextPhrase } from "./phraseMerging";
+import { getLastNoun, hasUnrequestedBrand, listTerms, type FoodLookup } from "./foodLookup";
+import { hasSameSubject } from "./labelComparison";
+import { isDescription, type TextPhrase } from "./phraseMerging";
 import { hasOwnAmount } from "./phrases";
 
 // Adds to each phrase's search text what the rest of the text implies about its food.
@@ -22,7 +23,7 @@ const SHAKE_LIQUID = /\b(milk|water|juice)\b/i;
 const PROTEIN_POWDER = /\b(whey|powder|casein|isolate)\b/i;
 
 /** A can of beans is canned, and a slice of turkey is deli meat. */
-async function addForm(phrase: TextPhrase, lookup: FoodLookup): Promise<TextPhrase> {
+async function addUnitForm(phrase: TextPhrase, lookup: FoodLookup): Promise<TextPhrase> {
   const form = phrase.amount?.wording
     .map((word) => FORMS_BY_UNIT.get(findUnit(word) ?? ""))
     .find(Boolean);
@@ -31,12 +32,12 @@ async function addForm(phrase: TextPhrase, lookup: FoodLookup): Promise<TextPhra
     return phrase;
   const text = `${phrase.text}, ${form.word}`;
   const formMatch = await lookup.findBestMatch(text);
-  const isBetter =
+  const isFormFound =
     formMatch?.isExact &&
     !formMatch.food.brand &&
     form.pattern.test(formMatch.food.name) &&
     hasSameSubject(formMatch.label, text);
-  return isBetter ? { ...phrase, text } : phrase;
+  return isFormFound ? { ...phrase, text } : phrase;
 }
 
 async function isChain(text: string, lookup: FoodLookup): Promise<boolean> {
@@ -82,8 +83,11 @@ async function addChain(phrases: TextPhrase[], lookup: FoodLookup): Promise<Text
     const chainItems = await Promise.all(
       items.map(async (phrase, index) => {
         const text = `${chain.text} ${phrase.text}`;
-        const isSold = chain.link === "detail" ? index === nearestIndex : phrase.link !== "without";
-        return isSold && (await lookup.findBestMatch(text))?.isExact ? { ...phrase, text } : phrase;
+        const mayBeChainItem =
+          chain.link === "detail" ? index === nearestIndex : phrase.link !== "without";
+        return mayBeChainItem && (await lookup.findBestMatch(text))?.isExact
+          ? { ...phrase, text }
+          : phrase;
       }),
     );
     if (chainItems.some((item, index) => item !== items[index])) return chainItems;
@@ -119,7 +123,7 @@ async function addSandwich(phrase: TextPhrase, next: TextPhrase | undefined, loo
   if (!isOnBread || !isFilling || (DISH_TERMS.has(noun) && noun !== "salad")) return phrase;
   const text = `${phrase.text} sandwich`;
   const match = await lookup.findBestMatch(text);
-  return match?.isExact && !isUnaskedBrand(match, text) && hasSameSubject(match.label, text)
+  return match?.isExact && !hasUnrequestedBrand(match, text) && hasSameSubject(match.label, text)
     ? { ...phrase, text }
     : phrase;
 }
@@ -154,7 +158,7 @@ export async function addImpliedWords(phrases: TextPhrase[], lookup: FoodLookup)
       const [next] = laterPhrases;
       let phrase = addPowder(typedPhrase, laterPhrases);
       if (!hasSandwich) phrase = await addSandwich(phrase, next, lookup);
-      phrase = await addForm(phrase, lookup);
+      phrase = await addUnitForm(phrase, lookup);
       const isCookedLater = next && isDescription(next) && isCooked(next.text);
       if (!isDescription(phrase) && !isCookedLater) phrase = await addRawForm(phrase, lookup);
       return addItemNumber(phrase, lookup);

@@ -1,6 +1,7 @@
-import { isFillerWord, matchConnective } from "./chatWords";
+import { groupBy } from "../collections";
 import { listTerms, type FoodLookup } from "./foodLookup";
 import { FIXED_NAMES } from "./foodWords";
+import { isFillerWord, matchConnective } from "./nonFoodWords";
 import { compactText, type OwnItem } from "./ownItems";
 import { ARTICLES, readQuantity } from "./quantity";
 import { tokenizeText, type Token } from "./tokens";
@@ -16,20 +17,14 @@ function createNameMatcher(names: string[]): SequenceMatcher<true> {
 
 const matchFixedName = createNameMatcher(FIXED_NAMES);
 
-const namesByOwnItems = new WeakMap<OwnItem[], Map<string, OwnItem[]>>();
+const prefixIndexes = new WeakMap<OwnItem[], Map<string, OwnItem[]>>();
 
 /** The items whose name could be in `compactedText`, found without a scan of all of them. */
 function listCandidateItems(compactedText: string, ownItems: OwnItem[]): OwnItem[] {
-  const itemsByPrefix = namesByOwnItems.get(ownItems) ?? new Map<string, OwnItem[]>();
-  if (!namesByOwnItems.has(ownItems)) {
-    namesByOwnItems.set(ownItems, itemsByPrefix);
-    for (const item of ownItems) {
-      const prefix = item.compactName.slice(0, PREFIX_LENGTH);
-      const items = itemsByPrefix.get(prefix) ?? [];
-      items.push(item);
-      itemsByPrefix.set(prefix, items);
-    }
-  }
+  const itemsByPrefix =
+    prefixIndexes.get(ownItems) ??
+    groupBy(ownItems, ({ compactName }) => compactName.slice(0, PREFIX_LENGTH));
+  prefixIndexes.set(ownItems, itemsByPrefix);
   const prefixes = Array.from(compactedText, (_, index) =>
     compactedText.slice(index, index + PREFIX_LENGTH),
   );
@@ -66,7 +61,7 @@ function isGrammarWord(word: string): boolean {
 /** The brands in `words` that would otherwise lose a word: "Kind", "Two Good", "Rice-A-Roni". */
 async function listBrandNames(words: string[], lookup: FoodLookup): Promise<string[]> {
   const isGrammar = words.map(isGrammarWord);
-  const isAtRisk = words.map(
+  const isAmbiguous = words.map(
     (word, index) => isGrammar[index] || isFillerWord(word) || readQuantity([word]) !== null,
   );
   const spans: { name: string; nextWord: string }[] = [];
@@ -74,10 +69,10 @@ async function listBrandNames(words: string[], lookup: FoodLookup): Promise<stri
     if (isGrammar[start] || word === "one" || !/^[a-z]/.test(word)) return;
     const lastEnd = Math.min(words.length, start + MAX_BRAND_WORD_COUNT);
     for (let end = start + 1; end <= lastEnd && /^[a-z&]/.test(words[end - 1] ?? ""); end++) {
-      if (isGrammar[end - 1] || !isAtRisk.slice(start, end).includes(true)) continue;
+      if (isGrammar[end - 1] || !isAmbiguous.slice(start, end).includes(true)) continue;
       spans.push({
         name: words.slice(start, end).join(" "),
-        nextWord: isAtRisk[end] ? "" : (words[end] ?? ""),
+        nextWord: isAmbiguous[end] ? "" : (words[end] ?? ""),
       });
     }
   });

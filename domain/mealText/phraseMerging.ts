@@ -1,17 +1,28 @@
-import { isOptionalTerm, listTermRoles } from "../search/label";
-import { CLASS_TERMS, DISH_TERMS, FORM_TERMS, listBroaderTerms } from "../search/lexicon";
-import { getHead, isNegated, tokenize } from "../search/terms";
+import { DISH_TERMS } from "../search/lexicon";
+import { getHead, isNegated } from "../search/terms";
 import { GRAMS_PER_UNIT } from "../units";
-import { getLastNoun, isUnaskedBrand, listTerms, type FoodLookup, type Match } from "./foodLookup";
+import {
+  getLastNoun,
+  hasUnrequestedBrand,
+  listTerms,
+  type FoodLookup,
+  type Match,
+} from "./foodLookup";
 import {
   BASES_BY_DISH,
-  BREADS,
+  BREAD_TERMS,
   DISH_CATEGORIES,
   FILLED_DISH_TERMS,
   FORM_WORDS,
   SIDE_TERMS,
   SPREAD_TERMS,
 } from "./foodWords";
+import {
+  hasConjoinedTerms,
+  hasSameSubject,
+  hasUntypedMeatOrDish,
+  LABEL_LINK,
+} from "./labelComparison";
 import { hasOwnAmount, type Phrase } from "./phrases";
 
 /** A phrase with the `text` to search for. */
@@ -32,7 +43,6 @@ const MAX_LISTED_PHRASE_COUNT = 3;
 const NUTRIENT_WORD = /^(sugar|salt|protein|carbs?|fib(er|re))$/;
 const CANNED = /canned|tinned/i;
 const PARTICIPLE = /...[^e]ed$/;
-const LABEL_LINK = /\b(?:with|in|on|and|mit|und)\b|&/i;
 
 const LINK_WORDS = {
   stop: "",
@@ -79,43 +89,6 @@ export function isFilledDish(mention: Mention): boolean {
   );
 }
 
-/** Whether `label` is what `text` names, with additions: "Rice with peas", but not "Rice soup". */
-export function hasSameSubject(label: string, text: string): boolean {
-  const tokens = tokenize(label.split(LABEL_LINK)[0] ?? "");
-  const roles = listTermRoles(tokens);
-  const typedTerms = listTerms(text).flatMap((term) => [term, ...listBroaderTerms(term)]);
-  const hasAlternatives = tokens.some(({ connector }) => connector === "or");
-  const headTerms = tokens
-    .filter((_, index) => roles[index] !== "tail")
-    .map(({ term }) => term)
-    .filter((term) => !isOptionalTerm(term) && !FORM_TERMS.has(term));
-  return hasAlternatives
-    ? headTerms.some((term) => typedTerms.includes(term))
-    : headTerms.every((term) => typedTerms.includes(term) || CLASS_TERMS.has(term));
-}
-
-/** Whether `label` has the last word of `text`, "and", and a word of `nextText`. */
-function hasPair(label: string, text: string, nextText: string): boolean {
-  const tokens = tokenize(label);
-  const [lastTerm, nextTerms] = [listTerms(text).at(-1), listTerms(nextText)];
-  return tokens.some(
-    ({ term, connector }, index) =>
-      connector === "and" && nextTerms.includes(term) && tokens[index - 1]?.term === lastTerm,
-  );
-}
-
-/** Whether `label` has a meat or a dish that `text` lacks: "Ramen with meat and egg" for an egg. */
-function namesMore(label: string, text: string): boolean {
-  const typedTerms = listTerms(text.replace(/scrambled|fried/i, "omelette $&")).flatMap((term) => [
-    term,
-    ...listBroaderTerms(term),
-  ]);
-  const labelTerms = listTerms(label);
-  const dishTerms = labelTerms.filter((term) => FILLED_DISH_TERMS.has(term));
-  const hasOtherDish = dishTerms.length > 0 && !dishTerms.some((term) => typedTerms.includes(term));
-  return hasOtherDish || (labelTerms.includes("meat") && !typedTerms.includes("meat"));
-}
-
 /** Whether `match`, found for both together, makes `next` a part of the name of `mention`. */
 function isOneFood(
   mention: Mention,
@@ -128,11 +101,11 @@ function isOneFood(
   const nextNoun = getLastNoun(next.text);
   const isSide = SIDE_TERMS.has(nextNoun);
   const areSeparate =
-    (isSide && SIDE_TERMS.has(subject)) || (BREADS.has(subject) && SPREAD_TERMS.has(nextNoun));
+    (isSide && SIDE_TERMS.has(subject)) || (BREAD_TERMS.has(subject) && SPREAD_TERMS.has(nextNoun));
   const hasAdditions =
     LABEL_LINK.test(label) &&
     hasSameSubject(label, mention.text) &&
-    !namesMore(match.label, joinPhrases(mention.text, [next]));
+    !hasUntypedMeatOrDish(match.label, joinPhrases(mention.text, [next]));
   const isNamedAfterNext =
     FILLED_DISH_TERMS.has(subject) && getLastNoun(label.split(/,| with /)[0] ?? "") === subject;
   switch (next.link) {
@@ -160,7 +133,7 @@ function isOneFood(
     default:
       return mention.text.includes(" with ")
         ? (hasAdditions || isNamedAfterNext) && (!isSide || isFilledDish(mention))
-        : hasPair(label, mention.text, next.text) &&
+        : hasConjoinedTerms(label, mention.text, next.text) &&
             !areSeparate &&
             (Boolean(match.food.brand) || hasSameSubject(label, joinPhrases(mention.text, [next])));
   }
@@ -182,7 +155,7 @@ function createMerge(mention: Mention, phrases: TextPhrase[], match: Match | nul
 async function mergeDescription(mention: Mention, next: TextPhrase, lookup: FoodLookup) {
   const text = joinPhrases(mention.text, [next]);
   const match = await lookup.findBestMatch(text);
-  if (!match || (isUnaskedBrand(match, text) && match.food.id !== mention.match?.food.id))
+  if (!match || (hasUnrequestedBrand(match, text) && match.food.id !== mention.match?.food.id))
     return null;
   const excludedTerms = listTerms(text).filter(isNegated);
   const isChosen =
@@ -217,7 +190,7 @@ async function mergeListedDish(mention: Mention, nextPhrases: TextPhrase[], look
 
   const text = joinPhrases(mention.text, listed);
   const match = await lookup.findBestMatch(text);
-  if (!match?.isExact || isUnaskedBrand(match, text)) return null;
+  if (!match?.isExact || hasUnrequestedBrand(match, text)) return null;
   const namesDish = isSauce(last)
     ? hasSameSubject(match.label, text)
     : listed.every(({ link }) => link === "and" || link === "comma") &&
@@ -247,10 +220,10 @@ async function mergeAddition(mention: Mention, next: TextPhrase, lookup: FoodLoo
   if (isQualifier && !(await canQualify(mention, next, lookup))) return null;
   const text = joinPhrases(mention.text, [next]);
   const match = await lookup.findBestMatch(text);
-  const knownGaps = mention.match?.unmatchedWords ?? [];
+  const previousUnmatchedWords = mention.match?.unmatchedWords ?? [];
   if (
-    !match?.unmatchedWords.every((word) => knownGaps.includes(word)) ||
-    (isUnaskedBrand(match, text) && match.food.brand !== mention.match?.food.brand)
+    !match?.unmatchedWords.every((word) => previousUnmatchedWords.includes(word)) ||
+    (hasUnrequestedBrand(match, text) && match.food.brand !== mention.match?.food.brand)
   )
     return null;
   if (isQualifier)
@@ -269,7 +242,8 @@ function isCovered(mention: Mention, next: TextPhrase, isInList: boolean): boole
   const isWeighed = GRAMS_PER_UNIT.has(mention.amount?.unit ?? "");
   const isInside =
     next.link === "madeOf" || next.link === "with" || (isInList && next.link !== "without");
-  const isBread = BASES_BY_DISH.get(subject) === BREADS && BREADS.has(getLastNoun(next.text));
+  const isBread =
+    BASES_BY_DISH.get(subject) === BREAD_TERMS && BREAD_TERMS.has(getLastNoun(next.text));
   const isRepeated =
     !next.amount &&
     isFilledDish(mention) &&

@@ -1,7 +1,7 @@
 import { GRAMS_PER_UNIT } from "../units";
 import { isAbsoluteUnit } from "./amountUnits";
-import { PROSE_WORDS, type Link } from "./chatWords";
-import { readItems, type AmountItem, type FoodWord, type Item } from "./textItems";
+import { PROSE_WORDS, type Link } from "./nonFoodWords";
+import { readItems, type AmountItem, type FoodWord, type TextItem } from "./textItems";
 import type { Token } from "./tokens";
 import { multiplyAmounts, reconcileAmounts, type TypedAmount } from "./typedAmount";
 import type { SequenceMatcher } from "./wordLists";
@@ -37,7 +37,12 @@ export function hasOwnAmount({ amount }: Phrase): boolean {
 }
 
 /** Whether the amount at `index` belongs to `phrase`, before it, and not to the words after it. */
-function isTrailingAmount(items: Item[], index: number, item: AmountItem, phrase: Phrase): boolean {
+function isTrailingAmount(
+  items: TextItem[],
+  index: number,
+  item: AmountItem,
+  phrase: Phrase,
+): boolean {
   const endIndex = items.findIndex(
     ({ type }, itemIndex) => itemIndex > index && type !== "word" && type !== "amount",
   );
@@ -64,7 +69,7 @@ function createPhrase(link: Link, isAside: boolean, linkText = ""): Phrase {
   return { link, linkText, words: [], amount: null, isAside };
 }
 
-function markSceneSetting(phrases: Phrase[]): void {
+function markPreambleAsAside(phrases: Phrase[]): void {
   const startIndex = phrases.findLastIndex(({ linkText }) => linkText === ".");
   const sentence = phrases.slice(Math.max(0, startIndex));
   if (
@@ -76,7 +81,7 @@ function markSceneSetting(phrases: Phrase[]): void {
   for (const phrase of sentence) phrase.isAside = true;
 }
 
-function assemblePhrases(items: Item[]): Phrase[] {
+function assemblePhrases(items: TextItem[]): Phrase[] {
   let phrase = createPhrase("stop", false);
   const phrases = [phrase];
 
@@ -135,8 +140,8 @@ function assemblePhrases(items: Item[]): Phrase[] {
         phrase.isAside && item.link !== "stop" && item.link !== "comma" && item.text !== ":";
       startPhrase(item.link, staysAside, item.text);
     } else {
-      // What stands between a sentence's start and its verb sets the scene: "Feeling tired, I had".
-      if (item.type === "verb" || item.type === "pronoun") markSceneSetting(phrases);
+      // The phrases before a sentence's verb are not foods: "Feeling tired, I had".
+      if (item.type === "verb" || item.type === "pronoun") markPreambleAsAside(phrases);
       startPhrase("stop", item.type === "aside" || item.type === "pronoun", item.type);
     }
   });
@@ -158,7 +163,7 @@ function followsFood(
 }
 
 /** Gives each amount without food words to its neighbour: "rice, 200 g", "a cup (240 ml) of milk". */
-function attachLoneAmounts(allPhrases: Phrase[]): Phrase[] {
+function attachStandaloneAmounts(allPhrases: Phrase[]): Phrase[] {
   const phrases = allPhrases.filter(
     (phrase) =>
       hasFoodWords(phrase) ||
@@ -191,7 +196,7 @@ function attachLoneAmounts(allPhrases: Phrase[]): Phrase[] {
   return foodPhrases;
 }
 
-function markProseWord(item: Item): Item {
+function markProseWord(item: TextItem): TextItem {
   const isProseWord = item.type === "word" && PROSE_WORDS.has(item.word.word);
   return isProseWord ? { ...item, word: { ...item.word, isOptional: true } } : item;
 }
@@ -207,5 +212,5 @@ export function readPhrases(tokens: Token[], nameMatchers: SequenceMatcher<true>
     item.type === "link" ? item.link === "madeOf" : item.type !== "word" && item.type !== "amount",
   );
   const phrases = assemblePhrases(isSentence ? items.map(markProseWord) : items);
-  return { phrases: attachLoneAmounts(phrases), meal: meals[0] ?? null, isSentence };
+  return { phrases: attachStandaloneAmounts(phrases), meal: meals[0] ?? null, isSentence };
 }

@@ -94,10 +94,11 @@ function readLeadingNumber(words: string[]): Quantity | null {
   return value ? { value: value.quantity, wordCount: 1 } : { error, wordCount: 1 };
 }
 
-/** Reads "and a half", the "1/2" of "1 1/2", or what follows "hundred". */
-export function readAddend(words: string[], readNumber = readFraction) {
+/** Reads "and a half" or the "1/2" of "1 1/2". With `followsHundred`, it reads "and fifty". */
+function readAddend(words: string[], followsHundred: boolean) {
+  const readNumber = followsHundred ? readSmallNumber : readFraction;
   if (words[0] !== "and" && words[0] !== "&") {
-    return readNumber === readFraction && !FRACTION.test(words[0] ?? "") ? null : readNumber(words);
+    return followsHundred || FRACTION.test(words[0] ?? "") ? readNumber(words) : null;
   }
   const addend = readNumber(words.slice(1));
   return addend && { value: addend.value, wordCount: addend.wordCount + 1 };
@@ -124,6 +125,6 @@ export function readQuantity(words: string[]): Quantity | null {
     const range = words.slice(0, wordCount).join(" ");
     return { error: `“${range}” is a range. Type one number`, wordCount };
   }
-  const addend = readAddend(otherWords, multiplier === 100 ? readSmallNumber : readFraction);
+  const addend = readAddend(otherWords, multiplier === 100);
   return { value: value + (addend?.value ?? 0), wordCount: wordCount + (addend?.wordCount ?? 0) };
 }

@@ -1,5 +1,6 @@
 import type { QuickAddValues } from "../forms/quickAddForm";
-import { findNamedMeal, isFunctionWord, matchConnective } from "./chatWords";
+import { capitalize } from "../text";
+import { findNamedMeal, isFunctionWord, matchConnective } from "./nonFoodWords";
 import { ARTICLES } from "./quantity";
 import { joinTokens, tokenizeText } from "./tokens";
 import { invertLists } from "./wordLists";
@@ -58,7 +59,7 @@ function readValues(text: string, isLabelFirst: boolean): QuickAddText | null {
   // "30g protein powder" and "2 c rice" are amounts of foods.
   if (mayBeFood && nameTokens.length > 0) return null;
   const name = joinTokens(nameTokens).replaceAll(" ,", ",");
-  return { values: { ...values, name: name.charAt(0).toUpperCase() + name.slice(1) }, mayBeFood };
+  return { values: { ...values, name: capitalize(name) }, mayBeFood };
 }
 
 /** The Quick add fields that `text` states: "40p 500 kcal", "burrito, protein 35 g, fat 20 g". */

@@ -19,8 +19,8 @@ import {
 } from "./typedPortion";
 import type { SequenceMatcher } from "./wordLists";
 
-export const MAX_TEXT_LENGTH = 1000;
-export const MAX_FOOD_COUNT = 30;
+const MAX_TEXT_LENGTH = 1000;
+const MAX_FOOD_COUNT = 30;
 /** Several phrases can name one food, so only this many make the limit certain without a search. */
 const MAX_PHRASE_COUNT = 3 * MAX_FOOD_COUNT;
 const MAX_RESULT_COUNT = 20;

@@ -1,7 +1,7 @@
-import { isChatWord, OCCASION_WORDS } from "./chatWords";
 import { getLastNoun, type FoodLookup } from "./foodLookup";
 import { CONDIMENT_TERMS, FORM_WORDS } from "./foodWords";
 import { addImpliedWords } from "./impliedWords";
+import { isNonFoodWord, OCCASION_WORDS } from "./nonFoodWords";
 import { isDescription, type TextPhrase } from "./phraseMerging";
 import { hasFoodWords, type Phrase } from "./phrases";
 import type { FoodWord } from "./textItems";
@@ -34,7 +34,7 @@ async function listAsideFoodWords({ words }: Phrase, lookup: FoodLookup): Promis
     OCCASION_WORDS.has(word) ? [] : [text, joinTokens(requiredWords.slice(index))],
   );
   if (!(await lookup.isFoodName(names)).includes(true)) return [];
-  return words.slice(words.findIndex(({ word }) => FORM_WORDS.has(word) || !isChatWord(word)));
+  return words.slice(words.findIndex(({ word }) => FORM_WORDS.has(word) || !isNonFoodWord(word)));
 }
 
 /** Gives a size that stands among the food words, as in "a large latte", to the amount. */

@@ -1,6 +1,7 @@
 import type { Meal } from "../meal";
 import { DISH_TERMS } from "../search/lexicon";
 import { matchSize, type Size } from "./amountUnits";
+import { FORM_WORDS } from "./foodWords";
 import {
   findNamedMeal,
   isFunctionWord,
@@ -9,8 +10,7 @@ import {
   NAME_UNITS,
   NON_FOOD_UNITS,
   type Link,
-} from "./chatWords";
-import { FORM_WORDS } from "./foodWords";
+} from "./nonFoodWords";
 import { isNumeral, readQuantity } from "./quantity";
 import type { Token } from "./tokens";
 import { isSizeName, multiplyAmounts, readAmount, type TypedAmount } from "./typedAmount";
@@ -20,7 +20,7 @@ import type { SequenceMatcher } from "./wordLists";
 export type FoodWord = Token & { isOptional: boolean; size?: Size };
 
 export type AmountItem = { type: "amount"; amount: TypedAmount; nextWord: string };
-export type Item =
+export type TextItem =
   | AmountItem
   | { type: "word"; word: FoodWord }
   | { type: "link"; link: Link; text: string }
@@ -54,7 +54,7 @@ function maskNames(tokens: Token[], nameMatchers: SequenceMatcher<true>[]): stri
   return maskedWords;
 }
 
-function readItem(tokens: Token[], words: string[], index: number): [Item | null, number] {
+function readItem(tokens: Token[], words: string[], index: number): [TextItem | null, number] {
   const word = words[index] ?? "";
   if (NON_FOOD_UNITS.has(words[index + 1] ?? "") && readQuantity([word])) return [null, 2];
   if (/^\d+([ap]m|k)$/.test(word) || !/[\da-z\u00df-\uffff.,:+&/()]/.test(word)) return [null, 1];
@@ -122,9 +122,9 @@ function isMultiplier({ form, quantity }: TypedAmount): boolean {
 }
 
 /** Classifies `tokens`. Words that one of `nameMatchers` accepts are always food words. */
-export function readItems(tokens: Token[], nameMatchers: SequenceMatcher<true>[]): Item[] {
+export function readItems(tokens: Token[], nameMatchers: SequenceMatcher<true>[]): TextItem[] {
   const words = maskNames(tokens, nameMatchers);
-  const items: Item[] = [];
+  const items: TextItem[] = [];
   for (let index = 0; index < words.length;) {
     const [item, wordCount] = readItem(tokens, words, index);
     const previous = items.at(-1);

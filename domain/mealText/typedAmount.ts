@@ -6,7 +6,7 @@ import {
   UNIT_EQUIVALENTS,
   type Size,
 } from "./amountUnits";
-import { isFillerWord } from "./chatWords";
+import { isFillerWord } from "./nonFoodWords";
 import { ARTICLES, isNumeral, readQuantity } from "./quantity";
 import { parseSet } from "./wordLists";
 
@@ -153,13 +153,15 @@ export function readAmount(
   index: number,
   isPhraseStart: boolean,
 ): AmountMatch | null {
-  const window = words.slice(index, index + MAX_AMOUNT_WORD_COUNT);
+  const amountWords = words.slice(index, index + MAX_AMOUNT_WORD_COUNT);
   const match =
-    readMultiple(window) ?? readNumberedAmount(window) ?? readImpliedAmount(window, isPhraseStart);
+    readMultiple(amountWords) ??
+    readNumberedAmount(amountWords) ??
+    readImpliedAmount(amountWords, isPhraseStart);
   if (!match?.amount.unit) return match;
   const { wordCount } = match;
-  const amount = { ...match.amount, wording: window.slice(0, wordCount) };
-  return window.slice(wordCount, wordCount + 4).join(" ") === "and a half of"
+  const amount = { ...match.amount, wording: amountWords.slice(0, wordCount) };
+  return amountWords.slice(wordCount, wordCount + 4).join(" ") === "and a half of"
     ? { amount: { ...amount, quantity: amount.quantity + 0.5 }, wordCount: wordCount + 3 }
     : { amount, wordCount };
 }

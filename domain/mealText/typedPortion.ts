@@ -38,7 +38,7 @@ const MAX_SERVING_COUNT = 4;
 const MAX_LARGE_PIECE_COUNT = 12;
 const MAX_COUNTED_GRAMS = 750;
 const MAX_COUNTED_GRAMS_WITH_OUNCES = 400;
-const MIN_EVIDENT_GRAMS = 20;
+const MIN_UNAMBIGUOUS_GRAMS = 20;
 const MIN_SHARE_OF_SERVING = 1 / 3;
 /** A piece below this share of a serving is not what "a popcorn" or "2 rice" means. */
 const MIN_UNNAMED_PIECE_SHARE = 1 / 6;
@@ -73,9 +73,9 @@ function findNamedPiece(food: WeighedFood, { terms, amount }: FoodQuery): UnitWe
 
 function findCountedWeight(food: WeighedFood, terms: string, amount: TypedAmount): UnitWeight {
   const { quantity, size } = amount;
-  // "A large fries" is a helping, and not one fry.
-  const isHelping = quantity <= 1 && hasPlural(terms);
-  const namedPiece = isHelping ? undefined : findNamedPiece(food, { terms, amount });
+  // "A large fries" is a serving, and not one fry.
+  const isOneServing = quantity <= 1 && hasPlural(terms);
+  const namedPiece = isOneServing ? undefined : findNamedPiece(food, { terms, amount });
   if (namedPiece && !namedPiece.isEstimated && size !== "medium") return namedPiece;
 
   const piece = findPieceWeight(food);
@@ -119,11 +119,11 @@ function classifyNumeral(
     if (isCount) return "count";
     const servingCount = (quantity * (GRAMS_PER_UNIT.get("oz") ?? 1)) / food.defaultPortionG;
     if (servingCount <= MAX_SERVINGS_IN_OUNCES) return "oz";
-    return quantity >= MIN_EVIDENT_GRAMS ? "g" : "unclear";
+    return quantity >= MIN_UNAMBIGUOUS_GRAMS ? "g" : "unclear";
   }
 
   if (quantity <= MAX_SERVING_COUNT) return "count";
-  if (quantity >= MIN_EVIDENT_GRAMS) return "g";
+  if (quantity >= MIN_UNAMBIGUOUS_GRAMS) return "g";
   const canBeCount = hasPieces && countedGrams <= MAX_COUNTED_GRAMS;
   const canBeGrams =
     (isTrailing || !hasPlural(terms)) && quantity >= food.defaultPortionG * MIN_SHARE_OF_SERVING;
@@ -180,7 +180,7 @@ function convertServingAmount(
   const knownUnit = findUnit(servingUnit) ?? servingUnit;
   const isWeight =
     isAbsoluteUnit(unit) ||
-    (form === "numeral" && quantity >= MIN_EVIDENT_GRAMS && servingUnit === SERVING_UNIT);
+    (form === "numeral" && quantity >= MIN_UNAMBIGUOUS_GRAMS && servingUnit === SERVING_UNIT);
   if (isWeight && unit !== knownUnit) {
     return {
       portion: null,

@@ -17,8 +17,6 @@ import { parseList, parseSet } from "./wordLists";
 /** The weight of one `unit` of a food. It `isEstimated` unless the food or a standard gives it. */
 export type UnitWeight = { unit: string; grams: number; isEstimated: boolean };
 
-
-
 const PACKAGE_UNITS = parseList("bag, packet, package, pouch");
 
 /** Words of a measure's name that people leave unsaid: a "large drink" is "a large cola". */
@@ -146,7 +144,7 @@ export function findPieceWeight(food: WeighedFood): UnitWeight | undefined {
   );
 }
 
-/** The weight of one piece or helping in `size`, where the food lists that size by itself. */
+/** The weight of one piece or serving in `size`, where the food lists that size by itself. */
 export function findSizeWeight(food: WeighedFood, size: Size | null): UnitWeight | undefined {
   const measure = size ? findMeasure(food, size) : undefined;
   const noun = findPieceWeight(food)?.unit ?? "";

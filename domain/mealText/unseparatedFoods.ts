@@ -1,5 +1,5 @@
 import { DISH_TERMS } from "../search/lexicon";
-import { getLastNoun, isUnaskedBrand, type FoodLookup } from "./foodLookup";
+import { getLastNoun, hasUnrequestedBrand, type FoodLookup } from "./foodLookup";
 import {
   FLAVOUR_TERMS,
   FORM_WORDS,
@@ -54,7 +54,11 @@ async function isMainAndSide(names: FoodWord[][], lookup: FoodLookup): Promise<b
 }
 
 /** Whether `names` are a list, as "eggs toast coffee" is, and not a dish such as "banana pancakes". */
-async function isList(names: FoodWord[][], isFound: boolean, lookup: FoodLookup): Promise<boolean> {
+async function isFoodList(
+  names: FoodWord[][],
+  isFound: boolean,
+  lookup: FoodLookup,
+): Promise<boolean> {
   const nouns = names.map((name) => getLastNoun(joinTokens(name)));
   const isSide = (index: number) => SIDE_TERMS.has(nouns.at(index) ?? "");
   const isFlavour = (index: number) => FLAVOUR_TERMS.has(nouns.at(index) ?? "");
@@ -122,7 +126,7 @@ export async function splitUnseparatedFoods(
   if (requiredWords.length < 2 || requiredWords.length > MAX_UNSEPARATED_WORD_COUNT) return [words];
   const text = await lookup.selectText(words);
   const match = await lookup.findBestMatch(text);
-  const isFound = match !== null && match.isExact && !isUnaskedBrand(match, text);
+  const isFound = match !== null && match.isExact && !hasUnrequestedBrand(match, text);
 
   const leadingWords = words.slice(
     0,
@@ -131,7 +135,7 @@ export async function splitUnseparatedFoods(
   const hasInnerSize = words.slice(leadingWords.length).some(({ size }) => size);
   const names = hasInnerSize ? null : await splitIntoNames(requiredWords, lookup);
   if (names?.length === 1) return [words];
-  if (names && (await isList(names, isFound, lookup))) {
+  if (names && (await isFoodList(names, isFound, lookup))) {
     return names.map((name, index) => (index === 0 ? [...leadingWords, ...name] : name));
   }
   if (isFound) return [words];

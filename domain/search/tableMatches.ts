@@ -13,7 +13,7 @@ import {
 } from "./matchScore";
 import { listRespacings, readQueryWords, type QueryContext, type QueryWord } from "./queryWords";
 import type { Region } from "./region";
-import { tokenize, type Token } from "./terms";
+import { extractTerms, tokenize, type Token } from "./terms";
 
 export type TableMatch = MatchScore & { label: IndexedLabel };
 
@@ -29,7 +29,7 @@ const RAW_BONUS = 8;
 
 const parsedLabels = new WeakMap<IndexedLabel, ParsedLabel>();
 
-const listBrandTerms = memoizeByText((name) => tokenize(name).map(({ term }) => term));
+const listBrandTerms = memoizeByText(extractTerms);
 
 function getParsedLabel(label: IndexedLabel): ParsedLabel {
   const parsedLabel = parsedLabels.get(label) ?? {
@@ -48,7 +48,7 @@ export function listRequiredWords(words: QueryWord[]): string[] {
 
 /** The words of a "similar" label that are not words of the food that it leads to. */
 function listAbsentWords(words: QueryWord[], label: IndexedLabel): string[] {
-  const foodTerms = tokenize(label.impliedText).map(({ term }) => term);
+  const foodTerms = extractTerms(label.impliedText);
   const absentWords = listRequiredWords(words.filter(({ term }) => !foodTerms.includes(term)));
   return absentWords.length > 0 ? absentWords : listRequiredWords(words);
 }

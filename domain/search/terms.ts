@@ -126,6 +126,10 @@ export function tokenize(text: string): Token[] {
   return tokens;
 }
 
+export function extractTerms(text: string): string[] {
+  return tokenize(text).map(({ term }) => term);
+}
+
 export function isNegated(term: string): boolean {
   return term.startsWith("-");
 }

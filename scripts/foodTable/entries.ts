@@ -5,7 +5,7 @@ import { roundHalfUp } from "@/domain/numbers";
 import type { DietClass, IndexedLabel } from "@/domain/search/foodTable";
 import { COMMON_PRIOR } from "@/domain/search/matchScore";
 import { REGIONS, type Region } from "@/domain/search/region";
-import { getHead, getPhraseKey, tokenize } from "@/domain/search/terms";
+import { extractTerms, getHead, getPhraseKey, tokenize } from "@/domain/search/terms";
 import { findListedBrand, getFlagshipPrior } from "./brands";
 import { classifyDiet, refineCategory } from "./categories";
 import type { CommonFood } from "./commonFoods";
@@ -89,7 +89,7 @@ function listGermanNames(name: string | undefined): string[] {
 function listSourceLabels(food: SourceFood, regions: Region[]): EntryLabel[] {
   const prior = getSourcePrior(food);
   const { name, description = name, germanName } = food;
-  const nameTerms = tokenize(name).map(({ term }) => term);
+  const nameTerms = extractTerms(name);
   const addsWords = tokenize(description).some(({ term }) => !nameTerms.includes(term));
   const isMenuItem = food.source === "menustat" || MENU_CATEGORIES.includes(food.category);
   const isPackName = food.brand

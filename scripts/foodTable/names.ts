@@ -1,6 +1,6 @@
 import { isOptionalTerm } from "@/domain/search/label";
 import { createTermSet } from "@/domain/search/lexicon";
-import { tokenize } from "@/domain/search/terms";
+import { extractTerms } from "@/domain/search/terms";
 import { capitalize } from "@/domain/text";
 
 export type Rewrite = [pattern: RegExp, replacement: string];
@@ -37,8 +37,8 @@ const STATE =
 /** "Soup, tomato, canned" becomes "Tomato soup, canned". */
 export function invertIndexName(name: string): string {
   const [noun = "", variety = "", ...details] = name.split(", ");
-  const nounTerms = tokenize(noun).map(({ term }) => term);
-  const varietyTerms = tokenize(variety).map(({ term }) => term);
+  const nounTerms = extractTerms(noun);
+  const varietyTerms = extractTerms(variety);
   const isInvertible =
     nounTerms.every((term) => INDEX_NOUNS.has(term)) &&
     !noun.includes(" with ") &&

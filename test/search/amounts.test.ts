@@ -58,11 +58,11 @@ describe("a typed amount", () => {
   it.each([
     ["a pint of water", "US", 473],
     ["a pint of water", "GB", 568],
-["a pint of lager", "GB", 568],
-["a pint of lager", "DE", 500],
-["a pint of cola", "DE", 500],
-["a shot of vodka", "EU", 40],
-["a shot of orange juice", "EU", 40],
+    ["a pint of lager", "GB", 568],
+    ["a pint of lager", "DE", 500],
+    ["a pint of cola", "DE", 500],
+    ["a shot of vodka", "EU", 40],
+    ["a shot of orange juice", "EU", 40],
     ["a can of diet cola", "US", 355],
     ["a can of diet cola", "DE", 330],
   ] as const)("in %j has the size used in %s", async (text, region, millilitres) => {

@@ -1,4 +1,4 @@
-import { tokenize } from "@/domain/search/terms";
+import { extractTerms } from "@/domain/search/terms";
 import { findListedBrand, getBrandKey, splitLeadingBrand } from "../brands";
 import { applyRewrites, convertCapitals, type Rewrite } from "../names";
 
@@ -39,7 +39,7 @@ const PACK_REWRITES: Rewrite[] = [
 function dropRepeatedParts(name: string): string {
   const seenTerms = new Set<string>();
   const parts = name.split(", ").filter((part) => {
-    const terms = tokenize(part).map(({ term }) => term);
+    const terms = extractTerms(part);
     const isNew = terms.some((term) => !seenTerms.has(term));
     terms.forEach((term) => seenTerms.add(term));
     return isNew;

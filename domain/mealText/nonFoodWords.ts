@@ -148,7 +148,7 @@ const VERB_OR_ADVERB = /..(ed|ing|ly)$/;
 const FOOD_WITH_VERB_ENDING = /(dress|dumpl|fill|frost|herr|pudd|stuff|topp|^w)ing$|eed$|elly$/;
 
 /** Whether `word` looks like a verb or an adverb, or speaks of the occasion. */
-export function isChatWord(word: string): boolean {
+export function isNonFoodWord(word: string): boolean {
   return (
     OCCASION_WORDS.has(word) || (VERB_OR_ADVERB.test(word) && !FOOD_WITH_VERB_ENDING.test(word))
   );
