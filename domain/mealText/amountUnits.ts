@@ -59,6 +59,9 @@ export const PIECE_NOUNS = parseSet(`
   stick, strip, wedge
 `);
 
+/** The `PIECE_NOUNS` that are units without "of" even in the singular: "1 block tofu". */
+export const BARE_PIECE_NOUNS = parseSet("ball, block, ear, head, loaf, sleeve, sprig, stalk");
+
 /** Units that hold many items or loose food, so they do not count pieces of it. */
 export const BULK_UNITS = new Set([
   ...GRAMS_PER_UNIT.keys(),

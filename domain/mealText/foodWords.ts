@@ -9,6 +9,7 @@ export const FIXED_NAMES = parseList(`
   three musketeers, 5 hour, 7 eleven, 100 grand, fiber one, fibre one, quarter pounder, leg quarter
   breast quarter, three bean salad, 3 bean salad, three bean chili, 4 cheese pizza, four cheese
   three cheese, 3 cheese pizza, 1000 island, pound cake, pot pie, pot roast, pot noodle, pot sticker
+  head cheese, loaf cake, ball park
   hot pot, cup noodle, cup noodles, cup a soup, cup cake, spoon bread, jerk chicken, el pollo loco
   big mac, big macs, big king, little caesars, little debbie, mini wheats, thin mints, medium rare
   thin crust, thick crust, medium crust, regular crust, small curd, large curd, medium grain

@@ -1,4 +1,5 @@
 import {
+  BARE_PIECE_NOUNS,
   isAbsoluteUnit,
   matchSize,
   matchUnit,
@@ -74,13 +75,13 @@ function readUnit(words: string[], startIndex: number) {
       word === "serving" && /^(size|bag|pack|cont|cup|box|pou)/.test(words[index + 1] ?? "");
     if (unitMatch && !isServingModifier && !isSizeName(words, index)) {
       const endIndex = index + unitMatch.wordCount;
-      const isPluralBeforeFood =
-        word !== unitMatch.value &&
+      const isUnitBeforeFood =
+        (word !== unitMatch.value || BARE_PIECE_NOUNS.has(word)) &&
         !/^(bars|rolls)$/.test(word) &&
         /^[a-z]{3}/.test(words[endIndex] ?? "") &&
         !/^(and|with|for|from)$/.test(words[endIndex] ?? "");
       const isUnit =
-        !PIECE_NOUNS.has(unitMatch.value) || words[endIndex] === "of" || isPluralBeforeFood;
+        !PIECE_NOUNS.has(unitMatch.value) || words[endIndex] === "of" || isUnitBeforeFood;
       return isUnit ? { unit: unitMatch.value, size, endIndex } : null;
     }
     const isSkippable =

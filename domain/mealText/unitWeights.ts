@@ -46,8 +46,11 @@ const TYPICAL_DRINK_MILLILITRES = new Map(Object.entries({ bottle: 500, carton: 
 const TYPICAL_GRAMS = new Map(
   Object.entries({
     bite: 15,
+    block: 200,
     clove: 3,
     handful: 30,
+    head: 500,
+    loaf: 600,
     pat: 7,
     pinch: 1,
     scoop: 30,
@@ -58,6 +61,7 @@ const TYPICAL_GRAMS = new Map(
 );
 const CAN_GRAMS_BY_CATEGORY = new Map(Object.entries({ fish: 120, poultry: 125, legume: 250 }));
 const TYPICAL_CAN_GRAMS = 400;
+const CLOVES_PER_HEAD = 12;
 /** Grams per millilitre of solid food in a cup or a spoon. */
 const TYPICAL_DENSITY = 0.7;
 
@@ -184,6 +188,8 @@ function estimateGrams(food: WeighedFood, unit: string): number {
     return Math.max(1, Math.round(millilitres * (density ?? 1)));
   }
   if (unit === "can") return CAN_GRAMS_BY_CATEGORY.get(food.category ?? "") ?? TYPICAL_CAN_GRAMS;
+  const clove = unit === "head" && findMeasure(food, "clove");
+  if (clove) return clove.grams * CLOVES_PER_HEAD;
   return TYPICAL_GRAMS.get(unit) ?? food.defaultPortionG;
 }
 

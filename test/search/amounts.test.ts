@@ -21,6 +21,9 @@ describe("a typed amount", () => {
     ["a pancake", 1, "pancake"],
     ["a chicken thigh", 1, "thigh"],
     ["teaspoon honey", 1, "tsp"],
+    ["1 block tofu", 1, "block"],
+    ["1 head cabbage", 1, "head"],
+    ["2 slices head cheese", 2, "slice"],
   ])("in %j is %d %s", async (text, quantity, unit) => {
     expect(await readFirstChoice(text)).toMatchObject({
       portion: { quantity, unit },
