@@ -19,3 +19,9 @@ export function isAllowedByDiet(dietClass: DietClass | null, diet: Diet): boolea
   const strictestDiet = dietClass === null || dietClass === "meat" ? "anything" : dietClass;
   return DIETS.indexOf(diet) <= DIETS.indexOf(strictestDiet);
 }
+
+/** The class of a dish: that of its least permitted ingredient, or `null` if none is classified. */
+export function combineDietClasses(dietClasses: (DietClass | null)[]): DietClass | null {
+  const orderedClasses = ["meat", "pescatarian", "vegetarian", "vegan"] as const;
+  return orderedClasses.find((dietClass) => dietClasses.includes(dietClass)) ?? null;
+}

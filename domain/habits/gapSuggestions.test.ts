@@ -139,6 +139,21 @@ test("a new vegetarian is not offered the meat that they used to log", () => {
   expect(listSuggestions({ proteinG: 20, kcal: 900 }, foods, { diet: "vegetarian" })).toEqual([]);
 });
 
+test.each([
+  [["vegan", "meat"], 0],
+  [["vegan", "pescatarian"], 0],
+  [["vegan", "vegetarian", null], 1],
+  [[null], 1],
+] as const)("a recipe of %j gives a vegetarian %i suggestions", (dietClasses, expectedCount) => {
+  const portion = getDefaultPortion({ ...chicken.usualPortion.food, source: "recipe" });
+  const ingredients = dietClasses.map((diet, entryId) => ({ food: buildFood(), diet, entryId }));
+  const foods = listGapFoods([{ portion, tableFood: null, ingredients }], []);
+
+  expect(listSuggestions({ proteinG: 20, kcal: 900 }, foods, { diet: "vegetarian" })).toHaveLength(
+    expectedCount,
+  );
+});
+
 test("a hidden food is not suggested", () => {
   const hiddenFoods = [chicken.usualPortion.food];
 

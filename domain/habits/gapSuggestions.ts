@@ -1,5 +1,5 @@
 import type { Gap } from "../daySummary";
-import { isAllowedByDiet, type Diet } from "../diet";
+import { combineDietClasses, isAllowedByDiet, type Diet } from "../diet";
 import type { Food } from "../food";
 import { sumGrams } from "../nutrients";
 import { getDefaultPortion, getPortionSize, type Portion } from "../portion";
@@ -44,22 +44,32 @@ const COSTS = {
   similarPair: 2,
 };
 
+/** `ingredients` has the table's record, if any, of each ingredient of a recipe. */
+type FoodWithTableData = {
+  portion: Portion;
+  tableFood: TableFood | null;
+  ingredients?: (TableFood | null)[];
+};
+
 /** The user's foods, each with what the table knows of it, then the staples that they lack. */
-export function listGapFoods(
-  ownFoods: { portion: Portion; tableFood: TableFood | null }[],
-  staples: TableFood[],
-): GapFood[] {
+export function listGapFoods(ownFoods: FoodWithTableData[], staples: TableFood[]): GapFood[] {
   const usedEntryIds = new Set<number>();
-  function createGapFood(portion: Portion, tableFood: TableFood | null, isOwn: boolean): GapFood[] {
-    if (!tableFood) return [{ usualPortion: portion, isOwn, dietClass: null }];
+  function createGapFood(food: FoodWithTableData, isOwn: boolean): GapFood[] {
+    const { portion: usualPortion, tableFood, ingredients = [] } = food;
+    if (!tableFood) {
+      const dietClass = combineDietClasses(ingredients.map((item) => item?.diet ?? null));
+      return [{ usualPortion, isOwn, dietClass }];
+    }
     if (usedEntryIds.has(tableFood.entryId)) return [];
     usedEntryIds.add(tableFood.entryId);
-    return [{ usualPortion: portion, isOwn, dietClass: tableFood.diet }];
+    return [{ usualPortion, isOwn, dietClass: tableFood.diet }];
   }
 
   return [
-    ...ownFoods.flatMap(({ portion, tableFood }) => createGapFood(portion, tableFood, true)),
-    ...staples.flatMap((staple) => createGapFood(getDefaultPortion(staple.food), staple, false)),
+    ...ownFoods.flatMap((food) => createGapFood(food, true)),
+    ...staples.flatMap((tableFood) =>
+      createGapFood({ portion: getDefaultPortion(tableFood.food), tableFood }, false),
+    ),
   ];
 }
 

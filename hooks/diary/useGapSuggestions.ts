@@ -1,5 +1,6 @@
 import { keepPreviousData, skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
+import type { ResolvedMeal } from "@/db/savedMeals";
 import type { Gap } from "@/domain/daySummary";
 import { DEFAULT_DIET } from "@/domain/diet";
 import type { Food } from "@/domain/food";
@@ -9,11 +10,23 @@ import { listProteinPortions } from "@/domain/habits/usualFoods";
 import type { Portion } from "@/domain/portion";
 import { showToast } from "@/stores/toastStore";
 import { useDiary } from "../contexts";
+import { useSavedMeals } from "../myFoods/useSavedMeals";
 import { useRecords } from "../useRecords";
 import { useRegion } from "../useRegion";
 import { useSaveChanges } from "../useSaveChanges";
 import { combineQueryStatuses } from "../useStoreQuery";
 import { useFoodCatalog, useTableFoodQuery } from "./useFoodCatalog";
+
+/** `ingredients` is empty unless the food is a recipe. */
+type OwnFood = { portion: Portion; ingredients: Portion[] };
+
+function listOwnFoods(habits: FoodHabit[], savedMeals: ResolvedMeal[]): OwnFood[] {
+  const portionsByMealId = new Map(savedMeals.map(({ id, portions }) => [id, portions]));
+  return listProteinPortions(habits).map((portion) => ({
+    portion,
+    ingredients: portionsByMealId.get(portion.food.id) ?? [],
+  }));
+}
 
 /** While the suggestions for a new `gap` are worked out, `data` stays that of the last one. */
 export function useGapSuggestions(gap?: Gap, habits?: FoodHabit[], maxCount?: number) {
@@ -24,22 +37,33 @@ export function useGapSuggestions(gap?: Gap, habits?: FoodHabit[], maxCount?: nu
   const region = useRegion();
   const hiddenFoodsQuery = useRecords("hiddenFood");
   const hiddenFoods = hiddenFoodsQuery.data;
-  const ownPortions = useMemo(() => habits && listProteinPortions(habits), [habits]);
+  const savedMealsQuery = useSavedMeals();
+  const savedMeals = savedMealsQuery.data;
+  const ownFoods = useMemo(
+    () => habits && savedMeals && listOwnFoods(habits, savedMeals),
+    [habits, savedMeals],
+  );
 
-  async function findOwnFood(portion: Portion) {
-    return { portion, tableFood: await queryClient.fetchQuery(getTableFoodQuery(portion.food)) };
+  const findTableFood = ({ food }: Portion) => queryClient.fetchQuery(getTableFoodQuery(food));
+
+  async function findOwnFood({ portion, ingredients }: OwnFood) {
+    return {
+      portion,
+      tableFood: await findTableFood(portion),
+      ingredients: await Promise.all(ingredients.map(findTableFood)),
+    };
   }
 
   const query = useQuery({
-    queryKey: ["gapSuggestions", gap, maxCount, ownPortions, diet, hiddenFoods, region],
+    queryKey: ["gapSuggestions", gap, maxCount, ownFoods, diet, hiddenFoods, region],
     queryFn:
-      gap && ownPortions && hiddenFoods
+      gap && ownFoods && hiddenFoods
         ? async () => {
-            const [ownFoods, staples] = await Promise.all([
-              Promise.all(ownPortions.map(findOwnFood)),
+            const [foundFoods, staples] = await Promise.all([
+              Promise.all(ownFoods.map(findOwnFood)),
               foodCatalog.listProteinStaples(region),
             ]);
-            const foods = listGapFoods(ownFoods, staples);
+            const foods = listGapFoods(foundFoods, staples);
             return suggestForGap(gap, buildGapCandidates(foods, { diet, hiddenFoods }), maxCount);
           }
         : skipToken,
@@ -47,7 +71,7 @@ export function useGapSuggestions(gap?: Gap, habits?: FoodHabit[], maxCount?: nu
     gcTime: 0,
     placeholderData: keepPreviousData,
   });
-  return { data: query.data, ...combineQueryStatuses([query, hiddenFoodsQuery]) };
+  return { data: query.data, ...combineQueryStatuses([query, hiddenFoodsQuery, savedMealsQuery]) };
 }
 
 /** The foods that the user does not want suggested. A hidden food's record has the food's id. */
