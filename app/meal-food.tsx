@@ -15,6 +15,7 @@ import { addMealItems, addMealItemWithAmount } from "@/hooks/myFoods/mealItemAct
 import { useMealEditorKind } from "@/hooks/myFoods/useMealEditorSource";
 import { useFoodSearch } from "@/hooks/search/useFoodSearch";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useMealDraftStore } from "@/stores/mealDraftStore";
 
 const TAB_SEGMENTS = [
@@ -30,11 +31,16 @@ export default function MealFoodSheet() {
   const title = isForRecipe ? "Add ingredients" : "Add to meal";
   const [tab, setTab] = useState("search");
   const search = useFoodSearch({ isFoodsOnly: true, prefersRaw: isForRecipe });
+  const hasTypedList = search.rows.length > 0;
+  const leaveAfterAdding = useDiscardGuard(hasTypedList, {
+    title: "Discard this list?",
+    message: "Its foods haven’t been added yet. The button under the list adds them.",
+  });
   if (!items) return <Redirect href="/foods" />;
 
   function addPortions(portions: Portion[]) {
     if (!addMealItems(portions)) return;
-    if (search.reading?.kind === "meal") closeScreen();
+    if (search.reading?.kind === "meal") leaveAfterAdding();
     else search.changeText("");
   }
 
@@ -43,7 +49,7 @@ export default function MealFoodSheet() {
   }
 
   return (
-    <Sheet label={title} isFullHeight>
+    <Sheet label={title} isFullHeight hasUnsavedChanges={hasTypedList}>
       <View className="gap-3 px-4 pb-3">
         <SheetHeader
           title={title}
@@ -64,7 +70,7 @@ export default function MealFoodSheet() {
           search={search}
           meal={currentMeal}
           actionVerb="Add"
-          placeholder={isForRecipe ? "Try “1 kg mince, 2 onions”" : undefined}
+          placeholder={isForRecipe ? "Try “1 kg chicken, 2 onions”" : undefined}
           onPick={addPortions}
           onAdjust={addWithAmount}
         />

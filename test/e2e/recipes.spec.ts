@@ -66,3 +66,22 @@ test("cooking a recipe again leaves its past entries alone", async ({
 
   await expect(findEntryRows(page)).toHaveText([/84.5 g/, /33.8 g/]);
 });
+
+test("Done asks before it discards a pasted list of ingredients", async ({
+  page,
+  signInToNewAccount,
+}) => {
+  await signInToNewAccount({
+    records: [createSavedMealChange("Sunday chili", INGREDIENTS, { servingCount: 4 })],
+  });
+  await openMyRecord(page, "Recipes");
+  await findButton(page, "Type or paste ingredients").click();
+  await findField(page, "Search foods").fill("2 onions\n3 carrots");
+  await findButton(page, "Add 2 foods").waitFor();
+  await findButton(page, "Done").click();
+  await findButton(page, "Keep editing").click();
+  await findButton(page, "Add 2 foods").click();
+
+  await expect(page.getByRole("dialog", { name: "Add ingredients" })).toBeHidden();
+  await expect(page.getByText("Carrot, raw")).toBeVisible();
+});
