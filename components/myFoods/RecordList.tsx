@@ -7,6 +7,7 @@ import { filterByName, type NamedItem } from "@/domain/nameFilter";
 import { useDiary } from "@/hooks/contexts";
 import type { EditorKind } from "@/hooks/myFoods/navigation";
 import type { QueryStatus } from "@/hooks/useStoreQuery";
+import { AppText } from "../ui/AppText";
 import { CardHeader, CONTINUOUS_CORNERS } from "../ui/Card";
 import { CardList } from "../ui/CardList";
 import { Divider } from "../ui/Divider";
@@ -40,7 +41,7 @@ type RecordListProps<Item> = {
 
 /** A filterable card of custom foods, recipes or saved meals. */
 export function RecordList<Item extends NamedItem & { id: string }>(props: RecordListProps<Item>) {
-  const { kind, header, query, records, usedCount, renderRecord } = props;
+  const { kind, header, query, records, renderRecord } = props;
   const { icon, noun, listTitle } = RECORD_KIND_LABELS[kind];
   const { tier } = useDiary();
   const [filterText, setFilterText] = useState("");
@@ -55,7 +56,8 @@ export function RecordList<Item extends NamedItem & { id: string }>(props: Recor
   }
 
   const freeLimit = FREE_RECORD_LIMITS[RECORD_KIND_LABELS[kind].storedAs];
-  const usageText = `${formatNumber(usedCount ?? records.length)} of ${freeLimit} used`;
+  const usedCount = props.usedCount ?? records.length;
+  const usageText = `${formatNumber(usedCount)} of ${freeLimit} used`;
   return (
     <FlashList
       {...TAB_LIST_PROPS}
@@ -87,7 +89,13 @@ export function RecordList<Item extends NamedItem & { id: string }>(props: Recor
         </View>
       }
       ListFooterComponent={
-        <View className="h-4 rounded-b-card bg-card" style={CONTINUOUS_CORNERS} />
+        <View className="rounded-b-card bg-card px-4 pb-4" style={CONTINUOUS_CORNERS}>
+          {tier === "free" && usedCount > records.length && (
+            <AppText variant="small" color="subtle" className="pt-1">
+              Recipes and saved meals count towards the same limit.
+            </AppText>
+          )}
+        </View>
       }
     />
   );

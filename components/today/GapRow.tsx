@@ -11,7 +11,7 @@ import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
 
-const ROW_CLASSES = "min-h-[46px] flex-row items-center gap-2 py-1";
+const ROW_CLASSES = "min-h-[46px] flex-row items-center gap-2 py-2";
 
 /** Makes the last space a no-break one, so that a wrapped line never holds "it" alone. */
 function joinLastWords(text: string): string {
