@@ -13,7 +13,7 @@ function createIntentFilter(actionNames: string[]) {
 
 const WIDGET_RECEIVER = {
   $: {
-    "android:name": "app.wheypoint.widgets.ProteinWidgetProvider",
+    "android:name": "app.wheypoint.glance.ProteinWidgetProvider",
     "android:exported": "false",
     "android:label": "@string/widget_label",
   } as const,
