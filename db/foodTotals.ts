@@ -6,7 +6,7 @@ import type { AccountStore } from "./accountStore";
 const LIVE_ENTRIES = `records WHERE account_key = ? AND kind = 'entry' AND data IS NOT NULL
   AND date BETWEEN ? AND ?`;
 
-export type ProteinSource = { name: string; proteinG: number; entryCount: number };
+type ProteinSource = { name: string; proteinG: number; entryCount: number };
 
 /** The foods that gave the most protein within `dates`. Imported totals and unnamed entries are not foods. */
 export function listProteinSources(store: AccountStore, dates: DateRange, limit: number) {

@@ -25,7 +25,7 @@ const UNSENT_ROWS = "account_key = ? AND sync_state != 'synced'";
 /** How a 1.0.0 server words a kind or an enum value that it does not know. */
 const UNKNOWN_VALUE_REASON = /^[\w.]+: Invalid (option|input|discriminator)/;
 
-export type UnsentCounts = {
+type UnsentCounts = {
   /** Includes held rows. */
   pendingCount: number;
   failedCount: number;

@@ -8,7 +8,7 @@ import { mergePulledRecord } from "./serverVersions";
 /** Validating this many records does not hold up a frame for long. */
 const RECORDS_PER_STATEMENT = 500;
 
-export type PullState = {
+type PullState = {
   /** The server has said whether the account has a profile. */
   isBootstrapped: boolean;
   cursor: string | null;

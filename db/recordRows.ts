@@ -29,7 +29,7 @@ export type RecordRow = LocalRecord & {
 };
 
 /** One row before and after a change. It did not exist where a side is `undefined`. */
-export type RowChange = { before: RecordRow | undefined; after: RecordRow | undefined };
+type RowChange = { before: RecordRow | undefined; after: RecordRow | undefined };
 
 type RecordColumns = {
   kind: RecordKind;

@@ -8,7 +8,7 @@ import type { Queryable } from "./sqlDriver";
 
 const MAX_DELETED_RECORDS = 200;
 
-export type WriteOptions = {
+type WriteOptions = {
   /** The app wrote this without the user: any concurrent edit from another device outranks it. */
   isAutomatic?: boolean;
 };

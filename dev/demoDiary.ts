@@ -29,7 +29,7 @@ const MEAL_HOURS: Record<Meal, number> = { breakfast: 8, lunch: 13, snack: 16, d
 /** An exponential approach, which is a gentle cut over months and still plausible over years. */
 const WEIGHT_CURVE = { finalKg: 76, totalLossKg: 12, timeConstantDays: 240 };
 
-export type DemoDiaryOptions = {
+type DemoDiaryOptions = {
   endDate: CalendarDate;
   dayCount: number;
   timeZone: string;

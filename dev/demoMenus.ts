@@ -40,7 +40,7 @@ const FOOD_CODES = {
 type FoodName = keyof typeof FOOD_CODES;
 
 /** The foods of one meal, each with its usual grams. */
-export type Menu = Partial<Record<FoodName, number>>;
+type Menu = Partial<Record<FoodName, number>>;
 
 export const WEEKDAY_MENUS: Record<Meal, Menu[]> = {
   breakfast: [

@@ -66,7 +66,7 @@ export type WeighedNutrition = NutrientsPer100g & {
   isLabelPerServing?: boolean;
 };
 
-export type ServingNutrition = {
+type ServingNutrition = {
   perServing: FoodNutrients;
   /** One serving as the label or menu names it. */
   servingSize?: Amount;

@@ -31,7 +31,7 @@ const MIN_DEFICIT_AGE_YEARS = 18;
 const MAX_WEEKLY_LOSS_SHARE = 0.01;
 
 /** The rule that made the step differ from the chosen pace. */
-export type StepLimit = "nearTarget" | "age" | "lowBmi" | "weeklyLoss" | "kcalRange";
+type StepLimit = "nearTarget" | "age" | "lowBmi" | "weeklyLoss" | "kcalRange";
 
 export type Plan = {
   inputs: PlanInputs;

@@ -4,7 +4,7 @@ import { getMealAtTime, MORNING_START_TIME } from "./meal";
 import { getDateInZone, getTimeInZone } from "./timeZone";
 
 /** A slot, and when the user chose it. */
-export type SlotChoice = { slot: DiarySlot; chosenAtMs: number };
+type SlotChoice = { slot: DiarySlot; chosenAtMs: number };
 
 /** Long enough to finish logging one meal. */
 const GRACE_PERIOD_MS = 30 * MS_PER_MINUTE;

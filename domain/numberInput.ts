@@ -3,7 +3,7 @@ import { describeRange, isInRange, roundHalfUp, type NumberRange } from "./numbe
 import { normalizeUnitName } from "./unitNames";
 import { findConversionFactor } from "./units";
 
-export type NumberInputRules = NumberRange & {
+type NumberInputRules = NumberRange & {
   isInteger?: boolean;
   /** The unit of a number typed without one, if that is not `unit`. */
   impliedUnit?: string;

@@ -117,7 +117,7 @@ export function sumNutrients(items: Nutrients[]): Nutrients {
   return totals as Nutrients;
 }
 
-export type ProteinProgress = { loggedG: number; remainingG: number; isGoalMet: boolean };
+type ProteinProgress = { loggedG: number; remainingG: number; isGoalMet: boolean };
 
 /** Whole grams for display. Logged rounds down and remaining up: an unmet goal never looks met. */
 export function getProteinProgress(proteinG: number, proteinGoalG: number): ProteinProgress {

@@ -9,7 +9,7 @@ export const REMINDER_THRESHOLD_PERCENT = 80;
 /** Reminders stop this many days after the app was last used. iOS keeps at most 64 pending. */
 const PLANNED_DAY_COUNT = 14;
 
-export type ReminderSlot = { date: CalendarDate; timeMs: number };
+type ReminderSlot = { date: CalendarDate; timeMs: number };
 export type Reminder = { timeMs: number; text: string };
 
 /** `null` when the user is not behind. */

@@ -40,7 +40,7 @@ export const savedMealSchema = z.object({
 });
 
 export type SavedMeal = z.infer<typeof savedMealSchema>;
-export type MealItem = z.infer<typeof mealItemSchema>;
+type MealItem = z.infer<typeof mealItemSchema>;
 
 export function createMealItem(portion: Portion): MealItem {
   const { quantity, unit } = portion;

@@ -5,7 +5,7 @@ export const unitSystemSchema = z.enum(["metric", "imperial"]);
 export const bodyUnitSchema = z.enum(["kg", "lb", "st"]);
 export const foodUnitSchema = z.enum(["g", "oz"]);
 
-export type UnitSystem = z.infer<typeof unitSystemSchema>;
+type UnitSystem = z.infer<typeof unitSystemSchema>;
 export type BodyUnit = z.infer<typeof bodyUnitSchema>;
 export type FoodUnit = z.infer<typeof foodUnitSchema>;
 export type Units = { bodyUnit: BodyUnit; foodUnit: FoodUnit };
@@ -85,7 +85,7 @@ export function findConversionFactor(fromUnit: string, toUnit: string): number |
 }
 
 /** A unit that users read and type. Storage is always the metric unit of the same quantity. */
-export type DisplayUnit = { label: string; metricPerUnit: number };
+type DisplayUnit = { label: string; metricPerUnit: number };
 
 const POUND: DisplayUnit = { label: "lb", metricPerUnit: KG_PER_POUND };
 

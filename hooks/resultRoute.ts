@@ -2,7 +2,7 @@ import { router, type Href } from "expo-router";
 import { useEffect } from "react";
 import { create } from "zustand";
 
-export type RouteRequest<Input, Result> = {
+type RouteRequest<Input, Result> = {
   input: Input;
   /** Resolves the caller's `open`. Close the screen first, since the caller may open another. */
   resolve(result: Result | null): void;

@@ -12,7 +12,7 @@ import { Card, CardHeader } from "../ui/Card";
 import { FigureRow, type Figure } from "../ui/FigureRow";
 import { NumberField } from "../ui/TextField";
 
-export type MealFormValues = { name: string; recipeYield: YieldFormValues };
+type MealFormValues = { name: string; recipeYield: YieldFormValues };
 
 /** The portion that one tap would log. */
 function listPortionFigures(

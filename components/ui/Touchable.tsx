@@ -3,7 +3,7 @@ import { Pressable, type PressableProps } from "react-native";
 import { playLightHaptic } from "@/services/haptics";
 import { DOUBLE_TAP_TIMEOUT_MS } from "./TouchBlocker";
 
-export type TouchableProps = Omit<PressableProps, "onPress"> & {
+type TouchableProps = Omit<PressableProps, "onPress"> & {
   onPress(): unknown;
   /** For one-tap writes, which a double tap must not repeat. Other controls are not affected. */
   ignoresDoubleTap?: boolean;

@@ -155,7 +155,7 @@ export async function reconcileImports(accountStore: AccountStore, reportProgres
   });
 }
 
-export type ImportedFood = { portion: Portion; logCount: number };
+type ImportedFood = { portion: Portion; logCount: number };
 
 /** Each imported food as it was last eaten. It reads one entry a food, however long the diary is. */
 export async function listImportedFoods(store: AccountStore): Promise<ImportedFood[]> {

@@ -23,7 +23,7 @@ import { findRecord, listRecords } from "../recordReads";
 import { insertValidEntries, writeRecords } from "../recordWrites";
 import { createBatchWriter } from "./batchWriter";
 
-export type ImportRequest = {
+type ImportRequest = {
   preview: ImportPreview;
   /** The files' days and weigh-ins take the place of those that the diary has. */
   replacesExisting: boolean;

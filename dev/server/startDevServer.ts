@@ -11,7 +11,7 @@ import { registerSwitches } from "./switches";
 
 const LOOPBACK_HOSTS = ["localhost", "127.0.0.1", "[::1]"];
 
-export type DevServerOptions = {
+type DevServerOptions = {
   /** 0 picks a free port. */
   port: number;
   /** `null` keeps all data in memory. */

@@ -13,7 +13,7 @@ export const goalFormSchema = z.object({
   fatGoalG: createNumberField({ ...GOAL_RANGES.fatGoalG, isInteger: true }),
 });
 
-export type GoalFormValues = z.input<typeof goalFormSchema>;
+type GoalFormValues = z.input<typeof goalFormSchema>;
 
 export function getGoalFormValues(goal: GoalValues | null): GoalFormValues {
   return {

@@ -14,7 +14,7 @@ export type GapPreferences = { diet: Diet; hiddenFoods: Pick<Food, "id" | "name"
 type CostedOption = PortionOption & { cost: number };
 
 /** A food that may be suggested. `options` is ordered smallest first, and none costs under `cost`. */
-export type GapCandidate = {
+type GapCandidate = {
   food: Food;
   isMainCourse: boolean;
   cost: number;

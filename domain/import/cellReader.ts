@@ -36,7 +36,7 @@ const NUMBER_LABELS = {
   unitGrams: "a serving’s weight",
 } satisfies Partial<Record<Column, string>>;
 
-export type NumberColumn = keyof typeof NUMBER_LABELS;
+type NumberColumn = keyof typeof NUMBER_LABELS;
 
 const NUMBER_COLUMNS = Object.keys(NUMBER_LABELS) as NumberColumn[];
 

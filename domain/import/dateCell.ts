@@ -6,7 +6,7 @@ export type DateOrder = "dayFirst" | "monthFirst";
 /** `time` is the wall-clock time as `HH:mm:ss`, or `null` where the cell has none. */
 export type DateTime = { date: CalendarDate; time: string | null };
 
-export type DateCellOptions = {
+type DateCellOptions = {
   dateOrder: DateOrder;
   uses1904Dates: boolean;
   /** The zone whose wall clock a UTC time stamp is converted to. */

@@ -1,7 +1,7 @@
 export type DecimalSeparator = "." | ",";
 
 /** `suffix` is the text after the number, such as its unit. */
-export type LeadingNumber = { value: number; suffix: string };
+type LeadingNumber = { value: number; suffix: string };
 
 /** Most cells. Not "1.234", which needs the column's separator. */
 const PLAIN_NUMBER = /^\d+(\.\d{1,2})?$/;

@@ -32,7 +32,7 @@ export type FoodRow = DateTime & {
   nutrients: Record<NutrientKey, number | null>;
 };
 
-export type RowPosition = { tableLabel: string; line: number };
+type RowPosition = { tableLabel: string; line: number };
 
 /** `unit` is `null` where neither the row nor its header states one. */
 export type WeightRow = DateTime & RowPosition & { value: number; unit: BodyUnit | null };

@@ -3,7 +3,7 @@ import { bodyUnitSchema, type BodyUnit } from "../units";
 import { COLUMN_HEADERS, TABLE_FORMATS, type Column, type TableFormat } from "./formats";
 
 /** `unit` is the one that the header states, in lower case, or "". */
-export type ColumnPosition = { index: number; unit: string };
+type ColumnPosition = { index: number; unit: string };
 
 export type TableLayout = {
   format: TableFormat;

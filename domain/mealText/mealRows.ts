@@ -5,7 +5,7 @@ import type { FoodChoice, TypedFood } from "./readSearchText";
 import { resolveTypedPortion, type AmountSettings } from "./typedPortion";
 
 /** What the user made of one typed food: another amount, other foods, or none. */
-export type RowEdit = { terms: string; amountKey: string; portions: Portion[] };
+type RowEdit = { terms: string; amountKey: string; portions: Portion[] };
 
 /** Edits by `MealRow.key`, which does not change when other foods are typed or deleted. */
 export type RowEdits = Record<string, RowEdit>;

@@ -23,7 +23,7 @@ const LABEL_BEFORE_VALUE = new RegExp(
   "gi",
 );
 
-export type QuickAddText = {
+type QuickAddText = {
   values: Partial<QuickAddValues>;
   /** Whether the text also reads as an amount of a food, as "30g protein" does. */
   mayBeFood: boolean;

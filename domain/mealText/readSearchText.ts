@@ -47,9 +47,9 @@ type ReadingContext = {
 };
 
 export type FoodReading = ReadingContext & FoodQuery & { kind: "food"; choices: FoodChoice[] };
-export type MealReading = ReadingContext & { kind: "meal"; typedFoods: TypedFood[] };
+type MealReading = ReadingContext & { kind: "meal"; typedFoods: TypedFood[] };
 /** `foods` is the other reading of a text such as "30g protein". */
-export type QuickAddReading = {
+type QuickAddReading = {
   kind: "quickAdd";
   meal: Meal | null;
   values: Partial<QuickAddValues>;

@@ -13,7 +13,7 @@ export function invertLists<Key extends string>(lists: Record<Key, string>): Map
   return new Map(keys.flatMap((key) => parseList(lists[key]).map((entry) => [entry, key])));
 }
 
-export type SequenceMatch<Value> = { value: Value; wordCount: number };
+type SequenceMatch<Value> = { value: Value; wordCount: number };
 export type SequenceMatcher<Value> = (
   words: string[],
   index: number,

@@ -22,7 +22,7 @@ const MIN_WEEKEND_GAP_G = 5;
 const MIN_MISSED_DAYS = 3;
 
 export type InsightKind = "hitRate" | "bestStreak" | "weakestWeekday" | "weekends" | "shortfall";
-export type Insight = { kind: InsightKind; text: string };
+type Insight = { kind: InsightKind; text: string };
 
 function describeHitRate({ dates, hitDates }: CountedDays): Insight {
   const percent = calculateHitPercent(hitDates.size, dates.length);

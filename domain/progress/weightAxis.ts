@@ -9,7 +9,7 @@ const MAX_TICK_STEPS = 5;
 /** The target stays off the axis when it would leave the data less of the height than this. */
 const MIN_DATA_SHARE = 0.4;
 
-export type WeightAxis = {
+type WeightAxis = {
   minKg: number;
   maxKg: number;
   /** At round values of the user's unit. */

@@ -10,7 +10,7 @@ const MACROS = [
   { key: "fatG", kcalPerGram: KCAL_PER_GRAM.fat },
 ] as const;
 
-export type MacroShare = {
+type MacroShare = {
   key: (typeof MACROS)[number]["key"];
   dailyG: number;
   /** Of the three macros' energy. The percentages add up to 100. */
@@ -40,7 +40,7 @@ export function calculateMacroSplit(days: DayTotals[]): MacroShare[] {
 /** `fibreG` is `null` when no entry of the day states it. */
 export type DayFibre = { date: CalendarDate; fibreG: number | null; unknownEntryCount: number };
 
-export type FibreAverage = { dailyG: number; isComplete: boolean };
+type FibreAverage = { dailyG: number; isComplete: boolean };
 
 /** The mean over `days`, or `null` when none of their entries states its fibre. */
 export function calculateFibreAverage(

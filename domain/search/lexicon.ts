@@ -14,7 +14,7 @@ export const UNCOOKED_TERMS = createTermSet("dry raw roh ungekocht trocken");
 
 /** Sizes of a serving. The first group is what a menu serves when no size is asked for. */
 export const USUAL_SIZE_TERMS = createTermSet("grande medium regular");
-export const SIZE_TERMS = new Set([
+const SIZE_TERMS = new Set([
   ...USUAL_SIZE_TERMS,
   ...createTermSet("big giant jumbo large little mini short small tall trenta venti xl"),
 ]);

@@ -15,7 +15,7 @@ const MAX_PHRASE_LENGTH = 3;
 const PHRASE_STARTS = new Set([...PHRASES.keys()].map((phrase) => phrase.split(" ")[0]));
 
 /** How a word or sign that is not indexed relates the next term to the previous one. */
-export type Connector = "and" | "or" | "with" | "without" | "comma";
+type Connector = "and" | "or" | "with" | "without" | "comma";
 
 const CONNECTORS = new Map<string, Connector | null>([
   ...listEntries("and & n und", "and"),

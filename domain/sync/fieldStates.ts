@@ -3,7 +3,7 @@ import type { JsonObject } from "./json";
 import type { FieldVersion, RecordKey, RecordVersion, SyncRecord } from "./record";
 
 /** `value` is `undefined` in a field that `version` cleared. */
-export type FieldState = { value: unknown; version: RecordVersion };
+type FieldState = { value: unknown; version: RecordVersion };
 
 /** The fields that a record mentions, by name. */
 export type FieldStates = Map<string, FieldState>;

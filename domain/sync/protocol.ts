@@ -14,7 +14,7 @@ export const SCHEMA_ID_HEADER = "schema-id";
 export type ServerSchema = { schemaId?: string };
 
 /** Why a valid record was not stored: the account is full, or the push has to be sent in parts. */
-export type RejectionCode = "storage_full" | "send_again";
+type RejectionCode = "storage_full" | "send_again";
 
 export const STORAGE_FULL_MESSAGE =
   "Your account’s storage is full. New changes stay on this phone, and sync once you delete some old entries, foods or meals.";

@@ -24,7 +24,7 @@ export type RecordWrite = RecordChange | RecordEdit;
 /** A record on a device. `readableData` is `record.data` itself unless that is invalid here. */
 export type LocalRecord = { record: SyncRecord; readableData: JsonObject | null };
 
-export type WriteContext = AcceptedWrite & {
+type WriteContext = AcceptedWrite & {
   nowMs: number;
   /** Stamps the write just after what it replaces, so that any concurrent edit outranks it. */
   isAutomatic: boolean;

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from "react";
 import { ImportError, type ReportProgress } from "@/domain/import/importTask";
 import { createProgressReporter } from "@/services/progressReporter";
 
-export type TaskProgress = { title: string; fraction: number };
+type TaskProgress = { title: string; fraction: number };
 
 type Task = {
   title: string;

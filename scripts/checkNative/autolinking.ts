@@ -2,7 +2,7 @@ import { execFileSync } from "node:child_process";
 import { listLocalModules, type ModulePlatform } from "./localModules";
 import type { ProjectFiles } from "./projectFiles";
 
-export type AutolinkingResults = Record<ModulePlatform, string>;
+type AutolinkingResults = Record<ModulePlatform, string>;
 
 function resolvePlatform(platform: ModulePlatform): string {
   const args = [

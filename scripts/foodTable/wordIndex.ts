@@ -9,7 +9,7 @@ import { foldWord, getHead, getPhraseKey, tokenize } from "@/domain/search/terms
 import { findListedBrand } from "./brands";
 import type { EntryLabel, TableEntry } from "./entries";
 
-export type NumberedLabel = EntryLabel & { entry: TableEntry; entryId: number };
+type NumberedLabel = EntryLabel & { entry: TableEntry; entryId: number };
 
 /** How a term is used. The counts are of labels. */
 type TermUsage = {

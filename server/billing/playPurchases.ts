@@ -4,7 +4,7 @@ import type { PurchaseStatus } from "@/domain/billing/receipt";
 import { ApiError } from "../http/apiError";
 import { limitTestLifetime, type FetchedPurchase } from "./billingClient";
 
-export type PlayPurchase = FetchedPurchase & { isAcknowledged: boolean };
+type PlayPurchase = FetchedPurchase & { isAcknowledged: boolean };
 
 // An unknown state fails to parse, which counts as no answer and so downgrades nobody.
 const subscriptionStateSchema = z.enum([

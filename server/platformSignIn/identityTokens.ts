@@ -30,7 +30,7 @@ const claimsSchema = z.object({
 });
 
 export type ProviderName = keyof typeof PROVIDER_ENDPOINTS;
-export type IdentityClaims = {
+type IdentityClaims = {
   subject: string;
   nonce: string;
   verifiedEmail: string | null;
@@ -38,7 +38,7 @@ export type IdentityClaims = {
   isEmailAuthority: boolean;
 };
 
-export type IdentityProvider = {
+type IdentityProvider = {
   /** Checks the signature, issuer, audience and expiry. The caller checks the nonce. */
   verifyToken(identityToken: string, nowMs: number): Promise<IdentityClaims>;
 };

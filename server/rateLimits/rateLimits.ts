@@ -15,7 +15,7 @@ export function hashSubject({ secret }: Dependencies, subject: string): string {
   return hashWithSecret(secret, `rate-limit:${subject}`);
 }
 
-export function getWindowEnd({ windowMinutes }: RateLimitRule, nowMs: number): number {
+function getWindowEnd({ windowMinutes }: RateLimitRule, nowMs: number): number {
   const windowMs = minutesToMilliseconds(windowMinutes);
   return (Math.floor(nowMs / windowMs) + 1) * windowMs;
 }

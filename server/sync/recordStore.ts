@@ -22,7 +22,7 @@ export type StoredRecord = ServerRecord & { revision: number; byteCount: number 
 /** `addedBytes` is `byteCount` less that of the revision before. */
 export type RecordUpdate = StoredRecord & { addedBytes: number };
 
-export type ChangeQuery = { afterCommitNumber: number; maxRecords: number; maxBytes: number };
+type ChangeQuery = { afterCommitNumber: number; maxRecords: number; maxBytes: number };
 
 /** Read from one snapshot of the account. */
 export type ChangePage = {
@@ -39,7 +39,7 @@ export type ChangePage = {
 export type ListPosition = { sortDate: CalendarDate; id: string };
 
 /** `start` and `lastDate` are inclusive. */
-export type ListQuery = {
+type ListQuery = {
   kind: RecordKind;
   start: ListPosition;
   lastDate: CalendarDate;

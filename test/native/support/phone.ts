@@ -4,7 +4,7 @@ import { openTestSqlDriver } from "../../support/sqlite";
 
 export const PHONE_TIME_ZONE = "Asia/Kolkata";
 
-export type ScheduledNotification = {
+type ScheduledNotification = {
   identifier: string;
   body: string;
   timestamp?: number;
