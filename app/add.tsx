@@ -111,7 +111,7 @@ export default function AddFoodSheet() {
           <Button title={`Add to ${MEAL_LABELS[slot.meal]}`} onPress={submitQuickAdd} />
         </SheetScrollView>
       )}
-      {tab === "meals" && <SavedMealsTab slot={slot} />}
+      {tab === "meals" && <SavedMealsTab slot={slot} habits={search.habits} />}
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { View } from "react-native";
 import type { ResolvedMeal } from "@/db/savedMeals";
 import { createEntryContent, type DiarySlot } from "@/domain/entry";
 import type { Food } from "@/domain/food";
+import type { FoodHabit } from "@/domain/habits/foodHabits";
 import { getDefaultPortion } from "@/domain/portion";
 import { useLogFood } from "@/hooks/diary/useLogFood";
 import { openMealPortion, openRecordEditor } from "@/hooks/myFoods/navigation";
@@ -42,14 +43,17 @@ function SavedMealRow({ savedMeal, slot }: MealRowProps) {
   );
 }
 
-/** A recipe without servings has no amount that one tap could log, so it opens Portion. */
-function RecipeRow({ savedMeal, slot, food }: MealRowProps & { food: Food }) {
+type RecipeRowProps = MealRowProps & { food: Food; habits: FoodHabit[] };
+
+/** Without servings or an earlier entry, a recipe has no amount to log, so a tap opens Portion. */
+function RecipeRow({ savedMeal, slot, food, habits }: RecipeRowProps) {
   const { logPortion } = useLogFood();
+  const lastPortion = habits.find((habit) => habit.food.id === food.id)?.lastPortion;
   return (
     <FoodRow
-      portion={getDefaultPortion(food)}
+      portion={lastPortion ?? getDefaultPortion(food)}
       kind="Recipe"
-      needsReview={!savedMeal.servingCount}
+      needsReview={!lastPortion && !savedMeal.servingCount}
       actionVerb="Log"
       onPick={(portion) => logPortion(portion, slot)}
       onAdjust={(portion) => openPortion({ portion, slot })}
@@ -57,10 +61,10 @@ function RecipeRow({ savedMeal, slot, food }: MealRowProps & { food: Food }) {
   );
 }
 
-type SavedMealsTabProps = { slot: DiarySlot };
+type SavedMealsTabProps = { slot: DiarySlot; habits: FoodHabit[] | undefined };
 
 /** Add Food's Meals tab. */
-export function SavedMealsTab({ slot }: SavedMealsTabProps) {
+export function SavedMealsTab({ slot, habits = [] }: SavedMealsTabProps) {
   const query = useSavedMeals();
   if (!query.data) return <QueryPlaceholder query={query} />;
   if (query.data.length === 0) {
@@ -85,6 +89,7 @@ export function SavedMealsTab({ slot }: SavedMealsTabProps) {
               savedMeal={savedMeal}
               slot={slot}
               food={savedMeal.recipeFood}
+              habits={habits}
             />
           ) : (
             <SavedMealRow key={savedMeal.id} savedMeal={savedMeal} slot={slot} />

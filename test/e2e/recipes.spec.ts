@@ -85,3 +85,18 @@ test("Done asks before it discards a pasted list of ingredients", async ({
   await expect(page.getByRole("dialog", { name: "Add ingredients" })).toBeHidden();
   await expect(page.getByText("Carrot, raw")).toBeVisible();
 });
+
+test("the Meals tab offers a recipe at the amount last logged", async ({
+  page,
+  signInToNewAccount,
+}) => {
+  await signInToNewAccount({
+    records: [createSavedMealChange("Sunday chili", INGREDIENTS, { cookedGrams: 2500 })],
+  });
+  await openSearch(page);
+  await findField(page, "Search foods").fill("sunday chili 350g");
+  await findButton(page, /^Log Sunday chili,.* 350 g$/).click();
+  await findSegment(page.getByRole("dialog"), "Meals").click();
+
+  await expect(findButton(page, /^Log Sunday chili,.* 350 g$/)).toBeVisible();
+});
