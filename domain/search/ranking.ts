@@ -4,6 +4,7 @@ import { findOwnMatches, type OwnIndex, type OwnMatch } from "./ownIndex";
 import type { QueryWord } from "./queryWords";
 import {
   findTableMatches,
+  getParsedLabel,
   listRequiredWords,
   type TableMatch,
   type TableQuery,
@@ -87,6 +88,20 @@ async function selectNamedMatches(words: QueryWord[], matches: OwnMatch[], index
   });
 }
 
+/** Whether the table has `match` as a variety of the named food, as it has jasmine rice of rice. */
+function isNamedVariety({ namesSubject, untypedTerms }: OwnMatch, exactMatches: TableMatch[]) {
+  const hasUntypedTerms = ({ label }: TableMatch) => {
+    const labelTerms = getParsedLabel(label).terms.map(({ term }) => term);
+    return untypedTerms.every(({ term }) => FORM_TERMS.has(term) || labelTerms.includes(term));
+  };
+  return (
+    namesSubject &&
+    exactMatches
+      .filter((match) => match.untypedTerms.length === 0 && match.label.brandNames.length === 0)
+      .some(hasUntypedTerms)
+  );
+}
+
 /** The user's own items and the table's entries for `tokens`, in the order that they are listed. */
 export async function rankMatches(
   tokens: Token[],
@@ -105,7 +120,9 @@ export async function rankMatches(
       ? await selectNamedMatches(words, ownMatches, query.index)
       : ownMatches;
   const isLeading = (match: OwnMatch) =>
-    namedMatches.includes(match) || match.entryId === topMatch?.label.entryId;
+    namedMatches.includes(match) ||
+    match.entryId === topMatch?.label.entryId ||
+    isNamedVariety(match, exactMatches);
   const leadingMatches = ownMatches.filter(isLeading).slice(0, MAX_LEADING_OWN_COUNT);
   const followingMatches = ownMatches
     .filter((match) => !isLeading(match))

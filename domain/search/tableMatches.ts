@@ -31,7 +31,7 @@ const parsedLabels = new WeakMap<IndexedLabel, ParsedLabel>();
 
 const listBrandTerms = memoizeByText(extractTerms);
 
-function getParsedLabel(label: IndexedLabel): ParsedLabel {
+export function getParsedLabel(label: IndexedLabel): ParsedLabel {
   const parsedLabel = parsedLabels.get(label) ?? {
     terms: parseLabel(label.text, label.impliedText, label.kind === "product"),
     brandTerms: label.brandNames.map(listBrandTerms),

@@ -10,6 +10,8 @@ describe("the food that was named", () => {
     ["butter", createLoggedItem("Peanut butter", 50), "Butter, salted"],
     ["potato", createLoggedItem("Sweet potato, cooked", 50), "Potato, boiled"],
     ["chocolate", createLoggedItem("Chocolate milk", 200), "Dark chocolate, 70% cocoa"],
+    ["butter", createCustomItem("Peanut Butter"), "Butter, salted"],
+    ["potato", createCustomItem("Sweet Potato"), "Potato, boiled"],
     ["apple", createCustomItem("Apple pie"), "Apple, raw"],
     ["rice", createCustomItem("Chicken and rice"), "White rice, cooked"],
     ["chicken", createCustomItem("Chicken with rice"), "Chicken breast, grilled"],
@@ -34,6 +36,7 @@ describe("an own food", () => {
   it.each([
     ["a form of the named food", "milk", createLoggedItem("Milk, whole")],
     ["an alias of a logged food", "rice", createLoggedItem("Basmati rice, cooked")],
+    ["the food that it is a variety of", "rice", createCustomItem("Jasmine Rice")],
     ["a product name", "whey", createCustomItem("Impact Whey")],
     ["a flavour", "whey", createCustomItem("Chocolate whey")],
     ["its brand", "ironw", createCustomItem("Crunch bar", "Ironworks")],
