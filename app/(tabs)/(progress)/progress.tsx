@@ -11,9 +11,8 @@ export default function ProgressScreen() {
       title="Progress"
       actions={
         <Button
-          isCompact={isNarrow}
           variant="tinted"
-          icon="plus"
+          icon={isNarrow ? undefined : "plus"}
           title="Add weight"
           onPress={() => openWeighIn()}
         />
