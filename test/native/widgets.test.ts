@@ -155,10 +155,17 @@ describe("the reminder", () => {
 });
 
 describe("the live activity", () => {
-  test("starts when turned on, and prompts only on Android", async () => {
+  test("starts when turned on", async () => {
     await launchDiary();
     await turnOnSetting("Live Activity");
     await waitFor(() => expect(phone.liveActivitySnapshot?.beforeMidnight.ringValue).toBe("60"));
+  });
+
+  test("prompts for the permission only on Android", async () => {
+    await launchDiary();
+    await turnOnSetting("Live Activity");
+    await waitFor(() => expect(phone.liveActivitySnapshot).toBeTruthy());
+
     expect(phone.notificationStatus).toBe(Platform.OS === "android" ? "granted" : "undetermined");
   });
 
