@@ -3,6 +3,7 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import { WheypointApp } from "@/components/shell/WheypointApp";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useAppFonts } from "@/hooks/useAppFonts";
+import { PlatformUiContext } from "@/hooks/usePlatformUi";
 import { devServices } from "../devServices";
 import { BrowserAlert } from "../standIns/BrowserAlert";
 import { browserPlatformUi } from "../standIns/browserPlatformUi";
@@ -42,11 +43,13 @@ function DevPanel() {
       className="max-w-80"
       contentContainerClassName="gap-3 p-4"
     >
-      <TestLoginControls />
-      <ServerControls />
-      <ProductControls />
-      <BillingControls />
-      <WidgetControls />
+      <PlatformUiContext value={browserPlatformUi}>
+        <TestLoginControls />
+        <ServerControls />
+        <ProductControls />
+        <BillingControls />
+        <WidgetControls />
+      </PlatformUiContext>
     </ScrollView>
   );
 }
