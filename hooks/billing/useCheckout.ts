@@ -49,14 +49,18 @@ export function useCheckout() {
     (outcome) => outcome === "unconfirmed" || outcome === "pending",
   );
   const lastOutcome = mutation.isIdle || isReportedBySync ? syncQuery.data : mutation.data;
-  const outcome = isAwaitingApproval && !syncQuery.data ? "awaitingApproval" : lastOutcome;
+  const hasUnlistedPurchase = isAwaitingApproval && !syncQuery.data;
+  const outcome = lastOutcome ?? (hasUnlistedPurchase ? "awaitingApproval" : null);
 
   return {
     outcome,
     runningRequest,
     /** A purchase may still complete, so buying another could charge twice. */
     hasOpenPurchase:
-      outcome === "unconfirmed" || outcome === "pending" || outcome === "awaitingApproval",
+      hasUnlistedPurchase ||
+      outcome === "unconfirmed" ||
+      outcome === "pending" ||
+      outcome === "awaitingApproval",
     isRetrying: syncQuery.isFetching,
     buyProduct: (productId: string) => mutation.mutateAsync({ type: "purchase", productId }),
     restorePurchases: () => mutation.mutateAsync({ type: "restore" }),

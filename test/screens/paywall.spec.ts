@@ -40,7 +40,6 @@ test("the Paywall", async ({ page, context, stores, signInToNewAccount }) => {
   for (const [nextOutcome, plan, text] of [
     ["cancelled", "monthly", "Purchase cancelled"],
     ["failed", "lifetime", "didn’t go through"],
-    ["pending", "yearly", "is pending"],
   ] as const) {
     await setBillingFlags(page, { nextOutcome });
     await startPurchase(page, plan);
@@ -66,6 +65,16 @@ test("the Paywall", async ({ page, context, stores, signInToNewAccount }) => {
   await findButton(page, "Close").click();
   await openSettings(page);
   await captureAtText(page, "Your purchase is safe", "plan-unconfirmed");
+});
+
+test("a purchase that awaits approval", async ({ page, signInToNewAccount }) => {
+  await signInToNewAccount();
+  await setBillingFlags(page, { nextOutcome: "pending" });
+  await page.goto("/paywall");
+  await startPurchase(page);
+  await captureAtText(page, "is pending", "paywall-pending");
+  await findButton(page, "Restore purchases").click();
+  await captureAtText(page, "no active purchase", "paywall-pending-restore");
 });
 
 test("the plan in Settings", async ({ page, stores, signInToNewAccount }) => {
