@@ -21,6 +21,9 @@ const SEND_AGAIN: PushResult = {
 /** Reporting an invalid value costs zod far more than passing a valid one. */
 const MAX_VALIDATION_ISSUES = 5000;
 
+/** Bounds the work of a push whose small records each refer to a large stored one. */
+const MAX_TOTAL_READ_BYTES = 2 * MAX_PUSH_BYTES;
+
 /** A valid record, and its index in the request. */
 type PushedRecord = { record: SyncRecord; index: number };
 
@@ -119,6 +122,7 @@ export async function pushRecords(
   }
 
   const nowMs = getNowMs();
+  let readByteCount = 0;
   let plans = Array.from(unresolved.values(), (pushed) => planMerge(pushed, undefined, nowMs));
   while (plans.length > 0) {
     const updates = plans.flatMap(({ update }) => update ?? []);
@@ -139,12 +143,17 @@ export async function pushRecords(
       unresolved.delete(key);
     }
     if (unresolved.size === 0) break;
+    if (readByteCount >= MAX_TOTAL_READ_BYTES) {
+      for (const { index } of [...unresolved.values()].flat()) results[index] = SEND_AGAIN;
+      return results;
+    }
 
     const keys = [...unresolved.values()].flatMap(([first]) => first?.record ?? []);
     const storedRecords = await stores.records.findRecords(accountId, keys);
     plans = storedRecords.map((stored) => {
       const pushed = unresolved.get(formatRecordKey(stored.record)) ?? [];
       countReadBytes?.(stored.byteCount);
+      readByteCount += stored.byteCount;
       return planMerge(pushed, stored, nowMs);
     });
   }
