@@ -264,6 +264,13 @@ function isCovered(mention: Mention, next: TextPhrase, isInList: boolean): boole
   );
 }
 
+/** Whether the matched food's own name lists `next`: "Chai with milk and sugar" for "chai". */
+function isListedInName({ match }: Mention, next: TextPhrase, isInList: boolean): boolean {
+  const additions = match?.food.name.split(" with ")[1] ?? "";
+  const isAddition = next.link === "with" || (isInList && next.link === "and");
+  return isAddition && !next.amount && listTerms(additions).includes(getLastNoun(next.text));
+}
+
 /**
  * Extends `mention` by the first of `nextPhrases`, or a few, if they belong to the same food.
  * `isInList` says that an earlier phrase opened a list of what is in it.
@@ -281,6 +288,7 @@ export async function mergeNextPhrases(
   const merge =
     (await mergeListedDish(mention, nextPhrases, lookup)) ??
     (await mergeAddition(mention, next, lookup));
+  if (!merge && isListedInName(mention, next, isInList)) return { mention, phraseCount: 1 };
   if (merge || !isCovered(mention, next, isInList)) return merge;
   const { amount } = hasOwnAmount(next) ? next : mention;
   return { mention: { ...mention, amount }, phraseCount: 1, skippedText: next.text };

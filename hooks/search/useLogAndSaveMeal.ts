@@ -2,7 +2,7 @@ import { countRecords } from "@/db/recordReads";
 import { getEntryPortion, type DiarySlot, type EntryContent } from "@/domain/entry";
 import { canCreateRecord } from "@/domain/freeLimits";
 import { suggestMealName } from "@/domain/mealText/mealRows";
-import { createMealItem } from "@/domain/savedMeal";
+import { createMealItem, MAX_SAVED_MEAL_ITEMS } from "@/domain/savedMeal";
 import { showToast } from "@/stores/toastStore";
 import { useDiary, useSession } from "../contexts";
 import { useLogFood } from "../diary/useLogFood";
@@ -20,6 +20,13 @@ export function useLogAndSaveMeal() {
       showToast({
         tone: "error",
         message: "A saved meal can’t hold a quick add. Remove it first.",
+      });
+      return false;
+    }
+    if (portions.length > MAX_SAVED_MEAL_ITEMS) {
+      showToast({
+        tone: "error",
+        message: `A saved meal holds up to ${MAX_SAVED_MEAL_ITEMS} foods.`,
       });
       return false;
     }

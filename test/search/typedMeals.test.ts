@@ -43,6 +43,7 @@ describe("a typed meal", () => {
     ["I had a star fruit and some Turkish delight", ["star fruit", "Turkish delight"]],
     ["85g of baked salmon made with oil", ["baked salmon", "oil"]],
     ["chipotle bowl with steak and white rice", ["chipotle steak", "chipotle white rice"]],
+    ["a panini with ham and mozzarella, then an apple", ["panini", "apple"]],
     ["2 large eggs toast", ["large eggs", "toast"]],
     ["cheeseburger medium fries sprite", ["cheeseburger", "medium fries", "sprite"]],
     ["quarter pounder with cheese and a cola", ["quarter pounder with cheese", "cola"]],
