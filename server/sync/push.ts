@@ -21,8 +21,8 @@ const SEND_AGAIN: PushResult = {
 /** Reporting an invalid value costs zod far more than passing a valid one. */
 const MAX_VALIDATION_ISSUES = 5000;
 
-/** Bounds the work of a push whose small records each refer to a large stored one. */
-const MAX_TOTAL_READ_BYTES = 2 * MAX_PUSH_BYTES;
+/** Bounds the work of a push whose small, stale records each refer to a large stored one. */
+const MAX_UNCHANGED_BYTES = 2 * MAX_PUSH_BYTES;
 
 /** A valid record, and its index in the request. */
 type PushedRecord = { record: SyncRecord; index: number };
@@ -122,7 +122,7 @@ export async function pushRecords(
   }
 
   const nowMs = getNowMs();
-  let readByteCount = 0;
+  let unchangedByteCount = 0;
   let plans = Array.from(unresolved.values(), (pushed) => planMerge(pushed, undefined, nowMs));
   while (plans.length > 0) {
     const updates = plans.flatMap(({ update }) => update ?? []);
@@ -136,6 +136,7 @@ export async function pushRecords(
     for (const plan of plans) {
       const { merged, update, pushed } = plan;
       const key = formatRecordKey(merged);
+      if (!update) unchangedByteCount += plan.byteCount;
       if (!update || writtenKeys.has(key)) addResults(plan);
       else if (outcome.isFull && update.revision > 1 && update.addedBytes > 0)
         addStorageFull(pushed);
@@ -143,7 +144,7 @@ export async function pushRecords(
       unresolved.delete(key);
     }
     if (unresolved.size === 0) break;
-    if (readByteCount >= MAX_TOTAL_READ_BYTES) {
+    if (unchangedByteCount >= MAX_UNCHANGED_BYTES) {
       for (const { index } of [...unresolved.values()].flat()) results[index] = SEND_AGAIN;
       return results;
     }
@@ -153,7 +154,6 @@ export async function pushRecords(
     plans = storedRecords.map((stored) => {
       const pushed = unresolved.get(formatRecordKey(stored.record)) ?? [];
       countReadBytes?.(stored.byteCount);
-      readByteCount += stored.byteCount;
       return planMerge(pushed, stored, nowMs);
     });
   }
