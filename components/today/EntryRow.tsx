@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { getEntryPortion } from "@/domain/entry";
 import { formatGrams, formatKcal } from "@/domain/nutrients";
 import { formatPortionAmount } from "@/domain/portionLabel";
+import { isSameJson } from "@/domain/sync/json";
 import { useUnits } from "@/hooks/contexts";
 import type { DiaryEntry } from "@/hooks/diary/useDayEntries";
 import { useFoodCategory } from "@/hooks/diary/useFoodCatalog";
@@ -15,6 +16,11 @@ import { Divider } from "../ui/Divider";
 import { SwipeableRow } from "../ui/SwipeableRow";
 
 type EntryRowProps = { entry: DiaryEntry; isFirst: boolean };
+
+/** react-query reuses objects by index, so an insertion or deletion renews every later entry. */
+function areRowPropsEqual(previous: EntryRowProps, next: EntryRowProps): boolean {
+  return isSameJson(previous, next);
+}
 
 export const EntryRow = memo(function EntryRow({ entry, isFirst }: EntryRowProps) {
   const { foodUnit } = useUnits();
@@ -60,4 +66,4 @@ export const EntryRow = memo(function EntryRow({ entry, isFirst }: EntryRowProps
       </SwipeableRow>
     </View>
   );
-});
+}, areRowPropsEqual);
