@@ -2,9 +2,9 @@ import { createFoodCatalog } from "@/data/foodCatalog";
 import { createOpenFoodFactsClient } from "@/services/products/openFoodFactsClient";
 import type { ProductClient } from "@/services/products/productClient";
 import type { Services } from "@/services/services";
-import { openExpoSqlDriver } from "@/services/sqlite/expoSqlDriver";
 import { showToast } from "@/stores/toastStore";
 import { DEV_API_URL } from "./devApi";
+import { openDevSqlDriver } from "./panel/panelSignIn";
 import { browserConnectivity } from "./standIns/browserConnectivity";
 import { browserFilePicker } from "./standIns/browserFilePicker";
 import { browserFileSharer } from "./standIns/browserFileSharer";
@@ -33,7 +33,7 @@ async function explainBrowserSettings(): Promise<void> {
 
 export const devServices: Services = {
   apiUrl: DEV_API_URL,
-  openSqlDriver: openExpoSqlDriver,
+  openSqlDriver: openDevSqlDriver,
   foodCatalog: createFoodCatalog(openBrowserFoodDatabase),
   sessionStorage: browserSessionStorage,
   connectivity: browserConnectivity,

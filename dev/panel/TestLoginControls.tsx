@@ -5,8 +5,8 @@ import { describeApiError } from "@/services/api/apiError";
 import { createAuthApi, type Credentials } from "@/services/api/authApi";
 import { createHttpClient } from "@/services/api/httpClient";
 import { DEV_API_URL } from "../devApi";
-import { browserSessionStorage } from "../standIns/browserSessionStorage";
 import { TEST_LOGINS } from "../testLogins";
+import { reloadWithSession } from "./panelSignIn";
 
 const LOGINS = [
   { title: "Free account", credentials: TEST_LOGINS.free },
@@ -19,8 +19,7 @@ export function TestLoginControls() {
   async function signInAs(credentials: Credentials) {
     try {
       const session = await createAuthApi(createHttpClient(DEV_API_URL)).signIn(credentials);
-      await browserSessionStorage.saveSession(session);
-      window.location.assign("/");
+      await reloadWithSession(session);
     } catch (error) {
       setErrorMessage(describeApiError(error).message);
     }

@@ -143,6 +143,14 @@ test("the platform sign-in leads a new account to Onboarding", async ({ page }) 
   await expect(findField(page, "Birth year")).toBeVisible();
 });
 
+test("the developer panel signs in to a test login", async ({ page }) => {
+  await page.setViewportSize({ width: 1200, height: 900 });
+  await page.goto("/");
+  await findButton(page, "Create account").waitFor();
+  await findButton(page, /^Paid, four months/).click();
+  await expect(page.getByRole("img", { name: /^Protein: / })).toBeVisible();
+});
+
 test("a refused identity token is reported on Welcome", async ({ page }) => {
   await page.route("**/dev/identity-token", (route, request) =>
     route.continue({ postData: { ...request.postDataJSON(), nonce: "another nonce" } }),
