@@ -1,8 +1,7 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { memo, useCallback, useRef } from "react";
-import { View } from "react-native";
-import { formatWeekday } from "@/domain/calendarDate";
+import type { CalendarDate } from "@/domain/calendarDate";
 import type { DiarySlot } from "@/domain/entry";
 import type { FoodHabit } from "@/domain/habits/foodHabits";
 import { listUnloggedUsualPortions } from "@/domain/habits/usualFoods";
@@ -14,32 +13,12 @@ import type { DiaryDay, DiaryEntry } from "@/hooks/diary/useDayEntries";
 import { useFoodHabits } from "@/hooks/diary/useFoodHabits";
 import { useCurrentMeal } from "@/hooks/diary/useLoggingSlot";
 import { useToastStore } from "@/stores/toastStore";
-import { CheckInNotice } from "../checkIn/CheckInNotice";
-import { StillYesterdayPrompt } from "../diary/StillYesterdayPrompt";
-import { ImportOffer } from "../import/ImportOffer";
-import { FailedRowsNotice, PullProgressNotice } from "../sync/SyncNotices";
-import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { TAB_LIST_PROPS } from "../ui/TabScreen";
-import { DaySwitcher } from "./DaySwitcher";
+import { DayHeader } from "./DayHeader";
 import { EntryRow } from "./EntryRow";
-import { GapRow } from "./GapRow";
 import { MealFooter } from "./MealFooter";
 import { MealHeader, type MealHeaderProps } from "./MealHeader";
-import { RingsCard } from "./RingsCard";
-import { TimeZoneNotice } from "./TimeZoneNotice";
-import { WeighInPrompt } from "./WeighInPrompt";
-
-const TodayNotices = memo(function TodayNotices() {
-  return (
-    <>
-      <PullProgressNotice />
-      <FailedRowsNotice />
-      <TimeZoneNotice />
-      <CheckInNotice />
-    </>
-  );
-});
 
 const MAX_CURRENT_MEAL_CHIPS = 3;
 const MAX_EMPTY_MEAL_CHIPS = 2;
@@ -96,14 +75,26 @@ function scrollClearOfToasts(list: FlashListRef<DayItem> | null, meal: Meal): vo
   if (offset > list.getAbsoluteLastScrollOffset()) list.scrollToOffset({ offset, animated: true });
 }
 
+type CopyDayButtonProps = { date: CalendarDate };
+
+const CopyDayButton = memo(function CopyDayButton({ date }: CopyDayButtonProps) {
+  return (
+    <Button
+      variant="plain"
+      icon="content-copy"
+      title="Copy this day"
+      className="mt-2"
+      onPress={() => router.navigate({ pathname: "/copy-day", params: { date } })}
+    />
+  );
+});
+
 type DayListProps = { day: DiaryDay };
 
 export function DayList({ day }: DayListProps) {
-  const { today, latestStartedDate } = useDiary();
+  const { today } = useDiary();
   const currentMeal = useCurrentMeal();
   const { data: habits } = useFoodHabits();
-  const isEmpty = day.entries.length === 0;
-  const isPlanned = day.date > latestStartedDate;
   const list = useRef<FlashListRef<DayItem>>(null);
   const scrollToChips = useCallback((meal: Meal) => scrollClearOfToasts(list.current, meal), []);
 
@@ -134,36 +125,8 @@ export function DayList({ day }: DayListProps) {
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       showsVerticalScrollIndicator={false}
-      ListHeaderComponent={
-        <View className="gap-3">
-          <DaySwitcher />
-          <StillYesterdayPrompt date={day.date} />
-          {day.date === today && <WeighInPrompt />}
-          <TodayNotices />
-          {isEmpty && <ImportOffer />}
-          <RingsCard day={day}>
-            <GapRow day={day} habits={habits} />
-          </RingsCard>
-          {(isEmpty || isPlanned) && (
-            <AppText variant="small" color="subtle" className="text-center">
-              {isPlanned
-                ? `Food planned here counts from ${formatWeekday(day.date)}.`
-                : "Nothing logged yet — scan or search to start."}
-            </AppText>
-          )}
-        </View>
-      }
-      ListFooterComponent={
-        isEmpty ? null : (
-          <Button
-            variant="plain"
-            icon="content-copy"
-            title="Copy this day"
-            className="mt-2"
-            onPress={() => router.navigate({ pathname: "/copy-day", params: { date: day.date } })}
-          />
-        )
-      }
+      ListHeaderComponent={<DayHeader day={day} habits={habits} />}
+      ListFooterComponent={day.entries.length > 0 ? <CopyDayButton date={day.date} /> : null}
     />
   );
 }

@@ -20,7 +20,31 @@ const MEAL_ICONS: Record<Meal, IconName> = {
   snack: "food-apple-outline",
 };
 
-export type MealHeaderProps = DiarySlot & { isEmpty: boolean; proteinG: number; kcal: number };
+type MealButtonsProps = DiarySlot & { isEmpty: boolean };
+
+const MealButtons = memo(function MealButtons({ date, meal, isEmpty }: MealButtonsProps) {
+  const label = MEAL_LABELS[meal];
+  return (
+    <>
+      {!isEmpty && (
+        <IconButton
+          icon="dots-horizontal"
+          label={`${label} menu`}
+          onPress={() => router.navigate({ pathname: "/copy-meal", params: { date, meal } })}
+        />
+      )}
+      <IconButton
+        isRound
+        icon="plus"
+        color="brand"
+        label={`Add food to ${label}`}
+        onPress={() => openAddFood({ date, meal })}
+      />
+    </>
+  );
+});
+
+export type MealHeaderProps = MealButtonsProps & { proteinG: number; kcal: number };
 
 /** The top of a meal's card. */
 export const MealHeader = memo(function MealHeader(props: MealHeaderProps) {
@@ -46,25 +70,12 @@ export const MealHeader = memo(function MealHeader(props: MealHeaderProps) {
         )}
       </View>
       {!isEmpty && (
-        <>
-          <Pill
-            text={formatWholeProtein(proteinG)}
-            label={`${label}: ${formatGrams(proteinG)} protein`}
-          />
-          <IconButton
-            icon="dots-horizontal"
-            label={`${label} menu`}
-            onPress={() => router.navigate({ pathname: "/copy-meal", params: { date, meal } })}
-          />
-        </>
+        <Pill
+          text={formatWholeProtein(proteinG)}
+          label={`${label}: ${formatGrams(proteinG)} protein`}
+        />
       )}
-      <IconButton
-        isRound
-        icon="plus"
-        color="brand"
-        label={`Add food to ${label}`}
-        onPress={() => openAddFood({ date, meal })}
-      />
+      <MealButtons date={date} meal={meal} isEmpty={isEmpty} />
     </View>
   );
 });

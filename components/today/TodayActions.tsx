@@ -8,8 +8,20 @@ import { selectToday } from "@/stores/selectedDateStore";
 import { IconButton } from "../ui/IconButton";
 import { Pill } from "../ui/Pill";
 
-export function TodayActions() {
+function StreakPill() {
   const streak = useStreak();
+  if (streak === undefined) return null;
+  return (
+    <Pill
+      icon="fire"
+      text={String(streak)}
+      color={streak > 0 ? "brand" : "subtle"}
+      label={`${streak} day streak`}
+    />
+  );
+}
+
+export function TodayActions() {
   const isOnline = useIsOnline();
   const { today } = useDiary();
   const isOtherDay = useSelectedDate() !== today;
@@ -33,14 +45,7 @@ export function TodayActions() {
           onPress={() => router.navigate("/settings/sync")}
         />
       )}
-      {streak !== undefined && (
-        <Pill
-          icon="fire"
-          text={String(streak)}
-          color={streak > 0 ? "brand" : "subtle"}
-          label={`${streak} day streak`}
-        />
-      )}
+      <StreakPill />
       <IconButton
         isRound
         icon="cog"

@@ -38,7 +38,7 @@ export function ChartFrame({ summary, height, renderChart, onTouch, onTap }: Cha
   return (
     <View style={{ height }} onLayout={handleLayout}>
       {width > 0 && (
-        <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+        <GestureDetector gesture={Gesture.Race(drag, tap)}>
           <View accessible role="img" aria-label={summary} className="flex-1">
             <View aria-hidden className="pointer-events-none">
               {renderChart(width)}

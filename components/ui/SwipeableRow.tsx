@@ -1,21 +1,37 @@
-import { useRef, type ReactNode } from "react";
-import { View } from "react-native";
-import Swipeable, {
-  SwipeDirection,
-  type SwipeableMethods,
-} from "react-native-gesture-handler/ReanimatedSwipeable";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import { colors } from "@/constants/theme";
 import { playLightHaptic } from "@/services/haptics";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
+const DRAG_THRESHOLD = 10;
 const TRIGGER_DISTANCE = 64;
+const ACTION_WIDTH = 96;
+
+/** A fling counts as the distance that it would travel in this time. */
+const FLING_SECONDS = 0.05;
+const RETURN_TIMING = { duration: 150 };
+
+const styles = StyleSheet.create({
+  action: { width: ACTION_WIDTH },
+  row: { backgroundColor: colors.card },
+});
 
 type SwipeActionProps = { icon: IconName; title: string; className: string };
 
 function SwipeAction({ icon, title, className }: SwipeActionProps) {
   return (
-    <View aria-hidden className={`w-24 items-center justify-center ${className}`}>
+    <View className={`items-center justify-center ${className}`} style={styles.action}>
       <Icon name={icon} color="screen" />
       <AppText variant="smallStrong" color="screen">
         {title}
@@ -24,13 +40,6 @@ function SwipeAction({ icon, title, className }: SwipeActionProps) {
   );
 }
 
-const renderEditAction = () => (
-  <SwipeAction icon="pencil-outline" title="Edit" className="bg-brand" />
-);
-const renderDeleteAction = () => (
-  <SwipeAction icon="trash-can-outline" title="Delete" className="bg-danger" />
-);
-
 type SwipeableRowProps = {
   label: string;
   onEdit(): unknown;
@@ -38,42 +47,62 @@ type SwipeableRowProps = {
   children: ReactNode;
 };
 
-/** A card row: a tap or a swipe right edits, and a swipe left deletes. */
+/**
+ * A card row: a tap or a swipe right edits, and a swipe left deletes. It never stays open, so it
+ * does without `ReanimatedSwipeable`, which mounts six animated views for each row.
+ */
 export function SwipeableRow({ label, onEdit, onDelete, children }: SwipeableRowProps) {
-  const swipeable = useRef<SwipeableMethods>(null);
+  const [showsActions, setShowsActions] = useState(false);
+  const offsetX = useSharedValue(0);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
-  function handleSwipe(direction: SwipeDirection) {
+  function handleSwipe(distanceX: number) {
     playLightHaptic();
-    // The list recycles this component for another row, which must not appear open.
-    swipeable.current?.reset();
-    if (direction === SwipeDirection.LEFT) onDelete();
+    if (distanceX < 0) onDelete();
     else onEdit();
   }
 
+  const pan = Gesture.Pan()
+    .withTestId("row-swipe")
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onStart(() => scheduleOnRN(setShowsActions, true))
+    .onUpdate(({ translationX }) => offsetX.set(clamp(translationX, -ACTION_WIDTH, ACTION_WIDTH)))
+    .onEnd(({ translationX, velocityX }, wasReleased) => {
+      const distanceX = translationX + velocityX * FLING_SECONDS;
+      const isSwipe = wasReleased && Math.abs(distanceX) > TRIGGER_DISTANCE;
+      if (isSwipe) scheduleOnRN(handleSwipe, distanceX);
+      // After a deletion the list recycles this component for a row that must not appear open.
+      const timing = isSwipe ? { duration: 0 } : RETURN_TIMING;
+      offsetX.set(
+        withTiming(0, timing, (isFinished) => {
+          if (isFinished) scheduleOnRN(setShowsActions, false);
+        }),
+      );
+    });
+
   return (
-    <Swipeable
-      ref={swipeable}
-      leftThreshold={TRIGGER_DISTANCE}
-      rightThreshold={TRIGGER_DISTANCE}
-      overshootLeft={false}
-      overshootRight={false}
-      renderLeftActions={renderEditAction}
-      renderRightActions={renderDeleteAction}
-      onSwipeableWillOpen={handleSwipe}
-    >
-      <View className="bg-card">
-        <Touchable
-          aria-label={label}
-          accessibilityActions={[{ name: "delete", label: "Delete" }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === "delete" && onDelete()
-          }
-          onPress={onEdit}
-          className="min-h-14 flex-row items-center gap-3 px-4 py-2.5"
-        >
-          {children}
-        </Touchable>
-      </View>
-    </Swipeable>
+    <View className="overflow-hidden">
+      {showsActions && (
+        <View aria-hidden className="absolute inset-0 flex-row justify-between">
+          <SwipeAction icon="pencil-outline" title="Edit" className="bg-brand" />
+          <SwipeAction icon="trash-can-outline" title="Delete" className="bg-danger" />
+        </View>
+      )}
+      <GestureDetector gesture={pan}>
+        <Animated.View style={[styles.row, offsetStyle]}>
+          <Touchable
+            aria-label={label}
+            accessibilityActions={[{ name: "delete", label: "Delete" }]}
+            onAccessibilityAction={({ nativeEvent }) =>
+              nativeEvent.actionName === "delete" && onDelete()
+            }
+            onPress={onEdit}
+            className="min-h-14 flex-row items-center gap-3 px-4 py-2.5"
+          >
+            {children}
+          </Touchable>
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }

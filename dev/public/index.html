@@ -37,6 +37,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* On a phone, a vertical drag that starts on a chart or a swipeable row scrolls the screen. */
+      [style*="touch-action"]:is([role="img"], :has(> [role="button"])) {
+        touch-action: pan-y !important;
+      }
     </style>
   </head>
   <body>

@@ -59,6 +59,8 @@ export function useGapSuggestions(gap?: Gap, habits?: FoodHabit[], maxCount?: nu
     queryFn:
       gap && ownFoods && hiddenFoods
         ? async () => {
+            // With cached foods the rest runs as microtasks, which would delay the new total's frame.
+            await new Promise((resolve) => setTimeout(resolve));
             const [foundFoods, staples] = await Promise.all([
               Promise.all(ownFoods.map(findOwnFood)),
               foodCatalog.listProteinStaples(region),

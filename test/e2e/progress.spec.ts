@@ -40,6 +40,12 @@ test("acceptance 10: 28 days of 2,500 kcal and a trend falling 0.05 kg a day sho
       .click({ position: { x: 310, y: 60 } });
     await expect(page.getByText("Today: burn 2,885, eat 2,500 kcal")).toBeVisible();
   });
+
+  await test.step("a drag along the weight chart moves the reading to its last day", async () => {
+    const chart = findWeightChart(page);
+    await chart.dragTo(chart, { targetPosition: { x: 320, y: 60 }, steps: 8 });
+    await expect(page.getByText(/^Today: [\d.]+ kg, trend/)).toBeVisible();
+  });
 });
 
 test("a partly logged day left out of expenditure is left out on another device", async ({
