@@ -9,8 +9,10 @@ export type Database = Queryable & {
 
 // The app is the file's only user, so it keeps the lock instead of taking it for every statement.
 const CONNECTION_SETTINGS = `
+  PRAGMA page_size = 16384; -- For a new file only; a first sync or an import makes fewer writes
   PRAGMA locking_mode = EXCLUSIVE;
   PRAGMA journal_mode = WAL;
+  PRAGMA wal_autocheckpoint = 250; -- Pages; keeps the log, which each launch reads, near 4 MB
   PRAGMA synchronous = FULL;
   PRAGMA cache_size = -16000; -- KiB; holds the id index of a ten-year diary during its first sync
   PRAGMA foreign_keys = ON;

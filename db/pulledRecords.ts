@@ -5,9 +5,6 @@ import { retryFailedRows } from "./outbox";
 import { updateRecordRows } from "./recordRows";
 import { mergePulledRecord } from "./serverVersions";
 
-/** Validating this many records does not hold up a frame for long. */
-const RECORDS_PER_STATEMENT = 500;
-
 type PullState = {
   /** The server has said whether the account has a profile. */
   isBootstrapped: boolean;
@@ -32,15 +29,10 @@ async function mergeServerRecords(
   store: AccountStore,
   { records, schemaId }: ServerSchema & { records: SyncRecord[] },
 ): Promise<void> {
-  for (let offset = 0; offset < records.length; offset += RECORDS_PER_STATEMENT) {
-    const change = await updateRecordRows(
-      store.database,
-      store.accountKey,
-      records.slice(offset, offset + RECORDS_PER_STATEMENT),
-      (row, record) => mergePulledRecord(row, record, { schemaId }),
-    );
-    store.publishChange(change);
-  }
+  const change = await updateRecordRows(store.database, store.accountKey, records, (row, record) =>
+    mergePulledRecord(row, record, { schemaId }),
+  );
+  store.publishChange(change);
 }
 
 export function applyBootstrap(

@@ -188,6 +188,9 @@ export function describeRowChanges(changes: RowChange[]): StoreChange {
   return { topics: [...topics], dates: getDateSpan(dates) };
 }
 
+/** Validating this many records does not hold up a frame for long. */
+const ROWS_PER_BATCH = 250;
+
 /**
  * Stores what `updateRow` makes of the row of each of `inputs`, in order. It returns `undefined`
  * to leave the row as it is.
@@ -200,12 +203,31 @@ export async function updateRecordRows<Input extends RecordKey>(
 ): Promise<StoreChange> {
   const storedRows = await loadRecordRows(transaction, accountKey, inputs);
   const updatedRows = new Map<string, RecordRow>();
-  inputs.forEach((input, index) => {
-    const key = formatRecordKey(input);
-    const row = updateRow(updatedRows.get(key) ?? storedRows.get(key), input, index);
-    if (row) updatedRows.set(key, row);
-  });
-  await saveRecordRows(transaction, accountKey, [...updatedRows.values()]);
+
+  function updateBatch(offset: number): RecordRow[] {
+    const batchRows = new Map<string, RecordRow>();
+    inputs.slice(offset, offset + ROWS_PER_BATCH).forEach((input, index) => {
+      const key = formatRecordKey(input);
+      const row = updateRow(updatedRows.get(key) ?? storedRows.get(key), input, offset + index);
+      if (!row) return;
+      updatedRows.set(key, row);
+      batchRows.set(key, row);
+    });
+    return [...batchRows.values()];
+  }
+
+  // SQLite stores each batch on its own thread while this one validates the next.
+  let pendingSave = Promise.resolve();
+  try {
+    for (let offset = 0; offset < inputs.length; offset += ROWS_PER_BATCH) {
+      const rows = updateBatch(offset);
+      await pendingSave;
+      pendingSave = saveRecordRows(transaction, accountKey, rows);
+    }
+  } finally {
+    // Also if `updateRow` throws: a statement must not run after the transaction's ROLLBACK.
+    await pendingSave;
+  }
   return describeRowChanges(
     Array.from(updatedRows, ([key, after]) => ({ before: storedRows.get(key), after })),
   );

@@ -17,6 +17,8 @@ export async function reloadWithSession(session: Session): Promise<void> {
 /** The app drops a token whose account has no store, so this creates it after `reloadWithSession`. */
 export async function openDevSqlDriver(): Promise<SqlDriver> {
   const driver = await openExpoSqlDriver();
+  // expo-sqlite compiles its iOS and Android builds with this setting.
+  await driver.executeScript("PRAGMA temp_store = MEMORY");
   const accountId = sessionStorage.getItem(ACCOUNT_ID_KEY);
   if (accountId) {
     sessionStorage.removeItem(ACCOUNT_ID_KEY);

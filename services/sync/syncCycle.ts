@@ -26,6 +26,8 @@ export type SyncCycleOptions = {
   onPullEnd?(): void;
 };
 
+type PullPage = PullResponse & ServerSchema;
+
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 async function readPushBatch(store: AccountStore): Promise<SyncRecord[]> {
@@ -73,15 +75,28 @@ export async function runSyncCycle(options: SyncCycleOptions): Promise<void> {
     }
   }
 
-  let cursor = (await readPullState(store)).cursor ?? (await bootstrapStore(options));
-  let page: PullResponse & ServerSchema;
-  do {
-    await attemptPush();
-    page = await api.pullPage(cursor, signal);
-    await applyPullPage(store, page);
-    if (page.hasMore) onPullProgress?.(page.progress);
-    cursor = page.cursor;
-  } while (page.hasMore || page.wasReset);
+  /** Requests the next page while `page` is being stored, unless there are rows to push first. */
+  async function applyPageAndPullNext(page: PullPage): Promise<PullPage> {
+    // A page that was requested before a push could hold the versions that the push replaces.
+    const needsPush = page.wasReset || (await listUnsentRows(store, "pending", 1)).length > 0;
+    const pageWrite = applyPullPage(store, page).then(() => {
+      if (page.hasMore) onPullProgress?.(page.progress);
+    });
+    if (needsPush) {
+      await pageWrite;
+      await attemptPush();
+    }
+    const nextPage = api.pullPage(page.cursor, signal);
+    await Promise.allSettled([pageWrite, nextPage]);
+    await pageWrite;
+    return nextPage;
+  }
+
+  const cursor = (await readPullState(store)).cursor ?? (await bootstrapStore(options));
+  await attemptPush();
+  let page = await api.pullPage(cursor, signal);
+  while (page.hasMore || page.wasReset) page = await applyPageAndPullNext(page);
+  await applyPullPage(store, page);
 
   const hasRowsToResend = await applyServerSchema(store, page);
   if (hasRowsToResend) await attemptPush();

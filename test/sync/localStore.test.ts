@@ -26,6 +26,13 @@ it("stores none of a batch that holds an invalid change", async () => {
   expect(await readDiary(store)).toEqual({});
 });
 
+it("stores none of a write whose invalid change follows several statements' worth", async () => {
+  const store = await openTestStore();
+  const changes = [...createEntries(1000), createNamedEntry("")];
+  await expect(writeRecords(store, changes)).rejects.toThrow("Enter a name");
+  expect(await readDiary(store)).toEqual({});
+});
+
 it("keeps a write that overlaps a transaction which rolls back", async () => {
   const store = await openTestStore();
   await Promise.allSettled([

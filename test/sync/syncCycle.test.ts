@@ -139,6 +139,24 @@ describe("a pull of two pages", () => {
     expect(onPullProgress.mock.calls).toEqual([[0.8]]);
   });
 
+  it("requests the second page before the first is stored", async () => {
+    const [pullPage, onPullProgress] = [vi.fn(tablet.api.pullPage), vi.fn()];
+    await syncOnce({ store: tablet.store, api: { ...tablet.api, pullPage }, onPullProgress });
+    expect(pullPage.mock.invocationCallOrder[1]).toBeLessThan(
+      onPullProgress.mock.invocationCallOrder[0]!,
+    );
+  });
+
+  it("pushes an entry logged during the first page before it requests the second", async () => {
+    const pullPage = vi.fn(tablet.api.pullPage).mockImplementationOnce(async (cursor, signal) => {
+      await tablet.writeEntry("Shake");
+      return tablet.api.pullPage(cursor, signal);
+    });
+    await tablet.runSync({ pullPage });
+    const secondPage = await pullPage.mock.results[1]!.value;
+    expect(secondPage.records.at(-1).data).toMatchObject({ nameSnapshot: "Shake" });
+  });
+
   it("resumes after the last stored page", async () => {
     await interruptAfterFirstPage();
     const pullPage = vi.fn(tablet.api.pullPage);
