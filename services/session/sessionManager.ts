@@ -134,7 +134,8 @@ export async function openSessionManager(options: SessionManagerOptions) {
     return enqueueTask(async () => {
       if (stateStore.getState().session) return;
       await recoverLostAccount(session.account);
-      await sessionStorage.saveSession(session);
+      // Without a working keystore the session lasts until the app closes, so unsent rows can sync.
+      await sessionStorage.saveSession(session).catch(() => undefined);
       await activateSession(session);
     });
   }

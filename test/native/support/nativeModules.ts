@@ -2,10 +2,14 @@ import { randomUUID } from "node:crypto";
 import { NativeModule } from "expo-modules-core";
 import { URL_SCHEME } from "@/domain/deepLinks";
 import { notificationModules } from "./notificationModules";
-import { phone } from "./phone";
+import { DEFAULT_KEYCHAIN_SERVICE, phone } from "./phone";
 import { sqliteModule } from "./sqliteModule";
 
 const GRANTED = { status: "granted", granted: true, canAskAgain: true };
+
+function assertKeyUsable(keychainService: string): void {
+  if (phone.isKeyBroken(keychainService)) throw new Error(`Key of ${keychainService} is unusable`);
+}
 
 const MODULE_MEMBERS = {
   ...notificationModules,
@@ -42,12 +46,21 @@ const MODULE_MEMBERS = {
   },
   ExpoNetwork: { getNetworkStateAsync: async () => ({ isConnected: phone.isConnected }) },
   ExpoSecureStore: {
-    async getValueWithKeyAsync(key: string) {
-      if (phone.keychainError) throw phone.keychainError;
-      return phone.keychain.get(key) ?? null;
+    async getValueWithKeyAsync(key: string, { keychainService = DEFAULT_KEYCHAIN_SERVICE }) {
+      assertKeyUsable(keychainService);
+      return phone.keychain.get(`${keychainService}-${key}`) ?? null;
     },
-    setValueWithKeyAsync: async (value: string, key: string) => phone.keychain.set(key, value),
-    deleteValueWithKeyAsync: async (key: string) => phone.keychain.delete(key),
+    async setValueWithKeyAsync(
+      value: string,
+      key: string,
+      { keychainService = DEFAULT_KEYCHAIN_SERVICE },
+    ) {
+      assertKeyUsable(keychainService);
+      phone.keychain.set(`${keychainService}-${key}`, value);
+    },
+    async deleteValueWithKeyAsync(key: string, { keychainService = DEFAULT_KEYCHAIN_SERVICE }) {
+      phone.keychain.delete(`${keychainService}-${key}`);
+    },
   },
   ExpoSharing: {
     shareAsync: async (uri: string, options: object) => phone.sharedFiles.push({ uri, ...options }),

@@ -3,6 +3,7 @@ import type { WidgetSnapshot } from "@/domain/widgetSnapshot";
 import { openTestSqlDriver } from "../../support/sqlite";
 
 export const PHONE_TIME_ZONE = "Asia/Kolkata";
+export const DEFAULT_KEYCHAIN_SERVICE = "key_v1";
 
 type ScheduledNotification = {
   identifier: string;
@@ -15,8 +16,8 @@ function createPhoneState() {
   return {
     sqlDriver: openTestSqlDriver(),
     keychain: new Map<string, string>(),
-    /** What reading the keychain throws. */
-    keychainError: null as Error | null,
+    /** Reads and writes with a broken key throw. */
+    isKeyBroken: (_keychainService: string) => false,
     timeZone: PHONE_TIME_ZONE,
     isConnected: true,
     /** Handlers by path below `/v1`. A request to any other path fails as an unreachable server does. */
