@@ -1,5 +1,5 @@
-import { useEffect, type ComponentProps } from "react";
-import { AccessibilityInfo } from "react-native";
+import type { ComponentProps } from "react";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { PurchaseOutcome } from "@/services/billing/purchaseFlow";
 import { Notice } from "../ui/Notice";
 
@@ -37,8 +37,7 @@ type OutcomeNoticeProps = { outcome: PurchaseOutcome };
 
 export function OutcomeNotice({ outcome }: OutcomeNoticeProps) {
   const notice = NOTICES[outcome];
-  useEffect(() => {
-    if (notice) AccessibilityInfo.announceForAccessibility(notice.message);
-  }, [notice]);
+  // `Notice` announces errors itself.
+  useAnnouncement(notice?.tone === "error" ? undefined : notice?.message);
   return notice && <Notice {...notice} />;
 }

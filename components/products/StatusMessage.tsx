@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { AppText } from "../ui/AppText";
 import { Icon, type IconName } from "../ui/Icon";
 
@@ -6,6 +7,7 @@ type StatusMessageProps = { icon: IconName; title: string; detail: string };
 
 /** Says what stands between the user and a product. */
 export function StatusMessage({ icon, title, detail }: StatusMessageProps) {
+  useAnnouncement(`${title}. ${detail}`);
   return (
     <View
       accessible

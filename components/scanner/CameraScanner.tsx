@@ -3,6 +3,7 @@ import { useIsFocused } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useServices } from "@/hooks/contexts";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { subscribeToForeground } from "@/services/foreground";
 import { Button } from "../ui/Button";
 import { CONTINUOUS_CORNERS } from "../ui/Card";
@@ -26,6 +27,7 @@ type CameraProblemProps = { title: string; message: string; children: ReactNode 
 
 /** Rendered instead of the viewfinder. */
 function CameraProblem(props: CameraProblemProps) {
+  useAnnouncement(`${props.title}. ${props.message}`);
   return (
     <View role="alert" className="rounded-card bg-screen" style={CONTINUOUS_CORNERS}>
       <EmptyState icon="camera-off-outline" {...props} />

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 
@@ -18,6 +19,7 @@ type NoticeProps = {
 
 export function Notice({ message, tone = "info", icon, children }: NoticeProps) {
   const toneStyle = TONES[tone];
+  useAnnouncement(tone === "error" ? message : undefined);
   return (
     <View className={`rounded-control px-3 ${toneStyle.className}`}>
       <View role={tone === "error" ? "alert" : undefined} className="flex-row gap-2 py-3">
