@@ -55,7 +55,9 @@ export function FoodPicker(props: FoodPickerProps) {
         <View
           aria-busy={search.isStale}
           className="gap-3"
-          style={{ pointerEvents: search.isStale ? "none" : "auto" }}
+          pointerEvents={search.isStale ? "box-only" : "auto"}
+          // A scroll view closes the keyboard on a tap that none of its children claims.
+          onStartShouldSetResponder={() => search.isStale}
         >
           {(search.isError || (!isBlank && !reading)) && <QueryPlaceholder query={search} />}
           {children}

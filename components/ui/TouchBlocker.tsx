@@ -16,8 +16,15 @@ export function TouchBlocker() {
     const timer = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, []);
+  if (!isBlocking) return null;
   return (
-    isBlocking && <View testID="touch-blocker" collapsable={false} className="absolute inset-0" />
+    <View
+      testID="touch-blocker"
+      collapsable={false}
+      // A scroll view closes the keyboard on a tap that none of its children claims.
+      onStartShouldSetResponder={() => true}
+      className="absolute inset-0"
+    />
   );
 }
 
