@@ -77,6 +77,7 @@ const config: ExpoConfig = {
     "./plugins/withBuildSettingsCheck.ts",
     "./plugins/withoutAndroidDataTransfer.ts",
     "./plugins/withoutFirebaseAutoInit.ts",
+    "./plugins/withoutMlKitDownload.ts",
   ],
   extra: {
     apiUrl: process.env.API_URL,

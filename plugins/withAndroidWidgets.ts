@@ -40,7 +40,14 @@ const MIDNIGHT_RECEIVER = {
   ]),
 };
 
-const RECEIVERS = [WIDGET_RECEIVER, MIDNIGHT_RECEIVER];
+const DISMISSAL_RECEIVER = {
+  $: {
+    "android:name": "app.wheypoint.widgets.DismissalReceiver",
+    "android:exported": "false",
+  } as const,
+};
+
+const RECEIVERS = [WIDGET_RECEIVER, MIDNIGHT_RECEIVER, DISMISSAL_RECEIVER];
 
 const withReceivers: ConfigPlugin = (config) =>
   withAndroidManifest(config, (modConfig) => {

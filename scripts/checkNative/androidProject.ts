@@ -18,6 +18,11 @@ const REQUIRED_SETTINGS = [
     pattern: /^expo\.camera\.barcode-scanner-enabled=false$/m,
     fault: "expo-camera links ML Kit",
   },
+  {
+    filePath: ANDROID_MANIFEST_PATH,
+    pattern: /mlkit\.vision\.DEPENDENCIES" tools:node="remove"/,
+    fault: "The manifest has Google Play download ML Kit",
+  },
 ];
 
 const REQUIRED_RECEIVER_ACTIONS = [

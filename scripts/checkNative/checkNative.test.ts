@@ -153,6 +153,7 @@ describe("prebuild", () => {
       ["a missing permission", manifest, /<uses-permission.*CAMERA.*/, "", "CAMERA"],
       ["enabled backups", manifest, 'allowBackup="false"', 'allowBackup="true"', "backups"],
       ["ML Kit", GRADLE_PROPERTIES_PATH, "scanner-enabled=false", "scanner-enabled=true", "ML Kit"],
+      ["a download of ML Kit", manifest, /<meta-data.*mlkit.*/, "", "download ML Kit"],
       ["a mirrored layout", APP_STRINGS_PATH, "supportsRTL", "unused", "mirror"],
       ["Firebase auto-init", manifest, /<meta-data.*auto_init.*/, "", "Firebase"],
       ["an unknown view id", WIDGET_LAYOUT, "widget_kcal_text", "kcal", "id/widget_kcal_text"],
