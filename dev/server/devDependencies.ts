@@ -46,8 +46,8 @@ function createRelaxedRateLimitRules(): RateLimitRules {
 function createMemoryRevocationLog(): RevocationLog {
   const revocations: Revocation[] = [];
   return {
-    async appendRevocation(revocation) {
-      revocations.push(revocation);
+    async appendRevocations(newRevocations) {
+      revocations.push(...newRevocations);
     },
     listRevocations: async () => revocations,
   };

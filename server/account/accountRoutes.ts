@@ -51,10 +51,9 @@ export function registerAccountRoutes(server: HttpServer, dependencies: Dependen
     const subjects = email ? [accountId, email] : [accountId];
     const subjectHashes = subjects.map((subject) => hashSubject(dependencies, subject));
     const refreshTokens = await accounts.deleteAccount(accountId, subjectHashes);
-    await revocationLog.appendRevocation({
-      type: "accountDeletion",
-      accountHash: hashToken(accountId),
-    });
+    await revocationLog.appendRevocations([
+      { type: "accountDeletion", accountHash: hashToken(accountId) },
+    ]);
     await revokeAppleTokens(dependencies, refreshTokens, log);
     return reply.code(204).send();
   });

@@ -49,6 +49,6 @@ export async function replacePassword(
   const passwordVersion = await stores.accounts.setPassword(accountId, passwordHash, change);
   if (passwordVersion === null) return false;
   const accountHash = hashToken(accountId);
-  await revocationLog.appendRevocation({ type: "passwordChange", accountHash, passwordVersion });
+  await revocationLog.appendRevocations([{ type: "passwordChange", accountHash, passwordVersion }]);
   return true;
 }

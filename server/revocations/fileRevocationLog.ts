@@ -20,10 +20,11 @@ export async function openFileRevocationLog(directory: string): Promise<Revocati
   await access(directory, constants.W_OK);
 
   return {
-    async appendRevocation(revocation) {
+    async appendRevocations(revocations) {
       const filePath = path.join(directory, format(Date.now(), "yyyy-MM") + FILE_EXTENSION);
       // The line break comes first, so that an incomplete line cannot corrupt the next one.
-      await appendFile(filePath, `\n${JSON.stringify(revocation)}`, { flush: true });
+      const lines = revocations.map((revocation) => `\n${JSON.stringify(revocation)}`);
+      await appendFile(filePath, lines.join(""), { flush: true });
     },
 
     async listRevocations() {

@@ -4,14 +4,20 @@ import { createPostgresAccountStore, revokeSignIns } from "../account/postgresAc
 import type { Database } from "../database/connection";
 import { accounts, deletedAccounts, sessions } from "../database/schema";
 import type { Dependencies } from "../dependencies";
-import type { Revocation } from "./revocationLog";
+import type { Revocation, RevocationLog } from "./revocationLog";
 
 const EPOCH_CHECK_INTERVAL_MS = 2000;
 
 /** The SQL equivalent of `hashToken(account.id)`. */
 const ACCOUNT_HASH = sql<string>`encode(sha256(${accounts.id}::text::bytea), 'hex')`;
 
-function findAccountsByHash(database: Database, accountHashes: string[]) {
+type AffectedAccount = { id: string; hash: string; passwordVersion: number };
+
+/** Scans the table, because no index holds the hashes. */
+function findAffectedAccounts(database: Database, revocations: Revocation[]) {
+  const accountHashes = revocations
+    .filter((revocation) => revocation.type !== "signOut")
+    .map(({ accountHash }) => accountHash);
   return database
     .select({ id: accounts.id, hash: ACCOUNT_HASH, passwordVersion: accounts.passwordVersion })
     .from(accounts)
@@ -38,14 +44,18 @@ function clearPassword(database: Database, accountId: string, passwordVersion: n
   });
 }
 
-async function replayPasswordChanges(database: Database, revocations: Revocation[]): Promise<void> {
+async function replayPasswordChanges(
+  database: Database,
+  revocations: Revocation[],
+  affectedAccounts: AffectedAccount[],
+): Promise<void> {
   const latestVersionsByHash = new Map(
     revocations
       .filter((revocation) => revocation.type === "passwordChange")
       .sort((left, right) => left.passwordVersion - right.passwordVersion)
       .map(({ accountHash, passwordVersion }) => [accountHash, passwordVersion]),
   );
-  for (const account of await findAccountsByHash(database, [...latestVersionsByHash.keys()])) {
+  for (const account of affectedAccounts) {
     const latestVersion = latestVersionsByHash.get(account.hash) ?? 0;
     if (account.passwordVersion < latestVersion) {
       await clearPassword(database, account.id, latestVersion);
@@ -53,19 +63,37 @@ async function replayPasswordChanges(database: Database, revocations: Revocation
   }
 }
 
-async function replayDeletions(database: Database, revocations: Revocation[]): Promise<void> {
-  const accountHashes = revocations
-    .filter((revocation) => revocation.type === "accountDeletion")
-    .map(({ accountHash }) => accountHash);
+function collectDeletedHashes(revocations: Revocation[]): Set<string> {
+  const deletions = revocations.filter((revocation) => revocation.type === "accountDeletion");
+  return new Set(deletions.map(({ accountHash }) => accountHash));
+}
+
+async function replayDeletions(
+  database: Database,
+  deletedHashes: Set<string>,
+  affectedAccounts: AffectedAccount[],
+): Promise<void> {
   const accountStore = createPostgresAccountStore(database);
-  for (const account of await findAccountsByHash(database, accountHashes)) {
-    await accountStore.deleteAccount(account.id, []);
+  for (const account of affectedAccounts) {
+    if (deletedHashes.has(account.hash)) await accountStore.deleteAccount(account.id, []);
   }
   // Covers the accounts that were both created and deleted after the backup.
   await database
     .insert(deletedAccounts)
-    .select(sql`select unnest(${sql.param(accountHashes)}::text[])`)
+    .select(sql`select unnest(${sql.param([...deletedHashes])}::text[])`)
     .onConflictDoNothing();
+}
+
+/** A process can crash between a deletion and its line in the log, and the user cannot repeat it. */
+async function appendMissingDeletions(
+  database: Database,
+  revocationLog: RevocationLog,
+  deletedHashes: Set<string>,
+): Promise<void> {
+  const missingDeletions = (await database.select().from(deletedAccounts))
+    .filter(({ accountHash }) => !deletedHashes.has(accountHash))
+    .map(({ accountHash }): Revocation => ({ type: "accountDeletion", accountHash }));
+  if (missingDeletions.length > 0) await revocationLog.appendRevocations(missingDeletions);
 }
 
 /**
@@ -84,9 +112,12 @@ export async function startRevocationReplay(
     const epoch = await stores.records.readDatabaseEpoch();
     if (epoch === replayedEpoch) return;
     const revocations = await revocationLog.listRevocations();
+    const affectedAccounts = await findAffectedAccounts(database, revocations);
+    const deletedHashes = collectDeletedHashes(revocations);
     await replaySignOuts(database, revocations);
-    await replayPasswordChanges(database, revocations);
-    await replayDeletions(database, revocations);
+    await replayPasswordChanges(database, revocations, affectedAccounts);
+    await replayDeletions(database, deletedHashes, affectedAccounts);
+    await appendMissingDeletions(database, revocationLog, deletedHashes);
     replayedEpoch = epoch;
   }
 

@@ -15,7 +15,7 @@ export type Revocation = z.infer<typeof revocationSchema>;
 
 /** Records, outside the database, the access that a restore from backup must not bring back. */
 export type RevocationLog = {
-  /** Resolves once `revocation` is durable. */
-  appendRevocation(revocation: Revocation): Promise<void>;
+  /** Resolves once `revocations` are durable. */
+  appendRevocations(revocations: Revocation[]): Promise<void>;
   listRevocations(): Promise<Revocation[]>;
 };

@@ -8,7 +8,7 @@ export function registerSessionRoutes(
 ): void {
   server.post("/v1/auth/sign-out", async ({ tokenHash }, reply) => {
     await stores.sessions.deleteSession(tokenHash);
-    await revocationLog.appendRevocation({ type: "signOut", tokenHash });
+    await revocationLog.appendRevocations([{ type: "signOut", tokenHash }]);
     return reply.code(204).send();
   });
 

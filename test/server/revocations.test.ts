@@ -5,7 +5,7 @@ import { beforeAll, describe, expect, it, onTestFinished } from "vitest";
 import { openFileRevocationLog } from "@/server/revocations/fileRevocationLog";
 import { expectApiError } from "./support/assertions";
 import { backUpDatabase, readAllTables } from "./support/databaseInspection";
-import { startProductionServer } from "./support/productionServer";
+import { startProductionServer, withStores } from "./support/productionServer";
 import { createSampleRecords } from "./support/recordFixtures";
 import { startTestApi, TEST_PASSWORD, type TestApi, type TestUser } from "./support/testApi";
 
@@ -118,6 +118,16 @@ describe("a server started after a restore from backup", () => {
     );
     expect(values.filter((value) => logText.includes(value))).toEqual([]);
   });
+});
+
+it("keeps a deletion that a crash left out of the log, after a restart and a restore", async () => {
+  const user = await api.signUp();
+  const restoreBackup = backUpDatabase(api.databaseUrl!);
+  await withStores(api.databaseUrl!, ({ accounts }) => accounts.deleteAccount(user.account.id, []));
+  await restartServer();
+  restoreBackup();
+  await restartServer();
+  expect(await fetchAccountStatus(user)).toBe("deleted");
 });
 
 it("revokes a token again after a restore under a running server", async () => {
