@@ -9,6 +9,7 @@ import {
   openSearch,
   openSettings,
   signIn,
+  waitForAddFoodToClose,
   waitUntilSynced,
 } from "../support/appActions";
 import { createUniqueEmail, TEST_PASSWORD } from "../support/seededAccount";
@@ -71,6 +72,7 @@ test("a first entry survives a reload and reaches a second device", async ({
   await findField(page, "Search foods").fill("chicken breast");
   await findButton(page, /^Log Chicken breast, grilled, 45.2 g protein/).click();
   await findButton(page, "Done").click();
+  await waitForAddFoodToClose(page);
   await expectProtein(page, 45);
 
   await page.reload();

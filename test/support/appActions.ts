@@ -93,14 +93,18 @@ export async function openSearch(page: Page): Promise<void> {
   await findButton(page, SEARCH_BUTTON_LABEL).click();
 }
 
+export async function waitForAddFoodToClose(page: Page): Promise<void> {
+  await expect(page.getByRole("dialog")).toBeHidden();
+  // The address changes later than the screen, and a reload before that would reopen the sheet.
+  await expect(page).not.toHaveURL(/\/add\b/);
+}
+
 /** From Today: fills Quick add's fields, keyed by label, and saves. */
 export async function quickAdd(page: Page, valuesByLabel: Record<string, string>): Promise<void> {
   await findButton(page, "Quick add").click();
   await fillFields(page, valuesByLabel);
   await findButton(page, /^Add to /).click();
-  await expect(page.getByRole("dialog")).toBeHidden();
-  // The address changes later than the screen, and a reload before that would reopen the sheet.
-  await expect(page).not.toHaveURL(/\/add\b/);
+  await waitForAddFoodToClose(page);
 }
 
 export async function fillFields(page: Page, valuesByLabel: Record<string, string>): Promise<void> {
