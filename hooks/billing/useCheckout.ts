@@ -2,6 +2,7 @@ import { useMutation, useMutationState, useQuery, useQueryClient } from "@tansta
 import { hoursToMilliseconds } from "date-fns/hoursToMilliseconds";
 import { z } from "zod";
 import { listOffers } from "@/domain/billing/offers";
+import type { PurchaseOutcome } from "@/services/billing/purchaseFlow";
 import { useServices } from "../contexts";
 import { useClockValue } from "../useClockValue";
 import { useLocalValue } from "../useLocalValue";
@@ -14,6 +15,11 @@ const CHECKOUT_MUTATION_KEY = ["checkout"];
 // remembers it until a timeout.
 const UNLISTED_PURCHASE_TIME = { name: "unlistedPurchaseAt", schema: z.number() };
 const UNLISTED_PURCHASE_TIMEOUT_MS = hoursToMilliseconds(24);
+
+/** Whether the purchase sync goes on checking a purchase with `outcome`. */
+function isTrackedBySync(outcome: PurchaseOutcome | null | undefined): boolean {
+  return outcome === "unconfirmed" || outcome === "pending";
+}
 
 type CheckoutRequest = { type: "purchase"; productId: string } | { type: "restore" };
 
@@ -31,7 +37,7 @@ export function useCheckout() {
       request.type === "purchase" ? buyProduct(request.productId) : restorePurchases(),
     onSuccess: async (outcome) => {
       if (outcome === "awaitingApproval") await saveUnlistedAtMs(Date.now());
-      if (outcome !== "unconfirmed" && outcome !== "pending") return;
+      if (!isTrackedBySync(outcome)) return;
       // The sync takes over, and keeps retrying after the Paywall closes.
       await queryClient.cancelQueries({ queryKey: PURCHASE_SYNC_QUERY_KEY });
       queryClient.setQueryData(PURCHASE_SYNC_QUERY_KEY, outcome);
@@ -45,9 +51,7 @@ export function useCheckout() {
     (nowMs) => !!unlistedAtMs && Math.abs(nowMs - unlistedAtMs) < UNLISTED_PURCHASE_TIMEOUT_MS,
   );
 
-  const isReportedBySync = [syncQuery.data, mutation.data].some(
-    (outcome) => outcome === "unconfirmed" || outcome === "pending",
-  );
+  const isReportedBySync = [syncQuery.data, mutation.data].some(isTrackedBySync);
   const lastOutcome = mutation.isIdle || isReportedBySync ? syncQuery.data : mutation.data;
   const hasUnlistedPurchase = isAwaitingApproval && !syncQuery.data;
   const outcome = lastOutcome ?? (hasUnlistedPurchase ? "awaitingApproval" : null);
@@ -57,10 +61,7 @@ export function useCheckout() {
     runningRequest,
     /** A purchase may still complete, so buying another could charge twice. */
     hasOpenPurchase:
-      hasUnlistedPurchase ||
-      outcome === "unconfirmed" ||
-      outcome === "pending" ||
-      outcome === "awaitingApproval",
+      hasUnlistedPurchase || isTrackedBySync(outcome) || outcome === "awaitingApproval",
     isRetrying: syncQuery.isFetching,
     buyProduct: (productId: string) => mutation.mutateAsync({ type: "purchase", productId }),
     restorePurchases: () => mutation.mutateAsync({ type: "restore" }),
