@@ -32,6 +32,9 @@ export function TypedMeal({ search, skippedTexts, onPick, onPickAndSave }: Typed
   const portions = listReadyPortions(rows);
   const foodCountText = pluralize("food", rows.length, true);
   const isEmpty = portions.length === 0;
+  const areAllRowsExact =
+    !isEmpty &&
+    rows.every(({ choice }) => choice?.isExact && !choice.isEstimated && !choice.amountError);
 
   // The sheet stays on screen while it closes, when a second tap must not add the meal again.
   const submitPortions = (onSubmit: typeof onPick) => navigation.isFocused() && onSubmit(portions);
@@ -58,7 +61,18 @@ export function TypedMeal({ search, skippedTexts, onPick, onPickAndSave }: Typed
   return (
     <>
       <View>
-        <SectionLabel className="pt-2">{foodCountText}</SectionLabel>
+        <View className="min-h-touch flex-row items-center justify-between">
+          <SectionLabel>{foodCountText}</SectionLabel>
+          {/* The keyboard or a long meal hides the main button. A doubtful row must be seen first. */}
+          {areAllRowsExact && (
+            <Button
+              isCompact
+              variant="plain"
+              title="Add all"
+              onPress={() => submitPortions(onPick)}
+            />
+          )}
+        </View>
         {/* Rows hold no state, and index keys let each keystroke update them instead of remounting. */}
         <DividedRows>
           {rows.map((row, index) => (

@@ -64,7 +64,7 @@ function SuggestedFoodRow({ portion, slot, isOnlyFood }: SuggestedFoodRowProps) 
         className="min-h-touch w-12 justify-center"
       >
         <AppText variant="tiny" color="subtle" maxFontSizeMultiplier={1.1} className="text-center">
-          Don’t suggest this
+          Don’t suggest
         </AppText>
       </Touchable>
     </View>

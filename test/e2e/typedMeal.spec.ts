@@ -24,6 +24,28 @@ test("a typed meal logs with one tap, and one Undo removes it", async ({
   await expect(findEntryRows(page)).toHaveCount(0);
 });
 
+test("a meal longer than the screen logs without scrolling", async ({
+  page,
+  signInToNewAccount,
+}) => {
+  await signInToNewAccount();
+  const foods = "oats, milk, whey, banana, blueberries, honey, almonds, skyr, egg, toast, butter";
+  await typeIntoBreakfast(page, foods);
+  await expect(findButton(page, "Add all")).toBeInViewport();
+  await findButton(page, "Add all").click();
+  await expect(page.getByText("Logged 11 foods")).toBeVisible();
+});
+
+test("a meal with a food that is only similar has no shortcut above its rows", async ({
+  page,
+  signInToNewAccount,
+}) => {
+  await signInToNewAccount();
+  await typeIntoBreakfast(page, "200g rice, 150g chicken tinga");
+  await expect(page.getByText(/^Only similar/)).toBeVisible();
+  await expect(findButton(page, "Add all")).toBeHidden();
+});
+
 test("changed, swapped and removed rows survive further typing", async ({
   page,
   signInToNewAccount,
