@@ -9,7 +9,7 @@ import {
   type TableMatch,
   type TableQuery,
 } from "./tableMatches";
-import type { Token } from "./terms";
+import { extractTerms, getHead, type Token } from "./terms";
 
 const MAX_LEADING_OWN_COUNT = 8;
 /** How many own foods follow the table's top match when they only contain the typed words. */
@@ -102,6 +102,13 @@ function isNamedVariety({ namesSubject, untypedTerms }: OwnMatch, exactMatches: 
   );
 }
 
+/** Whether `words` start the name of `match`, and are only a part of that of `topMatch`: "sunday". */
+function startsOwnName(words: QueryWord[], match: OwnMatch, topMatch: TableMatch): boolean {
+  if (extractTerms(getHead(topMatch.label.text)).length <= words.length) return false;
+  const ownTerms = extractTerms(match.item.name);
+  return words.every(({ matchKinds }, index) => matchKinds.has(ownTerms[index] ?? ""));
+}
+
 /** The user's own items and the table's entries for `tokens`, in the order that they are listed. */
 export async function rankMatches(
   tokens: Token[],
@@ -122,7 +129,8 @@ export async function rankMatches(
   const isLeading = (match: OwnMatch) =>
     namedMatches.includes(match) ||
     match.entryId === topMatch?.label.entryId ||
-    isNamedVariety(match, exactMatches);
+    isNamedVariety(match, exactMatches) ||
+    (topMatch && startsOwnName(words, match, topMatch));
   const leadingMatches = ownMatches.filter(isLeading).slice(0, MAX_LEADING_OWN_COUNT);
   const followingMatches = ownMatches
     .filter((match) => !isLeading(match))

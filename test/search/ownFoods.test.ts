@@ -42,6 +42,11 @@ describe("an own food", () => {
     ["its brand", "ironw", createCustomItem("Crunch bar", "Ironworks")],
     ["a typo", "gainz bwol", createCustomItem("Gainz bowl")],
     ["another script", "твор", createCustomItem("Творог")],
+    [
+      "a first word that only starts a table food's name",
+      "sunday",
+      createCustomItem("Sunday chilli"),
+    ],
     ["a name that the table has too", "apple pie", createCustomItem("Apple pie")],
     [
       "a saved meal's name",
