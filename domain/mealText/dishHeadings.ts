@@ -2,7 +2,7 @@ import { isOptionalTerm } from "../search/label";
 import { createTermSet, DISH_TERMS } from "../search/lexicon";
 import { isAbsoluteUnit } from "./amountUnits";
 import { getLastNoun, listExpandedTerms, listTerms, type FoodLookup } from "./foodLookup";
-import { BASES_BY_DISH, BREAD_TERMS } from "./foodWords";
+import { BASES_BY_DISH, BREAD_TERMS, OAT_TERMS, PORRIDGE_TERMS } from "./foodWords";
 import type { TextPhrase } from "./phraseMerging";
 import { hasOwnAmount } from "./phrases";
 
@@ -11,9 +11,26 @@ const STYLE_TERMS = createTermSet("breakfast burrito fruit garden green mixed si
 /** Dishes that consist of whatever is listed after them, and have no base to look for. */
 const ASSEMBLED_DISH = /\b(stir fry|parfait|platter|hash|skillet|trail mix)$/i;
 
+function isOatsOfPorridge(text: string, dishText: string): boolean {
+  return OAT_TERMS.has(getLastNoun(text)) && PORRIDGE_TERMS.has(getLastNoun(dishText));
+}
+
+/** Whether `text` names what the dish in `dishText` is made from: the eggs of an omelette. */
+export function isBaseOf(text: string, dishText: string): boolean {
+  if (isOatsOfPorridge(text, dishText)) return true;
+  const bases = BASES_BY_DISH.get(getLastNoun(dishText));
+  return bases !== BREAD_TERMS && listTerms(text).some((term) => bases?.has(term));
+}
+
 /** The phrases that say what is in `dish`, up to the next that surely is another food. */
 function listParts(dish: TextPhrase, laterPhrases: TextPhrase[]): TextPhrase[] {
-  const opensList = ["with", "madeOf", "detail"].includes(laterPhrases[0]?.link ?? "");
+  const [next] = laterPhrases;
+  // "Shake 2 scoops whey 300ml milk" lists its parts without a link.
+  const isBareHeading =
+    !dish.amount && next?.link === "stop" && next.linkText === "" && hasOwnAmount(next);
+  const opensList =
+    ["with", "madeOf", "detail"].includes(next?.link ?? "") ||
+    (isBareHeading && laterPhrases.some(({ text }) => isBaseOf(text, dish.text)));
   if (!opensList || isAbsoluteUnit(dish.amount?.unit ?? null)) return [];
   const endIndex = laterPhrases.findIndex(
     ({ link, linkText }) => link === "stop" && linkText !== "",
@@ -42,6 +59,7 @@ async function restatesDish(dish: TextPhrase, part: TextPhrase, lookup: FoodLook
   const food = (await lookup.findBestMatch(part.text))?.food;
   return (
     getLastNoun(part.text) === noun ||
+    isOatsOfPorridge(part.text, dish.text) ||
     (Boolean(food?.brand) && noun === "cereal" && food?.category === "grain")
   );
 }

@@ -14,8 +14,9 @@ import {
 import { hasOwnAmount, type Phrase } from "./phrases";
 import { prepareSearchPhrases } from "./searchPhrases";
 import { createAmount } from "./typedAmount";
+import type { AmountSettings } from "./typedPortion";
 
-type MentionOptions = {
+type MentionOptions = AmountSettings & {
   /** Whether the text is prose, whose stray verbs and adverbs are not foods. */
   isSentence: boolean;
   /** A food with one of these texts takes no further phrases into its name. */
@@ -81,6 +82,7 @@ export async function findMentions(phrases: Phrase[], lookup: FoodLookup, option
   const { textPhrases: queue, asideTexts: skippedTexts } = await prepareSearchPhrases(
     phrases,
     lookup,
+    options,
   );
   const mentions: Mention[] = [];
 

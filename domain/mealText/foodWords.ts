@@ -9,7 +9,7 @@ export const FIXED_NAMES = parseList(`
   three musketeers, 5 hour, 7 eleven, 100 grand, fiber one, fibre one, quarter pounder, leg quarter
   breast quarter, three bean salad, 3 bean salad, three bean chili, 4 cheese pizza, four cheese
   three cheese, 3 cheese pizza, 1000 island, pound cake, pot pie, pot roast, pot noodle, pot sticker
-  head cheese, loaf cake, ball park
+  head cheese, loaf cake, ball park, honey bunches, thumb print
   hot pot, cup noodle, cup noodles, cup a soup, cup cake, spoon bread, jerk chicken, el pollo loco
   big mac, big macs, big king, little caesars, little debbie, mini wheats, thin mints, medium rare
   thin crust, thick crust, medium crust, regular crust, small curd, large curd, medium grain
@@ -68,7 +68,7 @@ export const BREAD_TERMS = createTermSet(`
 const SALAD_LEAF_TERMS = createTermSet(
   "arugula cabbage cucumber greens kale lettuce rocket romaine spinach",
 );
-const SHAKE_BASE_TERMS = createTermSet("juice kefir milk powder water whey yogurt");
+const SHAKE_BASE_TERMS = createTermSet("juice kefir milch milk powder water whey yogurt");
 
 /** A dish whose base is listed after it is only a heading: "a sandwich with 2 slices of bread". */
 export const BASES_BY_DISH = new Map(
@@ -77,10 +77,13 @@ export const BASES_BY_DISH = new Map(
       BREAD_TERMS,
     bowl: createTermSet("oats quinoa rice"),
     salad: SALAD_LEAF_TERMS,
-    "shake smoothie": SHAKE_BASE_TERMS,
-    "omelette scramble": createTermSet("egg"),
+    "eiweissshake proteinshake shake smoothie": SHAKE_BASE_TERMS,
+    "omelett omelette ruhrei scramble": createTermSet("egg ei eier eiern"),
   }).flatMap(([dishes, bases]) => [...createTermSet(dishes)].map((dish) => [dish, bases] as const)),
 );
+
+export const OAT_TERMS = createTermSet("haferflocken oats");
+export const PORRIDGE_TERMS = createTermSet("haferbrei oatmeal oats porridge");
 
 /** Dishes whose weight includes whatever is listed as being in them. */
 export const FILLED_DISH_TERMS = createTermSet(`
@@ -92,12 +95,24 @@ export const MAIN_CATEGORIES = parseSet(
   "bar, egg, fish, meat, pizza, poultry, restaurant, taco, sandwich, sausage, supplement, yogurt",
 );
 export const SIDE_CATEGORIES = parseSet(`
-  bread, coffee, drink, egg, fruit, grain, legume, milk, pasta, rice, vegetable
+  bread, coffee, drink, egg, fruit, grain, legume, milk, pasta, rice, snack, vegetable
 `);
+export const MEAT_CATEGORIES = parseSet("fish, meat, poultry, sausage");
+/** Foods that others are made from or taste of: "mango sauce", "lentil pasta". */
+export const INGREDIENT_CATEGORIES = parseSet(
+  "dessert, fruit, grain, legume, nuts, sauce, sweet, vegetable",
+);
+export const FLAVOURED_CATEGORIES = parseSet(
+  "alcohol, bar, bread, coffee, dessert, drink, grain, milk, sauce, snack, supplement, sweet, yogurt",
+);
+export const PRODUCE_CATEGORIES = parseSet("fruit, nuts, vegetable");
 export const DISH_CATEGORIES = parseSet("dish, pizza, sandwich, soup, taco");
 
 /** Spreads, which are foods of their own beside bread although some tables list the pair. */
 export const SPREAD_TERMS = createTermSet("butter cheese jam jelly margarine nutella syrup");
+
+/** Products that are named after an ingredient, as "fig jam" is, or else served with a food. */
+export const ACCOMPANIMENT_TERMS = createTermSet("butter chips crisps gravy jam syrup yogurt");
 
 /** Side words that are a flavour when they lead another: "banana whey". */
 export const FLAVOUR_TERMS = createTermSet(
@@ -107,7 +122,7 @@ export const FLAVOUR_TERMS = createTermSet(
 /** Words that season the food after them: "honey garlic chicken" is one dish. */
 export const SEASONING_TERMS = createTermSet(`
   barbecue buffalo butter chili chocolate cinnamon coconut garlic ginger herb honey lemon lime maple
-  miso mustard pepper pesto sesame soy teriyaki vanilla
+  miso mustard pepper pesto protein schoko sesame soy teriyaki vanilla vanille
 `);
 
 /** Parts of a dish whose absence changes its values. */

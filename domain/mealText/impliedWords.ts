@@ -1,26 +1,46 @@
 import { calculatePortionNutrients, getDefaultPortion } from "../portion";
-import { COOKING_TERMS, DISH_TERMS } from "../search/lexicon";
+import { COOKING_TERMS, DISH_TERMS, UNCOOKED_TERMS } from "../search/lexicon";
+import { GRAMS_PER_UNIT } from "../units";
 import { findUnit } from "./amountUnits";
 import { getLastNoun, hasUnrequestedBrand, listTerms, type FoodLookup } from "./foodLookup";
-import { hasSameSubject } from "./labelComparison";
+import { hasOtherMeat, hasSameSubject } from "./labelComparison";
 import { isDescription, type TextPhrase } from "./phraseMerging";
 import { hasOwnAmount } from "./phrases";
+import { invertLists, parseSet } from "./wordLists";
 
 // Adds to each phrase's search text what the rest of the text implies about its food.
 
 /** The word for the form of a food that a unit implies, and what a name of that form contains. */
 const FORMS_BY_UNIT = new Map([
   ["can", { word: "canned", pattern: /canned|tinned|dose|konserve/i }],
+  ["ear", { word: "cob", pattern: /cob/i }],
   ["pint", { word: "beer", pattern: /beer|lager/i }],
   ["slice", { word: "slices", pattern: /deli|slices/i }],
 ]);
 
+/** The spice that a word means when it is measured in one of `SPICE_UNITS`. */
+const SPICES_BY_WORD = invertLists({
+  "black pepper": "pepper, ground pepper, cracked pepper",
+  "cayenne pepper": "red pepper, ground red pepper",
+  "chili powder": "chili, chilli, chile",
+  "curry powder": "curry",
+  "ground cloves": "clove, cloves",
+  "ground coriander": "coriander",
+  "ground paprika": "paprika",
+  "vanilla extract": "vanilla",
+});
+const SPICE_UNITS = parseSet("pinch, sprinkle, tbsp, tsp");
+
+const HOT_CEREAL = /^(oatmeal|porridge|grits|cream (rice|wheat))$/i;
+/** A serving of hot cereal weighs at most this before cooking, and more after it. */
+const MAX_DRY_CEREAL_GRAMS = 100;
+
 const CHAIN_SAMPLE_SIZE = 8;
 const ASSEMBLED_BOWL = / (burrito )?bowl$/i;
 const SANDWICH_BREAD = /\b(bread|bun|roll|rye|sourdough|wheat|white|wholemeal)$/i;
-const PROTEIN_SHAKE = /^(protein|whey) (shake|smoothie)$/i;
-const SHAKE_LIQUID = /\b(milk|water|juice)\b/i;
-const PROTEIN_POWDER = /\b(whey|powder|casein|isolate)\b/i;
+const PROTEIN_SHAKE = /^(protein|whey|eiwei(ß|ss)) ?(shake|smoothie)$/i;
+const SHAKE_LIQUID = /(\bmilk|\bwater|\bjuice|milch|wasser)\b/i;
+const PROTEIN_POWDER = /\b(whey|powder|casein|isolate)\b|pulver\b/i;
 
 /** A can of beans is canned, and a slice of turkey is deli meat. */
 async function addUnitForm(phrase: TextPhrase, lookup: FoodLookup): Promise<TextPhrase> {
@@ -36,8 +56,28 @@ async function addUnitForm(phrase: TextPhrase, lookup: FoodLookup): Promise<Text
     formMatch?.isExact &&
     !formMatch.food.brand &&
     form.pattern.test(formMatch.food.name) &&
-    hasSameSubject(formMatch.label, text);
+    hasSameSubject(formMatch.label, text) &&
+    !hasOtherMeat(formMatch.food.name, `${text} ${match.food.name}`);
   return isFormFound ? { ...phrase, text } : phrase;
+}
+
+/** A teaspoon of pepper is the spice, and so is the pepper that is listed after salt. */
+function addSpiceForm(phrase: TextPhrase, previous: TextPhrase | undefined): TextPhrase {
+  const isSeasoning = phrase.amount
+    ? SPICE_UNITS.has(phrase.amount.unit ?? "")
+    : /\b(salt|salz)$/i.test(previous?.text ?? "");
+  const isFresh = phrase.words.some(({ word }) => word === "fresh");
+  const text = isSeasoning && !isFresh ? SPICES_BY_WORD.get(phrase.text.toLowerCase()) : undefined;
+  return text ? { ...phrase, text } : phrase;
+}
+
+/** "80g oatmeal" is weighed dry. */
+function addDryForm(phrase: TextPhrase): TextPhrase {
+  const { quantity = 0, unit = null } = phrase.amount ?? {};
+  const grams = quantity * (GRAMS_PER_UNIT.get(unit ?? "") ?? 0);
+  return HOT_CEREAL.test(phrase.text) && grams > 0 && grams <= MAX_DRY_CEREAL_GRAMS
+    ? { ...phrase, text: `${phrase.text}, dry` }
+    : phrase;
 }
 
 async function isChain(text: string, lookup: FoodLookup): Promise<boolean> {
@@ -111,7 +151,11 @@ async function addRawForm(phrase: TextPhrase, lookup: FoodLookup): Promise<TextP
     return phrase;
   const text = `raw ${phrase.text}`;
   const rawMatch = await lookup.findBestMatch(text);
-  return rawMatch?.isExact && !rawMatch.food.brand ? { ...phrase, text } : phrase;
+  const isRawFound =
+    rawMatch?.isExact &&
+    !rawMatch.food.brand &&
+    listTerms(rawMatch.food.name).some((term) => UNCOOKED_TERMS.has(term));
+  return isRawFound ? { ...phrase, text } : phrase;
 }
 
 /** "Turkey on rye" is a sandwich. */
@@ -130,11 +174,12 @@ async function addSandwich(phrase: TextPhrase, next: TextPhrase | undefined, loo
 
 /** A protein shake that is made with milk or water is powder, and not a bottled drink. */
 function addPowder(phrase: TextPhrase, laterPhrases: TextPhrase[]): TextPhrase {
+  const [next] = laterPhrases;
   const ingredients = laterPhrases.map(({ text }) => text).join(" ");
   const isMixed =
     PROTEIN_SHAKE.test(phrase.text) &&
     !hasOwnAmount(phrase) &&
-    (laterPhrases[0]?.link === "with" || laterPhrases[0]?.link === "madeOf") &&
+    (next?.link === "with" || next?.link === "madeOf" || next?.amount?.isBetweenFoods) &&
     SHAKE_LIQUID.test(ingredients) &&
     !PROTEIN_POWDER.test(ingredients);
   return isMixed ? { ...phrase, text: "whey protein", amount: null } : phrase;
@@ -156,11 +201,12 @@ export async function addImpliedWords(phrases: TextPhrase[], lookup: FoodLookup)
     chainPhrases.map(async (typedPhrase, index) => {
       const laterPhrases = chainPhrases.slice(index + 1);
       const [next] = laterPhrases;
-      let phrase = addPowder(typedPhrase, laterPhrases);
+      let phrase = addPowder(addSpiceForm(typedPhrase, chainPhrases[index - 1]), laterPhrases);
       if (!hasSandwich) phrase = await addSandwich(phrase, next, lookup);
       phrase = await addUnitForm(phrase, lookup);
       const isCookedLater = next && isDescription(next) && isCooked(next.text);
-      if (!isDescription(phrase) && !isCookedLater) phrase = await addRawForm(phrase, lookup);
+      if (!isDescription(phrase) && !isCookedLater)
+        phrase = await addRawForm(addDryForm(phrase), lookup);
       return addItemNumber(phrase, lookup);
     }),
   );

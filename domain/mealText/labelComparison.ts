@@ -1,6 +1,6 @@
 import { isOptionalTerm, listTermRoles } from "../search/label";
-import { CLASS_TERMS, FORM_TERMS } from "../search/lexicon";
-import { tokenize } from "../search/terms";
+import { CLASS_TERMS, FORM_TERMS, isMemberOf, listBroaderTerms } from "../search/lexicon";
+import { splitWords, tokenize } from "../search/terms";
 import { listExpandedTerms, listTerms } from "./foodLookup";
 import { FILLED_DISH_TERMS } from "./foodWords";
 
@@ -29,6 +29,36 @@ export function hasConjoinedTerms(label: string, text: string, nextText: string)
   return tokens.some(
     ({ term, connector }, index) =>
       connector === "and" && nextTerms.includes(term) && tokens[index - 1]?.term === lastTerm,
+  );
+}
+
+/** Whether `label` has the folded `word` itself, and not merely its singular or a synonym. */
+export function hasWord(label: string, word: string): boolean {
+  return splitWords(label).includes(word);
+}
+
+/** How many of the terms that identify `label` are not in `text`. */
+export function countUntypedTerms(label: string, text: string): number {
+  const typedTerms = listTerms(text);
+  return listTerms(label).filter(
+    (term) => !typedTerms.includes(term) && !isOptionalTerm(term) && !FORM_TERMS.has(term),
+  ).length;
+}
+
+/** Whether `label` has only a general word for one in `text`: "fish-shaped" for "tuna". */
+export function hasGeneralizedTerm(label: string, text: string): boolean {
+  const labelTerms = listTerms(label);
+  return listTerms(text).some(
+    (term) =>
+      !labelTerms.includes(term) &&
+      listBroaderTerms(term).some((broaderTerm) => labelTerms.includes(broaderTerm)),
+  );
+}
+
+/** Whether `label` names a kind of meat that `text` does not: "Ham, turkey" for "ham". */
+export function hasOtherMeat(label: string, text: string): boolean {
+  return listTerms(label).some(
+    (term) => isMemberOf(term, "meat") && !listTerms(text).includes(term),
   );
 }
 

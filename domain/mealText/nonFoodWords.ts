@@ -36,7 +36,7 @@ export const matchConnective = createSequenceMatcher(
       :, made with, made of, made from, made up of, made using, prepared with, consisting of
       consisted of, consists of, containing, contained, contains, including, included, includes
       featuring, featured, features, filled with, stuffed with, packed with, composed of, comprised, comprised of, comprising, using
-      that had, which had, it had
+      that had, which had, it had, aus
     `,
     detail: "(, from, von, vom, specifically, namely",
     without: `
@@ -77,7 +77,7 @@ const FUNCTION_WORDS = parseSet(`
   additionally, afterwards, afterward, weighing, weighed, weighs, weight, totaling, totalling, total
   amounting, measuring, worth, served, serving, portion, helping, bit, touch, hint, lot, lots, amount
   kind, sort, type, variety, version, sized, size, each, apiece, both, either, along, together
-  rinsed, divided, softened, beaten, optional, assorted, various, medley, mixture, perfection
+  rinsed, deveined, divided, softened, beaten, optional, assorted, various, medley, mixture, perfection
   guideline, separately, straight, course, local, nearby, entirely, completely, mostly, fully, already, still
   etwa, etwas, ungefahr, heute, gestern, noch, der, die, das, dem, den, je
 `);
@@ -95,8 +95,9 @@ const OPTIONAL_WORDS = parseSet(`
   leftover, leftovers, little, sweet, fresh, fun, treat, meal, dish, side, snack, dessert, drink
   beverage, day, start, started, starting, kicked, kick, off, up, out, all, top, everything, extra
   flavor, flavour, taste, sweetness, crunch, dipping, boost, energy, measure, made, prepared
-  heaping, heaped, whopping, dishes, sides, part, enough, oddly, pick, feast, bunch, selection
+  heaping, heaped, whopping, dishes, sides, part, enough, oddly, pick, feast, selection
   eaten, style, based, now, first, last, late, early, mid, post, pre, workout, lecker, leckere
+  reif, reife
 `);
 
 /** General words, which are optional in a sentence. In a search they may be a brand: "Balance". */

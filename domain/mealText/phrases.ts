@@ -17,6 +17,9 @@ export type Phrase = {
   isAside: boolean;
 };
 
+/** A larger bare number between two foods is the weight of the first: "chicken 200 rice". */
+const MAX_LEADING_COUNT = 30;
+
 const LINKS_BY_STRENGTH: Link[] = [
   "comma",
   "and",
@@ -57,7 +60,10 @@ function isTrailingAmount(
     (phrase.amount && phrase.amount.form !== "article")
   )
     return false;
-  return laterItems.at(-1)?.type === "amount" || GRAMS_PER_UNIT.has(item.amount.unit ?? "");
+  const { form, quantity, unit, isTrailing = false } = item.amount;
+  const isWeight =
+    GRAMS_PER_UNIT.has(unit ?? "") || (form === "numeral" && quantity > MAX_LEADING_COUNT);
+  return isTrailing || isWeight || laterItems.at(-1)?.type === "amount";
 }
 
 /** Whether `phrase` is complete without a food: "without any extras", "a few other things". */
@@ -107,6 +113,11 @@ function assemblePhrases(items: TextItem[]): Phrase[] {
   }
 
   function addAmount(item: AmountItem, index: number) {
+    const isBetweenFoods =
+      hasFoodWords(phrase) &&
+      !phrase.isAside &&
+      item.nextWord !== "of" &&
+      items[index + 1]?.type === "word";
     if (hasFoodWords(phrase) && !isTrailingAmount(items, index, item, phrase)) {
       const { isAside } = phrase;
       // In "a frosted glass of milk", the words before the unit describe the glass.
@@ -125,7 +136,7 @@ function assemblePhrases(items: TextItem[]): Phrase[] {
       phrase.amount && isMultiplied
         ? multiplyAmounts(phrase.amount, item.amount)
         : reconcileAmounts(phrase.amount, { ...item.amount, isPerPiece });
-    phrase.amount = { ...amount, isTrailing: hasFoodWords(phrase) };
+    phrase.amount = { ...amount, isTrailing: hasFoodWords(phrase), isBetweenFoods };
     phrase.isAside &&= item.amount.form === "article";
   }
 

@@ -48,7 +48,7 @@ const DENOMINATORS = parseNumberWords({
 });
 const ONE_AND_A_HALF = parseSet("anderthalb, eineinhalb");
 
-export const ARTICLES = parseSet("a, an, another, ein, eine, einen, einem, einer");
+export const ARTICLES = parseSet("a, an, another, ein, eine, einen, einem, einer, ne, nen");
 
 // The numerator has one digit, so that the lean-to-fat ratio in "93/7 beef" is not a fraction.
 const FRACTION = /^(\d)\/([1-9]|1[026])$/;
@@ -67,6 +67,15 @@ function readSmallNumber([first = "", second = ""]: string[]) {
   return value >= 20 && ones < 10 ? { value: value + ones, wordCount: 2 } : { value, wordCount: 1 };
 }
 
+/** Reads the spoken "one fifty" as 150, unless it counts packs: "two fifty gram bars". */
+function readSpokenHundreds([first = "", ...otherWords]: string[]) {
+  const hundreds = WHOLE_NUMBERS.get(first) ?? Infinity;
+  const rest = hundreds < 10 ? readSmallNumber(otherWords) : null;
+  if (!rest || rest.value < 20 || /^(gram|ounce|oz|piece)$/.test(otherWords[rest.wordCount] ?? ""))
+    return null;
+  return { value: hundreds * 100 + rest.value, wordCount: rest.wordCount + 1 };
+}
+
 /** Reads "1/2", "half", "a third" or "three quarters". */
 function readFraction([first = "", second = ""]: string[]) {
   const digits = FRACTION.exec(first);
@@ -83,7 +92,8 @@ function readLeadingNumber(words: string[]): Quantity | null {
   const [first = "", second = ""] = words;
   if (MULTIPLIERS.has(first)) return { value: 1, wordCount: 0 };
   if (/^\d\/0$/.test(first)) return { error: `“${first}” is not a number`, wordCount: 1 };
-  if (!isNumeral(first)) return readFraction(words) ?? readSmallNumber(words);
+  if (!isNumeral(first))
+    return readFraction(words) ?? readSpokenHundreds(words) ?? readSmallNumber(words);
   if (/\d[-–]\d/.test(first))
     return { error: `“${first}” is a range. Type one number`, wordCount: 1 };
   if (/^\d$/.test(first) && /^0\d\d$/.test(second)) {

@@ -105,6 +105,8 @@ export async function readSearchText(
   const resultLimit = phrases.length > 1 ? 1 : MAX_RESULT_COUNT;
   const lookup = createFoodLookup(finder, options, partialWord, resultLimit);
   const { mentions, skippedTexts } = await findMentions(phrases, lookup, {
+    region: options.region,
+    foodUnit: options.foodUnit,
     isSentence,
     pinnedTexts: options.pinnedTerms ?? [],
   });

@@ -1,3 +1,4 @@
+import { assignAmounts } from "./amountOwners";
 import { getLastNoun, type FoodLookup } from "./foodLookup";
 import { CONDIMENT_TERMS, FORM_WORDS } from "./foodWords";
 import { addImpliedWords } from "./impliedWords";
@@ -7,6 +8,7 @@ import { hasFoodWords, type Phrase } from "./phrases";
 import type { FoodWord } from "./textItems";
 import { joinTokens } from "./tokens";
 import { createAmount } from "./typedAmount";
+import type { AmountSettings } from "./typedPortion";
 import { splitUnseparatedFoods } from "./unseparatedFoods";
 
 /** Joins a description to the food after it: "a grilled, skinless 150 g chicken breast". */
@@ -79,7 +81,11 @@ function extendExclusions(phrases: TextPhrase[]): TextPhrase[] {
 }
 
 /** The search text of each of `phrases` that may name a food, and the words of those that do not. */
-export async function prepareSearchPhrases(phrases: Phrase[], lookup: FoodLookup) {
+export async function prepareSearchPhrases(
+  phrases: Phrase[],
+  lookup: FoodLookup,
+  settings: AmountSettings,
+) {
   const textPhrases: TextPhrase[] = [];
   const asideTexts: string[] = [];
   for (const phrase of attachLeadingDescriptions(phrases)) {
@@ -90,5 +96,9 @@ export async function prepareSearchPhrases(phrases: Phrase[], lookup: FoodLookup
     );
     if (prepared.length === 0 && !isOccasion) asideTexts.push(joinTokens(phrase.words));
   }
-  return { textPhrases: await addImpliedWords(extendExclusions(textPhrases), lookup), asideTexts };
+  const measuredPhrases = await assignAmounts(textPhrases, lookup, settings);
+  return {
+    textPhrases: await addImpliedWords(extendExclusions(measuredPhrases), lookup),
+    asideTexts,
+  };
 }

@@ -44,7 +44,10 @@ function normalizeNumbers(text: string): string {
 const REWORDINGS: [RegExp, string][] = [
   // Abbreviations and contractions.
   [/(^|[\s\d-])fl(?:uid|\.)?[ -]?(?:oz|ounces?)\b/gi, "$1floz"],
-  [/(^|[\s\d-])(oz|floz|lbs?|tbsp|tsp|approx|ca|dr|mr|mrs|st|stk|pcs?|jr)\./gi, "$1$2 "],
+  [
+    /(^|[\s\d-])(oz|floz|lbs?|tbsp|tsp|approx|ca|dr|mr|mrs|st|stk|pcs?|pck|pkt|msp|jr)\./gi,
+    "$1$2 ",
+  ],
   [/\bw\/o(?:ut)?\b/gi, " without "],
   [/\bw\//gi, " with "],
   [/\b(?:was|were|is)n['’]t\b/gi, "not"],
@@ -53,6 +56,9 @@ const REWORDINGS: [RegExp, string][] = [
   [/\b100[ -]calorie (?=pack|bag)/gi, "calorie size "],
   [/\b(?:the )?whole (?=(?!wheat|grain)(?:[a-z]+ )?pizza)/gi, "one "],
   [/(\d|\ba) stick (?=(?:(?:un)?salted )?butter)/gi, "$1 stick of "],
+  [/\bribs?(?= (?:of )?celery)/gi, "stalks"],
+  [/(\d)[ -]inch (?:piece |knob )?(?:of )?(?=(?:fresh )?ginger\b)/gi, "$1 cubic inch "],
+  [/\b(halbes|1\/2) (?:brat|grill)?h(?:ä|ae)hnchen\b/gi, "$1 roast chicken"],
   // Words whose food depends on their neighbours.
   [/\b(low|high|reduced)(?:er)? in (?=fat|sodium|salt|sugar|protein|fib|cal|carb)/gi, "$1 "],
   [/\b(?:made|prepared) from (?:a )?(powder|concentrate)\b/gi, "$1 reconstituted"],

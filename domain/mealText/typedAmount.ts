@@ -24,6 +24,8 @@ export type TypedAmount = {
   wording: string[];
   /** Whether the amount was typed after the food. */
   isTrailing?: boolean;
+  /** Whether food words stand directly on both sides of it, so that it could be either's. */
+  isBetweenFoods?: boolean;
   /** Set by "each", as in "2 steaks, 200 g each". */
   isPerPiece?: boolean;
   /** Text for the user, when the amount cannot be read. */
@@ -34,6 +36,8 @@ type AmountMatch = { amount: TypedAmount; wordCount: number };
 
 /** No amount spans more words than this. */
 const MAX_AMOUNT_WORD_COUNT = 14;
+/** A smaller number in words is always a count. */
+const MIN_SPOKEN_WEIGHT = 100;
 const OUNCES_PER_POUND = 16;
 
 const UNIT_MODIFIERS = parseSet(`
@@ -104,7 +108,9 @@ function readNumberedAmount(words: string[]): AmountMatch | null {
   const fields = { quantity: quantity.value ?? 1, error: quantity.error ?? null };
   const measure = readUnit(words, quantity.wordCount);
   if (!measure) {
-    const form = quantity.wordCount === 1 && isNumeral(words[0]) ? "numeral" : "count";
+    const mayBeWeight =
+      (quantity.wordCount === 1 && isNumeral(words[0])) || fields.quantity >= MIN_SPOKEN_WEIGHT;
+    const form = mayBeWeight ? "numeral" : "count";
     return { amount: createAmount(form, fields), wordCount: quantity.wordCount };
   }
   const { unit, size, endIndex } = measure;
@@ -125,7 +131,9 @@ function readMultiple(words: string[]): AmountMatch | null {
   if (!factor || (!isSignFirst && words[factor.wordCount] !== "x")) return null;
   if (factor.amount.unit && !isSignFirst) return null;
   const form = factor.amount.unit ? "measure" : "count";
-  return { amount: { ...factor.amount, form }, wordCount: factor.wordCount + 1 };
+  // "x2" counts the food before it, and "2x" either.
+  const isTrailing = isSignFirst && form === "count";
+  return { amount: { ...factor.amount, form, isTrailing }, wordCount: factor.wordCount + 1 };
 }
 
 /** Reads an amount without a number: "a", "a small bag", "teaspoon". */

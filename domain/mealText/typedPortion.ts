@@ -1,5 +1,5 @@
 import pluralize from "pluralize";
-import { hasWeight, type Food, type ServingFood, type WeighedFood } from "../food";
+import { GRAMS_RANGE, hasWeight, type Food, type ServingFood, type WeighedFood } from "../food";
 import { formatNumber, roundHalfUp } from "../numbers";
 import {
   createPortion,
@@ -11,6 +11,7 @@ import {
 import type { Region } from "../search/region";
 import { GRAMS_PER_UNIT, type FoodUnit } from "../units";
 import { BULK_UNITS, findUnit, isAbsoluteUnit } from "./amountUnits";
+import { PRODUCE_CATEGORIES } from "./foodWords";
 import type { TypedAmount } from "./typedAmount";
 import {
   findDescribedMeasure,
@@ -48,6 +49,11 @@ const MAX_SERVINGS_IN_OUNCES = 6;
 /** Shakes are sold by their protein, so "30g protein shake" is not a weight. */
 const MAX_SHAKE_PROTEIN_G = 50;
 const MIN_SHAKE_GRAMS = 200;
+
+/** The share of a can's net weight that is left after draining. */
+const DRAINED_FISH_SHARE = 0.75;
+const DRAINED_SHARE = 0.6;
+const DRAINED_NAME = /drained|abgetropft|(bohnen|erbsen|linsen), dose|im eigenen saft/i;
 
 const PIECE_COUNT_IN_NAME = /\b(\d{1,2})(?![\d.%/"]| ?(?:oz|fl|in\b|inch|lb|g\b|cheese))/i;
 
@@ -87,11 +93,13 @@ function findCountedWeight(food: WeighedFood, terms: string, amount: TypedAmount
   const unnamedPiece = isCountable
     ? findSizedMeasure(food, findUnit(piece.unit) ?? piece.unit.toLowerCase(), size)
     : undefined;
+  // "1 cauliflower" is a whole one, for which a serving is only a guess.
+  const isWholeProduce = !hasPlural(terms) && PRODUCE_CATEGORIES.has(food.category ?? "");
   return (
     findSizeWeight(food, size) ??
     namedPiece ??
     unnamedPiece ??
-    resizeWeight(getServingWeight(food), size)
+    resizeWeight({ ...getServingWeight(food), isEstimated: isWholeProduce }, size)
   );
 }
 
@@ -141,6 +149,21 @@ function convertPieceCount(food: Food, { quantity, unit }: TypedAmount): Convers
   return { portion: createPortion(food, { quantity: servingCount, unit: SERVING_UNIT }) };
 }
 
+/** The weight on a can includes the liquid, which the values of a drained food do not. */
+function convertCanWeight(
+  food: WeighedFood,
+  terms: string,
+  { quantity, unit, wording }: TypedAmount,
+): Conversion | null {
+  const unitGrams = GRAMS_PER_UNIT.get(unit ?? "");
+  const isCan = wording.some((word) => findUnit(word) === "can");
+  if (!unitGrams || !isCan || !DRAINED_NAME.test(food.name) || /drained|abgetropft/i.test(terms))
+    return null;
+  const share = food.category === "fish" ? DRAINED_FISH_SHARE : DRAINED_SHARE;
+  const grams = Math.round(quantity * unitGrams * share);
+  return { portion: createPortion(food, { quantity: grams, unit: "g" }), isEstimated: true };
+}
+
 function convertWeighedAmount(
   food: WeighedFood,
   query: FoodQuery & { amount: TypedAmount },
@@ -168,6 +191,12 @@ function convertWeighedAmount(
     return { portion: null, error };
   }
   if (reading !== "count") return { portion: createPortion(food, { quantity, unit: reading }) };
+  // Half a teaspoon of a dried herb is less than an entry can hold.
+  if (quantity > 0 && quantity * weight.grams < GRAMS_RANGE.min && !GRAMS_PER_UNIT.has(weight.unit))
+    return {
+      portion: createPortion(food, { quantity: GRAMS_RANGE.min, unit: "g" }),
+      isEstimated: true,
+    };
   const portion = createPortion(food, { quantity, unit: weight.unit }, weight.grams);
   return { portion, isEstimated: weight.isEstimated };
 }
@@ -225,7 +254,8 @@ export function resolveTypedPortion(
     isEstimated = false,
   } = convertPieceCount(food, amount) ??
   (hasWeight(food)
-    ? convertWeighedAmount(food, { terms, amount }, settings)
+    ? (convertCanWeight(food, terms, amount) ??
+      convertWeighedAmount(food, { terms, amount }, settings))
     : convertServingAmount(food, amount));
   const amountError = error ?? (portion && findPortionError(portion));
   return portion && !amountError

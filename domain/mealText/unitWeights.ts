@@ -50,16 +50,20 @@ const TYPICAL_GRAMS = new Map(
     clove: 3,
     handful: 30,
     head: 500,
+    knob: 15,
     loaf: 600,
     pat: 7,
     pinch: 1,
     scoop: 30,
     slice: 28,
+    sprig: 1,
     sprinkle: 5,
     "surface inch": 6,
   }),
 );
 const CAN_GRAMS_BY_CATEGORY = new Map(Object.entries({ fish: 120, poultry: 125, legume: 250 }));
+/** Herbs are in the category "sauce". */
+const BUNCH_GRAMS_BY_CATEGORY = new Map(Object.entries({ sauce: 40, vegetable: 300 }));
 const TYPICAL_CAN_GRAMS = 400;
 const CLOVES_PER_HEAD = 12;
 /** Grams per millilitre of solid food in a cup or a spoon. */
@@ -176,7 +180,9 @@ function findRelatedWeight(food: WeighedFood, unit: string, size: Size | null) {
   if (related || (unit !== "piece" && !PIECE_NOUNS.has(unit)) || TYPICAL_GRAMS.has(unit))
     return related;
   const piece = findPieceWeight(food);
-  return findSizeWeight(food, size) ?? (piece && resizeWeight(piece, size));
+  const weight = findSizeWeight(food, size) ?? (piece && resizeWeight(piece, size));
+  // The food's own piece need not be the typed one: a wedge of a melon is not the melon.
+  return weight && unit !== "piece" ? { ...weight, isEstimated: true } : weight;
 }
 
 function estimateGrams(food: WeighedFood, unit: string): number {
@@ -188,6 +194,8 @@ function estimateGrams(food: WeighedFood, unit: string): number {
     return Math.max(1, Math.round(millilitres * (density ?? 1)));
   }
   if (unit === "can") return CAN_GRAMS_BY_CATEGORY.get(food.category ?? "") ?? TYPICAL_CAN_GRAMS;
+  if (unit === "bunch")
+    return BUNCH_GRAMS_BY_CATEGORY.get(food.category ?? "") ?? food.defaultPortionG;
   const clove = unit === "head" && findMeasure(food, "clove");
   if (clove) return clove.grams * CLOVES_PER_HEAD;
   return TYPICAL_GRAMS.get(unit) ?? food.defaultPortionG;
@@ -217,7 +225,7 @@ export function findUnitWeight(
     unit === "can" && !isDrink(food) ? undefined : CONTAINER_MILLILITRES[region][unit];
   if (containerMillilitres) {
     const grams = Math.round(containerMillilitres * (findUnitGrams(food, "ml") ?? 1));
-    return resizeWeight({ unit, grams, isEstimated: false }, size);
+    return resizeWeight({ unit, grams, isEstimated: !isDrink(food) }, size);
   }
   return (
     findRelatedWeight(food, unit, size) ??

@@ -1,48 +1,19 @@
 import { DISH_TERMS } from "../search/lexicon";
+import { findEachMatch, findInnerPlural, isFoodList, isNamedBy, repeatsFood } from "./foodLists";
 import { getLastNoun, hasUnrequestedBrand, type FoodLookup } from "./foodLookup";
 import {
+  ACCOMPANIMENT_TERMS,
   FLAVOUR_TERMS,
   FORM_WORDS,
   MAIN_CATEGORIES,
-  SEASONING_TERMS,
   SIDE_CATEGORIES,
-  SIDE_TERMS,
 } from "./foodWords";
+import { MAX_NAME_WORD_COUNT, splitIntoNames } from "./nameSpans";
 import type { FoodWord } from "./textItems";
 import { joinTokens } from "./tokens";
 
-/** Bounds for splitting "chicken rice broccoli", which has nothing between its foods. */
+/** The longest run such as "chicken rice broccoli" that is split into its foods. */
 const MAX_UNSEPARATED_WORD_COUNT = 14;
-const MAX_NAME_WORD_COUNT = 3;
-
-/** The fewest whole food names that `words` consist of, each with the descriptions before it. */
-async function splitIntoNames(words: FoodWord[], lookup: FoodLookup): Promise<FoodWord[][] | null> {
-  const spans = words.flatMap((_, start) =>
-    words
-      .slice(start, start + MAX_NAME_WORD_COUNT)
-      .map((__, length) => ({ start, end: start + length + 1 })),
-  );
-  const areNames = await lookup.isFoodName(
-    spans.map(({ start, end }) => joinTokens(words.slice(start, end))),
-  );
-  const splitsByEnd = new Map<number, FoodWord[][]>([[0, []]]);
-  for (const { start, end } of spans.filter((_, index) => areNames[index])) {
-    let firstIndex = start;
-    while (!splitsByEnd.has(firstIndex) && FORM_WORDS.has(words[firstIndex - 1]?.word ?? ""))
-      firstIndex -= 1;
-    const earlierNames = splitsByEnd.get(firstIndex);
-    if (earlierNames && earlierNames.length + 1 < (splitsByEnd.get(end)?.length ?? Infinity)) {
-      splitsByEnd.set(end, [...earlierNames, words.slice(firstIndex, end)]);
-    }
-  }
-  return splitsByEnd.get(words.length) ?? null;
-}
-
-function findEachMatch(names: FoodWord[][], lookup: FoodLookup) {
-  return Promise.all(
-    names.map(async (name) => lookup.findBestMatch(await lookup.selectText(name))),
-  );
-}
 
 async function isMainAndSide(names: FoodWord[][], lookup: FoodLookup): Promise<boolean> {
   const [main, side] = await findEachMatch(names, lookup);
@@ -51,30 +22,6 @@ async function isMainAndSide(names: FoodWord[][], lookup: FoodLookup): Promise<b
     MAIN_CATEGORIES.has(main?.food.category ?? "") &&
     SIDE_CATEGORIES.has(side?.food.category ?? "")
   );
-}
-
-/** Whether `names` are a list, as "eggs toast coffee" is, and not a dish such as "banana pancakes". */
-async function isFoodList(
-  names: FoodWord[][],
-  isFound: boolean,
-  lookup: FoodLookup,
-): Promise<boolean> {
-  const nouns = names.map((name) => getLastNoun(joinTokens(name)));
-  const isSide = (index: number) => SIDE_TERMS.has(nouns.at(index) ?? "");
-  const isFlavour = (index: number) => FLAVOUR_TERMS.has(nouns.at(index) ?? "");
-  // A name is not made of a plural and another food, as "eggs bacon" would be.
-  const hasInnerPlural = names
-    .slice(0, -1)
-    .flat()
-    .some(({ word }) => /[^su]s$/.test(word));
-  const endsInDish =
-    DISH_TERMS.has(nouns.at(-1) ?? "") && names.at(-1)?.length === 1 && !hasInnerPlural;
-  const isSeasoned =
-    SEASONING_TERMS.has(nouns[0] ?? "") || (isFlavour(-2) && !isSide(-1) && !isSide(-3));
-  const areSides = nouns.every((_, index) => isSide(index)) && (names.length > 2 || !isFlavour(0));
-  if (endsInDish || isSeasoned || (isFound && !areSides)) return false;
-  if ((await lookup.classifyWords(names.flat())).includes("brand")) return false;
-  return areSides || names.length > 2 || hasInnerPlural;
 }
 
 /** Splits the last food off a main dish that is no whole name: "double whopper fries". */
@@ -90,13 +37,26 @@ async function splitOffSide(words: FoodWord[], lookup: FoodLookup): Promise<Food
   if (sideIndex === undefined) return null;
   const [main, side] = [words.slice(0, sideIndex), words.slice(sideIndex)];
   const noun = getLastNoun(joinTokens(side));
-  const mayEndName =
-    side.length === 1 &&
-    (DISH_TERMS.has(noun) ||
-      (FLAVOUR_TERMS.has(noun) && (await lookup.classifyWords(main)).includes("brand")));
-  if (mayEndName || main.every(({ isOptional }) => isOptional)) return null;
+  const followsDish = DISH_TERMS.has(getLastNoun(joinTokens(main)));
+  const endsInDish =
+    side.length === 1 && DISH_TERMS.has(noun) && !(followsDish && ACCOMPANIMENT_TERMS.has(noun));
+  if (endsInDish || main.every(({ isOptional }) => isOptional)) return null;
   const mainNames = await splitUnseparatedFoods(main, lookup);
+  const mayBeFlavour =
+    side.length === 1 &&
+    FLAVOUR_TERMS.has(noun) &&
+    (await lookup.classifyWords(mainNames.at(-1) ?? main)).includes("brand");
+  if (mayBeFlavour) return null;
   return (await isMainAndSide([mainNames[0] ?? main, side], lookup)) ? [...mainNames, side] : null;
+}
+
+async function splitAtIndex(
+  words: FoodWord[],
+  index: number,
+  lookup: FoodLookup,
+): Promise<FoodWord[][]> {
+  const halves = [words.slice(0, index), words.slice(index)];
+  return (await Promise.all(halves.map((half) => splitUnseparatedFoods(half, lookup)))).flat();
 }
 
 /** A size starts another food, if foods are found on both sides of it: "big mac large fries". */
@@ -110,9 +70,7 @@ async function splitAtSize(
     halves.some((half) => half.every(({ word, isOptional }) => isOptional || FORM_WORDS.has(word)))
   )
     return null;
-  const names = (
-    await Promise.all(halves.map((half) => splitUnseparatedFoods(half, lookup)))
-  ).flat();
+  const names = await splitAtIndex(words, sizeIndex, lookup);
   const matches = await findEachMatch(names, lookup);
   return matches.every((match) => match?.isExact) ? names : null;
 }
@@ -133,10 +91,15 @@ export async function splitUnseparatedFoods(
     words.findIndex(({ isOptional }) => !isOptional),
   );
   const hasInnerSize = words.slice(leadingWords.length).some(({ size }) => size);
-  const names = hasInnerSize ? null : await splitIntoNames(requiredWords, lookup);
+  const names = hasInnerSize ? null : await splitIntoNames(requiredWords, !isFound, lookup);
   if (names?.length === 1) return [words];
-  if (names && (await isFoodList(names, isFound, lookup))) {
-    return names.map((name, index) => (index === 0 ? [...leadingWords, ...name] : name));
+  if (names && !(await lookup.classifyWords(requiredWords)).includes("brand")) {
+    const plural = findInnerPlural(names);
+    const isNamed = isFound && isNamedBy(match, text, plural);
+    if (await isFoodList(names, isNamed, lookup))
+      return names.map((name, index) => (index === 0 ? [...leadingWords, ...name] : name));
+    if (plural && !isNamed && !(await repeatsFood(names, lookup)))
+      return splitAtIndex(words, words.indexOf(plural) + 1, lookup);
   }
   if (isFound) return [words];
   const sizeIndex = words.findIndex(({ size }, index) => size && index > leadingWords.length);
