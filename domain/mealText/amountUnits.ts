@@ -69,6 +69,25 @@ export const PIECE_NOUNS = parseSet(`
 /** The `PIECE_NOUNS` that are units without "of" even in the singular: "1 block tofu". */
 export const BARE_PIECE_NOUNS = parseSet("ball, block, ear, head, loaf, sleeve, sprig, stalk");
 
+/** The foods that a piece noun measures when it follows them: "bacon 3 strips", not "kfc 3 strips". */
+export const FOOD_WORDS_BY_PIECE_NOUN = new Map(
+  Object.entries({
+    breast: "chicken, duck",
+    cube: "cheese, sugar, tofu",
+    cutlet: "chicken, pork, turkey",
+    ear: "corn",
+    fillet: "bass, chicken, cod, fish, haddock, mackerel, salmon, tilapia, trout",
+    floret: "broccoli, cauliflower",
+    link: "chorizo, sausage, sausages",
+    patty: "beef, chicken, sausage, turkey",
+    spear: "asparagus, broccoli, pickle, pickles",
+    square: "chocolate",
+    stalk: "celery",
+    stick: "butter, celery, cheese, jerky",
+    strip: "bacon, beef, chicken, jerky, steak",
+  }).map(([noun, foodWords]) => [noun, parseSet(foodWords)]),
+);
+
 /** Units that hold many items or loose food, so they do not count pieces of it. */
 export const BULK_UNITS = new Set([
   ...GRAMS_PER_UNIT.keys(),

@@ -1,5 +1,7 @@
 import {
   BARE_PIECE_NOUNS,
+  findUnit,
+  FOOD_WORDS_BY_PIECE_NOUN,
   isAbsoluteUnit,
   matchSize,
   matchUnit,
@@ -124,6 +126,15 @@ function readNumberedAmount(words: string[]): AmountMatch | null {
   };
 }
 
+/** Reads the "3 strips" of "bacon 3 strips" or "bacon (3 strips)", which starts at `index`. */
+function readPieceCount(words: string[], index: number): AmountMatch | null {
+  const unit = findUnit(words[index + 1] ?? "") ?? "";
+  const foodWord = words[/^[,(]$/.test(words[index - 1] ?? "") ? index - 2 : index - 1] ?? "";
+  if (!FOOD_WORDS_BY_PIECE_NOUN.get(unit)?.has(foodWord)) return null;
+  const quantity = readQuantity(words.slice(index, index + 1))?.value;
+  return quantity ? { amount: createAmount("measure", { quantity, unit }), wordCount: 2 } : null;
+}
+
 /** Reads "x 2", "2 x", "x 150 g" or "2 x 150 g". */
 function readMultiple(words: string[]): AmountMatch | null {
   const isSignFirst = words[0] === "x";
@@ -164,6 +175,7 @@ export function readAmount(
 ): AmountMatch | null {
   const amountWords = words.slice(index, index + MAX_AMOUNT_WORD_COUNT);
   const match =
+    readPieceCount(words, index) ??
     readMultiple(amountWords) ??
     readNumberedAmount(amountWords) ??
     readImpliedAmount(amountWords, isPhraseStart);

@@ -54,6 +54,8 @@ const MIN_SHAKE_GRAMS = 200;
 const DRAINED_FISH_SHARE = 0.75;
 const DRAINED_SHARE = 0.6;
 const DRAINED_NAME = /drained|abgetropft|(bohnen|erbsen|linsen), dose|im eigenen saft/i;
+/** Pulses in their liquid have less protein than this. */
+const MIN_DRAINED_LEGUME_PROTEIN_100 = 6.5;
 
 const PIECE_COUNT_IN_NAME = /\b(\d{1,2})(?![\d.%/"]| ?(?:oz|fl|in\b|inch|lb|g\b|cheese))/i;
 
@@ -149,6 +151,13 @@ function convertPieceCount(food: Food, { quantity, unit }: TypedAmount): Convers
   return { portion: createPortion(food, { quantity: servingCount, unit: SERVING_UNIT }) };
 }
 
+function isDrained({ name, category, protein100 }: WeighedFood): boolean {
+  return (
+    DRAINED_NAME.test(name) ||
+    (category === "legume" && protein100 >= MIN_DRAINED_LEGUME_PROTEIN_100)
+  );
+}
+
 /** The weight on a can includes the liquid, which the values of a drained food do not. */
 function convertCanWeight(
   food: WeighedFood,
@@ -157,8 +166,7 @@ function convertCanWeight(
 ): Conversion | null {
   const unitGrams = GRAMS_PER_UNIT.get(unit ?? "");
   const isCan = wording.some((word) => findUnit(word) === "can");
-  if (!unitGrams || !isCan || !DRAINED_NAME.test(food.name) || /drained|abgetropft/i.test(terms))
-    return null;
+  if (!unitGrams || !isCan || !isDrained(food) || /drained|abgetropft/i.test(terms)) return null;
   const share = food.category === "fish" ? DRAINED_FISH_SHARE : DRAINED_SHARE;
   const grams = Math.round(quantity * unitGrams * share);
   return { portion: createPortion(food, { quantity: grams, unit: "g" }), isEstimated: true };

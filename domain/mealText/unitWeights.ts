@@ -26,7 +26,8 @@ const IMPLIED_MEASURE_WORDS = parseSet("of, size, drink, individual, fast, food,
 const RELATED_UNITS = [
   PACKAGE_UNITS.join(),
   "pot, carton, package, jar",
-  "piece, slice, wedge, square, strip",
+  "piece, slice, wedge, square",
+  "slice, strip",
   "fillet, cutlet, breast, steak",
   "bowl, plate",
 ].map(parseList);
@@ -58,6 +59,7 @@ const TYPICAL_GRAMS = new Map(
     slice: 28,
     sprig: 1,
     sprinkle: 5,
+    strip: 20,
     "surface inch": 6,
   }),
 );

@@ -43,6 +43,7 @@ describe("a recipe's line", () => {
     ["DE", "1 Msp. Zimt", "Zimt", 1],
     ["US", "1 (15 oz) can kidney beans", "Kidney beans, canned, drained", 255],
     ["GB", "2 x 400g tins chickpeas", "Chickpeas, canned, drained", 480],
+    ["US", "15 oz can black beans", "Black beans, canned", 255],
     ["US", "5 oz can tuna", "Tuna, canned in water, drained", 106],
   ] as const)("in %s, %j, is an estimated weight of %s", async (region, text, name, grams) => {
     expect(await readRow(text, { region, prefersRaw: true })).toEqual({

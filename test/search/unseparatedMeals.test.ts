@@ -29,7 +29,7 @@ describe("foods with nothing between them", () => {
     },
   );
 
-  it.each(["tuna crackers", "cereal milk", "yogurt granola", "burger fries"])(
+  it.each(["tuna crackers", "cereal milk", "yogurt granola", "burger fries", "toast butter"])(
     "are not another food that has the words %j",
     async (text) => {
       expect(await readTerms(text)).toEqual(text.split(" "));
@@ -98,4 +98,26 @@ it.each([
 ])("%j counts the ingredients and not their heading", async (text, heading, expected) => {
   expect(await readGramsByTerms(text)).toEqual(expected);
   expect(await readText(text)).toMatchObject({ skippedTexts: [heading] });
+});
+
+describe("a count of pieces after a food", () => {
+  it.each([
+    ["bacon 4 strips", { bacon: 32 }],
+    ["bacon, 4 strips", { bacon: 32 }],
+    ["bacon (four strips)", { bacon: 32 }],
+    ["eggs 3 bacon 2 strips", { eggs: 150, bacon: 16 }],
+    ["turkey sausage 2 links", { "turkey sausage": 120 }],
+    ["dark chocolate 2 squares", { "dark chocolate": 20 }],
+    ["300g salmon (2 fillets)", { salmon: 300 }],
+  ])("is that food's amount in %j", async (text, expected) => {
+    expect(await readGramsByTerms(text)).toEqual(expected);
+  });
+
+  it.each([
+    ["fries 3 strips", ["fries", "strips"]],
+    ["bacon 2 links", ["bacon", "links"]],
+    ["soup 2 rolls", ["soup", "rolls"]],
+  ])("is another food in %j", async (text, expected) => {
+    expect(await readTerms(text)).toEqual(expected);
+  });
 });
