@@ -72,6 +72,25 @@ async function questionSoleWeight(phrases: TextPhrase[], lookup: FoodLookup) {
   );
 }
 
+/** The grams of "bar 20g protein" or "bar (20g protein)". */
+function findStatedProtein(phrase?: TextPhrase, next?: TextPhrase): TypedAmount | null {
+  if (!phrase || !next || !/^(protein|eiwei(ß|ss))$/i.test(next.text)) return null;
+  if (next.amount) return next.link === "detail" && next.amount.unit === "g" ? next.amount : null;
+  const { amount } = phrase;
+  return amount?.unit === "g" && amount.isTrailing && amount.isBetweenFoods ? amount : null;
+}
+
+/** A food's stated protein is neither its weight nor protein powder. */
+function questionStatedProtein(phrases: TextPhrase[]): TextPhrase[] {
+  return phrases.flatMap((phrase, index) => {
+    if (findStatedProtein(phrases[index - 1], phrase)) return [];
+    const amount = findStatedProtein(phrase, phrases[index + 1]);
+    if (!amount) return [phrase];
+    const error = `“${amount.quantity} g” could be its protein or its weight. Choose the amount`;
+    return [{ ...phrase, amount: { ...amount, error } }];
+  });
+}
+
 /**
  * Moves a weight that is too small for the food before it to the food after it. The later amounts
  * of the run move with it: "porridge 60g oats 150g yogurt".
@@ -139,6 +158,6 @@ export async function assignAmounts(
   settings: AmountSettings,
 ): Promise<TextPhrase[]> {
   const calculateFit = createFitCalculator(lookup, settings);
-  const weighedPhrases = await moveWeightsForward(phrases, calculateFit);
+  const weighedPhrases = await moveWeightsForward(questionStatedProtein(phrases), calculateFit);
   return moveMeasuresBack(await questionSoleWeight(weighedPhrases, lookup), calculateFit);
 }

@@ -72,12 +72,15 @@ export const BARE_PIECE_NOUNS = parseSet("ball, block, ear, head, loaf, sleeve, 
 /** The foods that a piece noun measures when it follows them: "bacon 3 strips", not "kfc 3 strips". */
 export const FOOD_WORDS_BY_PIECE_NOUN = new Map(
   Object.entries({
+    ball: "mozzarella",
+    block: "cheese, feta, halloumi, paneer, tempeh, tofu",
     breast: "chicken, duck",
     cube: "cheese, sugar, tofu",
     cutlet: "chicken, pork, turkey",
     ear: "corn",
     fillet: "bass, chicken, cod, fish, haddock, mackerel, salmon, tilapia, trout",
     floret: "broccoli, cauliflower",
+    head: "broccoli, cabbage, cauliflower, garlic, lettuce",
     link: "chorizo, sausage, sausages",
     patty: "beef, chicken, sausage, turkey",
     spear: "asparagus, broccoli, pickle, pickles",

@@ -91,6 +91,12 @@ export const FILLED_DISH_TERMS = createTermSet(`
   quesadilla salad sandwich smoothie soup stew sub taco wrap
 `);
 
+/** Meats that name a dish's variety, where bacon or wings are added to it or served beside it. */
+export const MAIN_INGREDIENT_TERMS = createTermSet(`
+  beef chicken duck fish lamb pork prawns salmon shrimp steak tuna turkey
+  garnelen hahnchen huhn kalb lachs lamm pute rind thunfisch
+`);
+
 export const MAIN_CATEGORIES = parseSet(
   "bar, egg, fish, meat, pizza, poultry, restaurant, taco, sandwich, sausage, supplement, yogurt",
 );

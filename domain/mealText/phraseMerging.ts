@@ -1,6 +1,7 @@
 import { DISH_TERMS } from "../search/lexicon";
 import { getHead, isNegated } from "../search/terms";
 import { GRAMS_PER_UNIT } from "../units";
+import { findDishVariety } from "./dishVarieties";
 import {
   getLastNoun,
   hasUnrequestedBrand,
@@ -289,6 +290,8 @@ export async function mergeNextPhrases(
     (await mergeListedDish(mention, nextPhrases, lookup)) ??
     (await mergeAddition(mention, next, lookup));
   if (!merge && isListedInName(mention, next, isInList)) return { mention, phraseCount: 1 };
+  const variety = merge ? null : await findDishVariety(mention, next, lookup);
+  if (variety) return { mention: variety, phraseCount: 1 };
   if (merge || !isCovered(mention, next, isInList)) return merge;
   const { amount } = hasOwnAmount(next) ? next : mention;
   return { mention: { ...mention, amount }, phraseCount: 1, skippedText: next.text };

@@ -23,6 +23,17 @@ const LABEL_BEFORE_VALUE = new RegExp(
   "gi",
 );
 
+/** Protein directly after a name is that food's: "wrap 35g protein", but not "oats with 30g protein". */
+const PROTEIN_AFTER_NAME = new RegExp(
+  String.raw`([a-zäöüß]+) \(?${NUMBER} ?(?:g|grams?|gramm) (?:of )?(?:protein|eiwei(?:ß|ss))\)?\s*$`,
+  "i",
+);
+
+function endsInStatedProtein(text: string): boolean {
+  const [, previousWord] = PROTEIN_AFTER_NAME.exec(text) ?? [];
+  return previousWord !== undefined && !matchConnective([previousWord.toLowerCase()], 0);
+}
+
 type QuickAddText = {
   values: Partial<QuickAddValues>;
   /** Whether the text also reads as an amount of a food, as "30g protein" does. */
@@ -57,7 +68,7 @@ function readValues(text: string, isLabelFirst: boolean): QuickAddText | null {
   const nameTokens = tokens.slice(isNameWord.indexOf(true), isNameWord.lastIndexOf(true) + 1);
   const mayBeFood = valueCount === 1 && values.kcal === undefined;
   // "30g protein powder" and "2 c rice" are amounts of foods.
-  if (mayBeFood && nameTokens.length > 0) return null;
+  if (mayBeFood && nameTokens.length > 0 && !endsInStatedProtein(text)) return null;
   const name = joinTokens(nameTokens).replaceAll(" ,", ",");
   return { values: { ...values, name: capitalize(name) }, mayBeFood };
 }

@@ -10,6 +10,7 @@ import { joinTokens } from "./tokens";
 import { createAmount } from "./typedAmount";
 import type { AmountSettings } from "./typedPortion";
 import { splitUnseparatedFoods } from "./unseparatedFoods";
+import { separateWeighingStates } from "./weighingStates";
 
 /** Joins a description to the food after it: "a grilled, skinless 150 g chicken breast". */
 function attachLeadingDescriptions(phrases: Phrase[]): Phrase[] {
@@ -88,7 +89,7 @@ export async function prepareSearchPhrases(
 ) {
   const textPhrases: TextPhrase[] = [];
   const asideTexts: string[] = [];
-  for (const phrase of attachLeadingDescriptions(phrases)) {
+  for (const phrase of attachLeadingDescriptions(await separateWeighingStates(phrases, lookup))) {
     const prepared = await preparePhrase(phrase, lookup);
     textPhrases.push(...prepared);
     const isOccasion = phrase.words.every(

@@ -128,11 +128,12 @@ function readNumberedAmount(words: string[]): AmountMatch | null {
 
 /** Reads the "3 strips" of "bacon 3 strips" or "bacon (3 strips)", which starts at `index`. */
 function readPieceCount(words: string[], index: number): AmountMatch | null {
-  const unit = findUnit(words[index + 1] ?? "") ?? "";
   const foodWord = words[/^[,(]$/.test(words[index - 1] ?? "") ? index - 2 : index - 1] ?? "";
+  const wordCount = ARTICLES.has(words[index + 1] ?? "") ? 3 : 2;
+  const unit = findUnit(words[index + wordCount - 1] ?? "") ?? "";
   if (!FOOD_WORDS_BY_PIECE_NOUN.get(unit)?.has(foodWord)) return null;
   const quantity = readQuantity(words.slice(index, index + 1))?.value;
-  return quantity ? { amount: createAmount("measure", { quantity, unit }), wordCount: 2 } : null;
+  return quantity ? { amount: createAmount("measure", { quantity, unit }), wordCount } : null;
 }
 
 /** Reads "x 2", "2 x", "x 150 g" or "2 x 150 g". */

@@ -70,10 +70,11 @@ function hasPlural(terms: string): boolean {
 /** The measure that `terms` name: the slice of "2 pizza slices", the egg of "3 egg omelette". */
 function findNamedPiece(food: WeighedFood, { terms, amount }: FoodQuery): UnitWeight | undefined {
   const words = listWords(terms.split(/,| with/)[0] ?? "");
-  const nouns =
-    words[0] === "egg" && !hasPlural(terms) && amount?.form !== "article" ? ["egg"] : [];
+  const startsWithEggs = words[0] === "eggs" || (words[0] === "egg" && !hasPlural(terms));
+  const nouns = startsWithEggs && amount?.form !== "article" ? ["egg"] : [];
   return [...nouns, ...words.slice(-1)]
     .map((word) => findUnit(word) ?? pluralize.singular(word))
+    .flatMap((noun) => (noun === "packet" ? [noun, "pouch"] : noun))
     .filter((noun) => !isAbsoluteUnit(noun) && noun !== amount?.size)
     .map((noun) => findSizedMeasure(food, noun, amount?.size ?? null))
     .find(Boolean);

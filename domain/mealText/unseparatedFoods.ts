@@ -1,4 +1,5 @@
 import { DISH_TERMS } from "../search/lexicon";
+import { isBaseOf } from "./dishHeadings";
 import { findEachMatch, findInnerPlural, isFoodList, isNamedBy, repeatsFood } from "./foodLists";
 import { getLastNoun, hasUnrequestedBrand, type FoodLookup } from "./foodLookup";
 import {
@@ -41,6 +42,7 @@ async function splitOffSide(words: FoodWord[], lookup: FoodLookup): Promise<Food
   const endsInDish =
     side.length === 1 && DISH_TERMS.has(noun) && !(followsDish && ACCOMPANIMENT_TERMS.has(noun));
   if (endsInDish || main.every(({ isOptional }) => isOptional)) return null;
+  if (isBaseOf(joinTokens(main), joinTokens(side))) return null;
   const mainNames = await splitUnseparatedFoods(main, lookup);
   const mayBeFlavour =
     side.length === 1 &&

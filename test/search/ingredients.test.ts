@@ -63,6 +63,7 @@ it.each([
   ["US", "2 slices of prepackaged deli ham", "Ham, cooked", 56],
   ["GB", "a shot of baileys", "Irish cream liqueur", 25],
   ["GB", "quarter pounder", "Quarter Pounder with cheese burger, takeaway", 200],
+  ["US", "tuna packet x2", "Tuna, canned in water, drained", 150],
   ["US", "80g oatmeal", "Oats, dry", 80],
   ["US", "250g oatmeal", "Oatmeal, cooked with water", 250],
   ["US", "cream of rice 60g", "Cream of rice, dry", 60],

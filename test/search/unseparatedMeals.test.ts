@@ -108,6 +108,7 @@ describe("a count of pieces after a food", () => {
     ["eggs 3 bacon 2 strips", { eggs: 150, bacon: 16 }],
     ["turkey sausage 2 links", { "turkey sausage": 120 }],
     ["dark chocolate 2 squares", { "dark chocolate": 20 }],
+    ["tofu half a block", { tofu: 200 }],
     ["300g salmon (2 fillets)", { salmon: 300 }],
   ])("is that food's amount in %j", async (text, expected) => {
     expect(await readGramsByTerms(text)).toEqual(expected);
@@ -120,4 +121,14 @@ describe("a count of pieces after a food", () => {
   ])("is another food in %j", async (text, expected) => {
     expect(await readTerms(text)).toEqual(expected);
   });
+});
+
+it.each([
+  ["rice 100g dry chicken 200g", ["White rice, dry", "Chicken breast, grilled"]],
+  ["chicken 200g raw rice 100g dry", ["Chicken breast, raw", "White rice, dry"]],
+  ["chicken 200g dry rice 100g", ["Chicken breast, grilled", "White rice, dry"]],
+  ["chicken 200g raw spinach 50g", ["Chicken breast, grilled", "Spinach, raw"]],
+])("raw or dry between two foods goes to the one that it fits in %j", async (text, expected) => {
+  const typedFoods = await readTypedFoods(text);
+  expect(typedFoods.map(({ choice }) => choice?.portion.food.name)).toEqual(expected);
 });
