@@ -41,7 +41,7 @@ test("a meal with a food that is only similar has no shortcut above its rows", a
   signInToNewAccount,
 }) => {
   await signInToNewAccount();
-  await typeIntoBreakfast(page, "200g rice, 150g chicken tinga");
+  await typeIntoBreakfast(page, "200g rice, 150g chicken xacuti");
   await expect(page.getByText(/^Only similar/)).toBeVisible();
   await expect(findButton(page, "Add all")).toBeHidden();
 });
