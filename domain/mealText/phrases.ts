@@ -63,7 +63,9 @@ function isTrailingAmount(
   const { form, quantity, unit, isTrailing = false } = item.amount;
   const isWeight =
     GRAMS_PER_UNIT.has(unit ?? "") || (form === "numeral" && quantity > MAX_LEADING_COUNT);
-  return isTrailing || isWeight || laterItems.at(-1)?.type === "amount";
+  const nextAmount = laterItems.find((later) => later.type === "amount")?.amount;
+  const isNextTrailing = nextAmount?.form === "measure" && nextAmount.isTrailing;
+  return isTrailing || isWeight || isNextTrailing || laterItems.at(-1)?.type === "amount";
 }
 
 /** Whether `phrase` is complete without a food: "without any extras", "a few other things". */

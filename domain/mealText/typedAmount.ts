@@ -131,9 +131,12 @@ function readPieceCount(words: string[], index: number): AmountMatch | null {
   const foodWord = words[/^[,(]$/.test(words[index - 1] ?? "") ? index - 2 : index - 1] ?? "";
   const wordCount = ARTICLES.has(words[index + 1] ?? "") ? 3 : 2;
   const unit = findUnit(words[index + wordCount - 1] ?? "") ?? "";
-  if (!FOOD_WORDS_BY_PIECE_NOUN.get(unit)?.has(foodWord)) return null;
+  const foodWords = FOOD_WORDS_BY_PIECE_NOUN.get(unit);
+  const nextWord = words[index + wordCount] ?? "";
+  if (!foodWords?.has(foodWord) || foodWords.has(nextWord) || nextWord === "of") return null;
   const quantity = readQuantity(words.slice(index, index + 1))?.value;
-  return quantity ? { amount: createAmount("measure", { quantity, unit }), wordCount } : null;
+  if (!quantity) return null;
+  return { amount: createAmount("measure", { quantity, unit, isTrailing: true }), wordCount };
 }
 
 /** Reads "x 2", "2 x", "x 150 g" or "2 x 150 g". */

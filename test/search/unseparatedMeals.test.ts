@@ -106,6 +106,7 @@ describe("a count of pieces after a food", () => {
     ["bacon, 4 strips", { bacon: 32 }],
     ["bacon (four strips)", { bacon: 32 }],
     ["eggs 3 bacon 2 strips", { eggs: 150, bacon: 16 }],
+    ["eggs 3 bacon 2 strips toast", { eggs: 150, bacon: 16, toast: 25 }],
     ["turkey sausage 2 links", { "turkey sausage": 120 }],
     ["dark chocolate 2 squares", { "dark chocolate": 20 }],
     ["tofu half a block", { tofu: 200 }],
