@@ -165,6 +165,15 @@ describe("a keystore error", () => {
     await expectProtein(60);
   });
 
+  test("on reads alone does not end the new session at the next launch", async () => {
+    phone.isKeyBroken = (keychainService, operation) =>
+      keychainService === DEFAULT_KEYCHAIN_SERVICE && operation === "read";
+    await signInAgain();
+    screen.unmount();
+    await launchApp();
+    await expectProtein(60);
+  });
+
   test("of every key still allows a sign-in", async () => {
     phone.isKeyBroken = () => true;
     await signInAgain();

@@ -7,8 +7,9 @@ import { sqliteModule } from "./sqliteModule";
 
 const GRANTED = { status: "granted", granted: true, canAskAgain: true };
 
-function assertKeyUsable(keychainService: string): void {
-  if (phone.isKeyBroken(keychainService)) throw new Error(`Key of ${keychainService} is unusable`);
+function assertKeyUsable(keychainService: string, operation: "read" | "write"): void {
+  if (phone.isKeyBroken(keychainService, operation))
+    throw new Error(`Cannot ${operation} with the key of ${keychainService}`);
 }
 
 const MODULE_MEMBERS = {
@@ -47,7 +48,7 @@ const MODULE_MEMBERS = {
   ExpoNetwork: { getNetworkStateAsync: async () => ({ isConnected: phone.isConnected }) },
   ExpoSecureStore: {
     async getValueWithKeyAsync(key: string, { keychainService = DEFAULT_KEYCHAIN_SERVICE }) {
-      assertKeyUsable(keychainService);
+      assertKeyUsable(keychainService, "read");
       return phone.keychain.get(`${keychainService}-${key}`) ?? null;
     },
     async setValueWithKeyAsync(
@@ -55,7 +56,7 @@ const MODULE_MEMBERS = {
       key: string,
       { keychainService = DEFAULT_KEYCHAIN_SERVICE },
     ) {
-      assertKeyUsable(keychainService);
+      assertKeyUsable(keychainService, "write");
       phone.keychain.set(`${keychainService}-${key}`, value);
     },
     async deleteValueWithKeyAsync(key: string, { keychainService = DEFAULT_KEYCHAIN_SERVICE }) {

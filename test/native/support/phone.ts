@@ -16,8 +16,8 @@ function createPhoneState() {
   return {
     sqlDriver: openTestSqlDriver(),
     keychain: new Map<string, string>(),
-    /** Reads and writes with a broken key throw. */
-    isKeyBroken: (_keychainService: string) => false,
+    /** Whether `operation` throws with the key of `keychainService`. */
+    isKeyBroken: (_keychainService: string, _operation: "read" | "write") => false,
     timeZone: PHONE_TIME_ZONE,
     isConnected: true,
     /** Handlers by path below `/v1`. A request to any other path fails as an unreachable server does. */
