@@ -117,7 +117,9 @@ export async function startRevocationReplay(
     await replaySignOuts(database, revocations);
     await replayPasswordChanges(database, revocations, affectedAccounts);
     await replayDeletions(database, deletedHashes, affectedAccounts);
-    await appendMissingDeletions(database, revocationLog, deletedHashes);
+    await appendMissingDeletions(database, revocationLog, deletedHashes).catch((error: unknown) =>
+      log.warn({ err: error }, "Appending missing deletions to the revocation log failed"),
+    );
     replayedEpoch = epoch;
   }
 
