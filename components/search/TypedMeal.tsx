@@ -32,8 +32,9 @@ export function TypedMeal({ search, skippedTexts, onPick, onPickAndSave }: Typed
   const portions = listReadyPortions(rows);
   const foodCountText = pluralize("food", rows.length, true);
   const isEmpty = portions.length === 0;
-  const areAllRowsExact =
+  const isReadExactly =
     !isEmpty &&
+    skippedTexts.length === 0 &&
     rows.every(({ choice }) => choice?.isExact && !choice.isEstimated && !choice.amountError);
 
   // The sheet stays on screen while it closes, when a second tap must not add the meal again.
@@ -63,8 +64,8 @@ export function TypedMeal({ search, skippedTexts, onPick, onPickAndSave }: Typed
       <View>
         <View className="min-h-touch flex-row items-center justify-between">
           <SectionLabel>{foodCountText}</SectionLabel>
-          {/* The keyboard or a long meal hides the main button. A doubtful row must be seen first. */}
-          {areAllRowsExact && (
+          {/* The keyboard or a long meal hides the main button. Any warning must be seen first. */}
+          {isReadExactly && (
             <Button
               isCompact
               variant="plain"

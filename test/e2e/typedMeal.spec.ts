@@ -36,15 +36,17 @@ test("a meal longer than the screen logs without scrolling", async ({
   await expect(page.getByText("Logged 11 foods")).toBeVisible();
 });
 
-test("a meal with a food that is only similar has no shortcut above its rows", async ({
-  page,
-  signInToNewAccount,
-}) => {
-  await signInToNewAccount();
-  await typeIntoBreakfast(page, "200g rice, 150g chicken xacuti");
-  await expect(page.getByText(/^Only similar/)).toBeVisible();
-  await expect(findButton(page, "Add all")).toBeHidden();
-});
+for (const [text, note] of [
+  ["200g rice, 150g chicken xacuti", "Only similar"],
+  ["200g rice, 150g chicken, no mayo", "Not counted separately"],
+]) {
+  test(`a meal with the note "${note}" has no Add all`, async ({ page, signInToNewAccount }) => {
+    await signInToNewAccount();
+    await typeIntoBreakfast(page, text);
+    await expect(page.getByText(note)).toBeVisible();
+    await expect(findButton(page, "Add all")).toBeHidden();
+  });
+}
 
 test("changed, swapped and removed rows survive further typing", async ({
   page,
