@@ -11,7 +11,7 @@ const BUILD_NUMBER = 1;
 const config: ExpoConfig = {
   name: "Wheypoint",
   slug: "wheypoint",
-  version: "1.1.0",
+  version: "1.1.1",
   scheme: URL_SCHEME,
   platforms: ["ios", "android"],
   orientation: "portrait",
