@@ -1,10 +1,12 @@
 import { createFoodCatalog } from "@/data/foodCatalog";
+import type { SqlDriver } from "@/db/sqlDriver";
 import { createOpenFoodFactsClient } from "@/services/products/openFoodFactsClient";
 import type { ProductClient } from "@/services/products/productClient";
 import type { Services } from "@/services/services";
+import { openExpoSqlDriver } from "@/services/sqlite/expoSqlDriver";
 import { showToast } from "@/stores/toastStore";
 import { DEV_API_URL } from "./devApi";
-import { openDevSqlDriver } from "./panel/panelSignIn";
+import { createPanelAccountStore } from "./panel/panelSignIn";
 import { browserConnectivity } from "./standIns/browserConnectivity";
 import { browserFilePicker } from "./standIns/browserFilePicker";
 import { browserFileSharer } from "./standIns/browserFileSharer";
@@ -15,6 +17,14 @@ import { createLocalPlatformSignIn } from "./standIns/localPlatformSignIn";
 import { createRecordingNotifier } from "./standIns/recordingNotifier";
 import { createRecordingWidgetDisplay } from "./standIns/recordingWidgetDisplay";
 import { createStoredFlagBilling } from "./standIns/storedFlagBilling";
+
+async function openDevSqlDriver(): Promise<SqlDriver> {
+  const driver = await openExpoSqlDriver();
+  // expo-sqlite compiles its iOS and Android builds with this setting.
+  await driver.executeScript("PRAGMA temp_store = MEMORY");
+  await createPanelAccountStore(driver);
+  return driver;
+}
 
 /** The real client at `PRODUCTS_URL` when that is set, otherwise the fixture client. */
 function createDevProductClient(): ProductClient {

@@ -8,6 +8,7 @@ import {
   type MealRow,
 } from "@/domain/mealText/mealRows";
 import { sumPortions, type Portion } from "@/domain/portion";
+import { useUnits } from "@/hooks/contexts";
 import { openAmountEditor, openFoodSwap } from "@/hooks/navigation";
 import type { FoodSearch } from "@/hooks/search/useFoodSearch";
 import { NutrientFigures } from "../logging/PortionFigures";
@@ -16,7 +17,7 @@ import { Button } from "../ui/Button";
 import { DividedRows, Divider } from "../ui/Divider";
 import { SectionLabel } from "../ui/SectionLabel";
 import { quoteTexts, SkippedTexts } from "./resultNotes";
-import { TypedMealRow } from "./TypedMealRow";
+import { getRowWarning, TypedMealRow } from "./TypedMealRow";
 
 type TypedMealProps = {
   search: FoodSearch;
@@ -28,6 +29,7 @@ type TypedMealProps = {
 /** A row for each food of a typed meal, their totals, and the button that adds them. */
 export function TypedMeal({ search, skippedTexts, onPick, onPickAndSave }: TypedMealProps) {
   const { rows, removedRows, setEdits } = search;
+  const { foodUnit } = useUnits();
   const navigation = useNavigation();
   const portions = listReadyPortions(rows);
   const foodCountText = pluralize("food", rows.length, true);
@@ -35,7 +37,7 @@ export function TypedMeal({ search, skippedTexts, onPick, onPickAndSave }: Typed
   const isReadExactly =
     !isEmpty &&
     skippedTexts.length === 0 &&
-    rows.every(({ choice }) => choice?.isExact && !choice.isEstimated && !choice.amountError);
+    rows.every((row) => getRowWarning(row, foodUnit) === null);
 
   // The sheet stays on screen while it closes, when a second tap must not add the meal again.
   const submitPortions = (onSubmit: typeof onPick) => navigation.isFocused() && onSubmit(portions);

@@ -13,7 +13,7 @@ import { Touchable } from "../ui/Touchable";
 import { ValueButton } from "../ui/ValueButton";
 import { describeResultKind } from "./resultNotes";
 
-function getRowWarning({ terms, choice }: MealRow, foodUnit: FoodUnit): string | null {
+export function getRowWarning({ terms, choice }: MealRow, foodUnit: FoodUnit): string | null {
   if (!choice) return "Not found. Tap to search for it";
   if (choice.amountError) return choice.amountError;
   if (!choice.isExact)

@@ -3,7 +3,6 @@ import { openAccountStore } from "@/db/accountStore";
 import { openDatabase } from "@/db/database";
 import type { SqlDriver } from "@/db/sqlDriver";
 import type { Session } from "@/domain/account";
-import { openExpoSqlDriver } from "@/services/sqlite/expoSqlDriver";
 import { browserSessionStorage } from "../standIns/browserSessionStorage";
 
 const ACCOUNT_ID_KEY = "wheypoint.panelAccountId";
@@ -15,15 +14,10 @@ export async function reloadWithSession(session: Session): Promise<void> {
 }
 
 /** The app drops a token whose account has no store, so this creates it after `reloadWithSession`. */
-export async function openDevSqlDriver(): Promise<SqlDriver> {
-  const driver = await openExpoSqlDriver();
-  // expo-sqlite compiles its iOS and Android builds with this setting.
-  await driver.executeScript("PRAGMA temp_store = MEMORY");
+export async function createPanelAccountStore(driver: SqlDriver): Promise<void> {
   const accountId = sessionStorage.getItem(ACCOUNT_ID_KEY);
-  if (accountId) {
-    sessionStorage.removeItem(ACCOUNT_ID_KEY);
-    const environment = { getNowMs: Date.now, createId: randomUUID };
-    await openAccountStore(await openDatabase(driver), accountId, environment);
-  }
-  return driver;
+  if (!accountId) return;
+  sessionStorage.removeItem(ACCOUNT_ID_KEY);
+  const environment = { getNowMs: Date.now, createId: randomUUID };
+  await openAccountStore(await openDatabase(driver), accountId, environment);
 }

@@ -4,16 +4,15 @@ import { isBaseOf } from "./dishHeadings";
 import { getLastNoun, listTerms, type FoodLookup, type Match } from "./foodLookup";
 import {
   ACCOMPANIMENT_TERMS,
-  BREAD_TERMS,
   DISH_CATEGORIES,
   FLAVOUR_TERMS,
   FLAVOURED_CATEGORIES,
   INGREDIENT_CATEGORIES,
+  isBreadAndSpread,
   MEAT_CATEGORIES,
   PRODUCE_CATEGORIES,
   SEASONING_TERMS,
   SIDE_TERMS,
-  SPREAD_TERMS,
 } from "./foodWords";
 import { countUntypedTerms, hasGeneralizedTerm, hasSameSubject, hasWord } from "./labelComparison";
 import { isPlural } from "./nameSpans";
@@ -89,8 +88,7 @@ export async function isFoodList(
     sideCount > 2 || (sideCount === names.length && !FLAVOUR_TERMS.has(nouns[0] ?? ""));
   const lastNoun = names.at(-1)?.length === 1 ? (nouns.at(-1) ?? "") : "";
   const endsInAccompaniment = ACCOMPANIMENT_TERMS.has(lastNoun);
-  if (names.length === 2 && BREAD_TERMS.has(nouns[0] ?? "") && SPREAD_TERMS.has(lastNoun))
-    return true;
+  if (names.length === 2 && isBreadAndSpread(nouns[0] ?? "", lastNoun)) return true;
   if ((isNamed && !areSides) || (DISH_TERMS.has(lastNoun) && !endsInAccompaniment)) return false;
 
   const matches = await findEachMatch(names, lookup);

@@ -114,8 +114,12 @@ export const FLAVOURED_CATEGORIES = parseSet(
 export const PRODUCE_CATEGORIES = parseSet("fruit, nuts, vegetable");
 export const DISH_CATEGORIES = parseSet("dish, pizza, sandwich, soup, taco");
 
-/** Spreads, which are foods of their own beside bread although some tables list the pair. */
-export const SPREAD_TERMS = createTermSet("butter cheese jam jelly margarine nutella syrup");
+const SPREAD_TERMS = createTermSet("butter cheese jam jelly margarine nutella syrup");
+
+/** A spread is a food of its own beside bread, although some tables list the pair. */
+export function isBreadAndSpread(firstNoun: string, secondNoun: string): boolean {
+  return BREAD_TERMS.has(firstNoun) && SPREAD_TERMS.has(secondNoun);
+}
 
 /** Products that are named after an ingredient, as "fig jam" is, or else served with a food. */
 export const ACCOMPANIMENT_TERMS = createTermSet("butter chips crisps gravy jam syrup yogurt");

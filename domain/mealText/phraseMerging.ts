@@ -15,8 +15,8 @@ import {
   DISH_CATEGORIES,
   FILLED_DISH_TERMS,
   FORM_WORDS,
+  isBreadAndSpread,
   SIDE_TERMS,
-  SPREAD_TERMS,
 } from "./foodWords";
 import {
   hasConjoinedTerms,
@@ -101,8 +101,7 @@ function isOneFood(
   const subject = getSubject(mention);
   const nextNoun = getLastNoun(next.text);
   const isSide = SIDE_TERMS.has(nextNoun);
-  const areSeparate =
-    (isSide && SIDE_TERMS.has(subject)) || (BREAD_TERMS.has(subject) && SPREAD_TERMS.has(nextNoun));
+  const areSeparate = (isSide && SIDE_TERMS.has(subject)) || isBreadAndSpread(subject, nextNoun);
   const hasAdditions =
     LABEL_LINK.test(label) &&
     hasSameSubject(label, mention.text) &&
@@ -289,10 +288,11 @@ export async function mergeNextPhrases(
   const merge =
     (await mergeListedDish(mention, nextPhrases, lookup)) ??
     (await mergeAddition(mention, next, lookup));
-  if (!merge && isListedInName(mention, next, isInList)) return { mention, phraseCount: 1 };
-  const variety = merge ? null : await findDishVariety(mention, next, lookup);
+  if (merge) return merge;
+  if (isListedInName(mention, next, isInList)) return { mention, phraseCount: 1 };
+  const variety = await findDishVariety(mention, next, lookup);
   if (variety) return { mention: variety, phraseCount: 1 };
-  if (merge || !isCovered(mention, next, isInList)) return merge;
+  if (!isCovered(mention, next, isInList)) return null;
   const { amount } = hasOwnAmount(next) ? next : mention;
   return { mention: { ...mention, amount }, phraseCount: 1, skippedText: next.text };
 }

@@ -87,6 +87,7 @@ export async function runSyncCycle(options: SyncCycleOptions): Promise<void> {
       await attemptPush();
     }
     const nextPage = api.pullPage(page.cursor, signal);
+    // The cycle must not end while either is running, and the write's error comes first.
     await Promise.allSettled([pageWrite, nextPage]);
     await pageWrite;
     return nextPage;
